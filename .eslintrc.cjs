@@ -1,0 +1,54 @@
+// Lowest first. A folder imports only from rows above its own, and never from a neighbour in its row.
+const LAYERS = [
+  ['platform', 'storage'],
+  ['codes'],
+  ['datasets'],
+  ['controls'],
+  ['Favorites', 'Practice'],
+  ['Search', 'Study', 'CodeDetail'],
+  ['Progress', 'Settings'],
+  ['Shell'],
+];
+const WITHOUT_REACT = ['storage', 'codes', 'datasets'];
+
+const layerZones = LAYERS.flatMap((row, depth) =>
+  row.flatMap((folder) =>
+    LAYERS.slice(depth)
+      .flat()
+      .filter((other) => other !== folder)
+      .map((other) => ({target: `./js/${folder}`, from: `./js/${other}`})),
+  ),
+);
+const appFolders = [...LAYERS.flat().map((folder) => `./js/${folder}`), './js/App.js', './database'];
+const toolZone = {target: appFolders, from: ['./scripts', './server', './web', './bench', './js/__test__']};
+
+module.exports = {
+  root: true,
+  extends: '@react-native',
+  plugins: ['import'],
+  env: {es2022: true},
+  parserOptions: {ecmaVersion: 2022},
+  ignorePatterns: ['build/', 'dist/', 'coverage/', '!.eslintrc.cjs'],
+  settings: {'import/ignore': ['node_modules']},
+  rules: {
+    eqeqeq: 'error',
+    'no-eval': 'error',
+    'no-undef': 'error',
+    'import/no-cycle': ['error', {ignoreExternal: true}],
+    'import/named': 'error',
+    'import/no-duplicates': 'error',
+    'import/no-restricted-paths': ['error', {zones: [...layerZones, toolZone]}],
+  },
+  overrides: [
+    {
+      files: WITHOUT_REACT.map((folder) => `js/${folder}/**`),
+      rules: {'no-restricted-imports': ['error', {patterns: ['react', 'react-*', '@react-*', '**/platform']}]},
+    },
+    {
+      files: ['{scripts,server,bench,checks,web}/**', '**/__test__/**', '*.cjs', '*.node.js'],
+      env: {node: true},
+    },
+    {files: ['**/__test__/**', 'checks/**'], env: {jest: true}},
+    {files: ['*.web.js', 'js/platform/browser/**', '{web,bench,checks}/**'], env: {browser: true}},
+  ],
+};

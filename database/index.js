@@ -1,0 +1,9 @@
+import {profile} from './001-profile.js';
+import {codes} from './002-codes.js';
+import {search} from './003-search.js';
+import {favorites} from './004-favorites.js';
+import {content} from './005-content.js';
+import {progress} from './006-progress.js';
+
+// Append only: a released migration never changes. Times are milliseconds since 1970.
+export const migrations = [profile, codes, search, favorites, content, progress];

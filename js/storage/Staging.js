@@ -1,0 +1,72 @@
+import {inChunks, insertRows} from './Rows.js';
+
+const STAGING_PREFIX = 'staging_';
+// Each step is its own transaction, short enough that a search or a star waiting behind it is not felt.
+const ROWS_PER_STEP = 1000;
+const PAGES_FREED_PER_STEP = 500;
+
+async function createTwin(tx, table, twin) {
+  const [{sql}] = await tx.query("SELECT sql FROM sqlite_master WHERE type = 'table' AND name = ?", [table]);
+  await tx.query(sql.replace(/^(CREATE (?:VIRTUAL )?TABLE )"?\w+"?/, `$1${twin}`));
+}
+
+async function releaseFreePages(db) {
+  const [{freelist_count: freePages}] = await db.query('PRAGMA freelist_count');
+  for (let left = freePages; left >= PAGES_FREED_PER_STEP; left -= PAGES_FREED_PER_STEP) {
+    await db.transaction((tx) => tx.query(`PRAGMA incremental_vacuum(${PAGES_FREED_PER_STEP})`));
+  }
+}
+
+/** Drops what a failed or killed replacement left, and gives its space back. */
+export async function discardStaging(db) {
+  // Virtual tables have no root page and go first, taking their shadow tables with them.
+  const leftovers = await db.query(
+    "SELECT name FROM sqlite_master WHERE type = 'table' AND name GLOB ? ORDER BY rootpage",
+    [`${STAGING_PREFIX}*`],
+  );
+  for (const {name} of leftovers) {
+    await db.transaction((tx) => tx.query(`DROP TABLE IF EXISTS ${name}`));
+  }
+  await releaseFreePages(db);
+}
+
+/**
+ * Replaces the rows of `tables` so that readers see all of the old ones or all of the new.
+ * `fill(staging)` writes to empty twins: `staging.insert(table, columns, rows)`, where `rows` may be a generator,
+ * and `staging.run(sql, params)` for anything else, with the twin's name from `staging.twinOf(table)`.
+ * `finish(tx)` runs inside the transaction that swaps the twins in, and cancels it by throwing.
+ * Only a table's own definition is copied, so its indexes must be PRIMARY KEY or UNIQUE constraints.
+ */
+export async function replaceTables(db, tables, {fill, finish, onStep = () => {}}) {
+  // A name of its own keeps two browser tabs from filling the same twin.
+  const prefix = `${STAGING_PREFIX}${Math.random().toString(36).slice(2, 10)}_`;
+  const twinOf = (table) => prefix + table;
+  const run = (sql, params) => db.transaction((tx) => tx.query(sql, params));
+
+  async function insert(table, columns, rows) {
+    for (const step of inChunks(rows, ROWS_PER_STEP)) {
+      await db.transaction((tx) => insertRows(tx, twinOf(table), columns, step));
+      onStep(step.length);
+    }
+  }
+
+  await discardStaging(db);
+  try {
+    await db.transaction(async (tx) => {
+      for (const table of tables) {
+        await createTwin(tx, table, twinOf(table));
+      }
+    });
+    await fill({insert, run, twinOf});
+    await db.transaction(async (tx) => {
+      await finish(tx);
+      for (const table of tables) {
+        await tx.query(`DROP TABLE ${table}`);
+        await tx.query(`ALTER TABLE ${twinOf(table)} RENAME TO ${table}`);
+      }
+    });
+  } finally {
+    // Tidying cannot change the outcome, and the next launch tries it again.
+    await discardStaging(db).catch(() => {});
+  }
+}

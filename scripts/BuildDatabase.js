@@ -1,0 +1,4 @@
+import {ensureBundledDatabase} from './support/BundledDatabase.js';
+import {runCommand} from './support/Command.js';
+
+runCommand(ensureBundledDatabase);

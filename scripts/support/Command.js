@@ -1,0 +1,9 @@
+/** Runs a command's body; a failure prints its message, without a stack, and sets the exit code. */
+export async function runCommand(main) {
+  try {
+    await main();
+  } catch (error) {
+    console.error(error.message);
+    process.exitCode = 1;
+  }
+}
