@@ -1,10 +1,11 @@
+import {codesKind} from './CodesKind.js';
 import {lessonsKind} from './LessonsKind.js';
 import {questionsKind} from './QuestionsKind.js';
 import {checkFields, filledList, oneOf, rule, wholeNumber} from './Shape.js';
 import {isVersion} from './Version.js';
 
 /** Each kind has the newest `format` that it reads, its `tables`, `validate(dataset)` and `fill(dataset, staging)`. */
-export const kinds = {lessons: lessonsKind, questions: questionsKind};
+export const kinds = {codes: codesKind, lessons: lessonsKind, questions: questionsKind};
 
 export const KIND_NAMES = Object.keys(kinds);
 

@@ -1,0 +1,49 @@
+import fs from 'node:fs/promises';
+import {codesKind} from '../../js/datasets/CodesKind.js';
+import {calendarDate} from '../../js/datasets/CodesValidation.js';
+import {validateDataset} from '../../js/datasets/Kinds.js';
+import {writeWhole} from '../support/DatabaseFile.js';
+import {encodeLists, serializeDataset} from './DatasetFile.js';
+import {matchFiles} from './MatchFiles.js';
+import {orderFormat} from './OrderFile.js';
+import {readReleaseFile} from './ReleaseFile.js';
+import {tabularFormat} from './TabularList.js';
+
+function checkLabels({version, validFrom, validTo}) {
+  if (!/^\d{4}(\.\d+)+$/.test(version)) {
+    throw new Error(`The version must be the fiscal year and a release number, such as 2027.0, not "${version}"`);
+  }
+  const malformed = [validFrom, validTo].find((date) => !calendarDate.test(date));
+  if (malformed !== undefined) {
+    throw new Error(`"${malformed}" is not ${calendarDate.expected}`);
+  }
+  if (validTo < validFrom) {
+    throw new Error(`The release cannot end on ${validTo}, before it starts on ${validFrom}`);
+  }
+}
+
+function checkFiscalYear({version, validFrom, validTo}, year) {
+  if (!version.startsWith(`${year}.`)) {
+    throw new Error(`Version ${version} contradicts the Tabular List, which is for FY${year}`);
+  }
+  const [first, last] = [`${year - 1}-10-01`, `${year}-09-30`];
+  if (validFrom < first || validTo > last) {
+    throw new Error(
+      `The dates ${validFrom} to ${validTo} contradict the Tabular List, which is for FY${year}: ${first} to ${last}`,
+    );
+  }
+}
+
+/** Turns a release's two files into the codes dataset at `out`, and resolves to it. A refusal writes nothing. */
+export async function importRelease({order, tabular, version, validFrom, validTo, out}) {
+  const labels = {version, validFrom, validTo};
+  checkLabels(labels);
+  const orderRows = await readReleaseFile(order, orderFormat);
+  const {year, groups, codes} = await readReleaseFile(tabular, tabularFormat);
+  const entries = matchFiles(orderRows, codes);
+  checkFiscalYear(labels, year);
+  const dataset = {kind: 'codes', format: codesKind.format, ...labels, ...encodeLists(groups, entries)};
+  await validateDataset(dataset);
+  await writeWhole(out, (draft) => fs.writeFile(draft, serializeDataset(dataset)));
+  return dataset;
+}
