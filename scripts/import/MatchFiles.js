@@ -6,7 +6,7 @@ const lettersOf = (text) =>
   text
     .normalize('NFD')
     .toLowerCase()
-    .replace(/[^a-z0-9]/g, '');
+    .replace(/[\p{M}\p{P}\s]/gu, '');
 
 function joinRows(orderRows, tabularCodes) {
   const listed = new Map(tabularCodes.map((entry) => [entry.code, entry]));
