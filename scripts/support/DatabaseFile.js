@@ -1,7 +1,8 @@
 import {createHash} from 'node:crypto';
 import fs from 'node:fs/promises';
 import path from 'node:path';
-import {describeContents} from '../../js/datasets/Bundled.js';
+import {fillLexicon} from '../../js/codes/search/Lexicon.js';
+import {describeContents, replaceLexicon} from '../../js/datasets/Bundled.js';
 import {installDataset} from '../../js/datasets/Install.js';
 import {KIND_NAMES} from '../../js/datasets/Kinds.js';
 import {openDriver} from '../../js/platform/index.node.js';
@@ -53,6 +54,9 @@ export function buildDatabaseFile(file, sources = {}) {
           installDataset(db, dataset, {checksum, now: () => 0}),
         );
       }
+      await withJsonFile(sourceOf('lexicon'), (lexicon, checksum) =>
+        replaceLexicon(db, checksum, (staging) => fillLexicon(lexicon, staging)),
+      );
       await db.query('VACUUM');
       return await describeContents(db);
     } finally {

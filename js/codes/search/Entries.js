@@ -1,0 +1,56 @@
+// How a row of search_entry is written and read. A phrase is a list of tokens parted by spaces, and a token is
+// a word after its role and its rarity: "=5migraine -7aura".
+
+const PHRASES = ';';
+const FIELDS = '|';
+const MAX_RARITY = 9;
+
+/** From 1, for a word that a great many codes use, to 9 for one that few do: the inverse document frequency. */
+export const rarityOf = (uses) => Math.max(1, Math.min(MAX_RARITY, Math.round(10.5 - Math.log(uses + 1))));
+
+export const writeToken = (role, rarity, word) => role + rarity + word;
+
+export const readToken = (token) => ({role: token[0], rarity: Number(token[1]), word: token.slice(2)});
+
+/**
+ * `layers` is the title: first the words that the parent's title lacks, then those that came with the parent, and so on.
+ * `aliases` are [label, phrase] pairs: inclusion terms by their ordinal, or meanings by their 7th character.
+ */
+export const writeBody = ({billable = false, layers = [], aliases}) =>
+  [Number(billable), layers.join(PHRASES), aliases.flat().join(PHRASES)].join(FIELDS);
+
+/** All the rows `e` of a query as one text, which crosses a phone's bridge far faster than as many rows. */
+export const ENTRIES_AS_TEXT = `group_concat(${['e.id', 'e.parent_id', 'e.sevenths_id', 'e.code', 'e.body'].join(
+  ` || '${FIELDS}' || `,
+)})`;
+
+function readAliases(text) {
+  const aliases = [];
+  const parts = text.split(PHRASES);
+  for (let index = 1; index < parts.length; index += 2) {
+    aliases.push({label: parts[index - 1], phrase: parts[index]});
+  }
+  return aliases;
+}
+
+/** Reads ENTRIES_AS_TEXT into entries that are linked to their `parent` and their `sevenths`. */
+export function readEntries(text) {
+  const byId = new Map();
+  for (const row of text?.split(',') ?? []) {
+    const fields = row.split(FIELDS);
+    byId.set(fields[0], {
+      id: Number(fields[0]),
+      parent: fields[1],
+      sevenths: fields[2],
+      code: fields[3],
+      billable: fields[4] === '1',
+      layers: fields[5].split(PHRASES),
+      aliases: readAliases(fields[6]),
+    });
+  }
+  byId.forEach((entry) => {
+    entry.parent = byId.get(entry.parent);
+    entry.sevenths = byId.get(entry.sevenths)?.aliases;
+  });
+  return [...byId.values()].filter((entry) => entry.code !== '');
+}

@@ -1,0 +1,9 @@
+const ENDINGS = [
+  'ational|ation|ating|ative|atory|ated|ate|ion|ing|ive|ed',
+  'ence|ency|ent|ance|ancy|ant|ism|ity|ness',
+  'ical|ial|eal|al|ic|ious|eous|ous|ary|ar|ian|ium|um|us|ia|is|a|e|i|y',
+];
+const ENDING = new RegExp(`^([a-z]{4,}?)(?:${ENDINGS.join('|')})$`);
+
+/** What a word shares with its other parts of speech: diabetes and diabetic, esophagus and esophageal. */
+export const rootOf = (word) => word.replace(ENDING, '$1');

@@ -1,0 +1,106 @@
+import {writeBody} from './Entries.js';
+import {visitTabularCodes} from './IndexSource.js';
+import {createWordCollector} from './IndexWords.js';
+import {ROLE} from './Phrases.js';
+import {remembered} from './Remembered.js';
+import {LIGHT_WORDS} from './WordKinds.js';
+
+export const SEARCH_TABLES = ['search_entry', 'search_text', 'search_word'];
+
+const lengthOf = (phrase) =>
+  phrase.filter(({role, word}) => (role === ROLE.plain || role === ROLE.added) && !LIGHT_WORDS.has(word)).length;
+
+function addRoots(roots, {title, aliases}) {
+  const add = ({root}) => roots.add(root);
+  title.forEach(add);
+  aliases.forEach(([, phrase]) => phrase.forEach(add));
+  return roots;
+}
+
+const ownRoots = (entry) => addRoots(new Set(entry.sevenths?.roots), entry);
+
+function lineageRoots(entry) {
+  const roots = ownRoots(entry);
+  for (let ancestor = entry.parent; ancestor; ancestor = ancestor.parent) {
+    addRoots(roots, ancestor);
+  }
+  return roots;
+}
+
+function titleLayers(entry) {
+  const layers = [];
+  let rest = entry.title;
+  for (let ancestor = entry.parent; ancestor; ancestor = ancestor.parent) {
+    const inherited = ancestor.title.map(({root}) => root);
+    layers.push(rest.filter(({root}) => !inherited.includes(root)));
+    rest = rest.filter(({root}) => inherited.includes(root));
+  }
+  return [...layers, rest];
+}
+
+async function collectEntries(staging, collector) {
+  const readAliases = (pairs) => pairs.map(([label, text]) => [label, collector.readPhrase(text)]);
+  const seventhSets = [];
+  const seventhSet = remembered((lines) => {
+    const set = {code: '', title: [], aliases: readAliases(lines.split('\n').map((line) => [line[0], line.slice(1)]))};
+    set.roots = addRoots(new Set(), set);
+    seventhSets.push(set);
+    return set;
+  });
+  const byPosition = new Map();
+  const byLength = [];
+
+  await visitTabularCodes(staging, (row) => {
+    const entry = {
+      id: 0,
+      code: row.code,
+      billable: row.billable,
+      parent: byPosition.get(row.parentPosition),
+      title: collector.readPhrase(row.title),
+      aliases: readAliases(row.terms),
+      sevenths: row.sevenths ? seventhSet(row.sevenths) : undefined,
+    };
+    byPosition.set(row.position, entry);
+    collector.countUses(ownRoots(entry));
+    const length = Math.min(lengthOf(entry.title), ...entry.aliases.map(([, phrase]) => lengthOf(phrase)));
+    byLength[length] = byLength[length] ?? [];
+    byLength[length].push(entry);
+  });
+  return {codes: byLength.flat(), seventhSets};
+}
+
+function* mapped(items, change) {
+  for (const item of items) {
+    yield change(item);
+  }
+}
+
+/** Fills SEARCH_TABLES from the code tables that have just been staged. */
+export async function fillSearchTables(staging) {
+  const collector = createWordCollector();
+  const {codes, seventhSets} = await collectEntries(staging, collector);
+  const entries = codes.concat(seventhSets);
+  entries.forEach((entry, index) => {
+    entry.id = index + 1;
+  });
+
+  const written = (phrase) => phrase.map(collector.tokenOf).join(' ');
+  const entryRow = (entry) => [
+    entry.id,
+    entry.parent?.id ?? 0,
+    entry.sevenths?.id ?? 0,
+    entry.code,
+    writeBody({
+      billable: entry.billable,
+      layers: titleLayers(entry).map(written),
+      aliases: entry.aliases.map(([label, phrase]) => [label, written(phrase)]),
+    }),
+  ];
+  const textRow = (entry) => [entry.id, [...lineageRoots(entry)].join(' ')];
+  await staging.insert('search_entry', ['id', 'parent_id', 'sevenths_id', 'code', 'body'], mapped(entries, entryRow));
+  await staging.insert('search_text', ['docid', 'roots'], mapped(codes, textRow));
+  await staging.insert('search_word', ['word', 'spelling', 'uses', 'letters'], collector.vocabularyRows());
+  // Each step left a segment of its own, and a query would have to read them all.
+  const text = staging.twinOf('search_text');
+  await staging.run(`INSERT INTO ${text} (${text}) VALUES ('optimize')`);
+}

@@ -1,0 +1,55 @@
+const setOf = (words) => new Set(words.split(' '));
+
+/** Words that only join others, and are neither indexed nor searched. */
+export const JOINING_WORDS = setOf(
+  'of the in and or to due by for on at as an from into is with without not no except than',
+);
+
+/** Words that negate those that follow them. */
+export const NEGATIONS = setOf('without not no except than');
+
+/** Words that leave a detail open. A code that has them is the plain one of its family. */
+export const OPEN_WORDS = setOf('unspecified uncomplicated');
+
+/** Words that tell little, so that a code is found without them and they are not reported as left out. */
+export const LIGHT_WORDS = setOf(
+  'unspecified other specified elsewhere classified otherwise a disease disorder syndrome condition type encounter',
+);
+
+/** Words that put a condition in a setting of its own. Unless they are typed, the general code is meant. */
+export const SETTING_WORDS = setOf(
+  'history family screening newborn neonatal perinatal congenital fetal pregnancy childbirth puerperium puerperal ' +
+    'postpartum maternal obstetric gestational abortion labor postprocedural intraoperative sequela elsewhere',
+);
+
+// The words of a row exclude each other.
+const RIVALS = [
+  'left right bilateral',
+  'unilateral bilateral',
+  'acute chronic',
+  'upper lower',
+  'open closed',
+  'benign malignant',
+  'male female',
+  'congenital acquired',
+  'personal family',
+  'anterior posterior',
+  'medial lateral',
+  'proximal distal',
+  'mild moderate severe',
+  'first second third fourth fifth',
+  'initial subsequent sequela',
+].map(setOf);
+
+const SIDE_AND_TIME = setOf('left right bilateral unilateral acute chronic initial subsequent stage');
+
+export const isNumber = (word) => word[0] <= '9';
+
+/** Whether a code can leave the word unsaid and still be the right one. */
+export const isQualifier = (word) => SIDE_AND_TIME.has(word) || isNumber(word);
+
+/** The words that contradict `word`, other numbers aside. */
+export const rivalsOf = (word) => [
+  ...RIVALS.flatMap((row) => (row.has(word) ? [...row].filter((rival) => rival !== word) : [])),
+  word.startsWith('non') ? word.slice(3) : `non${word}`,
+];
