@@ -1,0 +1,3 @@
+<resources>
+    <color name="teal">#147a7a</color>
+</resources>
