@@ -12,11 +12,11 @@ export const replaceLexicon = (db, checksum, fill) =>
   replaceTables(db, ['lexicon'], {fill, finish: (tx) => writeSetting(tx, LEXICON_CHECKSUM, checksum)});
 
 /** What a database holds, small enough to compile into the app and compare at each launch. */
-export async function describeContents(reader) {
-  const installed = Object.values(await readInstalled(reader));
+export async function describeContents(reader, schema = 'main') {
+  const installed = Object.values(await readInstalled(reader, schema));
   return {
     datasets: installed.map(({kind, version, recordCount, checksum}) => ({kind, version, recordCount, checksum})),
-    lexiconChecksum: await readSetting(reader, LEXICON_CHECKSUM),
+    lexiconChecksum: await readSetting(reader, LEXICON_CHECKSUM, schema),
   };
 }
 
@@ -45,30 +45,41 @@ const copyFromBundled = (db, tables) => async (staging) => {
   }
 };
 
+function updatesIn(offered, held) {
+  const heldVersion = (kind) => held.datasets.find((meta) => meta.kind === kind)?.version;
+  return {
+    datasets: offered.datasets.filter(({kind, version}) => isNewerVersion(version, heldVersion(kind))),
+    lexicon: offered.lexiconChecksum !== held.lexiconChecksum,
+  };
+}
+
+async function copyUpdates(db, now) {
+  const offered = await describeContents(db, 'bundled');
+  const updates = updatesIn(offered, await describeContents(db));
+  for (const meta of updates.datasets) {
+    await replaceKind(db, meta, {fill: copyFromBundled(db, kinds[meta.kind].tables), now});
+  }
+  if (updates.lexicon) {
+    await replaceLexicon(db, offered.lexiconChecksum, copyFromBundled(db, ['lexicon']));
+  }
+}
+
 /**
  * After an app update, takes each kind that the bundled database holds in a newer version, and no user row.
- * `bundled` is that file's describeContents; `withBundledFile(work)` lends a path that SQLite can attach.
- * Resolves to whether anything changed.
+ * `contents` is that file's describeContents, which spares an ordinary launch from opening it.
+ * `withBundledFile(work)` lends a path to it that SQLite can attach.
  */
-export async function adoptBundledData(db, {bundled, withBundledFile, now}) {
-  const installed = await readInstalled(db);
-  const newer = bundled.datasets.filter(({kind, version}) => isNewerVersion(version, installed[kind]?.version));
-  const lexiconChanged = bundled.lexiconChecksum !== (await readSetting(db, LEXICON_CHECKSUM));
-  if (newer.length === 0 && !lexiconChanged) {
-    return false;
+export async function adoptBundledData(db, {contents, withBundledFile, now}) {
+  const expected = updatesIn(contents, await describeContents(db));
+  if (expected.datasets.length === 0 && !expected.lexicon) {
+    return;
   }
   await withBundledFile(async (path) => {
     await db.query('ATTACH DATABASE ? AS bundled', [path]);
     try {
-      for (const meta of newer) {
-        await replaceKind(db, meta, {fill: copyFromBundled(db, kinds[meta.kind].tables), now});
-      }
-      if (lexiconChanged) {
-        await replaceLexicon(db, bundled.lexiconChecksum, copyFromBundled(db, ['lexicon']));
-      }
+      await copyUpdates(db, now);
     } finally {
       await db.query('DETACH DATABASE bundled');
     }
   });
-  return true;
 }

@@ -3,9 +3,10 @@ import {kinds, validateDataset} from './Kinds.js';
 import {isNewerVersion} from './Version.js';
 
 /** Resolves to each installed kind's DatasetMeta, by kind. */
-export async function readInstalled(reader) {
+export async function readInstalled(reader, schema = 'main') {
   const rows = await reader.query(
-    'SELECT kind, version, installed_at AS installedAt, record_count AS recordCount, checksum FROM dataset_meta',
+    `SELECT kind, version, installed_at AS installedAt, record_count AS recordCount, checksum
+     FROM ${schema}.dataset_meta`,
   );
   return Object.fromEntries(rows.map((row) => [row.kind, row]));
 }
