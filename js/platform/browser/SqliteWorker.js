@@ -1,0 +1,40 @@
+import initSqlJs from 'sql.js/dist/sql-wasm.js';
+import wasmUrl from 'sql.js/dist/sql-wasm.wasm';
+import bundledUrl from '../../../build/database/bundled.sqlite';
+import {openShelf} from './Shelf.js';
+import {createShelvedSqlite} from './ShelvedSqlite.js';
+import {createTabSession} from './TabSession.js';
+
+async function fetchBundled() {
+  // The shelf keeps it; a second copy in the HTTP cache would only slow the first launch.
+  const response = await fetch(bundledUrl, {cache: 'no-store'});
+  if (!response.ok) {
+    throw new Error(`The code set could not be loaded (HTTP ${response.status})`);
+  }
+  return new Uint8Array(await response.arrayBuffer());
+}
+
+async function startSession() {
+  if (!navigator.locks) {
+    throw new Error('The browser keeps data safely only for pages served over HTTPS or from localhost');
+  }
+  const [SQL, shelf] = await Promise.all([initSqlJs({locateFile: () => wasmUrl}), openShelf()]);
+  const otherTabs = new BroadcastChannel('medical-coding-study');
+  otherTabs.onmessage = () => postMessage({outsideWrite: true});
+  return createTabSession(createShelvedSqlite(SQL, shelf, fetchBundled), {
+    openBundled: async () => new SQL.Database(await fetchBundled()),
+    onWritten: () => otherTabs.postMessage('written'),
+  });
+}
+
+const session = startSession();
+
+addEventListener('message', async ({data: {id, method, args}}) => {
+  try {
+    postMessage({id, result: await (await session)[method](...args)});
+  } catch (error) {
+    // A full quota says so only in its name, and sql.js throws some bare strings.
+    const name = error instanceof DOMException ? `${error.name}: ` : '';
+    postMessage({id, failure: name + (error.message ?? error)});
+  }
+});
