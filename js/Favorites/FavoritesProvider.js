@@ -1,0 +1,3 @@
+export function FavoritesProvider({children}) {
+  return children;
+}

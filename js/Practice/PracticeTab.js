@@ -1,0 +1,3 @@
+export function PracticeTab() {
+  return null;
+}

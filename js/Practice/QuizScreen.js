@@ -1,0 +1,5 @@
+import {Page} from '../controls/Page.js';
+
+export function QuizScreen() {
+  return <Page testID="quiz-screen" title="Quiz" />;
+}

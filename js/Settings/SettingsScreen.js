@@ -1,0 +1,5 @@
+import {Page} from '../controls/Page.js';
+
+export function SettingsScreen() {
+  return <Page testID="settings-screen" title="Settings" />;
+}

@@ -1,0 +1,3 @@
+export function UpdatesProvider({children}) {
+  return children;
+}

@@ -1,0 +1,28 @@
+import {KeyboardAvoidingView, StatusBar, StyleSheet} from 'react-native';
+import {GestureHandlerRootView} from 'react-native-gesture-handler';
+import {MenuProvider} from 'react-native-popup-menu';
+import {initialWindowMetrics, SafeAreaProvider, SafeAreaView} from 'react-native-safe-area-context';
+import {colors} from '../controls/Theme.js';
+
+// The tab bar's colour runs to the bottom edge, so it and each page keep clear of the home bar themselves.
+const SAFE_EDGES = ['top', 'left', 'right'];
+
+/** Keeps every screen clear of the status bar, notches and the keyboard. */
+export function Frame({children}) {
+  return (
+    <GestureHandlerRootView style={styles.fill}>
+      <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+        <StatusBar barStyle="dark-content" />
+        <MenuProvider>
+          <KeyboardAvoidingView behavior="padding" style={styles.fill}>
+            <SafeAreaView edges={SAFE_EDGES} style={styles.fill}>
+              {children}
+            </SafeAreaView>
+          </KeyboardAvoidingView>
+        </MenuProvider>
+      </SafeAreaProvider>
+    </GestureHandlerRootView>
+  );
+}
+
+const styles = StyleSheet.create({fill: {flex: 1, backgroundColor: colors.page}});

@@ -1,0 +1,35 @@
+import {NavigationContainer} from '@react-navigation/native';
+import {createStackNavigator} from '@react-navigation/stack';
+import {CodeDetailScreen} from '../CodeDetail/CodeDetailScreen.js';
+import {CodeRangeScreen} from '../CodeDetail/CodeRangeScreen.js';
+import {colors} from '../controls/Theme.js';
+import {FavoritesScreen} from '../Favorites/FavoritesScreen.js';
+import {QuizScreen} from '../Practice/QuizScreen.js';
+import {ResultScreen} from '../Practice/ResultScreen.js';
+import {SectionPickerScreen} from '../Practice/SectionPickerScreen.js';
+import {SettingsScreen} from '../Settings/SettingsScreen.js';
+import {LessonScreen} from '../Study/LessonScreen.js';
+import {HomeScreen} from './HomeScreen.js';
+
+const Stack = createStackNavigator();
+
+// Without the flex, a card in the browser grows instead of scrolling.
+const SCREEN_OPTIONS = {headerShown: false, cardStyle: {flex: 1, backgroundColor: colors.page}};
+
+export function Routes() {
+  return (
+    <NavigationContainer documentTitle={{enabled: false}}>
+      <Stack.Navigator screenOptions={SCREEN_OPTIONS}>
+        <Stack.Screen name="home" component={HomeScreen} />
+        <Stack.Screen name="codeDetail" component={CodeDetailScreen} />
+        <Stack.Screen name="codeRange" component={CodeRangeScreen} />
+        <Stack.Screen name="favorites" component={FavoritesScreen} />
+        <Stack.Screen name="lesson" component={LessonScreen} />
+        <Stack.Screen name="sectionPicker" component={SectionPickerScreen} />
+        <Stack.Screen name="quiz" component={QuizScreen} />
+        <Stack.Screen name="result" component={ResultScreen} />
+        <Stack.Screen name="settings" component={SettingsScreen} />
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+}

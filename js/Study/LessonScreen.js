@@ -1,0 +1,5 @@
+import {Page} from '../controls/Page.js';
+
+export function LessonScreen() {
+  return <Page testID="lesson-screen" title="Lesson" />;
+}

@@ -1,0 +1,3 @@
+export function StudyTab() {
+  return null;
+}

@@ -1,0 +1,33 @@
+import {StyleSheet, Text} from 'react-native';
+import {codeFonts, colors, textSize} from './Theme.js';
+
+// Bars have no room to grow as far as a page's text can.
+const MAX_SCALES = {title: 1.4, tab: 1.25, figure: 1.4};
+
+/**
+ * `variant`: body, small, heading, title, figure, code or tab. `tone`: a name from the theme's colors.
+ * Inside it, use a bare Text, which inherits both.
+ */
+export function AppText({variant = 'body', tone = 'text', bold, centered, style, ...props}) {
+  return (
+    <Text
+      maxFontSizeMultiplier={MAX_SCALES[variant]}
+      style={[styles[variant], tones[tone], bold && styles.bold, centered && styles.centered, style]}
+      {...props}
+    />
+  );
+}
+
+const tones = StyleSheet.create(Object.fromEntries(Object.entries(colors).map(([name, color]) => [name, {color}])));
+
+const styles = StyleSheet.create({
+  body: textSize(16),
+  small: textSize(14),
+  heading: {...textSize(18), fontWeight: '600'},
+  title: {...textSize(20, MAX_SCALES.title), fontWeight: '600'},
+  figure: {...textSize(32, MAX_SCALES.figure), fontFamily: codeFonts.bold},
+  code: {...textSize(18), fontFamily: codeFonts.bold},
+  tab: textSize(13, MAX_SCALES.tab),
+  bold: {fontWeight: '600'},
+  centered: {textAlign: 'center'},
+});

@@ -1,0 +1,25 @@
+import {useNavigation} from '@react-navigation/native';
+import {StyleSheet, Text} from 'react-native';
+import {splitAtCodes} from '../codes/CodeMentions.js';
+import {codeFonts, colors} from './Theme.js';
+
+/** `text`, with each code and range as a link. Goes inside an AppText. */
+export function CodeLinks({text}) {
+  const navigation = useNavigation();
+  const open = ({code, lastCode}) =>
+    lastCode ? navigation.push('codeRange', {code, lastCode}) : navigation.push('codeDetail', {code});
+
+  return splitAtCodes(text).map((part, index) =>
+    part.code ? (
+      <Text key={index} testID={`link-${part.code}`} role="link" style={styles.link} onPress={() => open(part)}>
+        {part.text}
+      </Text>
+    ) : (
+      part.text
+    ),
+  );
+}
+
+const styles = StyleSheet.create({
+  link: {color: colors.accent, fontFamily: codeFonts.bold, fontWeight: 'normal', textDecorationLine: 'underline'},
+});

@@ -1,0 +1,26 @@
+import {Pressable, StyleSheet} from 'react-native';
+import {Icon} from './Icon.js';
+import {colors, TOUCH_TARGET} from './Theme.js';
+
+export function IconButton({icon, label, tone, filled, disabled, ...props}) {
+  return (
+    <Pressable
+      role="button"
+      aria-label={label}
+      disabled={disabled}
+      style={({pressed}) => [styles.button, pressed && styles.pressed]}
+      {...props}>
+      <Icon name={icon} tone={disabled ? 'divider' : tone} filled={filled} />
+    </Pressable>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: {
+    width: TOUCH_TARGET,
+    height: TOUCH_TARGET,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+  pressed: {backgroundColor: colors.chosenFill, borderRadius: TOUCH_TARGET / 4},
+});

@@ -1,0 +1,40 @@
+import {Pressable, StyleSheet, View} from 'react-native';
+import {Icon} from './Icon.js';
+import {colors, space, TOUCH_TARGET} from './Theme.js';
+
+/** A row that opens something. An `accessory` is a control of its own beside it, in place of the arrow. */
+export function ListRow({leading, accessory, children, ...props}) {
+  return (
+    <View style={styles.row}>
+      <Pressable role="button" style={({pressed}) => [styles.target, pressed && styles.pressed]} {...props}>
+        {leading}
+        <View style={styles.body}>{children}</View>
+        {accessory ? null : <Icon name="forward" tone="inputOutline" size={18} />}
+      </Pressable>
+      {accessory}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingRight: space.xs,
+    borderBottomWidth: StyleSheet.hairlineWidth,
+    borderColor: colors.divider,
+    backgroundColor: colors.page,
+  },
+  target: {
+    flex: 1,
+    minHeight: TOUCH_TARGET,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.m,
+    paddingVertical: space.m,
+    paddingLeft: space.l,
+    paddingRight: space.s,
+  },
+  pressed: {backgroundColor: colors.sectionFill},
+  body: {flex: 1, gap: 2},
+});

@@ -1,0 +1,26 @@
+import {ActivityIndicator, StyleSheet} from 'react-native';
+import {EmptyState} from './EmptyState.js';
+import {PillButton} from './PillButton.js';
+import {colors, space} from './Theme.js';
+import {commonWording} from './wording/CommonWording.js';
+
+/** Shows what `useStored` gave: its failure, a spinner, or `children(data)`. */
+export function Loaded({stored: {data, error, reload}, children}) {
+  if (error) {
+    return (
+      <EmptyState
+        testID="load-failed"
+        icon="warning"
+        title={commonWording.loadFailed}
+        hint={commonWording.cause(error)}>
+        <PillButton testID="load-retry" label={commonWording.tryAgain} onPress={reload} />
+      </EmptyState>
+    );
+  }
+  if (data === undefined) {
+    return <ActivityIndicator aria-label={commonWording.loading} color={colors.accent} style={styles.spinner} />;
+  }
+  return children(data);
+}
+
+const styles = StyleSheet.create({spinner: {padding: space.xl}});

@@ -1,0 +1,33 @@
+import {Pressable, StyleSheet, View} from 'react-native';
+import {colors, OUTLINE_WIDTH, pressedLook, radii, space, TOUCH_TARGET} from './Theme.js';
+
+/** A choice, or a card that leads somewhere. With `role` radio or checkbox, `chosen` is its state. */
+export function Tile({role = 'button', chosen, leading, trailing, children, style, ...props}) {
+  return (
+    <Pressable
+      role={role}
+      aria-checked={chosen}
+      style={({pressed}) => [styles.tile, chosen && styles.chosen, pressed && pressedLook, style]}
+      {...props}>
+      {leading}
+      <View style={styles.body}>{children}</View>
+      {trailing}
+    </Pressable>
+  );
+}
+
+const styles = StyleSheet.create({
+  tile: {
+    minHeight: TOUCH_TARGET,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.m,
+    padding: space.m,
+    borderRadius: radii.tile,
+    borderWidth: OUTLINE_WIDTH,
+    borderColor: colors.divider,
+    backgroundColor: colors.page,
+  },
+  chosen: {borderColor: colors.chosenOutline, backgroundColor: colors.chosenFill},
+  body: {flex: 1},
+});

@@ -1,0 +1,29 @@
+const STEP_POINTS = 12;
+const FRAME_MS = 16;
+
+const wait = (ms) => new Promise((resolve) => setTimeout(resolve, ms));
+
+/** Puts a finger on the middle of `locator`, by real touch events. It can then `move(dx, dy)`, `hold(ms)` and `lift()`. */
+export async function touchDown(locator) {
+  const page = locator.page();
+  await locator.scrollIntoViewIfNeeded();
+  const box = await locator.boundingBox();
+  const point = {x: box.x + box.width / 2, y: box.y + box.height / 2};
+  const session = await page.context().newCDPSession(page);
+  const send = (type, touchPoints) => session.send('Input.dispatchTouchEvent', {type, touchPoints});
+
+  await send('touchStart', [point]);
+  return {
+    hold: wait,
+    lift: () => send('touchEnd', []),
+    async move(dx, dy) {
+      const steps = Math.ceil(Math.hypot(dx, dy) / STEP_POINTS);
+      for (let step = 0; step < steps; step++) {
+        point.x += dx / steps;
+        point.y += dy / steps;
+        await send('touchMove', [point]);
+        await wait(FRAME_MS);
+      }
+    },
+  };
+}

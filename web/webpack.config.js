@@ -1,0 +1,59 @@
+import HtmlWebpackPlugin from 'html-webpack-plugin';
+import TerserPlugin from 'terser-webpack-plugin';
+import webpack from 'webpack';
+import {ensureBundledDatabase} from '../scripts/support/BundledDatabase.js';
+import {inProject} from '../scripts/support/Paths.js';
+
+// These ship JSX or worklets, which only Babel turns into what a browser runs.
+const NEEDS_BABEL =
+  /node_modules[\\/]react-native-(reanimated|worklets|gesture-handler|draggable-flatlist|markdown-display|fit-image)[\\/]|@react-native[\\/]assets-registry/;
+
+export default async function configure(_env, {mode}) {
+  await ensureBundledDatabase();
+  const isDevelopment = mode === 'development';
+  return {
+    mode,
+    entry: inProject('index.web.js'),
+    devtool: isDevelopment && 'cheap-module-source-map',
+    cache: {type: 'filesystem', buildDependencies: {config: [inProject('web/webpack.config.js')]}},
+    // Relative addresses let the build be served from any folder.
+    output: {
+      path: inProject('dist'),
+      publicPath: '',
+      filename: '[name].[contenthash].js',
+      assetModuleFilename: '[name].[contenthash][ext]',
+      clean: true,
+    },
+    resolve: {extensions: ['.web.js', '.js', '.json'], alias: {'react-native$': 'react-native-web'}},
+    module: {
+      // Its loader for Node would pull in Node's own modules.
+      noParse: /sql-wasm\.js$/,
+      rules: [
+        {test: /\.js$/, type: 'javascript/auto', resolve: {fullySpecified: false}},
+        {
+          test: /\.js$/,
+          include: [inProject('js'), NEEDS_BABEL],
+          loader: 'babel-loader',
+          options: {
+            envName: mode,
+            presets: [
+              ['module:@react-native/babel-preset', {disableImportExportTransform: true, enableBabelRuntime: false}],
+            ],
+          },
+        },
+        {test: /\.(sqlite|wasm|ttf|svg|png)$/, type: 'asset/resource'},
+      ],
+    },
+    plugins: [
+      new webpack.NormalModuleReplacementPlugin(
+        /^\.\/exports\/BackHandler$/,
+        inProject('js/platform/browser/QuietBackHandler.js'),
+      ),
+      new HtmlWebpackPlugin({template: inProject('web/index.html')}),
+      new webpack.DefinePlugin({__DEV__: isDevelopment, global: 'globalThis', 'process.env.JEST_WORKER_ID': undefined}),
+    ],
+    optimization: {minimizer: [new TerserPlugin({minify: TerserPlugin.esbuildMinify})]},
+    performance: false,
+    stats: 'errors-warnings',
+  };
+}
