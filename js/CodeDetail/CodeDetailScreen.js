@@ -1,5 +1,59 @@
+import {useCallback} from 'react';
+import {readCodeDetail} from '../codes/CodeDetail.js';
+import {nearestFamily} from '../codes/CodeFamily.js';
+import {dotted} from '../codes/CodeText.js';
+import {Loaded} from '../controls/Loaded.js';
 import {Page} from '../controls/Page.js';
+import {PageScroll} from '../controls/PageScroll.js';
+import {useStored} from '../controls/UseStored.js';
+import {Breadcrumbs} from './Breadcrumbs.js';
+import {ChildCodes} from './ChildCodes.js';
+import {CodePath} from './CodePath.js';
+import {CodeSummary} from './CodeSummary.js';
+import {GoverningNotes} from './GoverningNotes.js';
+import {InCodeFont} from './InCodeFont.js';
+import {MissingCode, NearestCodes} from './MissingCode.js';
+import {OtherSevenths} from './OtherSevenths.js';
+import {ReleaseLine, ReleaseWarning} from './Release.js';
 
-export function CodeDetailScreen() {
-  return <Page testID="code-detail-screen" title="CodeDetail" />;
+async function readPage(db, code) {
+  const detail = await readCodeDetail(db, code);
+  return {detail, nearest: detail ? null : await db.read((reader) => nearestFamily(reader, code))};
+}
+
+export function CodeDetailScreen({route}) {
+  const {code} = route.params;
+  const load = useCallback((db) => readPage(db, code), [code]);
+  const stored = useStored(load, ['datasets']);
+
+  return (
+    <Page testID="code-detail-screen" title={<InCodeFont text={dotted(code)} />}>
+      <Loaded stored={stored}>
+        {({detail, nearest}) => (
+          <PageScroll>
+            {detail ? (
+              <>
+                <Breadcrumbs levels={detail.levels} />
+                <ReleaseWarning release={detail} />
+                <CodeSummary detail={detail} />
+              </>
+            ) : (
+              <MissingCode code={code} />
+            )}
+            {detail ? (
+              <>
+                <ChildCodes detail={detail} />
+                <OtherSevenths detail={detail} />
+                <GoverningNotes levels={detail.levels} />
+                <CodePath levels={detail.levels} />
+                <ReleaseLine release={detail} />
+              </>
+            ) : (
+              <NearestCodes rows={nearest} />
+            )}
+          </PageScroll>
+        )}
+      </Loaded>
+    </Page>
+  );
 }

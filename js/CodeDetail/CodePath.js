@@ -1,0 +1,42 @@
+import {useNavigation} from '@react-navigation/native';
+import {AppText} from '../controls/AppText.js';
+import {ListRow} from '../controls/ListRow.js';
+import {codeDetailWording as wording} from '../controls/wording/CodeDetailWording.js';
+import {InCodeFont} from './InCodeFont.js';
+import {routeOfLevel} from './LevelRoute.js';
+import {Rows, Section} from './Section.js';
+
+function labelOf({level, name, from}, isNearest) {
+  if (level !== 'code') {
+    return level === 'block' ? wording.levels.block : from;
+  }
+  if (isNearest) {
+    return wording.levels.parent;
+  }
+  return name.length === 3 ? wording.levels.category : wording.levels.subcategory;
+}
+
+/** The code's chapter, blocks and ancestors, widest first. */
+export function CodePath({levels: [, ...above]}) {
+  const navigation = useNavigation();
+  return (
+    <Section testID="detail-path" title={wording.path}>
+      <Rows>
+        {[...above].reverse().map((level) => (
+          <ListRow
+            key={level.level + level.name}
+            testID={`path-${level.level}-${level.name}`}
+            onPress={() => navigation.push(...routeOfLevel(level))}>
+            <AppText variant="small" tone="secondary">
+              {labelOf(level, level === above[0])}
+            </AppText>
+            <AppText>
+              {level.level === 'code' ? <InCodeFont text={`${level.from} `} /> : null}
+              {level.title}
+            </AppText>
+          </ListRow>
+        ))}
+      </Rows>
+    </Section>
+  );
+}
