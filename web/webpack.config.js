@@ -3,14 +3,16 @@ import TerserPlugin from 'terser-webpack-plugin';
 import webpack from 'webpack';
 import {ensureBundledDatabase} from '../scripts/support/BundledDatabase.js';
 import {inProject} from '../scripts/support/Paths.js';
+import {readServerAddress} from '../scripts/support/ServerAddress.js';
 
 // These ship JSX or worklets, which only Babel turns into what a browser runs.
 const NEEDS_BABEL =
   /node_modules[\\/]react-native-(reanimated|worklets|gesture-handler|draggable-flatlist|markdown-display|fit-image)[\\/]|@react-native[\\/]assets-registry/;
 
-export default async function configure(_env, {mode}) {
-  await ensureBundledDatabase();
+export default async function configure({serverAddress = process.env.DATASET_SERVER_URL}, {mode}) {
   const isDevelopment = mode === 'development';
+  const address = readServerAddress(serverAddress, {isRelease: !isDevelopment, isBrowser: true});
+  await ensureBundledDatabase();
   return {
     mode,
     entry: inProject('index.web.js'),
@@ -50,7 +52,12 @@ export default async function configure(_env, {mode}) {
         inProject('js/platform/browser/QuietBackHandler.js'),
       ),
       new HtmlWebpackPlugin({template: inProject('web/index.html')}),
-      new webpack.DefinePlugin({__DEV__: isDevelopment, global: 'globalThis', 'process.env.JEST_WORKER_ID': undefined}),
+      new webpack.DefinePlugin({
+        __DEV__: isDevelopment,
+        global: 'globalThis',
+        'process.env.JEST_WORKER_ID': undefined,
+        'process.env.DATASET_SERVER_URL': JSON.stringify(address),
+      }),
     ],
     optimization: {minimizer: [new TerserPlugin({minify: TerserPlugin.esbuildMinify})]},
     performance: false,

@@ -3,14 +3,20 @@ import {once} from 'node:events';
 import fs from 'node:fs';
 import http from 'node:http';
 import sirv from 'sirv';
+import {MANIFEST_PATH} from '../../js/datasets/refresh/Protocol.js';
 import {inProject} from './Paths.js';
 
-export const buildWeb = () => execFileSync('npm', ['run', '--silent', 'build:web'], {stdio: 'inherit'});
+/** Builds the app so that it asks its own host for updates. */
+export const buildWeb = () =>
+  execFileSync('npm', ['run', '--silent', 'build:web'], {
+    stdio: 'inherit',
+    env: {...process.env, DATASET_SERVER_URL: '/'},
+  });
 
 /**
  * Serves the production web build on loopback, for tests and benchmarks.
  * `database` is a file to install in place of the bundled one; `intercept(request, response)` may answer first,
- * and returns true if it does.
+ * and returns true if it does. Unless it answers for the manifest, no update is on offer.
  */
 export async function serveWeb({database, intercept} = {}) {
   const files = sirv(inProject('dist'), {etag: true});
@@ -18,7 +24,9 @@ export async function serveWeb({database, intercept} = {}) {
     if (intercept?.(request, response)) {
       return;
     }
-    if (database && request.url.endsWith('.sqlite')) {
+    if (request.url === MANIFEST_PATH) {
+      response.setHeader('content-type', 'application/json').end('[]');
+    } else if (database && request.url.endsWith('.sqlite')) {
       fs.createReadStream(database).pipe(response);
     } else {
       files(request, response);

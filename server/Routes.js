@@ -1,0 +1,85 @@
+import zlib from 'node:zlib';
+import Fastify from 'fastify';
+import {LENGTH_HEADER, MANIFEST_PATH} from '../js/datasets/refresh/Protocol.js';
+
+const IDLE_CONNECTION_MS = 60000;
+
+const urlOf = ({kind, version, checksum}) => `/datasets/${kind}/${version}/${checksum}`;
+
+function manifestEntry(release) {
+  const {kind, version, recordCount, checksum, sizeBytes} = release;
+  return {kind, version, recordCount, checksum, sizeBytes, url: urlOf(release)};
+}
+
+const acceptsGzip = (header = '') => /\bgzip\b(?!\s*;\s*q=0(\.0*)?\s*(,|$))/i.test(header);
+
+// A release never changes, so every download of it can be sent from one buffer.
+function shareReleases(catalog) {
+  const loads = new Map();
+  return async (checksum) => {
+    if (!loads.has(checksum)) {
+      loads.set(checksum, catalog.find(checksum));
+    }
+    let release;
+    try {
+      release = await loads.get(checksum);
+      return release;
+    } finally {
+      if (!release) {
+        loads.delete(checksum);
+      }
+    }
+  };
+}
+
+function sendRelease(release, {headers}, reply) {
+  // Weak, because it names the body whether or not it is compressed.
+  const tag = `"${release.checksum}"`;
+  reply.headers({etag: `W/${tag}`, 'cache-control': 'public, max-age=31536000, immutable', vary: 'accept-encoding'});
+  if (headers['if-none-match']?.includes(tag)) {
+    return reply.code(304).send();
+  }
+  reply.type('application/json; charset=utf-8').header(LENGTH_HEADER, release.bodyBytes);
+  return acceptsGzip(headers['accept-encoding'])
+    ? reply.header('content-encoding', 'gzip').send(release.compressed)
+    : reply.header('content-length', release.bodyBytes).send(zlib.createGunzip().end(release.compressed));
+}
+
+/** The HTTP API. Everything in it is public, and nothing writes. */
+export function createRoutes(catalog, {logger = {level: 'warn'}} = {}) {
+  const app = Fastify({logger, connectionTimeout: IDLE_CONNECTION_MS, forceCloseConnections: true});
+  const findRelease = shareReleases(catalog);
+
+  app.addHook('onRequest', async (_request, reply) => {
+    reply.headers({
+      'access-control-allow-origin': '*',
+      'access-control-expose-headers': LENGTH_HEADER,
+      'cache-control': 'no-store',
+      'x-content-type-options': 'nosniff',
+    });
+  });
+
+  app.setErrorHandler((error, request, reply) => {
+    if (error.statusCode < 500) {
+      return reply.send(error);
+    }
+    // A database's message can name its host or its files.
+    request.log.error(error);
+    return reply.code(500).send({error: 'Internal Server Error'});
+  });
+
+  app.get('/health', async () => {
+    await catalog.latest();
+    return {status: 'ok'};
+  });
+
+  app.get(MANIFEST_PATH, async () => (await catalog.latest()).map(manifestEntry));
+
+  app.get('/datasets/:kind/:version/:checksum(^[0-9a-f]{64}$)', async (request, reply) => {
+    const release = await findRelease(request.params.checksum);
+    const isPublished = release && urlOf(release) === urlOf(request.params);
+    return isPublished ? sendRelease(release, request, reply) : reply.callNotFound();
+  });
+
+  return app;
+}

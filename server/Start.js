@@ -1,0 +1,13 @@
+import {MANIFEST_PATH} from '../js/datasets/refresh/Protocol.js';
+import {runCommand} from '../scripts/support/Command.js';
+import {interrupted} from '../scripts/support/Interrupt.js';
+import {startServer} from './Server.js';
+import {readSettings} from './Settings.js';
+
+runCommand(async () => {
+  const server = await startServer(readSettings(process.env));
+  const stop = interrupted();
+  console.log(`Serving datasets at ${server.url}${MANIFEST_PATH}`);
+  await stop;
+  await server.close();
+});
