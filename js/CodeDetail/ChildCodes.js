@@ -10,7 +10,7 @@ export function ChildCodes({detail: {code, children}}) {
     return null;
   }
   return (
-    <Section testID="detail-children" title={wording.children}>
+    <Section testID="detail-children" title={children[0].seventh ? wording.chooseSeventh : wording.children}>
       <CodeList rows={children} />
       {children.every((child) => child.billable) ? null : (
         <PillButton

@@ -1,5 +1,5 @@
 import {useCallback} from 'react';
-import {readCodeDetail} from '../codes/CodeDetail.js';
+import {readCodeDetail, readRelease} from '../codes/CodeDetail.js';
 import {nearestFamily} from '../codes/CodeFamily.js';
 import {dotted} from '../codes/CodeText.js';
 import {Loaded} from '../controls/Loaded.js';
@@ -18,7 +18,10 @@ import {ReleaseLine, ReleaseWarning} from './Release.js';
 
 async function readPage(db, code) {
   const detail = await readCodeDetail(db, code);
-  return {detail, nearest: detail ? null : await db.read((reader) => nearestFamily(reader, code))};
+  if (detail) {
+    return {detail, release: detail};
+  }
+  return db.read(async (reader) => ({nearest: await nearestFamily(reader, code), release: await readRelease(reader)}));
 }
 
 export function CodeDetailScreen({route}) {
@@ -29,28 +32,22 @@ export function CodeDetailScreen({route}) {
   return (
     <Page testID="code-detail-screen" title={<InCodeFont text={dotted(code)} />}>
       <Loaded stored={stored}>
-        {({detail, nearest}) => (
+        {({detail, nearest, release}) => (
           <PageScroll>
-            {detail ? (
-              <>
-                <Breadcrumbs levels={detail.levels} />
-                <ReleaseWarning release={detail} />
-                <CodeSummary detail={detail} />
-              </>
-            ) : (
-              <MissingCode code={code} />
-            )}
+            {detail ? <Breadcrumbs levels={detail.levels} /> : null}
+            {detail ? <CodeSummary detail={detail} /> : <MissingCode code={code} />}
+            <ReleaseWarning release={release} />
             {detail ? (
               <>
                 <ChildCodes detail={detail} />
                 <OtherSevenths detail={detail} />
                 <GoverningNotes levels={detail.levels} />
                 <CodePath levels={detail.levels} />
-                <ReleaseLine release={detail} />
               </>
             ) : (
               <NearestCodes rows={nearest} />
             )}
+            <ReleaseLine release={release} />
           </PageScroll>
         )}
       </Loaded>

@@ -14,6 +14,9 @@ const RELEASE = `
   SELECT m.version AS datasetVersion, r.valid_from AS validFrom, r.valid_to AS validTo
   FROM dataset_meta m, code_release r WHERE m.kind = 'codes'`;
 
+/** The installed code set's version, and the dates for which it is valid. */
+export const readRelease = async (reader) => (await reader.query(RELEASE))[0];
+
 const notesAmong = (rows, id) => rows.filter((row) => row.id === id && row.kind).map(({kind, text}) => ({kind, text}));
 
 async function codeLevels(reader, lineage) {
@@ -68,10 +71,10 @@ export const readCodeDetail = (db, code) =>
     if (row?.code !== code) {
       return null;
     }
-    const [codes, groups, [release], children, alternatives] = await Promise.all([
+    const [codes, groups, release, children, alternatives] = await Promise.all([
       codeLevels(reader, lineage),
       groupLevels(reader, code),
-      reader.query(RELEASE),
+      readRelease(reader),
       row.billable ? [] : childrenOf(reader, row),
       row.seventh ? childrenOf(reader, parent) : [],
     ]);

@@ -24,6 +24,7 @@ export const codeDetailWording = {
   seventh: (character, meaning) => `7th character ${character}: ${meaning}`,
   otherSevenths: 'Other 7th characters',
   children: 'More specific codes',
+  chooseSeventh: 'Choose a 7th character',
   needsChild: (code) => `${code} cannot be reported on a claim. Choose a billable code below it.`,
   showBillable: 'List all billable codes',
   billableUnder: (count, code) => `${counted(count, 'billable code')} under ${code}`,
