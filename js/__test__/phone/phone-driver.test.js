@@ -1,41 +1,53 @@
 import fs from 'node:fs';
 import path from 'node:path';
 import fc from 'fast-check';
-import {Platform} from 'react-native';
+import {NativeModules, Platform} from 'react-native';
 import bundled from '../../../build/bundled.json';
 import {adoptBundledData, describeContents} from '../../datasets/Bundled.js';
-import {openPhoneDriver} from '../../platform/phone/PhoneDriver.js';
 import {createDatabase} from '../../storage/Database.js';
 import {ensureDeviceProfile} from '../../storage/DeviceProfile.js';
 import {readSetting, writeSetting} from '../../storage/Setting.js';
 import {isStorageFull} from '../../storage/StorageErrors.js';
 import {createPhone} from './support/Phone.js';
 
-const open = async () => createDatabase(await openPhoneDriver());
+let phone;
+beforeEach(() => {
+  phone = createPhone();
+});
+
+const open = async () => createDatabase(await phone.openDriver());
 const save = (db, text) => db.transaction((tx) => writeSetting(tx, 'note', text));
 const saved = (db) => readSetting(db, 'note');
 const failureOf = (promise) => promise.then(() => null).catch((error) => error);
-const databasesOn = (phone) => fs.readdirSync(phone.dataFolder).filter((name) => !name.startsWith('app.sqlite-'));
+const databases = () => fs.readdirSync(phone.dataFolder).filter((name) => !name.startsWith('app.sqlite-'));
 const countCodes = async (db) => (await db.query('SELECT COUNT(*) AS total FROM code'))[0].total;
 const BUNDLED_CODES = bundled.datasets.find(({kind}) => kind === 'codes').recordCount;
 
 describe('opening', () => {
   test('the first launch starts from the bundled data, and the next keeps what was saved', async () => {
-    const phone = createPhone();
     const db = await open();
     expect(await countCodes(db)).toBe(BUNDLED_CODES);
     await save(db, 'kept');
     await phone.killApp();
     expect(await saved(await open())).toBe('kept');
-    expect(databasesOn(phone)).toEqual(['app.sqlite']);
+    expect(databases()).toEqual(['app.sqlite']);
+  });
+
+  test('a second start in one process lets the first finish its write, and outlives its close', async () => {
+    const first = await open();
+    const second = open();
+    await save(first, 'kept');
+    await first.close();
+    expect(await saved(await second)).toBe('kept');
   });
 
   test('a transaction left open by a JavaScript reload swallows no later write', async () => {
-    const phone = createPhone();
     const before = await open();
     await before.query('BEGIN');
     await writeSetting(before, 'unfinished', 'yes');
-    phone.reloadJavaScript();
+    // JavaScript lets go, and the native connection stays open.
+    jest.spyOn(NativeModules.SQLite, 'close').mockImplementationOnce((options, done) => done());
+    await before.close();
     await save(await open(), 'kept');
     await phone.killApp();
     const db = await open();
@@ -46,7 +58,6 @@ describe('opening', () => {
 describe('statements', () => {
   let db;
   beforeEach(async () => {
-    createPhone();
     db = await open();
   });
 
@@ -104,31 +115,28 @@ describe('statements', () => {
 
 describe('the bundled file', () => {
   test("an app update brings newer data, keeps the user's rows and leaves no copy", async () => {
-    const phone = createPhone();
-    const driver = await openPhoneDriver();
+    const driver = await phone.openDriver();
     const db = createDatabase(driver);
     await save(db, 'kept');
     await db.transaction(async (tx) => {
       await tx.query("UPDATE dataset_meta SET version = '0'");
       await tx.query("DELETE FROM code WHERE code GLOB 'E11*'");
     });
-    await adoptBundledData(db, {bundled, withBundledFile: driver.withBundledFile, now: () => 1});
+    await adoptBundledData(db, {contents: bundled, withBundledFile: driver.withBundledFile, now: () => 1});
     expect((await describeContents(db)).datasets).toEqual(bundled.datasets);
     expect([await countCodes(db), await saved(db)]).toEqual([BUNDLED_CODES, 'kept']);
-    expect(databasesOn(phone)).toEqual(['app.sqlite']);
+    expect(databases()).toEqual(['app.sqlite']);
   });
 
   test('work that fails leaves no copy', async () => {
-    const phone = createPhone();
-    const {withBundledFile} = await openPhoneDriver();
+    const {withBundledFile} = await phone.openDriver();
     await expect(withBundledFile(() => Promise.reject(new Error('stopped')))).rejects.toThrow('stopped');
-    expect(databasesOn(phone)).toEqual(['app.sqlite']);
+    expect(databases()).toEqual(['app.sqlite']);
   });
 
   test('the copy that a killed run left is removed at the next launch', async () => {
-    const phone = createPhone();
     fs.writeFileSync(path.join(phone.dataFolder, 'bundled-copy.sqlite'), 'an older release');
-    await openPhoneDriver();
-    expect(databasesOn(phone)).toEqual(['app.sqlite']);
+    await phone.openDriver();
+    expect(databases()).toEqual(['app.sqlite']);
   });
 });

@@ -52,8 +52,7 @@ async function withBundledFile(work) {
   }
 }
 
-/** Opens the app's one SQLite file, which the first launch copies from the bundled database. */
-export async function openPhoneDriver() {
+async function openAppFile() {
   // A killed run may have left one, from an older version of the app.
   await removeBundledCopy();
   const driver = await connect({name: APP_FILE});
@@ -63,3 +62,25 @@ export async function openPhoneDriver() {
   await driver.execute('PRAGMA synchronous = FULL');
   return {...driver, withBundledFile};
 }
+
+// The library has one connection to a file for the whole process, and Android starts the app again within a process
+// when the text size changes. The new run waits, or the old one would close the connection under it.
+function oneAtATime(open) {
+  let lastClosed = Promise.resolve();
+  return async () => {
+    const earlierClosed = lastClosed;
+    let release;
+    lastClosed = new Promise((resolve) => (release = resolve));
+    try {
+      const driver = await earlierClosed.then(open);
+      let closing;
+      return {...driver, close: () => (closing ??= driver.close().finally(release))};
+    } catch (error) {
+      release();
+      throw error;
+    }
+  };
+}
+
+/** Opens the app's one SQLite file, which the first launch copies from the bundled database. */
+export const openPhoneDriver = oneAtATime(openAppFile);

@@ -1,8 +1,8 @@
 import fs from 'node:fs';
 import path from 'node:path';
 import {NativeModules, Platform} from 'react-native';
-import {SQLitePlugin} from 'react-native-sqlite-storage/lib/sqlite.core.js';
 import {BUNDLED_DATABASE} from '../../../../scripts/support/Paths.js';
+import {openPhoneDriver} from '../../../platform/phone/PhoneDriver.js';
 import {scratchFile} from '../../support/TestDatabase.js';
 import {createNativeSqlite} from './NativeSqlite.js';
 
@@ -21,22 +21,20 @@ export function createPhone({packageFolder = path.dirname(BUNDLED_DATABASE)} = {
   fs.mkdirSync(dataFolder);
   const native = createNativeSqlite({system: Platform.OS, dataFolder, packageFolder});
   NativeModules.SQLite = native.module;
-
-  function reloadJavaScript() {
-    for (const dbname of Object.keys(SQLitePlugin.prototype.openDBs)) {
-      delete SQLitePlugin.prototype.openDBs[dbname];
-      SQLitePlugin.prototype.abortAllPendingTransactions.call({dbname});
-    }
-  }
+  const endings = [];
 
   const phone = {
     dataFolder,
-    /** The library's JavaScript forgets its connections, while the native ones stay open. */
-    reloadJavaScript,
-    /** Ends the process: only what was committed is left. */
-    killApp() {
-      reloadJavaScript();
-      return native.closeAll();
+    onKill: (end) => endings.push(end),
+    async openDriver() {
+      const driver = await openPhoneDriver();
+      phone.onKill(driver.close);
+      return driver;
+    },
+    /** Ends the process. The files close first, so nothing that JavaScript does on its way out is saved. */
+    async killApp() {
+      const filesClosed = native.closeAll();
+      await Promise.all([filesClosed, ...endings.splice(0).map((end) => end())]);
     },
   };
   phones.push(phone);
