@@ -1,3 +1,18 @@
+import {MessageBar} from '../controls/MessageBar.js';
+import {favoritesWording} from '../controls/wording/FavoritesWording.js';
+import {OVERVIEW} from './Shortlist.js';
+import {useShortlist, useWatched} from './UseShortlist.js';
+
 export function UndoBar() {
-  return null;
+  const shortlist = useShortlist();
+  const rows = useWatched(OVERVIEW, shortlist.undoable);
+  return rows.length > 0 ? (
+    <MessageBar
+      testID="undo"
+      text={favoritesWording.removed(rows)}
+      spoken={favoritesWording.undoOffer(rows)}
+      actionLabel={favoritesWording.undo}
+      onAction={shortlist.undo}
+    />
+  ) : null;
 }
