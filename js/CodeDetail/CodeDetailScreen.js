@@ -6,6 +6,9 @@ import {Loaded} from '../controls/Loaded.js';
 import {Page} from '../controls/Page.js';
 import {PageScroll} from '../controls/PageScroll.js';
 import {useStored} from '../controls/UseStored.js';
+import {FavoriteNote} from '../Favorites/FavoriteNote.js';
+import {FavoriteStatus} from '../Favorites/FavoriteStatus.js';
+import {StarButton} from '../Favorites/StarButton.js';
 import {Breadcrumbs} from './Breadcrumbs.js';
 import {ChildCodes} from './ChildCodes.js';
 import {CodePath} from './CodePath.js';
@@ -19,9 +22,13 @@ import {ReleaseLine, ReleaseWarning} from './Release.js';
 async function readPage(db, code) {
   const detail = await readCodeDetail(db, code);
   if (detail) {
-    return {detail, release: detail};
+    return {row: detail, detail, release: detail};
   }
-  return db.read(async (reader) => ({nearest: await nearestFamily(reader, code), release: await readRelease(reader)}));
+  return db.read(async (reader) => ({
+    row: {code, displayCode: dotted(code)},
+    nearest: await nearestFamily(reader, code),
+    release: await readRelease(reader),
+  }));
 }
 
 export function CodeDetailScreen({route}) {
@@ -30,13 +37,19 @@ export function CodeDetailScreen({route}) {
   const stored = useStored(load, ['datasets']);
 
   return (
-    <Page testID="code-detail-screen" title={<InCodeFont text={dotted(code)} />}>
+    <Page
+      testID="code-detail-screen"
+      title={<InCodeFont text={dotted(code)} />}
+      right={stored.data ? <StarButton code={stored.data.row} /> : null}>
       <Loaded stored={stored}>
-        {({detail, nearest, release}) => (
+        {({row, detail, nearest, release}) => (
           <PageScroll>
             {detail ? <Breadcrumbs levels={detail.levels} /> : null}
             {detail ? <CodeSummary detail={detail} /> : <MissingCode code={code} />}
+            <FavoriteStatus code={code} />
             <ReleaseWarning release={release} />
+            {/* Outside both branches, so that an update that removes the code does not interrupt typing. */}
+            <FavoriteNote code={row} />
             {detail ? (
               <>
                 <ChildCodes detail={detail} />

@@ -1,25 +1,14 @@
-import {StyleSheet, View} from 'react-native';
 import {AppText} from '../controls/AppText.js';
-import {Badge} from '../controls/Badge.js';
-import {Panel} from '../controls/Panel.js';
-import {space} from '../controls/Theme.js';
 import {codeDetailWording as wording} from '../controls/wording/CodeDetailWording.js';
 import {commonWording} from '../controls/wording/CommonWording.js';
+import {CodePanel} from './CodePanel.js';
 
 const BILLABLE = {label: wording.billable, icon: 'check', tone: 'done'};
 const NOT_BILLABLE = {label: commonWording.notBillable, icon: 'warning', tone: 'warning'};
 
 export function CodeSummary({detail: {code, displayCode, longDesc, billable, seventh}}) {
   return (
-    <Panel style={styles.panel}>
-      <View style={styles.top}>
-        <AppText testID="detail-code" selectable variant="figure" tone="accent">
-          {displayCode}
-        </AppText>
-        <View>
-          <Badge testID="detail-billable" {...(billable ? BILLABLE : NOT_BILLABLE)} />
-        </View>
-      </View>
+    <CodePanel displayCode={displayCode} status={billable ? BILLABLE : NOT_BILLABLE}>
       <AppText testID="detail-description" selectable variant="heading">
         {longDesc}
       </AppText>
@@ -29,11 +18,6 @@ export function CodeSummary({detail: {code, displayCode, longDesc, billable, sev
         </AppText>
       ) : null}
       {billable ? null : <AppText tone="secondary">{wording.needsChild(displayCode)}</AppText>}
-    </Panel>
+    </CodePanel>
   );
 }
-
-const styles = StyleSheet.create({
-  panel: {gap: space.s},
-  top: {flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', justifyContent: 'space-between', gap: space.s},
-});

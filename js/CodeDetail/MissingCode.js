@@ -1,13 +1,17 @@
 import {dotted} from '../codes/CodeText.js';
 import {AppText} from '../controls/AppText.js';
-import {Callout} from '../controls/Callout.js';
 import {codeDetailWording as wording} from '../controls/wording/CodeDetailWording.js';
 import {CodeList} from './CodeList.js';
+import {CodePanel} from './CodePanel.js';
 import {Section} from './Section.js';
+
+const NOT_VALID = {label: wording.notValid, icon: 'blocked', tone: 'error'};
 
 export function MissingCode({code}) {
   return (
-    <Callout testID="detail-missing" tone="warning" title={wording.missing(dotted(code))} text={wording.missingHint} />
+    <CodePanel testID="detail-missing" displayCode={dotted(code)} status={NOT_VALID}>
+      <AppText>{wording.missing(dotted(code))}</AppText>
+    </CodePanel>
   );
 }
 

@@ -54,8 +54,8 @@ export const codeDetailWording = {
     text: `Use it only for dates of service from ${day(validFrom)}.`,
   }),
 
-  missing: (code) => `${code} is not in this code set`,
-  missingHint: 'It may be mistyped, or it may have been deleted or replaced.',
+  notValid: 'Not valid',
+  missing: (code) => `${code} is not in this code set.`,
   nearest: 'Nearest codes that exist',
   nothingNear: 'No code is near it. Go back, and search for the condition in words.',
   emptyRange: 'This code set has no codes in this range',
