@@ -1,0 +1,53 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import NetInfo from '@react-native-community/netinfo';
+import {act, configure, fireEvent, render, screen} from '@testing-library/react-native';
+import {BackHandler, DeviceEventEmitter} from 'react-native';
+import {App} from '../../../App.js';
+import {createPhone} from './Phone.js';
+
+// Each wait covers real SQLite, on a machine that may be busy.
+configure({asyncUtilTimeout: 20000});
+
+/** Waits for the control with this testID, and presses it. */
+export async function tap(testID) {
+  const control = await screen.findByTestId(testID);
+  await act(async () => fireEvent.press(control));
+}
+
+/** Waits for the field with this testID, and replaces its text. */
+export async function typeInto(testID, text) {
+  const field = await screen.findByTestId(testID);
+  await act(async () => fireEvent.changeText(field, text));
+}
+
+/** Presses Android's back button. Resolves to whether that left the app. */
+export async function pressBackButton() {
+  const exit = jest.spyOn(BackHandler, 'exitApp').mockClear();
+  await act(async () => DeviceEventEmitter.emit('hardwareBackPress'));
+  return exit.mock.calls.length > 0;
+}
+
+function setConnection(isConnected) {
+  const state = {type: isConnected ? 'wifi' : 'none', isConnected};
+  NetInfo.fetch.mockResolvedValue(state);
+  NetInfo.useNetInfo.mockReturnValue(state);
+  NetInfo.addEventListener.mockImplementation((listener) => {
+    listener(state);
+    return () => {};
+  });
+}
+
+/** Installs the whole app on a new phone, and resolves once its tabs show. `relaunch` kills it and starts it again. */
+export async function launchApp({online = false} = {}) {
+  const phone = createPhone();
+  await AsyncStorage.clear();
+  setConnection(online);
+
+  async function start() {
+    phone.onKill(render(<App />).unmount);
+    await screen.findByTestId('tab-search');
+  }
+
+  await start();
+  return {phone, relaunch: () => phone.killApp().then(start)};
+}
