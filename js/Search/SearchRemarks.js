@@ -1,0 +1,26 @@
+import {StyleSheet, View} from 'react-native';
+import {Callout} from '../controls/Callout.js';
+import {Heading} from '../controls/Heading.js';
+import {space} from '../controls/Theme.js';
+import {searchWording} from '../controls/wording/SearchWording.js';
+
+/** Says wherever the results are not for exactly what was typed. */
+export function SearchRemarks({answer: {corrections, omitted, unknownCode, results}}) {
+  const hasResults = results.length > 0;
+  return (
+    <View style={styles.remarks}>
+      {hasResults && corrections.length > 0 ? (
+        <Callout testID="search-corrected" text={searchWording.corrected(corrections)} />
+      ) : null}
+      {hasResults && omitted.length > 0 ? (
+        <Callout testID="search-omitted" tone="warning" text={searchWording.omitted(omitted)} />
+      ) : null}
+      {unknownCode ? (
+        <Callout testID="search-unknown-code" tone="warning" title={searchWording.unknownCode(unknownCode.typed)} />
+      ) : null}
+      {unknownCode?.nearest.length > 0 ? <Heading testID="search-nearest">{searchWording.nearest}</Heading> : null}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({remarks: {gap: space.s, paddingHorizontal: space.l}});
