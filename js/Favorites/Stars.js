@@ -3,13 +3,13 @@ import {readFavorites, readSavedCodes} from './FavoriteQueries.js';
 /**
  * What the database holds, beneath the stars of the writes that are still on their way to it.
  * Only the codes are read at launch; a favorite itself is read when a screen asks for it.
- * Callers run `reload`, `load` and each promised write one at a time.
+ * Callers run `reload`, `load` and each intent's `write` one at a time.
  */
 export function createStars(db) {
   let storedCodes = new Set();
   let isLoaded = false;
   const favorites = new Map();
-  const promised = new Map();
+  const intents = new Map();
 
   function remember(codes, found) {
     codes.forEach((code) => favorites.set(code, null));
@@ -18,7 +18,8 @@ export function createStars(db) {
   }
 
   return {
-    isStarred: (code) => promised.get(code)?.starred ?? storedCodes.has(code),
+    isStarred: (code) => intents.get(code)?.starred ?? storedCodes.has(code),
+    isStored: (code) => storedCodes.has(code),
 
     /** The stored favorite; null if there is none, and undefined until it has been read. */
     storedOf: (code) => favorites.get(code),
@@ -26,7 +27,7 @@ export function createStars(db) {
     /** Undefined until the codes have been read. */
     count() {
       let count = storedCodes.size;
-      promised.forEach(({starred}, code) => (count += Number(starred) - Number(storedCodes.has(code))));
+      intents.forEach(({starred}, code) => (count += Number(starred) - Number(storedCodes.has(code))));
       return isLoaded ? count : undefined;
     },
 
@@ -48,9 +49,9 @@ export function createStars(db) {
       return unread;
     },
 
-    /** Shows `starred` from now until `write(work)` has stored it or failed, or a later promise is made. */
-    promise(code, starred) {
-      const promise = {
+    /** Shows `starred` from now until `write(work)` has stored it or failed, or a later intent overtakes it. */
+    intend(code, starred) {
+      const intent = {
         starred,
         isOvertaken: false,
         async write(work) {
@@ -62,17 +63,17 @@ export function createStars(db) {
             remember([code], found);
             return result;
           } finally {
-            if (!promise.isOvertaken) {
-              promised.delete(code);
+            if (!intent.isOvertaken) {
+              intents.delete(code);
             }
           }
         },
       };
-      if (promised.has(code)) {
-        promised.get(code).isOvertaken = true;
+      if (intents.has(code)) {
+        intents.get(code).isOvertaken = true;
       }
-      promised.set(code, promise);
-      return promise;
+      intents.set(code, intent);
+      return intent;
     },
   };
 }

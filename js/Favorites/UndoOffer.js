@@ -1,4 +1,4 @@
-export const UNDO_MS = 5000;
+const UNDO_MS = 5000;
 
 /** The removed rows that can be put back. Each change restarts the time, so that a whole run of removals can be undone. */
 export function createUndoOffer({timers, onExpired}) {

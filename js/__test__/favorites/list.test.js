@@ -1,0 +1,100 @@
+import {isRemovingSwipe} from '../../Favorites/SwipeRules.js';
+import {openSmallDevice} from './support/Device.js';
+import {FIRST_RELEASE, SECOND_RELEASE, THIRD_RELEASE} from './support/Releases.js';
+
+const TABULAR_ORDER = Object.keys(FIRST_RELEASE);
+const SAVED_ORDER = [...TABULAR_ORDER].sort();
+const NEWEST_FIRST = [...SAVED_ORDER].reverse();
+
+let device;
+
+beforeEach(async () => {
+  device = await openSmallDevice();
+  for (const code of SAVED_ORDER) {
+    await device.save(code, `about ${code}`);
+  }
+});
+
+const marks = async () => (await device.shortlist.readList(1)).marks;
+const favoriteOf = (code) => device.open(code).then(() => device.shortlist.favoriteOf(code));
+
+test('the newest is first, though a note is edited or the clock is set back', async () => {
+  await device.shortlist.remove(await device.open('C44'));
+  await device.clock.pass(5000);
+  await device.save('E119', 'edited');
+  device.clock.setBack(3600000);
+  await device.save('C44');
+  expect(await device.listed()).toEqual(['C44', ...NEWEST_FIRST.filter((code) => code !== 'C44')]);
+});
+
+test('by code is Tabular order, and the choice outlasts a restart', async () => {
+  device.shortlist.chooseSort('code');
+  expect(device.shortlist.sort()).toBe('code');
+  await device.restart();
+  expect([device.shortlist.sort(), await device.listed()]).toEqual(['code', TABULAR_ORDER]);
+  expect((await device.shortlist.readList(2)).codes).toEqual(['C43', 'C4A']);
+});
+
+test('a sort that cannot be stored is reported, and still applies', async () => {
+  device.refusesWrite = () => true;
+  await device.shortlist.chooseSort('code');
+  expect(await device.listed()).toEqual(TABULAR_ORDER);
+  expect(device.failures).toMatchObject([{action: 'sort'}]);
+});
+
+test('an update marks what it removed or split, even if nothing more can be written', async () => {
+  device.refusesWrite = () => true;
+  await device.update(SECOND_RELEASE);
+  expect(await marks()).toEqual({missing: 3, split: 1});
+  expect(await favoriteOf('C50')).toMatchObject({mark: 'missing', note: 'about C50', shortDesc: 'Breast cancer'});
+  expect(await favoriteOf('I420')).toMatchObject({mark: 'split'});
+  expect(await favoriteOf('I42')).toMatchObject({mark: null, billable: false});
+  expect(await favoriteOf('E119')).toMatchObject({mark: null, longDesc: 'Diabetes, uncomplicated'});
+});
+
+test('the marks go when the codes return', async () => {
+  await device.update(SECOND_RELEASE);
+  await device.update(FIRST_RELEASE);
+  expect(await marks()).toEqual({missing: 0, split: 0});
+  expect(await favoriteOf('C50')).toMatchObject({mark: null, note: 'about C50'});
+});
+
+test('the last known description is the latest, also when updates arrive before the shortlist starts', async () => {
+  for (const release of [SECOND_RELEASE, THIRD_RELEASE]) {
+    await device.install(release);
+    await device.restart();
+  }
+  expect(await favoriteOf('E119')).toMatchObject({mark: 'missing', longDesc: 'Diabetes, uncomplicated'});
+});
+
+test('missing codes keep their place in both orders', async () => {
+  await device.update(SECOND_RELEASE);
+  expect(await device.listed()).toEqual(NEWEST_FIRST);
+  device.shortlist.chooseSort('code');
+  expect(await device.listed()).toEqual(TABULAR_ORDER);
+  await device.update({...THIRD_RELEASE, Z99: 'Dependence on machines', U07: 'Emergency use'});
+  expect((await device.listed()).slice(3)).toEqual(TABULAR_ORDER.slice(3));
+});
+
+test('a missing code can be edited, removed and put back', async () => {
+  await device.update(SECOND_RELEASE);
+  const row = await device.save('C50', 'use C50.9');
+  const before = await device.stored();
+  await device.shortlist.toggle(row);
+  expect(await marks()).toEqual({missing: 2, split: 1});
+  device.shortlist.undo();
+  expect(await device.stored()).toEqual(before);
+  expect(await favoriteOf('C50')).toMatchObject({note: 'use C50.9', longDesc: 'Breast cancer'});
+});
+
+test.each([
+  ['a long pull', -120, 0, 0, true],
+  ['a flick', -60, 0, -1500, true],
+  ['a short pull', -60, 0, -200, false],
+  ['a twitch', -30, 0, -3000, false],
+  ['a long pull that is on its way back', -120, 0, 800, false],
+  ['a pull that turns into a scroll', -120, -300, 0, false],
+  ['a pull to the right', 200, 0, 0, false],
+])('whether %s removes its row', (_, translationX, translationY, velocityX, removes) => {
+  expect(isRemovingSwipe({translationX, translationY, velocityX})).toBe(removes);
+});
