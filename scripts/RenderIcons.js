@@ -1,8 +1,8 @@
-import {execFileSync} from 'node:child_process';
 import fs from 'node:fs';
-import {chromium} from 'playwright-core';
+import {launchPhoneBrowser} from './support/Chromium.js';
 import {runCommand} from './support/Command.js';
 import {inProject} from './support/Paths.js';
+import {createScratch} from './support/Scratch.js';
 
 const IOS_FOLDER = 'ios/MedicalCodingStudy/Images.xcassets/AppIcon.appiconset';
 const IOS_ICONS = [
@@ -14,6 +14,8 @@ const IOS_ICONS = [
 );
 const ANDROID_DENSITIES = {mdpi: 1, hdpi: 1.5, xhdpi: 2, xxhdpi: 3, xxxhdpi: 4};
 
+const PAGE_HEAD =
+  '<meta name="viewport" content="initial-scale=1"><style>body {margin: 0} svg {display: block}</style>';
 // iOS rounds the corners itself, and the App Store refuses an icon with an alpha channel.
 const SQUARE = {css: '#ground {rx: 0}', opaque: true};
 // Android shows the middle 72 dp of an adaptive icon's 108.
@@ -23,8 +25,8 @@ async function renderIcons(page) {
   const svg = fs.readFileSync(inProject('assets/icon.svg'), 'utf8');
   async function draw(file, pixels, {css = '', opaque = false} = {}) {
     await page.setViewportSize({width: pixels, height: pixels});
-    await page.setContent(`<style>body {margin: 0} svg {display: block} ${css}</style>${svg}`);
-    await page.screenshot({path: inProject(file), omitBackground: !opaque});
+    await page.setContent(`${PAGE_HEAD}<style>${css}</style>${svg}`);
+    await page.screenshot({path: inProject(file), omitBackground: !opaque, scale: 'css'});
   }
 
   const images = [];
@@ -43,11 +45,12 @@ async function renderIcons(page) {
 }
 
 runCommand(async () => {
-  const executablePath = process.env.CHROMIUM ?? execFileSync('which', ['chromium'], {encoding: 'utf8'}).trim();
-  const browser = await chromium.launch({executablePath});
+  const scratch = createScratch();
+  const browser = await launchPhoneBrowser(scratch.file('profile'));
   try {
     await renderIcons(await browser.newPage());
   } finally {
     await browser.close();
+    scratch.remove();
   }
 });
