@@ -39,6 +39,8 @@ function setConnection(isConnected) {
 
 /** Installs the whole app on a new phone, and resolves once its tabs show. `relaunch` kills it and starts it again. */
 export async function launchApp({online = false} = {}) {
+  // Timers and SQLite are real, and answer between a test's steps, where React would ask for act().
+  global.IS_REACT_ACT_ENVIRONMENT = false;
   const phone = createPhone();
   await AsyncStorage.clear();
   setConnection(online);
