@@ -1,5 +1,26 @@
+import {AppText} from '../controls/AppText.js';
 import {Page} from '../controls/Page.js';
+import {PageScroll} from '../controls/PageScroll.js';
+import {Panel} from '../controls/Panel.js';
+import {commonWording} from '../controls/wording/CommonWording.js';
+import {settingsWording} from '../controls/wording/SettingsWording.js';
+import {DatasetsPanel} from './DatasetsPanel.js';
+import {UpdatesPanel} from './UpdatesPanel.js';
 
 export function SettingsScreen() {
-  return <Page testID="settings-screen" title="Settings" />;
+  return (
+    <Page testID="settings-screen" title={commonWording.settings}>
+      <PageScroll>
+        <UpdatesPanel />
+        <DatasetsPanel />
+        <Panel testID="about" title={settingsWording.about}>
+          {settingsWording.aboutParagraphs.map((paragraph) => (
+            <AppText key={paragraph} variant="small">
+              {paragraph}
+            </AppText>
+          ))}
+        </Panel>
+      </PageScroll>
+    </Page>
+  );
 }

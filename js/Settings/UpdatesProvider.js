@@ -1,3 +1,42 @@
+import {createContext, useCallback, useContext, useEffect, useMemo, useRef, useSyncExternalStore} from 'react';
+import {useServices} from '../controls/Services.js';
+import {createDatasetApi} from '../datasets/refresh/DatasetApi.js';
+import {createUpdater} from '../datasets/refresh/Updater.js';
+import {useOnline} from './UseOnline.js';
+
+const UpdatesContext = createContext(null);
+
+/** Holds the updater above every screen, so that an update carries on when Settings closes. */
 export function UpdatesProvider({children}) {
-  return children;
+  const services = useServices();
+  const isOnline = useOnline();
+  const hasLaunched = useRef(false);
+  const updater = useMemo(() => {
+    // Each bundler puts the build's setting here.
+    const address = process.env.DATASET_SERVER_URL;
+    return address ? createUpdater(createDatasetApi(address), services) : null;
+  }, [services]);
+
+  useEffect(() => {
+    if (isOnline !== null && !hasLaunched.current) {
+      hasLaunched.current = true;
+      if (isOnline) {
+        updater?.checkAutomatically();
+      }
+    }
+  }, [isOnline, updater]);
+
+  // After a crash the app mounts afresh, and could start a second update beside one that it no longer shows.
+  useEffect(() => updater?.cancel, [updater]);
+
+  const updates = useMemo(() => ({updater, isOffline: isOnline === false}), [updater, isOnline]);
+  return <UpdatesContext value={updates}>{children}</UpdatesContext>;
+}
+
+/** Returns {updater, isOffline} and the updater's state. A build with no server has no updater. */
+export function useUpdates() {
+  const {changes} = useServices();
+  const {updater, isOffline} = useContext(UpdatesContext);
+  const subscribe = useCallback((listener) => changes.subscribe(['updates'], listener), [changes]);
+  return {updater, isOffline, ...useSyncExternalStore(subscribe, () => updater?.getState())};
 }

@@ -41,7 +41,12 @@ export async function replaceTables(db, tables, {fill, finish, onStep = () => {}
   // A name of its own keeps two browser tabs from filling the same twin.
   const prefix = `${STAGING_PREFIX}${Math.random().toString(36).slice(2, 10)}_`;
   const twinOf = (table) => prefix + table;
-  const run = (sql, params) => db.transaction((tx) => tx.query(sql, params));
+
+  async function run(sql, params) {
+    const rows = await db.transaction((tx) => tx.query(sql, params));
+    onStep(0);
+    return rows;
+  }
 
   async function insert(table, columns, rows) {
     for (const step of inChunks(rows, ROWS_PER_STEP)) {

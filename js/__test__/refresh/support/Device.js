@@ -1,0 +1,55 @@
+import fs from 'node:fs';
+import {sha256} from '../../../../scripts/support/DatabaseFile.js';
+import {installDatasets} from '../../../datasets/Install.js';
+import {createUpdater} from '../../../datasets/refresh/Updater.js';
+import {createChanges} from '../../../storage/Changes.js';
+import {ensureDeviceProfile} from '../../../storage/DeviceProfile.js';
+import {migrate} from '../../../storage/Migrate.js';
+import {openTestDatabase, scratchFile} from '../../support/TestDatabase.js';
+import {entryFor} from './Fixtures.js';
+
+export const START = Date.UTC(2026, 9, 5);
+
+export const addUserRows = (db, text) =>
+  db.transaction((tx) => tx.query('INSERT INTO recent_search (query, used_at) VALUES (?, ?)', [text, START]));
+
+/** Makes a database file that holds `datasets` and some of the user's rows. */
+export async function usedDatabaseFile(datasets) {
+  const file = scratchFile('used.sqlite');
+  const db = await openTestDatabase(file);
+  const now = () => START;
+  await db.query('PRAGMA auto_vacuum = INCREMENTAL');
+  await migrate(db);
+  const files = datasets.map((dataset) => ({dataset, checksum: entryFor(dataset).checksum}));
+  await installDatasets(db, files, {now});
+  await ensureDeviceProfile(db, {now, newId: () => 'this-install'});
+  await addUserRows(db, 'A00');
+  await db.close();
+  return file;
+}
+
+export function copyOf(file) {
+  const copy = scratchFile('copy.sqlite');
+  fs.copyFileSync(file, copy);
+  return copy;
+}
+
+/** A hash of each table's rows, by name. */
+export async function fingerprints(db) {
+  const tables = await db.query("SELECT name FROM sqlite_master WHERE type = 'table' AND rootpage > 0");
+  const hashOf = async ({name}) => [name, sha256(JSON.stringify(await db.query(`SELECT * FROM ${name}`)))];
+  return Object.fromEntries(await Promise.all(tables.map(hashOf)));
+}
+
+/** A device with a copy of `file`, and a clock that stands at `time`. `launch(api)` gives that launch's updater. */
+export async function openDevice(file) {
+  const device = {
+    db: await openTestDatabase(copyOf(file)),
+    changes: createChanges(),
+    mirror: {lastUpdateCheck: jest.fn()},
+    time: START,
+    now: () => device.time,
+    launch: (api) => createUpdater(api, device),
+  };
+  return device;
+}
