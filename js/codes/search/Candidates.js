@@ -20,7 +20,7 @@ async function withAncestors(reader, selectIds, selects) {
   const [{entries}] = await reader.query(
     `WITH RECURSIVE link(upward) AS (VALUES (1), (0)), family(id) AS (
       SELECT id FROM (${selectIds})
-      UNION SELECT CASE WHEN upward THEN parent_id ELSE sevenths_id END
+      UNION SELECT CASE WHEN upward THEN parent_id ELSE max(plain_id, sevenths_id) END
       FROM family CROSS JOIN search_entry USING (id) CROSS JOIN link)
     SELECT ${ENTRIES_AS_TEXT} AS entries FROM family CROSS JOIN search_entry e USING (id)`,
     selects.flatMap(({params}) => params),
@@ -51,9 +51,7 @@ export function fetchByAnyWord(reader, terms, within) {
     .filter(({uses}, index) => (counted += uses) <= MOST_COUNTED_USES || index === 0)
     .slice(0, MOST_BY_ANY_WORD);
   const selects = rarest.map((term) => selectMatches(matchTokenOf(term), within));
-  const weighed = selects.map(
-    ({sql}, index) => `SELECT id, ${rarest[index].weight * rarest[index].trust} AS weight FROM (${sql})`,
-  );
+  const weighed = selects.map(({sql}, index) => `SELECT id, ${rarest[index].weight} AS weight FROM (${sql})`);
   return rarest.length === 0
     ? []
     : withAncestors(

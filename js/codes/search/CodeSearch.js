@@ -1,12 +1,20 @@
 import {placeholders} from '../../storage/Rows.js';
 import {nearestFamily} from '../CodeFamily.js';
 import {selectCodeRows} from '../CodeRows.js';
-import {isStoredCode, undotted} from '../CodeText.js';
+import {dotted, undotted} from '../CodeText.js';
 
 const MOST_OFFERED = 20;
 
-/** Whether undotted text looks like a code or its start, even one with a character or two too many. */
-export const isCodeShaped = (text) => /^[A-Z]{1,2}\d[0-9A-Z]{0,7}$/.test(text);
+/** Text as a stored code would be, without what surrounds a code in prose: "(E11.9)", "E11.x", "E11*". */
+export const asCode = (text) => undotted(text.replace(/["“”'‘’()[\]*%;:]/g, '').replace(/\.x+\s*$/i, ''));
+
+/** Whether that looks like a code or its start, even one with a character or two too many. */
+export const isCodeShaped = (code) => /^(?:[A-Z]|Q[A-Z])\d[0-9A-Z]{0,7}$/.test(code);
+
+/** A code starts with a letter, and has no I, O or hyphen after that. */
+export const withLookalikesMended = (code) =>
+  code.slice(0, 1).replace('1', 'I').replace('0', 'O') +
+  code.slice(1).replace(/I/g, '1').replace(/O/g, '0').replace('-', '');
 
 const selectInOrder = (reader, prefix, {where = '1', params = [], limit}) =>
   selectCodeRows(
@@ -17,10 +25,10 @@ const selectInOrder = (reader, prefix, {where = '1', params = [], limit}) =>
     [prefix, `${prefix}~`, ...params],
   );
 
-/** The codes that start with `typed`, in Tabular order; failing that, those that would with its placeholders put in. */
-export async function codesStartingWith(reader, typed, limit) {
-  const rows = await selectInOrder(reader, typed, {limit});
-  const [category, rest] = [typed.slice(0, 3), typed.slice(3)];
+/** The codes that start with `start`, in Tabular order; failing that, those that would with its placeholders put in. */
+export async function codesStartingWith(reader, start, limit) {
+  const rows = await selectInOrder(reader, start, {limit});
+  const [category, rest] = [start.slice(0, 3), start.slice(3)];
   if (rows.length > 0 || rest === '') {
     return rows;
   }
@@ -31,26 +39,19 @@ export async function codesStartingWith(reader, typed, limit) {
   });
 }
 
-/** A code starts with a letter, and has no I or O after that. */
-export const withLookalikesMended = (typed) =>
-  typed.slice(0, 1).replace('1', 'I').replace('0', 'O') + typed.slice(1).replace(/I/g, '1').replace(/O/g, '0');
-
-/** The codes to offer for one that does not exist. */
-export async function nearestCodes(reader, typed) {
-  const mended = withLookalikesMended(typed);
-  const meant = mended === typed ? [] : await codesStartingWith(reader, mended, MOST_OFFERED + 1);
-  return meant.length > 0 && meant.length <= MOST_OFFERED ? meant : nearestFamily(reader, mended);
+/** {typed, nearest} for a code that does not exist. */
+export async function describeUnknown(reader, code) {
+  const mended = withLookalikesMended(code);
+  const meant = mended === code ? [] : await codesStartingWith(reader, mended, MOST_OFFERED + 1);
+  const nearest = meant.length > 0 && meant.length <= MOST_OFFERED ? meant : await nearestFamily(reader, mended);
+  return {typed: code.includes('-') ? code : dotted(code), nearest};
 }
 
-/** Finds a real code among other words. Resolves to {code, rest}, or to null. */
-export async function findCodeAmongWords(reader, text) {
-  const parts = text.split(/\s+/);
-  const codes = parts.map((part) => undotted(part.replace(/^[([]|[)\]:;]$/g, '')));
-  const shaped = codes.filter((code) => isCodeShaped(code) && isStoredCode(code));
-  if (parts.length === 1 || shaped.length === 0) {
-    return null;
-  }
-  const rows = await reader.query(`SELECT code FROM code WHERE code IN (${placeholders(shaped.length)})`, shaped);
-  const place = codes.findIndex((code) => rows.some((row) => row.code === code));
-  return place < 0 ? null : {code: codes[place], rest: parts.filter((_, index) => index !== place).join(' ')};
+/** Cuts a query at its spaces and commas into {text, code, row}, where `row` is the CodeRow of a part that is a code. */
+export async function readParts(reader, query) {
+  const parts = (query.match(/[^\s,;]+/g) ?? []).map((text) => ({text, code: asCode(text)}));
+  const shaped = parts.map(({code}) => code).filter((code) => code.length > 2 && isCodeShaped(code));
+  const rows =
+    shaped.length > 0 ? await selectCodeRows(reader, `WHERE c.code IN (${placeholders(shaped.length)})`, shaped) : [];
+  return parts.map((part) => ({...part, row: rows.find(({code}) => code === part.code)}));
 }

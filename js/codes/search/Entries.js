@@ -20,9 +20,14 @@ export const writeBody = ({billable = false, layers = [], aliases}) =>
   [Number(billable), layers.join(PHRASES), aliases.flat().join(PHRASES)].join(FIELDS);
 
 /** All the rows `e` of a query as one text, which crosses a phone's bridge far faster than as many rows. */
-export const ENTRIES_AS_TEXT = `group_concat(${['e.id', 'e.parent_id', 'e.sevenths_id', 'e.code', 'e.body'].join(
-  ` || '${FIELDS}' || `,
-)})`;
+export const ENTRIES_AS_TEXT = `group_concat(${[
+  'e.id',
+  'e.parent_id',
+  'e.plain_id',
+  'e.sevenths_id',
+  'e.code',
+  'e.body',
+].join(` || '${FIELDS}' || `)})`;
 
 function readAliases(text) {
   const aliases = [];
@@ -41,15 +46,17 @@ export function readEntries(text) {
     byId.set(fields[0], {
       id: Number(fields[0]),
       parent: fields[1],
-      sevenths: fields[2],
-      code: fields[3],
-      billable: fields[4] === '1',
-      layers: fields[5].split(PHRASES),
-      aliases: readAliases(fields[6]),
+      plain: fields[2],
+      sevenths: fields[3],
+      code: fields[4],
+      billable: fields[5] === '1',
+      layers: fields[6].split(PHRASES),
+      aliases: readAliases(fields[7]),
     });
   }
   byId.forEach((entry) => {
     entry.parent = byId.get(entry.parent);
+    entry.plain = byId.get(entry.plain);
     entry.sevenths = byId.get(entry.sevenths)?.aliases;
   });
   return [...byId.values()].filter((entry) => entry.code !== '');

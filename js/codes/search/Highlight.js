@@ -1,5 +1,5 @@
-import {wordsOf} from './Lexicon.js';
-import {likeness} from './PhraseMatch.js';
+import {wordsOf} from './Phrases.js';
+import {likeness} from './Hits.js';
 
 /** Cuts a text into {text, matched} parts, by the `terms` of a search's answer. */
 export function highlight(text, terms) {

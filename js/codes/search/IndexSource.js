@@ -1,5 +1,9 @@
 const POSITIONS_PER_STEP = 1000;
 
+// "Conditions classifiable to E08-E13" cites codes, where "vitamin B12" and "T11 vertebra" do not.
+const withoutCodes = (term) =>
+  /classifi|conditions? in|categor/i.test(term) ? term.replace(/\b[A-Z]\d\w(\.\w+)?/g, '') : term;
+
 /**
  * Calls `visit` with each staged Tabular code, in order: {position, parentPosition, code, billable, title, terms,
  * sevenths}. `terms` are its inclusion terms and Includes notes as [ordinal, text]. `sevenths` is null, or a line
@@ -21,7 +25,7 @@ export async function visitTabularCodes(staging, visit) {
     const terms = await staging.run(
       `SELECT position, ordinal, text FROM ${notes} WHERE ${inStep} AND kind IN ('inclusionTerm', 'includes')`,
     );
-    terms.forEach(({position, ordinal, text}) => byPosition.get(position)?.terms.push([ordinal, text]));
+    terms.forEach(({position, ordinal, text}) => byPosition.get(position)?.terms.push([ordinal, withoutCodes(text)]));
     byPosition.forEach((code) => visit(code));
   }
 }

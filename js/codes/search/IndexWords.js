@@ -1,9 +1,10 @@
 import {rarityOf, writeToken} from './Entries.js';
-import {joinNon, rolesOf} from './Phrases.js';
+import {rolesOf, wordsOf} from './Phrases.js';
 import {remembered} from './Remembered.js';
 import {rootOf} from './Roots.js';
-import {lettersOf} from './Spelling.js';
-import {formsOf, splitWords} from './Words.js';
+import {lettersOf, soundOf} from './Spelling.js';
+import {isNumber} from './WordKinds.js';
+import {formsOf} from './Words.js';
 
 /** Gathers a release's vocabulary while its phrases are read. Equal words are one object, to spare memory. */
 export function createWordCollector() {
@@ -16,7 +17,7 @@ export function createWordCollector() {
   return {
     /** The {role, word, root} of each word that is indexed. */
     readPhrase(text) {
-      const words = joinNon(splitWords(text, readForms));
+      const words = wordsOf(text, readForms);
       const phrase = [];
       rolesOf(words).forEach((role, index) => {
         const {word, spelling, gap} = words[index];
@@ -26,7 +27,7 @@ export function createWordCollector() {
         if (spelling === word || !spellings.has(word)) {
           spellings.set(word, spelling);
         }
-        if ((gap === '-' || gap === ')') && index > 0) {
+        if ((gap === '-' || gap === ')') && index > 0 && !isNumber(words[index - 1].word)) {
           const first = words[index - 1].spelling;
           compounds.set(readForms(first + spelling).word, `${first} ${spelling}`);
         }
@@ -42,7 +43,7 @@ export function createWordCollector() {
 
     *vocabularyRows() {
       for (const [word, spelling] of new Map([...spellings, ...compounds])) {
-        yield [word, spelling, uses.get(rootOf(word)) ?? 1, lettersOf(word)];
+        yield [word, spelling, uses.get(rootOf(word)) ?? 1, lettersOf(word), soundOf(word)];
       }
     },
   };

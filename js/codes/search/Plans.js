@@ -1,9 +1,13 @@
-import {SENSE} from './Query.js';
+import {SENSE} from './Terms.js';
 import {LEVEL} from './Weights.js';
 
-const MOST_PLANS = 32;
+const MOST_PLANS = 24;
+// "Sequelae of stroke" names a condition; in a longer query "sequela" only picks a 7th character.
+const MAX_SLOTS_OF_NAMED_ENCOUNTER = 3;
 
 export const matchTokenOf = ({root, prefix}) => (prefix ? `${root}*` : root);
+
+const withToken = (match, token) => (match.includes(` ${token} `) ? match : `${match}${token} `);
 
 function cheapest(plans) {
   const seen = new Set();
@@ -13,33 +17,42 @@ function cheapest(plans) {
     .slice(0, MOST_PLANS);
 }
 
+/** The ways to get past a slot: by each option that starts there, or by leaving it out. */
+function stepsFrom(slot, options, isNeeded) {
+  const steps = options
+    .filter(({slots}) => slots[0] === slot)
+    .map(({slots, terms, trust}) => ({
+      length: slots.length,
+      tokens: terms.filter(isNeeded).map(matchTokenOf),
+      loss: slots.reduce((loss, {weight}) => loss + weight * (1 - trust), 0),
+      isWhole: true,
+    }));
+  const loss = slot.isEncounter ? 0 : slot.weight * (slot.sense === SENSE.present ? 1 : 1 - LEVEL.unsaid);
+  return [...steps, {length: 1, tokens: [], loss, isWhole: loss === 0 || slot.isQualifier}];
+}
+
 /**
  * The full-text queries to try, best first, as {match, loss, isWhole}. Each picks one reading of each typed word or
- * leaves it out, and asks for all that it picked. `loss` is the share of the query that this gives up.
+ * leaves it out, and asks for all that it picked: SQLite's two MATCH dialects disagree on any mix of AND and OR.
+ * `loss` is the share of the query that a plan gives up.
  */
 export function plansFor({slots, options, weight}) {
-  const needsLight = slots.every(({isLight}) => isLight);
-  const reaching = [[{match: '', loss: 0, isWhole: true}], ...slots.map(() => [])];
+  const needsLight = slots.every(({isLight, isEncounter}) => isLight || isEncounter);
+  const needsEncounter = needsLight || slots.length <= MAX_SLOTS_OF_NAMED_ENCOUNTER;
+  const isNeeded = ({isLight, isEncounter}) => (isLight ? needsLight : !isEncounter || needsEncounter);
+
+  const reaching = [[{match: ' ', loss: 0, isWhole: true}], ...slots.map(() => [])];
   slots.forEach((slot, index) => {
-    const steps = options
-      .filter((option) => option.slots[0] === slot)
-      .map((option) => ({
-        to: index + option.slots.length,
-        match: option.terms
-          .filter(({isLight}) => needsLight || !isLight)
-          .map((term) => ` ${matchTokenOf(term)}`)
-          .join(''),
-        loss: option.slots.reduce((loss, each) => loss + each.weight * (1 - option.trust), 0),
-        isWhole: true,
-      }));
-    const unsaid = slot.sense === SENSE.present ? 0 : LEVEL.unsaid;
-    steps.push({to: index + 1, match: '', loss: slot.weight * (1 - unsaid), isWhole: slot.weight === 0});
+    const steps = stepsFrom(slot, options, isNeeded);
     for (const plan of cheapest(reaching[index])) {
-      for (const step of steps) {
-        const isWhole = plan.isWhole && step.isWhole;
-        reaching[step.to].push({match: plan.match + step.match, loss: plan.loss + step.loss / weight, isWhole});
+      for (const {length, tokens, loss, isWhole} of steps) {
+        reaching[index + length].push({
+          match: tokens.reduce(withToken, plan.match),
+          loss: plan.loss + loss / weight,
+          isWhole: plan.isWhole && isWhole,
+        });
       }
     }
   });
-  return cheapest(reaching[slots.length]).filter(({match}) => match !== '');
+  return cheapest(reaching[slots.length]).filter(({match}) => match !== ' ');
 }

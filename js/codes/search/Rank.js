@@ -1,52 +1,49 @@
 import {createCoverage} from './Coverage.js';
-import {createPhraseMatcher, NO_MATCH, together} from './PhraseMatch.js';
+import {createNameMatcher} from './Names.js';
+import {createPhraseMatcher, fitOf} from './PhraseMatch.js';
 import {remembered} from './Remembered.js';
 import {SCORE} from './Weights.js';
+
+// Short of 1 by what "unspecified as acute or chronic" loses.
+const WHOLE_SHARE = 0.97;
 
 const byScore = (a, b) => b.score - a.score || a.order - b.order;
 
 const coverageScore = ({share, contradicts}) => share - (contradicts ? SCORE.contradiction : 0);
 
-const fitOf = ({explained, unexplained}) =>
-  (explained + SCORE.fitCushion) / (explained + SCORE.fitCushion + unexplained);
+/** An inclusion term leans on its title ("exostosis", under diseases of the jaws) unless it says NOS. */
+const aliasDiscount = ({distance, isOpen, isShared}, title) =>
+  (isShared ? SCORE.sharedAlias : SCORE.alias) +
+  distance * SCORE.inherited +
+  (isOpen ? 0 : SCORE.aliasTitle * (1 - fitOf(title)));
 
-/** Gives a function that scores entries against the query, as answers: {code, score, coverage, alias, variants}. */
-export function createRanker(query) {
-  const matchPhrase = createPhraseMatcher(query.terms);
-  const coverageOf = createCoverage(query);
-
-  const matchEntry = remembered((entry) => {
-    const layers = entry.layers.map(matchPhrase);
-    const title = layers.reduce(together);
-    const aliases = entry.aliases
-      .map(({label, phrase}) => ({code: entry.code, ordinal: label, match: matchPhrase(phrase)}))
-      .filter(({match}) => match.explained > 0);
-    const inherited = entry.parent ? matchEntry(entry.parent).context : '';
-    const context = aliases.reduce((hits, {match}) => hits + match.hits, inherited + title.hits);
-    return {layers, title, aliases, context: [...new Set(context)].sort().join('')};
-  });
-
-  // A code goes by its title, by its inclusion terms, and by each ancestor's with the words that its own title adds.
-  function namesOf(entry) {
-    const {layers, title} = matchEntry(entry);
-    const names = [{match: title, alias: null, discount: 0}];
-    let added = NO_MATCH;
-    for (let owner = entry, distance = 0; owner; owner = owner.parent, distance++) {
-      for (const alias of matchEntry(owner).aliases) {
-        names.push({match: together(alias.match, added), alias, discount: SCORE.alias + distance * SCORE.inherited});
-      }
-      added = together(added, layers[distance]);
-    }
-    return names;
+/** A heading's score passes to its plain child, and in part to the others, so that a family stays together. */
+function withHeadingScore(own, heading, entry) {
+  const gain = own.coverage.share - heading.coverage.share;
+  if (entry.parent.plain !== entry) {
+    const share = entry.parent.plain ? SCORE.toRarerChild : SCORE.toEqualChild;
+    return gain < 0 ? own : {...own, score: own.score + share * Math.max(0, heading.score - own.score)};
   }
+  const score = heading.score - SCORE.inherited + (gain < 0 ? -SCORE.lostWord : gain);
+  const coverage = gain < 0 ? heading.coverage : own.coverage;
+  return score > own.score ? {...own, score, coverage, alias: own.alias ?? heading.alias} : own;
+}
+
+/**
+ * Gives a function that adds entries to a list of answers, best first. An answer is {code, score, coverage}, the `alias`
+ * that it was found by, its `sevenths` from best to worst, and whether it is a heading whose title was typed (`isNamed`).
+ */
+export function createRanker(query, within) {
+  const matchPhrase = createPhraseMatcher(query.terms);
+  const namesOf = createNameMatcher(matchPhrase);
+  const coverageOf = createCoverage(query);
 
   const rankSevenths = remembered((sevenths) =>
     remembered((context) =>
       remembered((hits) =>
         sevenths
           .map(({label, phrase}, order) => {
-            const match = matchPhrase(phrase);
-            const coverage = coverageOf(hits + match.hits, context);
+            const coverage = coverageOf(hits + matchPhrase(phrase).hits, context);
             return {label, coverage, order, score: coverageScore(coverage)};
           })
           .sort(byScore),
@@ -54,23 +51,50 @@ export function createRanker(query) {
     ),
   );
 
-  function answerFor(entry) {
-    const {context} = matchEntry(entry);
-    let best = null;
-    for (const {match, alias, discount} of namesOf(entry)) {
-      const sevenths = entry.sevenths && rankSevenths(entry.sevenths)(context)(match.hits);
-      const coverage = sevenths ? sevenths[0].coverage : coverageOf(match.hits, context);
-      const heading = entry.billable || sevenths ? 0 : SCORE.heading;
-      const score = coverageScore(coverage) + SCORE.fit * fitOf(match) - discount - heading;
-      if (!best || score > best.score) {
-        best = {code: entry.code, order: entry.id, score, coverage, alias, sevenths};
-      }
+  function answerByName(entry, alias) {
+    const {title, context} = namesOf(entry);
+    const match = alias ? alias.match : title;
+    const sevenths = entry.sevenths && rankSevenths(entry.sevenths)(context)(match.hits);
+    const coverage = sevenths ? sevenths[0].coverage : coverageOf(match.hits, context);
+    const score =
+      coverageScore(coverage) +
+      SCORE.fit * fitOf(match) +
+      (title.isOther && coverage.leavesDetail ? SCORE.other : 0) -
+      (alias ? aliasDiscount(alias, title) : 0);
+    return {code: entry.code, order: entry.id, score, coverage, alias, sevenths};
+  }
+
+  const answerFor = remembered((entry) => {
+    let best = answerByName(entry, null);
+    // An inclusion term is shown only when it has typed words that the title lacks.
+    let fullest = best;
+    for (const alias of namesOf(entry).aliases) {
+      const answer = answerByName(entry, alias);
+      best = answer.score > best.score ? answer : best;
+      const gain = answer.coverage.share - fullest.coverage.share;
+      fullest = gain > 0 || (gain === 0 && fullest.alias && answer === best) ? answer : fullest;
     }
-    return best;
+    best.alias = fullest.alias;
+    return entry.parent && !best.coverage.contradicts ? withHeadingScore(best, answerFor(entry.parent), entry) : best;
+  });
+
+  function finalAnswer(entry) {
+    const answer = answerFor(entry);
+    if (entry.billable) {
+      return answer;
+    }
+    const {title} = namesOf(entry);
+    const isNamed = title.unmatched === 0 && coverageOf(title.hits, '').share > WHOLE_SHARE;
+    return {...answer, isNamed, score: answer.score - (entry.sevenths ? 0 : SCORE.heading)};
   }
 
   return (entries, earlier = []) => {
     const ranked = new Set(earlier.map(({code}) => code));
-    return [...earlier, ...entries.filter(({code}) => !ranked.has(code)).map(answerFor)].sort(byScore);
+    return entries
+      .filter(({code}) => !ranked.has(code) && code.padEnd(6, 'X').startsWith(within.slice(0, 6)))
+      .map(finalAnswer)
+      .filter(({coverage}) => coverage.isMatch)
+      .concat(earlier)
+      .sort(byScore);
   };
 }

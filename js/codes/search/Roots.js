@@ -5,5 +5,7 @@ const ENDINGS = [
 ];
 const ENDING = new RegExp(`^([a-z]{4,}?)(?:${ENDINGS.join('|')})$`);
 
-/** What a word shares with its other parts of speech: diabetes and diabetic, esophagus and esophageal. */
-export const rootOf = (word) => word.replace(ENDING, '$1');
+const SUBTYPE = /^(\d)[a-z]$/;
+
+/** What a word shares with its other parts of speech: diabetes and diabetic, or stages 3 and 3a. */
+export const rootOf = (word) => word.replace(word[0] > '9' ? ENDING : SUBTYPE, '$1');

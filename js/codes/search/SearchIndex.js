@@ -2,8 +2,9 @@ import {writeBody} from './Entries.js';
 import {visitTabularCodes} from './IndexSource.js';
 import {createWordCollector} from './IndexWords.js';
 import {ROLE} from './Phrases.js';
+import {addedDetail} from './PlainChild.js';
 import {remembered} from './Remembered.js';
-import {LIGHT_WORDS} from './WordKinds.js';
+import {ENCOUNTER_WORDS, LIGHT_WORDS} from './WordKinds.js';
 
 export const SEARCH_TABLES = ['search_entry', 'search_text', 'search_word'];
 
@@ -27,6 +28,14 @@ function lineageRoots(entry) {
   return roots;
 }
 
+// In "of unspecified retina" only the side is open: the parent's title shows that the retina is part of the meaning.
+const withParentRoles = (title, parent) =>
+  title.map(
+    (each) =>
+      (each.role === ROLE.open && parent?.title.find(({word, role}) => word === each.word && role !== ROLE.negated)) ||
+      each,
+  );
+
 function titleLayers(entry) {
   const layers = [];
   let rest = entry.title;
@@ -43,7 +52,16 @@ async function collectEntries(staging, collector) {
   const seventhSets = [];
   const seventhSet = remembered((lines) => {
     const set = {code: '', title: [], aliases: readAliases(lines.split('\n').map((line) => [line[0], line.slice(1)]))};
-    set.roots = addRoots(new Set(), set);
+    // The first is the default, so "stable" goes before "with macular edema".
+    const adds = ([, phrase]) => Number(phrase[0]?.role === ROLE.added);
+    set.aliases = [...set.aliases.filter((each) => !adds(each)), ...set.aliases.filter(adds)];
+    set.roots = [
+      ...new Set(
+        set.aliases.flatMap(([, phrase]) =>
+          phrase.filter(({word}) => !ENCOUNTER_WORDS.has(word)).map(({root}) => root),
+        ),
+      ),
+    ];
     seventhSets.push(set);
     return set;
   });
@@ -53,14 +71,20 @@ async function collectEntries(staging, collector) {
   await visitTabularCodes(staging, (row) => {
     const entry = {
       id: 0,
+      plain: undefined,
+      plainDetail: Infinity,
       code: row.code,
       billable: row.billable,
       parent: byPosition.get(row.parentPosition),
-      title: collector.readPhrase(row.title),
+      title: withParentRoles(collector.readPhrase(row.title), byPosition.get(row.parentPosition)),
       aliases: readAliases(row.terms),
       sevenths: row.sevenths ? seventhSet(row.sevenths) : undefined,
     };
     byPosition.set(row.position, entry);
+    const detail = entry.parent ? addedDetail(entry) : Infinity;
+    if (detail < entry.parent?.plainDetail) {
+      Object.assign(entry.parent, {plain: entry, plainDetail: detail});
+    }
     collector.countUses(ownRoots(entry));
     const length = Math.min(lengthOf(entry.title), ...entry.aliases.map(([, phrase]) => lengthOf(phrase)));
     byLength[length] = byLength[length] ?? [];
@@ -88,6 +112,7 @@ export async function fillSearchTables(staging) {
   const entryRow = (entry) => [
     entry.id,
     entry.parent?.id ?? 0,
+    entry.plain?.id ?? 0,
     entry.sevenths?.id ?? 0,
     entry.code,
     writeBody({
@@ -97,9 +122,13 @@ export async function fillSearchTables(staging) {
     }),
   ];
   const textRow = (entry) => [entry.id, [...lineageRoots(entry)].join(' ')];
-  await staging.insert('search_entry', ['id', 'parent_id', 'sevenths_id', 'code', 'body'], mapped(entries, entryRow));
+  await staging.insert(
+    'search_entry',
+    ['id', 'parent_id', 'plain_id', 'sevenths_id', 'code', 'body'],
+    mapped(entries, entryRow),
+  );
   await staging.insert('search_text', ['docid', 'roots'], mapped(codes, textRow));
-  await staging.insert('search_word', ['word', 'spelling', 'uses', 'letters'], collector.vocabularyRows());
+  await staging.insert('search_word', ['word', 'spelling', 'uses', 'letters', 'sound'], collector.vocabularyRows());
   // Each step left a segment of its own, and a query would have to read them all.
   const text = staging.twinOf('search_text');
   await staging.run(`INSERT INTO ${text} (${text}) VALUES ('optimize')`);

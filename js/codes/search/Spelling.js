@@ -1,11 +1,43 @@
 const ALPHABET = [...'abcdefghijklmnopqrstuvwxyz'];
-const MOST_GUESSES = 3;
+
 // One slip turns a short word into too many others.
 const LENGTH_FOR_ONE_SLIP = 4;
-const LENGTH_FOR_TWO_SLIPS = 8;
-// A letter or two apart, and different in meaning.
-const OPPOSED_START =
-  /^(hyper|hypo|micro|macro|intra|inter|infra|extra|endo|ecto|exo|ante|anti|abd|add|brady|tachy|ile|ili)/;
+const LENGTH_FOR_TWO_SLIPS = 9;
+const LENGTH_FOR_SOUND = 6;
+const MIN_COMPOUND_PART = 6;
+
+/** How unlikely each kind of guess is. */
+const DOUBT = {
+  shortened: 0.8,
+  shortenedYetSpeakable: 2.2,
+  droppedConsonant: 0.4,
+  slip: 1,
+  sameSound: 1.4,
+  compound: 2.4,
+  most: 2.5,
+  spread: 0.8,
+};
+const MOST_GUESSES = 3;
+
+// Parts that are a letter or two apart and differ in meaning. No guess trades one for another.
+const MEANINGFUL_PARTS = [
+  /^(hyper|hypo|micro|macro|intra|inter|infra|extra|endo|ecto|exo|ante|anti|abd|add|brady|tachy|ile|ili|para|peri)/,
+  /(emia|uria|itis|osis|oma|algia|ectomy|ostomy|otomy|plasia|phagia|phasia|plegia|penia|vascular|muscular)$/,
+];
+
+const SOUNDS = [
+  [/^p(?=[nst])|^[gk](?=n)/, ''],
+  [/ph/g, 'f'],
+  [/^x|z|c(?=[eiy])/g, 's'],
+  [/x/g, 'ks'],
+  [/[cq]/g, 'k'],
+  [/^[aeiouy]/, '_'],
+  [/(?!^)[aeiouyhw]/g, ''],
+  [/(.)\1+/g, '$1'],
+];
+
+/** The consonants that are heard in a word: the same for "newmonia" and "pneumonia". */
+export const soundOf = (word) => SOUNDS.reduce((sound, [pattern, heard]) => sound.replace(pattern, heard), word);
 
 /** A bit for each letter in the word, by which SQLite rules out most words before any is compared. */
 export const lettersOf = (word) =>
@@ -14,12 +46,25 @@ export const lettersOf = (word) =>
 export const slipsAllowed = ({length}) =>
   Number(length >= LENGTH_FOR_ONE_SLIP) + Number(length >= LENGTH_FOR_TWO_SLIPS);
 
-/** What the word would be after one slip in its first letter. */
-export const firstLetterSlips = (word) => [
-  word.slice(1),
-  word[1] + word[0] + word.slice(2),
-  ...ALPHABET.flatMap((letter) => [letter + word, letter + word.slice(1)]),
-];
+// "Polyradiculopathy" is a radiculopathy, but "pseudogout" is no gout.
+function lastPartsOf(word) {
+  const starts = /^(non|un|anti|pseudo|hypo|pre|post|dys)/.test(word) ? [] : [...word].map((_, index) => index);
+  return starts
+    .slice(3)
+    .map((start) => word.slice(start))
+    .filter(({length}) => length >= MIN_COMPOUND_PART);
+}
+
+/** The words that start otherwise and that it may stand for: a slip in the first letter, or the last part of a compound. */
+export const otherStartsOf = (word) =>
+  word.length < MIN_COMPOUND_PART
+    ? []
+    : [
+        word.slice(1),
+        word[1] + word[0] + word.slice(2),
+        ...ALPHABET.flatMap((letter) => [letter + word, letter + word.slice(1)]),
+        ...lastPartsOf(word),
+      ];
 
 /** Whether at most `slips` letters were added, dropped, changed or swapped. */
 function isWithin(typed, word, slips) {
@@ -37,7 +82,7 @@ function isWithin(typed, word, slips) {
 }
 
 /** Claims shorten a word by dropping its vowels, its end and a few consonants: "lacrtn", "athscl". */
-function consonantsDropped(typed, word) {
+function doubtAsShortened(typed, word) {
   let dropped = 0;
   let found = 0;
   for (let index = 0; index < word.length && found < typed.length; index++) {
@@ -47,29 +92,43 @@ function consonantsDropped(typed, word) {
       dropped++;
     }
   }
-  return found === typed.length ? dropped : Infinity;
+  const base = /[^aeiouy]{3}|^.{2,}[^aeiouy]{2}$/.test(typed) ? DOUBT.shortened : DOUBT.shortenedYetSpeakable;
+  return typed[0] === word[0] && found === typed.length ? base + dropped * DOUBT.droppedConsonant : Infinity;
 }
 
-function distance(typed, word) {
-  const [start, otherStart] = [typed, word].map((each) => OPPOSED_START.exec(each)?.[0]);
-  if (start && otherStart && start !== otherStart) {
-    return Infinity;
+function doubtAsMisspelt(typed, word) {
+  const allowed = slipsAllowed(typed);
+  if (allowed > 0 && isWithin(typed, word, 1)) {
+    return DOUBT.slip;
   }
-  const slips = [1, 2].find((count) => count <= slipsAllowed(typed) && isWithin(typed, word, count)) ?? Infinity;
-  const vowels = typed.slice(1).replace(/[^aeiou]/g, '').length;
-  const looksShortened = vowels * 3 <= typed.length && typed[0] === word[0];
-  return Math.min(slips, looksShortened ? 0.8 + 0.4 * consonantsDropped(typed, word) : Infinity);
+  if (
+    word.length >= LENGTH_FOR_SOUND &&
+    isWithin(typed, word, typed.length > 6 ? 3 : 2) &&
+    soundOf(typed) === soundOf(word)
+  ) {
+    return DOUBT.sameSound;
+  }
+  return isWithin(typed, word, allowed) ? allowed * DOUBT.slip : Infinity;
+}
+
+function doubtOf(typed, word) {
+  const changesMeaning = MEANINGFUL_PARTS.some((pattern) => {
+    const [part, otherPart] = [typed, word].map((each) => pattern.exec(each)?.[0]);
+    return part && otherPart && part !== otherPart;
+  });
+  const asCompound = typed.endsWith(word) ? DOUBT.compound - word.length / typed.length : Infinity;
+  return changesMeaning ? Infinity : Math.min(doubtAsShortened(typed, word), doubtAsMisspelt(typed, word), asCompound);
 }
 
 /** The likeliest of `candidates` ({word, uses}) for a word that is misspelt or shortened, best first. */
 export function bestGuesses(typed, candidates) {
   const ranked = candidates
-    .map((candidate) => ({candidate, far: distance(typed, candidate.word)}))
-    .filter(({far}) => far <= 2.5)
-    .map(({candidate, far}) => ({candidate, cost: far - Math.log(candidate.uses) / 10}))
-    .sort((a, b) => a.cost - b.cost);
+    .map((candidate) => ({candidate, doubt: doubtOf(typed, candidate.word)}))
+    .filter(({doubt}) => doubt <= DOUBT.most)
+    .map(({candidate, doubt}) => ({candidate, doubt: doubt - Math.log(candidate.uses) / 10}))
+    .sort((a, b) => a.doubt - b.doubt);
   return ranked
-    .filter(({cost}) => cost < ranked[0].cost + 0.8)
+    .filter(({doubt}) => doubt < ranked[0].doubt + DOUBT.spread)
     .slice(0, MOST_GUESSES)
     .map(({candidate}) => candidate);
 }

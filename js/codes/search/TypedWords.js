@@ -1,11 +1,16 @@
+import {wordsOf} from './Phrases.js';
 import {rootOf} from './Roots.js';
-import {guessWords, lookUpWords} from './Vocabulary.js';
+import {findWords, guessWords, lookUpWords} from './Vocabulary.js';
 import {JOINING_WORDS} from './WordKinds.js';
 import {americanSpelling, standardWord} from './Words.js';
 
 // More would pass the number of values that one statement can bind.
-const MOST_GUESSED_WORDS = 12;
+const MOST_MENDED_WORDS = 10;
+const MOST_READING_WORDS = 900;
+
 const GUESSABLE = /^[a-z]{3,30}$/;
+// "Type2" and "32weeks", but not "B12".
+const RUN_TOGETHER = /^([a-z]{3,})(\d+[a-c]?)$|^(\d+)([a-w]{3,})$/;
 
 async function describe(reader, bareWords) {
   const paired = bareWords.map((each, index) => ({
@@ -17,23 +22,36 @@ async function describe(reader, bareWords) {
   const words = paired.map((each, index) => {
     const [root, prefix] = [rootOf(each.word), americanSpelling(each.spelling)];
     const alike = known.filter(({word}) => word.startsWith(root));
-    const inLexicon = phrases.some(({from, to, unfinished}) => from <= index && index < to && !unfinished);
-    const canComplete = /^[a-z]./.test(prefix) && !each.guesses;
-    return {
-      ...each,
-      prefix,
-      isValid: vocabulary.has(each.word) || inLexicon || JOINING_WORDS.has(each.word),
-      relative: alike.find(({word}) => rootOf(word) === root),
-      completions: canComplete ? alike.filter(({word}) => word.startsWith(prefix) && rootOf(word) !== root) : [],
-    };
+    const relative = alike.find(({word}) => rootOf(word) === root);
+    const canComplete = /^[a-z]{2}/.test(prefix) && !each.guesses;
+    const completions = alike.filter(
+      ({word, spelling}) =>
+        canComplete && word.startsWith(prefix) && rootOf(word) !== root && !spelling.startsWith(`${prefix} `),
+    );
+    const inPhrases = phrases.filter(({from, to}) => from <= index && index < to);
+    const isValid =
+      vocabulary.has(each.word) || JOINING_WORDS.has(each.word) || inPhrases.some(({isUnfinished}) => !isUnfinished);
+    const isUnknown = !isValid && !relative && completions.length === 0 && inPhrases.length === 0;
+    return {...each, prefix, relative, completions, isValid, isUnknown};
   });
   const isFinished = words[words.length - 1].isValid;
-  return {words, vocabulary, phrases: phrases.filter(({unfinished}) => !unfinished || !isFinished)};
+  return {words, vocabulary, phrases: phrases.filter(({isUnfinished}) => !(isUnfinished && isFinished))};
 }
 
-function isUnknown({word, isValid, relative, completions}, index, phrases) {
-  const startsPhrase = phrases.some(({to, unfinished}) => unfinished && to === index + 1);
-  return !isValid && !relative && completions.length === 0 && !startsPhrase && GUESSABLE.test(word);
+async function mend(reader, words) {
+  const unknown = words.filter(({isUnknown}) => isUnknown).slice(0, MOST_MENDED_WORDS);
+  const guessesFor = await guessWords(
+    reader,
+    unknown.map(({word}) => word).filter((word) => GUESSABLE.test(word)),
+  );
+  return words.flatMap((each) => {
+    if (unknown.includes(each) && RUN_TOGETHER.test(each.spelling)) {
+      const [first, second] = wordsOf(each.spelling.replace(RUN_TOGETHER, '$1$3 $2$4'));
+      return second ? [{...first, gap: each.gap}, second] : [each];
+    }
+    const guesses = guessesFor.get(each.word) ?? [];
+    return [guesses.length > 0 ? {...each, word: guesses[0].word, spelling: guesses[0].word, guesses} : each];
+  });
 }
 
 /**
@@ -41,20 +59,13 @@ function isUnknown({word, isValid, relative, completions}, index, phrases) {
  * Resolves to lookUpWords' answer and `words`, each with `isValid`, a `relative`, `completions` and any `guesses`.
  */
 export async function recognizeWords(reader, typed) {
-  const described = await describe(reader, typed);
-  const unknown = typed
-    .filter((_, index) => isUnknown(described.words[index], index, described.phrases))
-    .slice(0, MOST_GUESSED_WORDS);
-  if (unknown.length === 0) {
-    return described;
-  }
-  const guessed = await guessWords(
-    reader,
-    unknown.map(({word}) => word),
-  );
-  const corrected = typed.map((each) => {
-    const guesses = guessed[unknown.indexOf(each)];
-    return guesses?.length ? {...each, word: guesses[0].word, spelling: guesses[0].word, guesses} : each;
-  });
-  return corrected.some(({guesses}) => guesses) ? describe(reader, corrected) : described;
+  const asTyped = await describe(reader, typed);
+  const mended = await mend(reader, asTyped.words);
+  const described = mended.every((each) => asTyped.words.includes(each)) ? asTyped : await describe(reader, mended);
+
+  const {vocabulary, phrases} = described;
+  const readingWords = new Set(phrases.flatMap(({readings}) => readings.flat().map(({word}) => word)));
+  const missing = [...readingWords].filter((word) => !vocabulary.has(word) && !JOINING_WORDS.has(word));
+  (await findWords(reader, missing.slice(0, MOST_READING_WORDS))).forEach((known) => vocabulary.set(known.word, known));
+  return described;
 }

@@ -13,14 +13,21 @@ export const OPEN_WORDS = setOf('unspecified uncomplicated');
 
 /** Words that tell little, so that a code is found without them and they are not reported as left out. */
 export const LIGHT_WORDS = setOf(
-  'unspecified other specified elsewhere classified otherwise a disease disorder syndrome condition type encounter',
+  'unspecified other specified elsewhere classified otherwise a disease disorder syndrome condition type encounter ' +
+    'system related associated',
 );
+
+/** The two light words that part one code from its sibling. */
+export const RESIDUAL_WORDS = setOf('unspecified other');
 
 /** Words that put a condition in a setting of its own. Unless they are typed, the general code is meant. */
 export const SETTING_WORDS = setOf(
   'history family screening newborn neonatal perinatal congenital fetal pregnancy childbirth puerperium puerperal ' +
     'postpartum maternal obstetric gestational abortion labor postprocedural intraoperative sequela elsewhere',
 );
+
+/** Nearly every 7th character offers these, so they choose a code's variant and are not needed to find the code. */
+export const ENCOUNTER_WORDS = setOf('initial subsequent sequela encounter');
 
 // The words of a row exclude each other.
 const RIVALS = [
@@ -41,12 +48,19 @@ const RIVALS = [
   'initial subsequent sequela',
 ].map(setOf);
 
-const SIDE_AND_TIME = setOf('left right bilateral unilateral acute chronic initial subsequent stage');
+const QUALIFIERS = setOf(
+  'left right bilateral unilateral acute chronic initial subsequent stage mild moderate severe recurrent ' +
+    'autosomal dominant recessive x linked',
+);
+
+export const isAdjective = (word) => /..(al|ic|ous|ive|ar|ary|ant|ed|oid|ile)$/.test(word);
+
+export const isCondition = (word) => /..(itis|sis|oma|pathy|ia|ism|cele|rrhea|ness|ly|phy)$/.test(word);
 
 export const isNumber = (word) => word[0] <= '9';
 
 /** Whether a code can leave the word unsaid and still be the right one. */
-export const isQualifier = (word) => SIDE_AND_TIME.has(word) || isNumber(word);
+export const isQualifier = (word) => QUALIFIERS.has(word) || isNumber(word);
 
 /** The words that contradict `word`, other numbers aside. */
 export const rivalsOf = (word) => [

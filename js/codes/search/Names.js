@@ -1,0 +1,49 @@
+import {distinctHits, hitsAgainst} from './Hits.js';
+import {NO_MATCH, together} from './PhraseMatch.js';
+import {remembered} from './Remembered.js';
+
+/**
+ * Gives a function from an entry to how its words match: its `title`, its `aliases`, and the hits of all that it and
+ * its ancestors say (`context`). An alias is an inclusion term: the code's own, or an ancestor's with the words that
+ * the code's title adds. So "frozen shoulder" on a heading is "frozen shoulder, left" on its child.
+ */
+export function createNameMatcher(matchPhrase) {
+  const distinct = remembered(distinctHits);
+  const against = remembered((hits) => ({...NO_MATCH, hits: hitsAgainst(hits)}));
+
+  const ownWords = remembered((entry) => {
+    const layers = entry.layers.map(matchPhrase);
+    const title = layers.reduce(together);
+    const terms = entry.aliases
+      .map(({label, phrase}) => ({code: entry.code, ordinal: label, match: matchPhrase(phrase)}))
+      .filter(({match}) => match.explained > 0);
+    const inherited = entry.parent ? ownWords(entry.parent).context : '';
+    return {
+      layers,
+      title,
+      terms,
+      context: distinct(terms.reduce((hits, {match}) => hits + match.hits, inherited + title.hits)),
+    };
+  });
+
+  return remembered((entry) => {
+    const {layers, title, context} = ownWords(entry);
+    const aliases = [];
+    // What the title contradicts, the code contradicts under any name.
+    let added = against(title.hits);
+    for (let owner = entry, distance = 0; owner; owner = owner.parent, distance++) {
+      for (const {code, ordinal, match} of ownWords(owner).terms) {
+        aliases.push({
+          code,
+          ordinal,
+          distance,
+          isOpen: match.isOpen,
+          isShared: distance > 0 && match.hasChoice,
+          match: together(match, added),
+        });
+      }
+      added = owner.parent && together(added, layers[distance]);
+    }
+    return {title, aliases, context};
+  });
+}

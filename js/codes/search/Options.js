@@ -1,0 +1,50 @@
+import {wordsOf} from './Phrases.js';
+import {SENSE} from './Terms.js';
+import {TRUST} from './Weights.js';
+import {JOINING_WORDS} from './WordKinds.js';
+
+function readingsOfWord(typed, sense, {vocabulary, terms}) {
+  const {word, relative, completions, isValid, guesses} = typed;
+  const asKnown = (known, details) => [
+    {terms: [terms.forWord(known.word, sense, known.uses)], ...details},
+    ...(known.spelling.includes(' ') ? [{terms: terms.forPhrase(wordsOf(known.spelling), sense), ...details}] : []),
+  ];
+  if (guesses) {
+    return guesses.flatMap((guess, rank) => asKnown(guess, {trust: TRUST.laterGuess ** rank, guess: guess.spelling}));
+  }
+  const readings = [];
+  if (vocabulary.has(word)) {
+    readings.push(...asKnown(vocabulary.get(word), {trust: 1}));
+  } else if (relative) {
+    readings.push(...asKnown({...relative, word}, {trust: isValid ? TRUST.relative : 1}));
+  }
+  if (completions.length > 0) {
+    readings.push({terms: [terms.forPrefix(typed, sense)], trust: isValid ? TRUST.longShot : TRUST.prefix});
+  }
+  return readings;
+}
+
+/** Each way to read the words `from` up to `to`, as {from, to, terms, trust}: as typed, joined, or by the lexicon. */
+export function optionsOf({words, vocabulary, phrases, senses, terms}) {
+  const asTyped = words.flatMap((word, from) =>
+    senses[from]
+      ? readingsOfWord(word, senses[from], {vocabulary, terms}).map((each) => ({...each, from, to: from + 1}))
+      : [],
+  );
+  const asOneWord = words.flatMap(({joined}, index) =>
+    vocabulary.has(joined) && senses[index] && senses[index - 1]
+      ? [{terms: [terms.forWord(joined, senses[index - 1])], trust: 1, from: index - 1, to: index + 1}]
+      : [],
+  );
+  const byLexicon = phrases.flatMap(({from, to, readings, isUnfinished, isReordered}) => {
+    const isInRelease = words.slice(from, to).every(({word}) => vocabulary.has(word) || JOINING_WORDS.has(word));
+    const trust = (isInRelease || isUnfinished ? TRUST.reading : 1) * (isReordered ? TRUST.reordered : 1);
+    return readings.map((reading, rank) => ({
+      terms: terms.forPhrase(reading, senses[from] ?? SENSE.present),
+      trust: trust * TRUST.laterReading ** rank,
+      from,
+      to,
+    }));
+  });
+  return [...asTyped, ...asOneWord, ...byLexicon].filter((option) => option.terms.length > 0);
+}

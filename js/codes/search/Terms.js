@@ -1,0 +1,86 @@
+import {rarityOf} from './Entries.js';
+import {ROLE, rolesOf} from './Phrases.js';
+import {rootOf} from './Roots.js';
+import {WEIGHT} from './Weights.js';
+import {
+  ENCOUNTER_WORDS,
+  isAdjective,
+  isCondition,
+  isQualifier,
+  LIGHT_WORDS,
+  RESIDUAL_WORDS,
+  rivalsOf,
+} from './WordKinds.js';
+
+/** Whether a term is asked for, or its absence is. People leave out the commas that would end a negation. */
+export const SENSE = {present: 'present', absent: 'absent', either: 'either'};
+
+// Of the words that a prefix may start, those this common beside the commonest are the likely ones.
+const LIKELY_SHARE = 0.4;
+
+/** The SENSE of each word, or null for one that only joins others. */
+export function sensesOf(words) {
+  const roles = rolesOf(words);
+  return roles.map((role, index) => {
+    if (role !== ROLE.negated) {
+      return role && SENSE.present;
+    }
+    return roles[index - 1] === ROLE.negated ? SENSE.either : SENSE.absent;
+  });
+}
+
+function weightOf(word, uses) {
+  if (LIGHT_WORDS.has(word)) {
+    return RESIDUAL_WORDS.has(word) ? WEIGHT.residual : WEIGHT.light;
+  }
+  if (isQualifier(word)) {
+    return WEIGHT.qualifier;
+  }
+  const share = isAdjective(word) ? WEIGHT.adjective : 1;
+  return (WEIGHT.base + rarityOf(uses)) * (isCondition(word) ? WEIGHT.condition : share);
+}
+
+/** Makes a query's terms, each once: the words, and starts of words, that a code's text is compared with. */
+export function createTerms(vocabulary) {
+  const terms = new Map();
+
+  function add(term) {
+    const {word, sense, uses, prefix} = term;
+    const key = `${word} ${sense} ${prefix}`;
+    if (!terms.has(key)) {
+      terms.set(key, {
+        ...term,
+        index: terms.size,
+        isLight: !prefix && LIGHT_WORDS.has(word),
+        isEncounter: [...ENCOUNTER_WORDS].some((each) => (prefix ? each.startsWith(prefix) : each === word)),
+        weight: weightOf(word, uses) * (sense === SENSE.absent ? WEIGHT.absent : 1),
+        rivals: rivalsOf(word),
+        slots: [],
+      });
+    }
+    return terms.get(key);
+  }
+
+  const forWord = (word, sense, uses = vocabulary.get(word)?.uses ?? 0) =>
+    add({word, root: rootOf(word), sense, uses, prefix: null, likely: null, isLongShot: false});
+
+  return {
+    forWord,
+
+    forPhrase: (words, outerSense) =>
+      sensesOf(words).flatMap((sense, index) =>
+        sense ? [forWord(words[index].word, outerSense === SENSE.present ? sense : outerSense)] : [],
+      ),
+
+    /** A word that is valid as it stands is only a long shot as the start of another. */
+    forPrefix({prefix, completions, isValid}, sense) {
+      const [{word, uses}] = [...completions].sort((a, b) => b.uses - a.uses);
+      const rootsOf = (known) => known.map((each) => rootOf(each.word));
+      const [root] = [prefix, ...rootsOf(completions)].sort((a, b) => a.length - b.length);
+      const likely = rootsOf(completions.filter((each) => each.uses >= uses * LIKELY_SHARE));
+      return add({word, root, sense, uses, prefix, likely, isLongShot: isValid});
+    },
+
+    all: () => [...terms.values()],
+  };
+}
