@@ -1,5 +1,65 @@
-import {Page} from '../controls/Page.js';
+import {AppText} from '../controls/AppText.js';
+import {Heading} from '../controls/Heading.js';
+import {PageScroll} from '../controls/PageScroll.js';
+import {Panel} from '../controls/Panel.js';
+import {practiceWording} from '../controls/wording/PracticeWording.js';
+import {resultWording} from '../controls/wording/QuizWording.js';
+import {scoreWording} from '../controls/wording/ScoreWording.js';
+import {AttemptPage} from './AttemptPage.js';
+import {MainAction} from './MainAction.js';
+import {isScored, scoresByTopic} from './rules/Scoring.js';
+import {ScoreBars} from './ScoreBars.js';
+import {TapShield} from './TapShield.js';
+import {WrongAnswer} from './WrongAnswer.js';
 
-export function ResultScreen() {
-  return <Page testID="result-screen" title="Result" />;
+function Summary({attempt}) {
+  const note = resultWording.notes[attempt.status];
+  return (
+    <Panel testID="result-summary" title={practiceWording.nameOf(attempt)}>
+      {isScored(attempt) ? (
+        <>
+          <AppText testID="result-score" variant="figure" centered>
+            {scoreWording.percent(attempt.scorePct)}
+          </AppText>
+          <AppText testID="result-count" centered>
+            {resultWording.count(attempt)}
+          </AppText>
+        </>
+      ) : null}
+      {note ? <AppText centered>{note(attempt)}</AppText> : null}
+      <AppText testID="result-status" variant="small" tone="secondary" centered>
+        {practiceWording.statuses[attempt.status]} · {scoreWording.when(attempt)}
+      </AppText>
+    </Panel>
+  );
+}
+
+function Result({attempt}) {
+  // An abandoned attempt has no score, so the questions that it never reached are not held against it.
+  const counted = attempt.questions.filter(({answer}) => answer || isScored(attempt));
+  const wrong = counted.filter(({answer}) => !answer?.isCorrect);
+  return (
+    <PageScroll>
+      <Summary attempt={attempt} />
+      <ScoreBars testID="topic-scores" title={resultWording.byTopic} scores={scoresByTopic(counted)} />
+      {wrong.length > 0 ? <Heading centered>{resultWording.wrongAnswers}</Heading> : null}
+      {wrong.map((question) => (
+        <WrongAnswer key={question.id} question={question} number={attempt.questions.indexOf(question) + 1} />
+      ))}
+    </PageScroll>
+  );
+}
+
+export function ResultScreen({navigation}) {
+  const close = () => navigation.isFocused() && navigation.goBack();
+  return (
+    <AttemptPage testID="result-screen" titleFor={() => resultWording.title}>
+      {(attempt) => (
+        <TapShield>
+          <Result attempt={attempt} />
+          <MainAction testID="result-done" label={resultWording.done} onPress={close} />
+        </TapShield>
+      )}
+    </AttemptPage>
+  );
 }

@@ -1,0 +1,40 @@
+import {useNavigation} from '@react-navigation/native';
+import {StyleSheet, View} from 'react-native';
+import {AppText} from '../controls/AppText.js';
+import {ListRow} from '../controls/ListRow.js';
+import {space} from '../controls/Theme.js';
+import {practiceWording} from '../controls/wording/PracticeWording.js';
+import {progressWording} from '../controls/wording/ProgressWording.js';
+import {scoreWording} from '../controls/wording/ScoreWording.js';
+import {isScored} from '../Practice/rules/Scoring.js';
+
+export function HistoryRow({attempt}) {
+  const navigation = useNavigation();
+  const hasScore = isScored(attempt);
+  return (
+    <ListRow testID="history-row" onPress={() => navigation.navigate('result', {attemptId: attempt.id})}>
+      <View style={styles.line}>
+        <AppText bold style={styles.name}>
+          {practiceWording.nameOf(attempt)}
+        </AppText>
+        <AppText bold={hasScore} tone={hasScore ? 'accent' : 'secondary'}>
+          {hasScore ? scoreWording.percent(attempt.scorePct) : progressWording.notScored}
+        </AppText>
+      </View>
+      <View style={styles.line}>
+        <AppText variant="small" tone="secondary" style={styles.wraps}>
+          {scoreWording.when(attempt)}
+        </AppText>
+        <AppText variant="small" tone="secondary">
+          {practiceWording.statuses[attempt.status]}
+        </AppText>
+      </View>
+    </ListRow>
+  );
+}
+
+const styles = StyleSheet.create({
+  line: {flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', columnGap: space.s},
+  name: {flexGrow: 1, flexBasis: 190},
+  wraps: {flexShrink: 1},
+});

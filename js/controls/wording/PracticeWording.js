@@ -1,0 +1,60 @@
+import {commonWording, counted} from './CommonWording.js';
+import {quizWording} from './QuizWording.js';
+import {scoreWording} from './ScoreWording.js';
+
+export const withCause = (failure, error) => `${failure} ${commonWording.cause(error)}`;
+
+const modes = {
+  quick: 'Quick Drill',
+  sequencing: 'Sequencing',
+  guidelines: 'Guidelines Review',
+  case: 'Case Scenarios',
+  mock: 'Mock Exam',
+  topic: 'Topic Drill',
+};
+
+const questions = (count) => counted(count, 'question');
+
+const nameOf = ({mode, topicName}) => (topicName ? `${modes[mode]}: ${topicName}` : modes[mode]);
+
+const standing = (attempt) =>
+  `${nameOf(attempt)}, ${scoreWording.answered(attempt)}.${attempt.timeLimitSec ? ' Its timer is still running.' : ''}`;
+
+export const practiceWording = {
+  contentNote: 'Lessons and questions are model-written and have not been reviewed by a certified coder.',
+  modes,
+  modeHints: {
+    quick: ({count}) => `${questions(count)} on choosing the code`,
+    sequencing: ({count}) => `${questions(count)} on reporting order`,
+    guidelines: ({count}) => `${questions(count)} on the official rules`,
+    case: ({count}) => `${counted(count, 'case')} to read and code`,
+    mock: ({count, timeLimitSec}) => `${questions(count)} in ${timeLimitSec / 60} minutes, with feedback at the end`,
+  },
+  statuses: {in_progress: 'In progress', completed: 'Completed', abandoned: 'Abandoned', expired: 'Expired'},
+  nameOf,
+  standing,
+  picker: {
+    title: 'Choose sections',
+    all: 'All sections',
+    count: questions,
+    start: (count) => `Start ${questions(count)}`,
+    nothingChosen: 'Choose a section',
+  },
+  replace: {
+    title: 'Start a new quiz?',
+    message: (attempt) => `You have one to resume in Practice: ${standing(attempt)} Starting another abandons it.`,
+    confirm: 'Abandon and start',
+  },
+  resume: {title: 'Resume your quiz?', message: standing, confirm: 'Resume'},
+  ranOut: {
+    title: 'Your mock exam expired',
+    message: ({scorePct}) => `Its time ran out, so it was submitted. You scored ${scoreWording.percent(scorePct)}.`,
+    confirm: quizWording.seeResult,
+  },
+  notNow: 'Not now',
+  deleted: {title: 'This attempt was deleted', hint: 'Progress has been reset. Start a new quiz in Practice.'},
+  noQuestions: 'The installed data has no questions for this quiz.',
+  notStarted: 'The quiz could not be started.',
+  notResumed: 'Your unfinished quiz could not be opened.',
+  timeNotSaved: 'The exam’s time could not be saved.',
+};
