@@ -7,6 +7,7 @@ import {PillButton} from '../controls/PillButton.js';
 import {scrollContent, space} from '../controls/Theme.js';
 import {useStored} from '../controls/UseStored.js';
 import {progressWording} from '../controls/wording/ProgressWording.js';
+import {SavedCodesCard} from '../Favorites/SavedCodesCard.js';
 import {ScoreBars} from '../Practice/ScoreBars.js';
 import {readFigures} from './Figures.js';
 import {HistoryRow} from './HistoryRow.js';
@@ -34,6 +35,7 @@ function Overview({figures}) {
     <View style={styles.overview}>
       {hasAttempts ? null : <FirstQuizInvitation />}
       <Totals figures={figures} />
+      <SavedCodesCard />
       <WeakTopicsCard topics={figures.weakTopics} />
       {figures.scores.length > 0 ? <ScoreChart scores={figures.scores} /> : null}
       <ScoreBars testID="section-scores" title={progressWording.bySection} scores={figures.sections} />
