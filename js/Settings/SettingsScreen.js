@@ -4,6 +4,7 @@ import {PageScroll} from '../controls/PageScroll.js';
 import {Panel} from '../controls/Panel.js';
 import {commonWording} from '../controls/wording/CommonWording.js';
 import {settingsWording} from '../controls/wording/SettingsWording.js';
+import {ResetProgress} from '../Practice/ResetProgress.js';
 import {DatasetsPanel} from './DatasetsPanel.js';
 import {UpdatesPanel} from './UpdatesPanel.js';
 
@@ -13,6 +14,7 @@ export function SettingsScreen() {
       <PageScroll>
         <UpdatesPanel />
         <DatasetsPanel />
+        <ResetProgress />
         <Panel testID="about" title={settingsWording.about}>
           {settingsWording.aboutParagraphs.map((paragraph) => (
             <AppText key={paragraph} variant="small">
