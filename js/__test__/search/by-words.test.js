@@ -105,6 +105,16 @@ describe('qualifiers', () => {
     'history of breast cancer': 'Z85.3',
     'family history of breast cancer': 'Z80.3',
     'breast cancer': 'C50.919',
+    'history of asthma': 'Z87.09',
+    'hx of cabg': 'Z95.1',
+    'gallstones without cholecystitis': 'K80.20',
+    'type 2 diabetes with ckd stage 3': 'E11.22',
+    'type 1 diabetes ckd stage 2': 'E10.22',
+    'hypertensive ckd stage 3': 'I12.9',
+    'hypertensive ckd stage 5': 'I12.0',
+    'bmi 32.5': 'Z68.32',
+    'hepatitis a': 'B15.9',
+    'T12 fracture': 'S22.089A',
     'visual loss left eye, normal vision right eye': 'H54.62',
     'visual loss right eye, normal vision left eye': 'H54.61',
   });
@@ -116,11 +126,17 @@ describe('qualifiers', () => {
     ['pressure ulcer heel stage 2', /stage [134]/],
     ['laceration of hand with foreign body', /without foreign/],
     ['laceration of hand without foreign body', /with foreign/],
+    ['gallstones with cholecystitis', /without cholecystitis/],
+    ['history of breast cancer', /^(?!Personal)/],
     ['wrist sprain sequela', /initial|subsequent/],
   ])('%s lists no code that contradicts it', async (text, contradiction) => {
     const {results} = await search(text);
     expect(results.length).toBeGreaterThan(1);
     expect(results.filter(({longDesc}) => contradiction.test(longDesc))).toEqual([]);
+  });
+
+  test('where no code is bilateral, both sides are listed', async () => {
+    expect((await codesFor('bilateral knee pain')).slice(0, 4)).toEqual(expect.arrayContaining(['M25.561', 'M25.562']));
   });
 
   test('a code that is silent on one is still found', async () => {

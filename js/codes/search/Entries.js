@@ -1,16 +1,20 @@
 // How a row of search_entry is written and read. A phrase is a list of tokens parted by spaces, and a token is
-// a word after its role and its rarity: "=5migraine -7aura".
+// a word after its role and its rarity: "=5migraine -7aura". A number is followed by what it counts: "=32@stage".
 
 const PHRASES = ';';
 const FIELDS = '|';
+const SCALE = '@';
 const MAX_RARITY = 9;
 
 /** From 1, for a word that a great many codes use, to 9 for one that few do: the inverse document frequency. */
 export const rarityOf = (uses) => Math.max(1, Math.min(MAX_RARITY, Math.round(10.5 - Math.log(uses + 1))));
 
-export const writeToken = (role, rarity, word) => role + rarity + word;
+export const writeToken = ({role, word, scale}, rarity) => role + rarity + word + (scale && SCALE + scale);
 
-export const readToken = (token) => ({role: token[0], rarity: Number(token[1]), word: token.slice(2)});
+export function readToken(token) {
+  const parts = token.slice(2).split(SCALE);
+  return {role: token[0], rarity: Number(token[1]), word: parts[0], scale: parts[1] ?? ''};
+}
 
 /**
  * `layers` is the title: first the words that the parent's title lacks, then those that came with the parent, and so on.

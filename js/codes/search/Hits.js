@@ -47,11 +47,16 @@ export function likeness(word, term) {
 }
 
 /** The HIT that a word in its role makes on a term, if any. */
-export function hitOn(term, {word, role}) {
+export function hitOn(term, {word, role, scale}) {
+  // The 2 of "stage 2" says nothing of any type.
+  if (scale && term.scale && scale !== term.scale) {
+    return undefined;
+  }
   const kind = likeness(word, term);
   if (kind === undefined) {
+    const isOtherNumber = areOtherNumbers(word, term.word) && (scale || !term.scale);
     const isStated = role !== ROLE.negated && role !== ROLE.optional && term.sense !== SENSE.absent;
-    return isStated && (term.rivals.includes(word) || areOtherNumbers(word, term.word)) ? HIT.against : undefined;
+    return isStated && (term.rivals.includes(word) || isOtherNumber) ? HIT.against : undefined;
   }
   if (
     term.sense === SENSE.either ||

@@ -1,10 +1,17 @@
 import {rarityOf, writeToken} from './Entries.js';
-import {rolesOf, wordsOf} from './Phrases.js';
+import {rolesOf, scaleOf, wordsOf} from './Phrases.js';
 import {remembered} from './Remembered.js';
 import {rootOf} from './Roots.js';
 import {lettersOf, soundOf} from './Spelling.js';
 import {isNumber} from './WordKinds.js';
 import {formsOf} from './Words.js';
+
+// "Stage 1 through stage 4" takes in stages 2 and 3.
+const withRangesFilled = (text) =>
+  text.replace(/(\d) through (\w+ )?(\d)\b/g, (range, first, scale = '', last) => {
+    const between = Array.from({length: last - first - 1}, (_, index) => Number(first) + index + 1);
+    return `${range} (${scale}${between.join(' ')})`;
+  });
 
 /** Gathers a release's vocabulary while its phrases are read. Equal words are one object, to spare memory. */
 export function createWordCollector() {
@@ -12,12 +19,15 @@ export function createWordCollector() {
   const compounds = new Map();
   const uses = new Map();
   const readForms = remembered(formsOf);
-  const markedWord = remembered((key) => ({role: key[0], word: key.slice(1), root: rootOf(key.slice(1))}));
+  const markedWord = remembered((key) => {
+    const [role, word, scale] = key.split(' ');
+    return {role, word, scale, root: rootOf(word)};
+  });
 
   return {
-    /** The {role, word, root} of each word that is indexed. */
+    /** The {role, word, scale, root} of each word that is indexed. */
     readPhrase(text) {
-      const words = wordsOf(text, readForms);
+      const words = wordsOf(withRangesFilled(text), readForms);
       const phrase = [];
       rolesOf(words).forEach((role, index) => {
         const {word, spelling, gap} = words[index];
@@ -31,7 +41,7 @@ export function createWordCollector() {
           const first = words[index - 1].spelling;
           compounds.set(readForms(first + spelling).word, `${first} ${spelling}`);
         }
-        phrase.push(markedWord(role + word));
+        phrase.push(markedWord(`${role} ${word} ${scaleOf(words, index)}`));
       });
       return phrase;
     },
@@ -39,7 +49,7 @@ export function createWordCollector() {
     countUses: (roots) => roots.forEach((root) => uses.set(root, (uses.get(root) ?? 0) + 1)),
 
     /** Only for when every use has been counted. */
-    tokenOf: remembered(({role, word, root}) => writeToken(role, rarityOf(uses.get(root)), word)),
+    tokenOf: remembered((marked) => writeToken(marked, rarityOf(uses.get(marked.root)))),
 
     *vocabularyRows() {
       for (const [word, spelling] of new Map([...spellings, ...compounds])) {

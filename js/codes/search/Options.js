@@ -3,11 +3,11 @@ import {SENSE} from './Terms.js';
 import {TRUST} from './Weights.js';
 import {JOINING_WORDS} from './WordKinds.js';
 
-function readingsOfWord(typed, sense, {vocabulary, terms}) {
+function readingsOfWord(typed, usage, {vocabulary, terms}) {
   const {word, relative, completions, isValid, guesses} = typed;
   const asKnown = (known, details) => [
-    {terms: [terms.forWord(known.word, sense, known.uses)], ...details},
-    ...(known.spelling.includes(' ') ? [{terms: terms.forPhrase(wordsOf(known.spelling), sense), ...details}] : []),
+    {terms: [terms.forWord(known.word, usage, known.uses)], ...details},
+    ...(known.spelling.includes(' ') ? [{terms: terms.forPhrase(wordsOf(known.spelling), usage), ...details}] : []),
   ];
   if (guesses) {
     return guesses.flatMap((guess, rank) => asKnown(guess, {trust: TRUST.laterGuess ** rank, guess: guess.spelling}));
@@ -19,28 +19,28 @@ function readingsOfWord(typed, sense, {vocabulary, terms}) {
     readings.push(...asKnown({...relative, word}, {trust: isValid ? TRUST.relative : 1}));
   }
   if (completions.length > 0) {
-    readings.push({terms: [terms.forPrefix(typed, sense)], trust: isValid ? TRUST.longShot : TRUST.prefix});
+    readings.push({terms: [terms.forPrefix(typed, usage)], trust: isValid ? TRUST.longShot : TRUST.prefix});
   }
   return readings;
 }
 
 /** Each way to read the words `from` up to `to`, as {from, to, terms, trust}: as typed, joined, or by the lexicon. */
-export function optionsOf({words, vocabulary, phrases, senses, terms}) {
+export function optionsOf({words, vocabulary, phrases, usages, terms}) {
   const asTyped = words.flatMap((word, from) =>
-    senses[from]
-      ? readingsOfWord(word, senses[from], {vocabulary, terms}).map((each) => ({...each, from, to: from + 1}))
+    usages[from]
+      ? readingsOfWord(word, usages[from], {vocabulary, terms}).map((each) => ({...each, from, to: from + 1}))
       : [],
   );
   const asOneWord = words.flatMap(({joined}, index) =>
-    vocabulary.has(joined) && senses[index] && senses[index - 1]
-      ? [{terms: [terms.forWord(joined, senses[index - 1])], trust: 1, from: index - 1, to: index + 1}]
+    vocabulary.has(joined) && usages[index] && usages[index - 1]
+      ? [{terms: [terms.forWord(joined, usages[index - 1])], trust: 1, from: index - 1, to: index + 1}]
       : [],
   );
   const byLexicon = phrases.flatMap(({from, to, readings, isUnfinished, isReordered}) => {
     const isInRelease = words.slice(from, to).every(({word}) => vocabulary.has(word) || JOINING_WORDS.has(word));
     const trust = (isInRelease || isUnfinished ? TRUST.reading : 1) * (isReordered ? TRUST.reordered : 1);
     return readings.map((reading, rank) => ({
-      terms: terms.forPhrase(reading, senses[from] ?? SENSE.present),
+      terms: terms.forPhrase(reading, usages[from] ?? {sense: SENSE.present}),
       trust: trust * TRUST.laterReading ** rank,
       from,
       to,

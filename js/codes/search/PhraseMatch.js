@@ -53,18 +53,24 @@ function costOf(token) {
 
 function matchToken(token, terms) {
   let hits = '';
+  let against = '';
+  let isTyped = false;
   let share = 0;
   for (let index = 0; index < terms.length; index++) {
     const kind = hitOn(terms[index], token);
-    if (kind !== undefined) {
+    if (kind === HIT.against) {
+      against += writeHit(index, kind);
+    } else if (kind !== undefined) {
       hits += writeHit(index, kind);
-      share = kind === HIT.against ? share : Math.max(share, terms[index].isLongShot ? TRUST.longShot : 1);
+      share = Math.max(share, terms[index].isLongShot ? TRUST.longShot : 1);
+      isTyped = isTyped || terms[index].slots.length > 0;
     }
   }
   const cost = (1 - share) * costOf(token);
   const isChoice = token.role === ROLE.choice;
   return {
-    hits,
+    // "Chronic" does not contradict "acute" when both were typed.
+    hits: isTyped ? hits : hits + against,
     unmatched: Number(share === 0 && token.role !== ROLE.optional),
     explained: share * worthOf(token) * (token.role === ROLE.optional ? COST.optional : 1),
     unexplained: isChoice ? 0 : cost,

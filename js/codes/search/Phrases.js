@@ -1,4 +1,4 @@
-import {JOINING_WORDS, NEGATIONS} from './WordKinds.js';
+import {isNumber, JOINING_WORDS, NEGATIONS} from './WordKinds.js';
 import {splitWords} from './Words.js';
 
 /** The part that a word plays in its phrase. Each is one character, as it is stored. */
@@ -18,10 +18,10 @@ export const ROLE = {
 
 const CLAUSE_END = /[,;:]| [-–—] /;
 const ADDING_WORDS = new Set(['with', 'due', 'following']);
-const CHOICES = new Set(['and', 'or']);
+const CHOICE_WORDS = new Set(['and', 'or']);
 const PLACE_WORDS = new Set(['of', 'in', 'for']);
 // "Without loss of consciousness" runs on, while "without foreign body of hand" ends at "of".
-const TAKES_OF = new Set([
+const RUNS_ON = new Set([
   'not',
   'loss',
   'mention',
@@ -32,63 +32,88 @@ const TAKES_OF = new Set([
   'obstruction',
   'rupture',
 ]);
+const SCALES = new Set(['type', 'stage', 'grade', 'class', 'factor', 'fetus']);
 
-/** "Non-pressure", "non pressure" and "nonpressure" are one word. */
-function joinNon(words) {
-  const joined = [];
-  for (const each of words) {
-    const last = joined[joined.length - 1];
-    if (last?.word === 'non') {
-      const text = last.text + each.gap + each.text;
-      joined[joined.length - 1] = {...last, text, spelling: `non${each.spelling}`, word: `non${each.word}`};
+/** A text's words as splitWords gives them, with "non-pressure", "non pressure" and "nonpressure" all as one. */
+export function wordsOf(text, readForms) {
+  const words = [];
+  for (const each of splitWords(text, readForms)) {
+    if (words[words.length - 1]?.word === 'non') {
+      const non = words.pop();
+      words.push({
+        ...non,
+        text: non.text + each.gap + each.text,
+        spelling: `non${each.spelling}`,
+        word: `non${each.word}`,
+      });
     } else {
-      joined.push(each);
+      words.push(each);
     }
   }
-  return joined;
+  return words;
 }
 
-/** A text's words, as splitWords gives them. */
-export const wordsOf = (text, readForms) => joinNon(splitWords(text, readForms));
-
 function roleAfter(word, previous, role) {
-  if (NEGATIONS.has(word) && (word !== 'than' || previous === 'other')) {
+  if (NEGATIONS.has(word) && (word !== 'than' || previous.startsWith('oth'))) {
     return previous === 'or' ? ROLE.optional : ROLE.negated;
   }
   if (ADDING_WORDS.has(word)) {
     return previous === 'not' || previous === 'whether' ? role : ROLE.added;
   }
-  if (word === 'unspecified' && previous !== undefined && (role !== ROLE.added || previous !== 'with')) {
+  if (word === 'unspecified' && previous !== '' && previous !== 'with') {
     return ROLE.open;
   }
-  return PLACE_WORDS.has(word) && role !== ROLE.added && !TAKES_OF.has(previous) ? ROLE.plain : role;
+  return role !== ROLE.added && PLACE_WORDS.has(word) && !RUNS_ON.has(previous) ? ROLE.plain : role;
 }
 
 const areChoices = (first, second) =>
   Boolean(first && second) &&
-  (CHOICES.has(first.word) ||
-    CHOICES.has(second.word) ||
+  (CHOICE_WORDS.has(first.word) ||
+    CHOICE_WORDS.has(second.word) ||
     (second.gap !== ' ' && /\d[-/]\w?\d/.test(first.word + second.gap + second.word)));
+
+// "Following a procedure", but "hepatitis A".
+const isArticle = (word, previous) =>
+  word === 'a' && (previous === '' || previous.endsWith('ing') || JOINING_WORDS.has(previous));
 
 /** The ROLE of each of a phrase's words, or null for a word that only joins others. */
 export function rolesOf(words) {
   let role = ROLE.plain;
-  let bracketed = false;
+  let roleInBrackets = null;
   return words.map(({word, gap}, index) => {
-    if (gap !== ' ') {
-      bracketed = /[([][^)\]]*$/.test(gap) || (bracketed && !/[)\]]/.test(gap));
-      role = CLAUSE_END.test(gap) && !bracketed ? ROLE.plain : role;
+    const previous = index > 0 ? words[index - 1].word : '';
+    if (gap !== ' ' && gap !== '') {
+      roleInBrackets = /[)\]]/.test(gap) ? null : roleInBrackets;
+      roleInBrackets = /[([][^)\]]*$/.test(gap) ? ROLE.optional : roleInBrackets;
+      role = CLAUSE_END.test(gap) && !roleInBrackets ? ROLE.plain : role;
     }
-    if (!bracketed) {
-      role = roleAfter(word, words[index - 1]?.word, role);
+    if (roleInBrackets) {
+      roleInBrackets = NEGATIONS.has(word) ? roleAfter(word, previous, roleInBrackets) : roleInBrackets;
+    } else {
+      role = roleAfter(word, previous, role);
     }
-    if (JOINING_WORDS.has(word)) {
+    if (JOINING_WORDS.has(word) || isArticle(word, previous)) {
       return null;
     }
-    if (bracketed) {
-      return ROLE.optional;
+    // The tenths of "32.0-32.9" must not contradict those of 32.5.
+    if (roleInBrackets || (gap === '.' && isNumber(previous) && isNumber(word))) {
+      return roleInBrackets ?? ROLE.optional;
     }
-    const isChoice = areChoices(words[index - 1], words[index]) || areChoices(words[index], words[index + 1]);
-    return role === ROLE.plain && isChoice ? ROLE.choice : role;
+    const isStated = role === ROLE.plain || role === ROLE.added;
+    const isChoice =
+      isStated && (areChoices(words[index - 1], words[index]) || areChoices(words[index], words[index + 1]));
+    return isChoice ? ROLE.choice : role;
   });
+}
+
+/** What a number counts ("stage" for the 2 of "stage 1 or 2"), or whose a history is. For any other word, "". */
+export function scaleOf(words, index) {
+  if (words[index].word === 'history') {
+    return words.some(({word}) => word === 'family' || word === 'fam') ? 'family' : 'own';
+  }
+  let place = index;
+  while (place >= 0 && (isNumber(words[place].word) || (place < index && CHOICE_WORDS.has(words[place].word)))) {
+    place--;
+  }
+  return place < index && SCALES.has(words[place]?.word) ? words[place].word : '';
 }

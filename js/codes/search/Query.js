@@ -1,5 +1,5 @@
 import {optionsOf} from './Options.js';
-import {createTerms, SENSE, sensesOf} from './Terms.js';
+import {createTerms, SENSE, usagesOf} from './Terms.js';
 import {recognizeWords} from './TypedWords.js';
 import {WEIGHT} from './Weights.js';
 import {isQualifier, JOINING_WORDS} from './WordKinds.js';
@@ -22,7 +22,7 @@ function characterize(slot, options) {
     .sort((a, b) => a.slots.length - b.slots.length || b.trust - a.trust);
   if (likeliest) {
     const {terms, weight, slots} = likeliest;
-    slot.weight = Math.min(WEIGHT.most, weight / slots.length) * (slot.guess ? WEIGHT.guessed : 1);
+    slot.weight = Math.min(WEIGHT.most, weight / slots.length) * (slot.isAdded ? WEIGHT.added : 1);
     slot.isLight = terms.every(({isLight}) => isLight);
     slot.isEncounter = terms.every(({isEncounter}) => isEncounter);
     slot.isQualifier = terms.every(({word, sense}) => isQualifier(word) || sense !== SENSE.present);
@@ -37,13 +37,13 @@ function characterize(slot, options) {
  */
 export async function readQuery(reader, typed) {
   const {words, vocabulary, phrases} = await recognizeWords(reader, typed);
-  const senses = sensesOf(withJoiningShorthand(words, phrases));
+  const usages = usagesOf(withJoiningShorthand(words, phrases));
   const slots = words
-    .map(({text, guesses}, place) => ({place, text, guess: guesses?.[0].spelling, sense: senses[place], weight: 0}))
+    .map(({text, guesses}, place) => ({place, text, guess: guesses?.[0].spelling, ...usages[place], weight: 0}))
     .filter(({sense}) => sense)
     .map((slot, index) => ({...slot, index}));
   const terms = createTerms(vocabulary);
-  const options = optionsOf({words, vocabulary, phrases, senses, terms})
+  const options = optionsOf({words, vocabulary, phrases, usages, terms})
     .map((option) => ({
       ...option,
       slots: slots.filter(({place}) => option.from <= place && place < option.to),

@@ -1,5 +1,5 @@
 import {rarityOf} from './Entries.js';
-import {ROLE, rolesOf} from './Phrases.js';
+import {ROLE, rolesOf, scaleOf} from './Phrases.js';
 import {rootOf} from './Roots.js';
 import {WEIGHT} from './Weights.js';
 import {
@@ -18,20 +18,22 @@ export const SENSE = {present: 'present', absent: 'absent', either: 'either'};
 // Of the words that a prefix may start, those this common beside the commonest are the likely ones.
 const LIKELY_SHARE = 0.4;
 
-/** The SENSE of each word, or null for one that only joins others. */
-export function sensesOf(words) {
+/** How each word is used, as {sense, scale, isAdded}, or null for one that only joins others. */
+export function usagesOf(words) {
   const roles = rolesOf(words);
   return roles.map((role, index) => {
-    if (role !== ROLE.negated) {
-      return role && SENSE.present;
-    }
-    return roles[index - 1] === ROLE.negated ? SENSE.either : SENSE.absent;
+    const negation = roles[index - 1] === ROLE.negated ? SENSE.either : SENSE.absent;
+    const sense = role === ROLE.negated ? negation : SENSE.present;
+    return role && {sense, scale: scaleOf(words, index), isAdded: role === ROLE.added};
   });
 }
 
 function weightOf(word, uses) {
   if (LIGHT_WORDS.has(word)) {
     return RESIDUAL_WORDS.has(word) ? WEIGHT.residual : WEIGHT.light;
+  }
+  if (word === 'history') {
+    return WEIGHT.most;
   }
   if (isQualifier(word)) {
     return WEIGHT.qualifier;
@@ -45,8 +47,8 @@ export function createTerms(vocabulary) {
   const terms = new Map();
 
   function add(term) {
-    const {word, sense, uses, prefix} = term;
-    const key = `${word} ${sense} ${prefix}`;
+    const {word, sense, scale, uses, prefix} = term;
+    const key = `${word} ${sense} ${scale} ${prefix}`;
     if (!terms.has(key)) {
       terms.set(key, {
         ...term,
@@ -61,24 +63,24 @@ export function createTerms(vocabulary) {
     return terms.get(key);
   }
 
-  const forWord = (word, sense, uses = vocabulary.get(word)?.uses ?? 0) =>
-    add({word, root: rootOf(word), sense, uses, prefix: null, likely: null, isLongShot: false});
+  const forWord = (word, {sense, scale}, uses = vocabulary.get(word)?.uses ?? 0) =>
+    add({word, root: rootOf(word), sense, scale, uses, prefix: null, likely: null, isLongShot: false});
 
   return {
     forWord,
 
-    forPhrase: (words, outerSense) =>
-      sensesOf(words).flatMap((sense, index) =>
-        sense ? [forWord(words[index].word, outerSense === SENSE.present ? sense : outerSense)] : [],
+    forPhrase: (words, {sense}) =>
+      usagesOf(words).flatMap((usage, index) =>
+        usage ? [forWord(words[index].word, sense === SENSE.present ? usage : {...usage, sense})] : [],
       ),
 
     /** A word that is valid as it stands is only a long shot as the start of another. */
-    forPrefix({prefix, completions, isValid}, sense) {
+    forPrefix({prefix, completions, isValid}, {sense}) {
       const [{word, uses}] = [...completions].sort((a, b) => b.uses - a.uses);
       const rootsOf = (known) => known.map((each) => rootOf(each.word));
       const [root] = [prefix, ...rootsOf(completions)].sort((a, b) => a.length - b.length);
       const likely = rootsOf(completions.filter((each) => each.uses >= uses * LIKELY_SHARE));
-      return add({word, root, sense, uses, prefix, likely, isLongShot: isValid});
+      return add({word, root, sense, scale: '', uses, prefix, likely, isLongShot: isValid});
     },
 
     all: () => [...terms.values()],

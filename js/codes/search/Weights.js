@@ -25,10 +25,10 @@ export const WEIGHT = {
   // "Disease" and "type"; "other" and "unspecified".
   light: 1.5,
   residual: 2,
-  // A word after "without", and one that had to be guessed.
+  // A word after "without", and one after "with" or "due to", which is not the main condition.
   absent: 0.6,
-  guessed: 0.9,
-  // An abbreviation of many words must not drown the word beside it.
+  added: 0.7,
+  // An abbreviation of many words must not drown the word beside it. "History" has this much, as it changes the chapter.
   most: 16,
 };
 

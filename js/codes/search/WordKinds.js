@@ -13,7 +13,7 @@ export const OPEN_WORDS = setOf('unspecified uncomplicated');
 
 /** Words that tell little, so that a code is found without them and they are not reported as left out. */
 export const LIGHT_WORDS = setOf(
-  'unspecified other specified elsewhere classified otherwise a disease disorder syndrome condition type encounter ' +
+  'unspecified other specified elsewhere classified otherwise disease disorder syndrome condition type encounter ' +
     'system related associated',
 );
 
@@ -31,7 +31,7 @@ export const ENCOUNTER_WORDS = setOf('initial subsequent sequela encounter');
 
 // The words of a row exclude each other.
 const RIVALS = [
-  'left right bilateral',
+  'left right',
   'unilateral bilateral',
   'acute chronic',
   'upper lower',
@@ -65,5 +65,7 @@ export const isQualifier = (word) => QUALIFIERS.has(word) || isNumber(word);
 /** The words that contradict `word`, other numbers aside. */
 export const rivalsOf = (word) => [
   ...RIVALS.flatMap((row) => (row.has(word) ? [...row].filter((rival) => rival !== word) : [])),
+  // One way only: where no code is bilateral, both the left and the right one are reported.
+  ...(word === 'left' || word === 'right' ? ['bilateral'] : []),
   word.startsWith('non') ? word.slice(3) : `non${word}`,
 ];
