@@ -56,6 +56,7 @@ test.each(['E11 kidney', 'kidney e11', 'E11.- kidney'])('%s narrows within the c
 findsFirst('a code with words', {
   'S72.001D fracture of femur': 'S72.001D',
   'E11.9 Type 2 diabetes mellitus without complications': 'E11.9',
+  'S72.001 subsequent': 'S72.001D',
   'E11 with': 'E11',
   'S1 fracture': 'S32.10XA',
 });

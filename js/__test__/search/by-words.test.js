@@ -26,6 +26,10 @@ findsFirst('words as people type them', {
 
 findsFirst('partial words', {'diab neuro': 'E11.40', pneu: 'J18.9', 'high blood pres': 'I10', 'diabetes wi': 'E11.9'});
 
+test.each(['in', 'wo', 'an', 'un'])('%s, alone, is the start of a word', async (text) => {
+  expect((await search(text)).results.length).toBeGreaterThan(10);
+});
+
 findsFirst('the lexicon', {
   t2dm: 'E11.9',
   htn: 'I10',
@@ -127,7 +131,7 @@ describe('qualifiers', () => {
     ['laceration of hand with foreign body', /without foreign/],
     ['laceration of hand without foreign body', /with foreign/],
     ['gallstones with cholecystitis', /without cholecystitis/],
-    ['history of breast cancer', /^(?!Personal)/],
+    ['history of cancer', /^(Family|Malignant)/],
     ['wrist sprain sequela', /initial|subsequent/],
   ])('%s lists no code that contradicts it', async (text, contradiction) => {
     const {results} = await search(text);

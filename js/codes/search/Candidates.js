@@ -9,10 +9,14 @@ const MOST_COUNTED_USES = 6000;
 const MOST_BY_ANY_WORD = 60;
 
 function selectMatches(match, within) {
+  const codePattern = `${within.slice(0, 6)}*`;
+  if (match === '') {
+    return {sql: "SELECT id FROM search_entry WHERE code || 'XXX' GLOB ?", params: [codePattern]};
+  }
   const select = 'SELECT docid AS id FROM search_text WHERE search_text MATCH ?';
   const codeStart = "(SELECT code || 'XXX' FROM search_entry WHERE search_entry.id = docid)";
   return within
-    ? {sql: `${select} AND ${codeStart} GLOB ?`, params: [match, `${within.slice(0, 6)}*`]}
+    ? {sql: `${select} AND ${codeStart} GLOB ?`, params: [match, codePattern]}
     : {sql: select, params: [match]};
 }
 

@@ -1,4 +1,4 @@
-const POSITIONS_PER_STEP = 1000;
+const POSITIONS_PER_STEP = 500;
 
 // "Conditions classifiable to E08-E13" cites codes, where "vitamin B12" and "T11 vertebra" do not.
 const withoutCodes = (term) =>

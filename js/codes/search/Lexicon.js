@@ -79,6 +79,7 @@ const selectUnfinished = (start) => [
 /**
  * How to find the lexicon's phrases among typed words: one-value `selects`, each [sql, params], and `read`, which
  * turns their values into {from, to, readings, isReordered, isUnfinished}. Each reading is a list of words.
+ * `isAbbreviation` marks a word that only looks like a plural.
  */
 export function phraseLookup(words) {
   const spans = spansOf(words);
@@ -101,7 +102,13 @@ export function phraseLookup(words) {
       );
       const finished = spans.map(({from, to, keys, wordSet}) => {
         const readings = byKey.get(keys[0]) ?? byKey.get(keys[1]);
-        return {from, to, readings: readings ?? byWordSet.get(wordSet), isReordered: !readings};
+        return {
+          from,
+          to,
+          readings: readings ?? byWordSet.get(wordSet),
+          isReordered: !readings,
+          isAbbreviation: keys[0] === `${keys[1]}s` && byKey.has(keys[0]),
+        };
       });
       return finished
         .concat(lastSpans.map(({from, to}, index) => ({from, to, readings: unfinished[index], isUnfinished: true})))

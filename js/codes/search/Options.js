@@ -14,7 +14,7 @@ function readingsOfWord(typed, usage, {vocabulary, terms}) {
   }
   const readings = [];
   if (vocabulary.has(word)) {
-    readings.push(...asKnown(vocabulary.get(word), {trust: 1}));
+    readings.push(...asKnown(vocabulary.get(word), {trust: typed.isAbbreviation ? TRUST.relative : 1}));
   } else if (relative) {
     readings.push(...asKnown({...relative, word}, {trust: isValid ? TRUST.relative : 1}));
   }
@@ -36,9 +36,10 @@ export function optionsOf({words, vocabulary, phrases, usages, terms}) {
       ? [{terms: [terms.forWord(joined, usages[index - 1])], trust: 1, from: index - 1, to: index + 1}]
       : [],
   );
-  const byLexicon = phrases.flatMap(({from, to, readings, isUnfinished, isReordered}) => {
+  const byLexicon = phrases.flatMap(({from, to, readings, isUnfinished, isReordered, isAbbreviation}) => {
     const isInRelease = words.slice(from, to).every(({word}) => vocabulary.has(word) || JOINING_WORDS.has(word));
-    const trust = (isInRelease || isUnfinished ? TRUST.reading : 1) * (isReordered ? TRUST.reordered : 1);
+    const trust =
+      ((isInRelease && !isAbbreviation) || isUnfinished ? TRUST.reading : 1) * (isReordered ? TRUST.reordered : 1);
     return readings.map((reading, rank) => ({
       terms: terms.forPhrase(reading, usages[from] ?? {sense: SENSE.present}),
       trust: trust * TRUST.laterReading ** rank,

@@ -34,7 +34,7 @@ const RUNS_ON = new Set([
 ]);
 const SCALES = new Set(['type', 'stage', 'grade', 'class', 'factor', 'fetus']);
 
-/** A text's words as splitWords gives them, with "non-pressure", "non pressure" and "nonpressure" all as one. */
+/** A text's words as splitWords gives them, with "toe(s)" as one, and "non-pressure" or "non pressure" as one. */
 export function wordsOf(text, readForms) {
   const words = [];
   for (const each of splitWords(text, readForms)) {
@@ -46,7 +46,7 @@ export function wordsOf(text, readForms) {
         spelling: `non${each.spelling}`,
         word: `non${each.word}`,
       });
-    } else {
+    } else if (each.gap !== '(' || each.word !== 's') {
       words.push(each);
     }
   }
@@ -59,6 +59,9 @@ function roleAfter(word, previous, role) {
   }
   if (ADDING_WORDS.has(word)) {
     return previous === 'not' || previous === 'whether' ? role : ROLE.added;
+  }
+  if (word === 'or' && role === ROLE.added) {
+    return ROLE.choice;
   }
   if (word === 'unspecified' && previous !== '' && previous !== 'with') {
     return ROLE.open;
@@ -92,7 +95,8 @@ export function rolesOf(words) {
     } else {
       role = roleAfter(word, previous, role);
     }
-    if (JOINING_WORDS.has(word) || isArticle(word, previous)) {
+    // Alone, "in" is the start of "injury".
+    if (words.length > 1 && (JOINING_WORDS.has(word) || isArticle(word, previous))) {
       return null;
     }
     // The tenths of "32.0-32.9" must not contradict those of 32.5.

@@ -34,7 +34,7 @@ function stepsFrom(slot, options, isNeeded) {
 /**
  * The full-text queries to try, best first, as {match, loss, isWhole}. Each picks one reading of each typed word or
  * leaves it out, and asks for all that it picked: SQLite's two MATCH dialects disagree on any mix of AND and OR.
- * `loss` is the share of the query that a plan gives up.
+ * `loss` is the share of the query that a plan gives up. One that leaves every word out has an empty `match`.
  */
 export function plansFor({slots, options, weight}) {
   const needsLight = slots.every(({isLight, isEncounter}) => isLight || isEncounter);
@@ -54,5 +54,5 @@ export function plansFor({slots, options, weight}) {
       }
     }
   });
-  return cheapest(reaching[slots.length]).filter(({match}) => match !== ' ');
+  return cheapest(reaching[slots.length]).map((plan) => ({...plan, match: plan.match.trim()}));
 }

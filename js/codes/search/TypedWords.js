@@ -32,7 +32,8 @@ async function describe(reader, bareWords) {
     const isValid =
       vocabulary.has(each.word) || JOINING_WORDS.has(each.word) || inPhrases.some(({isUnfinished}) => !isUnfinished);
     const isUnknown = !isValid && !relative && completions.length === 0 && inPhrases.length === 0;
-    return {...each, prefix, relative, completions, isValid, isUnknown};
+    const isAbbreviation = inPhrases.some((phrase) => phrase.isAbbreviation);
+    return {...each, isAbbreviation, prefix, relative, completions, isValid, isUnknown};
   });
   const isFinished = words[words.length - 1].isValid;
   return {words, vocabulary, phrases: phrases.filter(({isUnfinished}) => !(isUnfinished && isFinished))};

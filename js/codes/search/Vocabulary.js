@@ -44,7 +44,7 @@ const selectAlike = (root) => [
  */
 export async function lookUpWords(reader, words) {
   const lookup = phraseLookup(words);
-  const typed = words.map(({word}) => word).filter((word) => !JOINING_WORDS.has(word));
+  const typed = words.map(({word}) => word).filter((word) => words.length === 1 || !JOINING_WORDS.has(word));
   const roots = new Set(typed.filter(({length}) => length > 1).map(rootOf));
   const values = await selectEach(reader, [
     ...lookup.selects,

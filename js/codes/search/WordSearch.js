@@ -9,7 +9,7 @@ const MOST_FIRST_PLANS = 8;
 
 /** Tries the plans that give up no more than a qualifier, then those that could still do better, then any word. */
 async function findAnswers(reader, query, within) {
-  const plans = plansFor(query);
+  const plans = plansFor(query).filter(({match}) => match || within);
   if (plans.length === 0) {
     return [];
   }

@@ -22,7 +22,7 @@ const SPECIAL_FORMS = new Map([
   ...['i', 'ii', 'iii', 'iv', 'v', 'vi', 'vii', 'viii', 'ix'].map((numeral, index) => [numeral, String(index + 1)]),
   ...Object.entries({xi: '11', xii: '12', xiii: '13', iia: '2a', iib: '2b', iiia: '3a', iiib: '3b', iiic: '3c'}),
   ...Object.entries({'1st': 'first', '2nd': 'second', '3rd': 'third', '4th': 'fourth', '5th': 'fifth'}),
-  ...Object.entries({nos: 'unspecified', w: 'with', 'w/o': 'without', wo: 'without'}),
+  ...Object.entries({nos: 'unspecified', w: 'with', 'w/o': 'without'}),
   // Not plurals.
   ...['aids', 'caries', 'rabies', 'scabies'].map((word) => [word, word]),
 ]);
