@@ -1,5 +1,5 @@
-import {wordsOf} from './Phrases.js';
-import {likeness} from './Hits.js';
+import {likeness} from './rank/Hits.js';
+import {wordsOf} from './text/Phrases.js';
 
 /** Cuts a text into {text, matched} parts, by the `terms` of a search's answer. */
 export function highlight(text, terms) {

@@ -1,7 +1,7 @@
 import {placeholders} from '../../storage/Rows.js';
-import {wordsOf} from './Phrases.js';
-import {rootOf} from './Roots.js';
-import {lettersOf} from './Spelling.js';
+import {wordsOf} from './text/Phrases.js';
+import {rootOf} from './text/Roots.js';
+import {lettersOf} from './text/Spelling.js';
 
 // The longest phrases that are looked for: as written, in another order, and with the last word still being typed.
 const MAX_PHRASE_WORDS = 8;

@@ -6,8 +6,8 @@ import {
   readParts,
   withLookalikesMended,
 } from './CodeSearch.js';
-import {wordsOf} from './Phrases.js';
-import {JOINING_WORDS} from './WordKinds.js';
+import {wordsOf} from './text/Phrases.js';
+import {JOINING_WORDS} from './text/WordKinds.js';
 import {searchWords} from './WordSearch.js';
 
 export const MIN_QUERY_LENGTH = 2;

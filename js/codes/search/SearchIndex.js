@@ -1,10 +1,10 @@
-import {writeBody} from './Entries.js';
-import {visitTabularCodes} from './IndexSource.js';
-import {createWordCollector} from './IndexWords.js';
-import {ROLE} from './Phrases.js';
-import {addedDetail} from './PlainChild.js';
+import {writeBody} from './entries/Entries.js';
+import {visitTabularCodes} from './entries/IndexSource.js';
+import {createWordCollector} from './entries/IndexWords.js';
+import {addedDetail} from './entries/PlainChild.js';
 import {remembered} from './Remembered.js';
-import {ENCOUNTER_WORDS, LIGHT_WORDS} from './WordKinds.js';
+import {ROLE} from './text/Phrases.js';
+import {ENCOUNTER_WORDS, LIGHT_WORDS} from './text/WordKinds.js';
 
 export const SEARCH_TABLES = ['search_entry', 'search_text', 'search_word'];
 

@@ -1,8 +1,8 @@
-import {fetchByAnyWord, fetchByPlans} from './Candidates.js';
-import {plansFor} from './Plans.js';
-import {readQuery} from './Query.js';
-import {createRanker} from './Rank.js';
-import {readResultRows} from './ResultRows.js';
+import {fetchByAnyWord, fetchByPlans} from './query/Candidates.js';
+import {plansFor} from './query/Plans.js';
+import {readQuery} from './query/Query.js';
+import {createRanker} from './rank/Rank.js';
+import {readResultRows} from './rank/ResultRows.js';
 import {SCORE, WEIGHT} from './Weights.js';
 
 const MOST_FIRST_PLANS = 8;

@@ -1,8 +1,8 @@
+import {isQualifier, JOINING_WORDS} from '../text/WordKinds.js';
+import {WEIGHT} from '../Weights.js';
 import {optionsOf} from './Options.js';
 import {createTerms, SENSE, usagesOf} from './Terms.js';
 import {recognizeWords} from './TypedWords.js';
-import {WEIGHT} from './Weights.js';
-import {isQualifier, JOINING_WORDS} from './WordKinds.js';
 
 const totalWeight = (items) => items.reduce((sum, {weight}) => sum + weight, 0);
 

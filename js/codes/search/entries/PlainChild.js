@@ -1,5 +1,5 @@
-import {ROLE} from './Phrases.js';
-import {LIGHT_WORDS, OPEN_WORDS} from './WordKinds.js';
+import {ROLE} from '../text/Phrases.js';
+import {LIGHT_WORDS, OPEN_WORDS} from '../text/WordKinds.js';
 
 const leavesOpen = (phrase) => phrase.some(({word}) => OPEN_WORDS.has(word));
 

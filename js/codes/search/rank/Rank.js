@@ -1,8 +1,8 @@
+import {remembered} from '../Remembered.js';
+import {SCORE} from '../Weights.js';
 import {createCoverage} from './Coverage.js';
 import {createNameMatcher} from './Names.js';
 import {createPhraseMatcher, fitOf} from './PhraseMatch.js';
-import {remembered} from './Remembered.js';
-import {SCORE} from './Weights.js';
 
 // Short of 1 by what "unspecified as acute or chronic" loses.
 const WHOLE_SHARE = 0.97;

@@ -1,9 +1,9 @@
-import {readToken} from './Entries.js';
+import {readToken} from '../entries/Entries.js';
+import {remembered} from '../Remembered.js';
+import {ROLE} from '../text/Phrases.js';
+import {LIGHT_WORDS, OPEN_WORDS, SETTING_WORDS} from '../text/WordKinds.js';
+import {COST, SCORE, TRUST} from '../Weights.js';
 import {HIT, hitOn, writeHit} from './Hits.js';
-import {ROLE} from './Phrases.js';
-import {remembered} from './Remembered.js';
-import {COST, SCORE, TRUST} from './Weights.js';
-import {LIGHT_WORDS, OPEN_WORDS, SETTING_WORDS} from './WordKinds.js';
 
 export const NO_MATCH = {
   hits: '',

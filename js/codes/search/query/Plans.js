@@ -1,5 +1,5 @@
+import {LEVEL} from '../Weights.js';
 import {SENSE} from './Terms.js';
-import {LEVEL} from './Weights.js';
 
 const MOST_PLANS = 24;
 // "Sequelae of stroke" names a condition; in a longer query "sequela" only picks a 7th character.

@@ -1,7 +1,6 @@
-import {rarityOf} from './Entries.js';
-import {ROLE, rolesOf, scaleOf} from './Phrases.js';
-import {rootOf} from './Roots.js';
-import {WEIGHT} from './Weights.js';
+import {rarityOf} from '../entries/Entries.js';
+import {ROLE, rolesOf, scaleOf} from '../text/Phrases.js';
+import {rootOf} from '../text/Roots.js';
 import {
   ENCOUNTER_WORDS,
   isAdjective,
@@ -10,7 +9,8 @@ import {
   LIGHT_WORDS,
   RESIDUAL_WORDS,
   rivalsOf,
-} from './WordKinds.js';
+} from '../text/WordKinds.js';
+import {WEIGHT} from '../Weights.js';
 
 /** Whether a term is asked for, or its absence is. People leave out the commas that would end a negation. */
 export const SENSE = {present: 'present', absent: 'absent', either: 'either'};

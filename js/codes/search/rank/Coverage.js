@@ -1,8 +1,8 @@
+import {SENSE} from '../query/Terms.js';
+import {remembered} from '../Remembered.js';
+import {isNumber} from '../text/WordKinds.js';
+import {LEVEL} from '../Weights.js';
 import {forEachHit, HIT} from './Hits.js';
-import {remembered} from './Remembered.js';
-import {SENSE} from './Terms.js';
-import {LEVEL} from './Weights.js';
-import {isNumber} from './WordKinds.js';
 
 function termLevels(terms, hits, contextHits) {
   const levels = terms.map(() => 0);

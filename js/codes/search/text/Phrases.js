@@ -81,6 +81,10 @@ const isArticle = (word, previous) =>
 
 /** The ROLE of each of a phrase's words, or null for a word that only joins others. */
 export function rolesOf(words) {
+  // Alone, "in" is the start of "injury".
+  if (words.length === 1) {
+    return [ROLE.plain];
+  }
   let role = ROLE.plain;
   let roleInBrackets = null;
   return words.map(({word, gap}, index) => {
@@ -95,8 +99,7 @@ export function rolesOf(words) {
     } else {
       role = roleAfter(word, previous, role);
     }
-    // Alone, "in" is the start of "injury".
-    if (words.length > 1 && (JOINING_WORDS.has(word) || isArticle(word, previous))) {
+    if (JOINING_WORDS.has(word) || isArticle(word, previous)) {
       return null;
     }
     // The tenths of "32.0-32.9" must not contradict those of 32.5.

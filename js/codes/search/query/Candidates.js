@@ -1,4 +1,4 @@
-import {ENTRIES_AS_TEXT, readEntries} from './Entries.js';
+import {ENTRIES_AS_TEXT, readEntries} from '../entries/Entries.js';
 import {matchTokenOf} from './Plans.js';
 
 // These bound the work done in JavaScript. The shortest names come first, and a longer one seldom ranks high.

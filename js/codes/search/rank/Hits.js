@@ -1,7 +1,7 @@
-import {ROLE} from './Phrases.js';
-import {rootOf} from './Roots.js';
-import {SENSE} from './Terms.js';
-import {isNumber, isQualifier} from './WordKinds.js';
+import {SENSE} from '../query/Terms.js';
+import {ROLE} from '../text/Phrases.js';
+import {rootOf} from '../text/Roots.js';
+import {isNumber, isQualifier} from '../text/WordKinds.js';
 
 /** How a word of a code's text bears on a term. */
 export const HIT = {same: 0, relative: 1, against: 2};

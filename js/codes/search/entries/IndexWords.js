@@ -1,10 +1,10 @@
+import {remembered} from '../Remembered.js';
+import {rolesOf, scaleOf, wordsOf} from '../text/Phrases.js';
+import {rootOf} from '../text/Roots.js';
+import {lettersOf, soundOf} from '../text/Spelling.js';
+import {isNumber} from '../text/WordKinds.js';
+import {formsOf} from '../text/Words.js';
 import {rarityOf, writeToken} from './Entries.js';
-import {rolesOf, scaleOf, wordsOf} from './Phrases.js';
-import {remembered} from './Remembered.js';
-import {rootOf} from './Roots.js';
-import {lettersOf, soundOf} from './Spelling.js';
-import {isNumber} from './WordKinds.js';
-import {formsOf} from './Words.js';
 
 // "Stage 1 through stage 4" takes in stages 2 and 3.
 const withRangesFilled = (text) =>

@@ -1,6 +1,6 @@
-import {placeholders} from '../../storage/Rows.js';
-import {selectCodeRows} from '../CodeRows.js';
-import {wordsOf} from './Phrases.js';
+import {placeholders} from '../../../storage/Rows.js';
+import {selectCodeRows} from '../../CodeRows.js';
+import {wordsOf} from '../text/Phrases.js';
 
 // Ties further down are many, and their order tells little.
 const MOST_REORDERED = 12;

@@ -1,7 +1,7 @@
-import {wordsOf} from './Phrases.js';
+import {wordsOf} from '../text/Phrases.js';
+import {JOINING_WORDS} from '../text/WordKinds.js';
+import {TRUST} from '../Weights.js';
 import {SENSE} from './Terms.js';
-import {TRUST} from './Weights.js';
-import {JOINING_WORDS} from './WordKinds.js';
 
 function readingsOfWord(typed, usage, {vocabulary, terms}) {
   const {word, relative, completions, isValid, guesses} = typed;

@@ -1,6 +1,6 @@
+import {remembered} from '../Remembered.js';
 import {distinctHits, hitsAgainst} from './Hits.js';
 import {NO_MATCH, together} from './PhraseMatch.js';
-import {remembered} from './Remembered.js';
 
 /**
  * Gives a function from an entry to how its words match: its `title`, its `aliases`, and the hits of all that it and

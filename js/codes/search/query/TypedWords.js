@@ -1,8 +1,8 @@
-import {wordsOf} from './Phrases.js';
-import {rootOf} from './Roots.js';
+import {wordsOf} from '../text/Phrases.js';
+import {rootOf} from '../text/Roots.js';
+import {JOINING_WORDS} from '../text/WordKinds.js';
+import {americanSpelling, standardWord} from '../text/Words.js';
 import {findWords, guessWords, lookUpWords} from './Vocabulary.js';
-import {JOINING_WORDS} from './WordKinds.js';
-import {americanSpelling, standardWord} from './Words.js';
 
 // More would pass the number of values that one statement can bind.
 const MOST_MENDED_WORDS = 10;

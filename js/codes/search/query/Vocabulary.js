@@ -1,8 +1,8 @@
-import {placeholders} from '../../storage/Rows.js';
-import {phraseLookup} from './Lexicon.js';
-import {rootOf} from './Roots.js';
-import {bestGuesses, lettersOf, otherStartsOf, slipsAllowed, soundOf} from './Spelling.js';
-import {JOINING_WORDS} from './WordKinds.js';
+import {placeholders} from '../../../storage/Rows.js';
+import {phraseLookup} from '../Lexicon.js';
+import {rootOf} from '../text/Roots.js';
+import {bestGuesses, lettersOf, otherStartsOf, slipsAllowed, soundOf} from '../text/Spelling.js';
+import {JOINING_WORDS} from '../text/WordKinds.js';
 
 const MOST_ALIKE = 30;
 
