@@ -29,14 +29,12 @@ function withShuffledOptions(question, random) {
   };
 }
 
-// Every group gets its minimum; each place left goes to the group that is furthest below its share.
+// Every group gets its minimum, and the places left are shared out one by one, by the Sainte-Laguë method.
 function apportion(sizes, {count, fewestPerSection}) {
-  const available = sum(sizes);
-  const places = Math.min(count, available);
   const given = sizes.map((size) => Math.min(size, fewestPerSection));
-  while (sum(given) < places) {
-    const shortfalls = sizes.map((size, group) => places * size - given[group] * available);
-    given[shortfalls.indexOf(Math.max(...shortfalls))]++;
+  while (sum(given) < Math.min(count, sum(sizes))) {
+    const claims = sizes.map((size, group) => size / (2 * given[group] + 1));
+    given[claims.indexOf(Math.max(...claims))]++;
   }
   return given;
 }

@@ -1,9 +1,9 @@
-import {useEffect} from 'react';
-import {AccessibilityInfo, StyleSheet, View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import {AppText} from '../../controls/AppText.js';
 import {Icon} from '../../controls/Icon.js';
 import {ProgressBar} from '../../controls/ProgressBar.js';
 import {column, space} from '../../controls/Theme.js';
+import {useSpoken} from '../../controls/UseSpoken.js';
 import {quizWording} from '../../controls/wording/QuizWording.js';
 import {isTimed} from '../rules/Timing.js';
 import {useTimeLeft} from '../UseTimeLeft.js';
@@ -24,9 +24,7 @@ function Timer({attempt}) {
 
 export function QuizStatus({attempt, position}) {
   const place = quizWording.place(position + 1, attempt.total);
-  useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(place);
-  }, [place]);
+  useSpoken(place);
 
   return (
     <View style={styles.status}>
