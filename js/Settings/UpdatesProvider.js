@@ -2,6 +2,7 @@ import {createContext, useCallback, useContext, useEffect, useMemo, useRef, useS
 import {useServices} from '../controls/Services.js';
 import {createDatasetApi} from '../datasets/refresh/DatasetApi.js';
 import {createUpdater} from '../datasets/refresh/Updater.js';
+import {anonymousHeaders} from '../platform/AnonymousHeaders';
 import {useOnline} from './UseOnline.js';
 
 const UpdatesContext = createContext(null);
@@ -14,7 +15,7 @@ export function UpdatesProvider({children}) {
   const updater = useMemo(() => {
     // Each bundler puts the build's setting here.
     const address = process.env.DATASET_SERVER_URL;
-    return address ? createUpdater(createDatasetApi(address), services) : null;
+    return address ? createUpdater(createDatasetApi(address, {headers: anonymousHeaders}), services) : null;
   }, [services]);
 
   useEffect(() => {

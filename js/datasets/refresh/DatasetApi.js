@@ -11,9 +11,12 @@ const isPathOnServer = (url) => /^(\/\w[\w.-]*)+$/.test(url);
  * The DatasetApi of the server at `address`. `getManifest()` resolves to the parsed manifest, and
  * `download(url, {signal, onProgress(share)})` to a dataset's text. Each rejects with a cause fit to show.
  */
-export function createDatasetApi(address, {createRequest = () => new XMLHttpRequest(), stallMs = STALL_MS} = {}) {
+export function createDatasetApi(
+  address,
+  {headers, createRequest = () => new XMLHttpRequest(), stallMs = STALL_MS} = {},
+) {
   async function get(path, options) {
-    const text = await requestText(createRequest(), address.replace(/\/+$/, '') + path, {...options, stallMs});
+    const text = await requestText(createRequest(), address.replace(/\/+$/, '') + path, {...options, headers, stallMs});
     if (/^\s*</.test(text.slice(0, 1000))) {
       throw new Error('A web page came instead of the data. This network may need you to sign in.');
     }

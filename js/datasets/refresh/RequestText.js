@@ -5,7 +5,7 @@ import {LENGTH_HEADER, tooLarge} from './Protocol.js';
  * piece; fetch hands over nothing until the end. The length of that text is the measure of progress: the event's own
  * count never moves on Android.
  */
-export function requestText(request, url, {maxBytes, stallMs, signal, onProgress}) {
+export function requestText(request, url, {headers = {}, maxBytes, stallMs, signal, onProgress}) {
   return new Promise((resolve, reject) => {
     let stallTimer;
     let hasAnswered = false;
@@ -65,6 +65,7 @@ export function requestText(request, url, {maxBytes, stallMs, signal, onProgress
     request.open('GET', url);
     // React Native sends cookies unless told not to.
     request.withCredentials = false;
+    Object.entries(headers).forEach(([name, value]) => request.setRequestHeader(name, value));
     request.send();
     signal?.addEventListener('abort', cancel);
     awaitMore();
