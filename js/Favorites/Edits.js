@@ -122,7 +122,7 @@ export function createEdits({stars, show, showThenDo, now, newId, timers, onFail
   function forget(code) {
     const draft = drafts.get(code);
     showThenDo(code, () => {
-      if (!dueSaves.has(code)) {
+      if (!dueSaves.has(code) && !failures.has(code)) {
         removed.delete(code);
         dropDraft(code, draft);
       }

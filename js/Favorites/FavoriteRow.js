@@ -4,6 +4,7 @@ import {Badge} from '../controls/Badge.js';
 import {CodeRow} from '../controls/CodeRow.js';
 import {IconButton} from '../controls/IconButton.js';
 import {favoritesWording} from '../controls/wording/FavoritesWording.js';
+import {ignoreLift} from '../platform/LiftedFinger';
 import {NotePreview} from './NotePreview.js';
 import {SwipeToRemove} from './SwipeToRemove.js';
 import {useDragGuard} from './UseDragGuard.js';
@@ -18,6 +19,11 @@ function SavedRow({favorite}) {
   const {handlers, unlessDragging} = useDragGuard();
   const remove = useCallback(() => shortlist.remove(favorite), [shortlist, favorite]);
   const mark = favoritesWording.marks[favorite.mark];
+
+  function removeHeld(event) {
+    ignoreLift(event);
+    remove();
+  }
 
   // A browser has no custom actions, so there this button is the screen reader's way to remove.
   const star = (
@@ -37,7 +43,7 @@ function SavedRow({favorite}) {
         accessory={star}
         accessibilityActions={ACTIONS}
         onAccessibilityAction={({nativeEvent}) => nativeEvent.actionName === 'remove' && remove()}
-        onLongPress={unlessDragging(remove)}
+        onLongPress={removeHeld}
         onPress={unlessDragging(() => navigation.navigate('codeDetail', {code}))}>
         {mark ? <Badge testID={`mark-${code}`} icon="warning" tone={mark.tone} label={mark.label} /> : null}
         <NotePreview code={code} />

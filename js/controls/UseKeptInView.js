@@ -19,7 +19,8 @@ function reveal(element) {
   // When it cannot all be shown, its top is.
   const distance = Math.min(hiddenBelow, box.top - frame.top);
   if (distance !== 0) {
-    scroller.scrollTo({y: scroller.scrollTop + distance, animated: true});
+    // The next keystroke would stop an animation short.
+    scroller.scrollTo({y: scroller.scrollTop + distance, animated: false});
   }
 }
 

@@ -1,0 +1,2 @@
+// A phone never gives one touch to two controls.
+export const ignoreLift = () => {};
