@@ -6,7 +6,10 @@ const phoneProject = (system) => ({
   preset: '@react-native/jest-preset',
   haste: {defaultPlatform: system, platforms: ['android', 'ios', 'native']},
   resolver: '<rootDir>/js/__test__/phone/support/Resolver.cjs',
-  setupFilesAfterEnv: ['<rootDir>/js/__test__/phone/support/NativeLibraries.js'],
+  setupFilesAfterEnv: [
+    '<rootDir>/js/__test__/phone/support/NativeLibraries.js',
+    '<rootDir>/js/__test__/phone/support/SilentConsole.js',
+  ],
   testMatch: ['<rootDir>/js/__test__/phone/**/*.test.js'],
   transformIgnorePatterns: [`/node_modules/(?!${PHONE_LIBRARIES.join('|')})`],
 });

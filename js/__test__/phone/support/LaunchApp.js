@@ -1,7 +1,9 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import NetInfo from '@react-native-community/netinfo';
+import nativeMethods from '@react-native/jest-preset/jest/MockNativeMethods.js';
 import {act, configure, fireEvent, render, screen} from '@testing-library/react-native';
 import {BackHandler, DeviceEventEmitter} from 'react-native';
+import {MenuProvider} from 'react-native-popup-menu';
 import {App} from '../../../App.js';
 import {createPhone} from './Phone.js';
 
@@ -37,6 +39,13 @@ function setConnection(isConnected) {
   });
 }
 
+// Nothing is laid out in Jest, and a menu opens only once it knows the screen's size and its button's place.
+function layOutMenus() {
+  nativeMethods.measure.mockImplementation((report) => report(0, 0, 48, 48, 0, 0));
+  const [frame] = screen.UNSAFE_getByType(MenuProvider).findAll(({props}) => props.onLayout);
+  fireEvent(frame, 'layout', {nativeEvent: {layout: {x: 0, y: 0, width: 390, height: 844}}});
+}
+
 /** Installs the whole app on a new phone, and resolves once its tabs show. `relaunch` kills it and starts it again. */
 export async function launchApp({online = false} = {}) {
   // Timers and SQLite are real, and answer between a test's steps, where React would ask for act().
@@ -47,6 +56,7 @@ export async function launchApp({online = false} = {}) {
 
   async function start() {
     phone.onKill(render(<App />).unmount);
+    layOutMenus();
     await screen.findByTestId('tab-search');
   }
 
