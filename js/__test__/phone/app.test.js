@@ -68,14 +68,22 @@ test('a note survives a forced stop, and a removal that is undone', async () => 
   expect(await screen.findByTestId('note-E119')).toHaveTextContent(note);
 });
 
-test('a lesson opens, and starts its drill', async () => {
+test('a lesson is read and its drill is quit, and Progress shows both', async () => {
   await launchApp();
   await tap('tab-study');
   const [lesson] = await screen.findAllByTestId(/^open-/);
   await tap(lesson.props.testID);
   expect(await screen.findByTestId('lesson-text')).toHaveTextContent(/.{200}/);
+  await tap('mark-read');
   await tap('practice-topic');
   expect(await screen.findByTestId('quiz-place')).toHaveTextContent(/1 of 10/);
+  await tap('quit');
+  await tap('quit-dialog-confirm');
+  await untilGone('quiz-screen');
+  await tap('back');
+  await tap('tab-progress');
+  expect(await screen.findByTestId('lessons-read')).toHaveTextContent(/^1\//);
+  expect(await screen.findByTestId('history-row')).toHaveTextContent(/abandoned/i);
 });
 
 test('a sequencing answer is kept through a forced stop', async () => {
