@@ -1,0 +1,135 @@
+import axe from 'axe-core';
+import {lessons} from '../../js/__test__/practice/support/Content.js';
+import {addHistory} from '../../js/__test__/practice/support/LongHistory.js';
+import {asLearner} from './support/Learner.js';
+import {eventually, openApp, seededDatabase} from './support/OpenApp.js';
+import {realServer, startUpdate} from './support/Updates.js';
+
+const [lesson] = lessons.records;
+
+async function openLesson(app) {
+  await app.tap('tab-study');
+  await app.tap(`open-${lesson.id}`);
+  await app.shows('lesson-title', lesson.title);
+}
+
+test('a lesson links its codes, keeps its tick, and starts a drill on its topic', async () => {
+  const app = await openApp();
+  const learner = asLearner(app);
+  await app.tap('tab-progress');
+  await app.shows('lessons-read', `0/${lessons.records.length}`);
+  await openLesson(app);
+  await app
+    .id(/^link-/)
+    .first()
+    .tap();
+  await app.id(/^code-(detail|range)-screen$/).waitFor();
+  await app.tap('back');
+  await app.tap('mark-read');
+  await app.shows('mark-read', 'Marked as read');
+
+  await app.tap('practice-topic');
+  await app.shows('quiz-place', 'Question 1 of 10');
+  expect((await learner.question()).topicId).toBe(lesson.topicId);
+  await learner.quit();
+  await app.tap('back');
+  await app.tap('tab-progress');
+  await app.shows('lessons-read', `1/${lessons.records.length}`);
+
+  await app.reload();
+  await app.tap('tab-study');
+  await app.shows('content-note', /model-written .* certified coder/);
+  expect(await app.id(`open-${lesson.id}`).getAttribute('aria-label')).toBe(`${lesson.title}, read`);
+  expect(app.complaints).toEqual([]);
+});
+
+test('an updated lesson shows at once, and its HTML, images, links and "(c)" stay text', async () => {
+  const lines = ['See 1(c) -- "as is"', '<img src="/remote.png"> <b>tag</b>', '![x](/remote.png) [y](/remote)'];
+  const records = [{...lesson, title: 'Rewritten', bodyMarkdown: lines.join('\n\n')}];
+  const app = await openApp({intercept: await realServer({...lessons, version: '9000.0', records})});
+  await app.tap('tab-study');
+  await app.openSettings();
+  await startUpdate(app);
+  await app.shows('dataset-lessons', '9000.0');
+  await app.tap('back');
+  await app.shows(`open-${lesson.id}`, 'Rewritten');
+  await app.tap(`open-${lesson.id}`);
+  await app.shows('lesson-text', lines.join('\n'));
+  expect(await app.id('lesson-text').locator('img, b, a').count()).toBe(0);
+  expect(app.requests.filter((url) => url.includes('remote'))).toEqual([]);
+});
+
+test('History reaches its oldest attempt without holding every row', async () => {
+  const database = await seededDatabase(async (db) => {
+    await addHistory(db, 300);
+    await db.query("UPDATE quiz_attempt SET mode = 'topic', topic_name = 'The oldest' WHERE number = 1");
+  });
+  const app = await openApp({database});
+  await app.tap('tab-progress');
+  await app.shows('attempts-count', '300');
+  expect(await app.id('score-chart').locator('circle').count()).toBe(20);
+  await eventually(async () => {
+    await app.id('progress-list').evaluate((list) => (list.scrollTop = list.scrollHeight));
+    expect(await app.id('history-row').last().innerText()).toMatch('The oldest');
+  });
+  await eventually(async () => expect(await app.id('history-row').count()).toBeLessThan(120));
+  expect(app.complaints).toEqual([]);
+});
+
+// Runs in the page. Links within a sentence are exempt from the size of targets.
+function layoutFaults() {
+  const shown = [...document.querySelectorAll('[dir], [role]')].filter((each) =>
+    each.checkVisibility({visibilityProperty: true}),
+  );
+  return shown
+    .filter((element) => {
+      const {left, right, width, height} = element.getBoundingClientRect();
+      const isSmallTarget = ['button', 'radio', 'checkbox'].includes(element.role) && Math.min(width, height) < 48;
+      return isSmallTarget || left < 0 || right > window.innerWidth;
+    })
+    .map((element) => element.ariaLabel ?? element.textContent);
+}
+
+test('every screen holds at 320 points and double text size, and passes axe', async () => {
+  const database = await seededDatabase((db) => addHistory(db, 10));
+  const app = await openApp({database, width: 320, height: 568, textScale: 2});
+  const learner = asLearner(app);
+  const faults = [];
+  await app.page.evaluate(axe.source);
+
+  async function inspect(testID) {
+    await app.id(testID).waitFor();
+    await app.gone('tap-shield');
+    const {violations} = await app.page.evaluate(() => window.axe.run({runOnly: ['wcag2a', 'wcag2aa', 'wcag21aa']}));
+    const broken = violations.flatMap(({id, nodes}) => nodes.map(({html}) => `${id} ${html}`));
+    faults.push(...[...broken, ...(await app.page.evaluate(layoutFaults))].map((fault) => `${testID}: ${fault}`));
+  }
+
+  await app.tap('tab-progress');
+  await inspect('totals');
+  await app.id('history-row').first().tap();
+  await inspect('result-summary');
+  await app.tap('back');
+  await openLesson(app);
+  await inspect('lesson-text');
+  await app.tap('back');
+  await inspect('study-tab');
+  await app.tap('tab-practice');
+  await inspect('mode-case');
+  await app.tap('mode-case');
+  await inspect('section-all');
+  await app.tap('back');
+  for (const mode of ['case', 'sequencing']) {
+    await learner.start(mode);
+    await learner.choose(false);
+    await inspect('stem');
+    await app.tap('submit');
+    await inspect('feedback');
+    await learner.quit();
+  }
+  await learner.start('mock');
+  await inspect('timer');
+  await app.tap('quit');
+  await inspect('quit-dialog');
+  expect([...faults, ...app.complaints]).toEqual([]);
+});
