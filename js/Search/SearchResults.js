@@ -1,9 +1,10 @@
-import {memo, useCallback, useEffect} from 'react';
-import {AccessibilityInfo, FlatList, Keyboard, StyleSheet} from 'react-native';
+import {memo, useCallback} from 'react';
+import {FlatList, Keyboard, StyleSheet} from 'react-native';
 import {RESULT_LIMIT} from '../codes/search/SearchCodes.js';
 import {Callout} from '../controls/Callout.js';
 import {EmptyState} from '../controls/EmptyState.js';
 import {scrollContent, space} from '../controls/Theme.js';
+import {useSpoken} from '../controls/UseSpoken.js';
 import {searchWording} from '../controls/wording/SearchWording.js';
 import {SearchRemarks} from './SearchRemarks.js';
 import {SearchResult} from './SearchResult.js';
@@ -14,9 +15,7 @@ export const SearchResults = memo(function Results({answer, onUsed}) {
   const {query, results, unknownCode, capped, tooLong, terms} = answer;
   const onRowUsed = useCallback(() => onUsed(query), [onUsed, query]);
 
-  useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(searchWording.found(results.length));
-  }, [query, results.length]);
+  useSpoken(tooLong ? searchWording.tooLong : searchWording.found(results.length, query));
 
   return (
     <FlatList

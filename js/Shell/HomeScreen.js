@@ -44,7 +44,7 @@ export function HomeScreen({navigation, route}) {
   const favorites = (
     <IconButton
       testID="open-favorites"
-      icon="star"
+      icon="shortlist"
       filled
       label={commonWording.favorites}
       onPress={() => navigation.navigate('favorites')}

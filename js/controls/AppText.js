@@ -12,7 +12,7 @@ export function AppText({variant = 'body', tone = 'text', bold, centered, style,
   return (
     <Text
       maxFontSizeMultiplier={MAX_SCALES[variant]}
-      style={[styles[variant], tones[tone], bold && styles.bold, centered && styles.centered, style]}
+      style={[styles.any, styles[variant], tones[tone], bold && styles.bold, centered && styles.centered, style]}
       {...props}
     />
   );
@@ -21,6 +21,8 @@ export function AppText({variant = 'body', tone = 'text', bold, centered, style,
 const tones = StyleSheet.create(Object.fromEntries(Object.entries(colors).map(([name, color]) => [name, {color}])));
 
 const styles = StyleSheet.create({
+  // In a browser's row, a word longer than the line would otherwise run off it.
+  any: {minWidth: 0},
   body: textSize(16),
   small: textSize(14),
   heading: {...textSize(18), fontWeight: '600'},

@@ -4,12 +4,12 @@ import {colors} from './Theme.js';
 
 const circle = (x, y, r) => `M${x - r} ${y}a${r} ${r} 0 1 0 ${2 * r} 0a${r} ${r} 0 1 0 ${-2 * r} 0`;
 
-// A closed outline around the centre: `corners` are [degrees, radius] within each of `count` equal turns.
-function radial(count, corners) {
+// A closed outline around a centre: `corners` are [degrees, radius] within each of `count` equal turns.
+function radial(count, corners, [x, y] = [12, 12]) {
   const points = Array.from({length: count}).flatMap((_, turn) =>
     corners.map(([degrees, radius]) => {
       const angle = (((360 * turn) / count + degrees) * Math.PI) / 180;
-      return `${(12 + radius * Math.sin(angle)).toFixed(2)} ${(12 - radius * Math.cos(angle)).toFixed(2)}`;
+      return `${(x + radius * Math.sin(angle)).toFixed(2)} ${(y - radius * Math.cos(angle)).toFixed(2)}`;
     }),
   );
   return `M${points.join('L')}Z`;
@@ -25,6 +25,7 @@ const PATHS = {
   check: 'M5 12.5l4.5 4.5L19 7.5',
   search: `${circle(10.5, 10.5, 6.5)}M15.5 15.5L21 21`,
   star: radial(5, [[0, 10], [36, 4.8]]),
+  shortlist: radial(5, [[0, 6], [36, 2.9]], [16.5, 15.5]) + 'M3 5h17M3 11h6M3 17h5',
   gear: radial(8, [[-15, 7.4], [-9, 10], [9, 10], [15, 7.4]]) + circle(12, 12, 3),
   book: 'M12 6.5C10 5 7 4.5 3 5v13.5c4-.5 7 0 9 1.5 2-1.5 5-2 9-1.5V5c-4-.5-7 0-9 1.5V20',
   quiz: 'M3.5 7l2 2L9 5M13 7h8M3.5 17l2 2L9 15M13 17h8',

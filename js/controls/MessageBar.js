@@ -1,13 +1,11 @@
-import {useEffect} from 'react';
-import {AccessibilityInfo, Pressable, StyleSheet, View} from 'react-native';
+import {Pressable, StyleSheet, View} from 'react-native';
 import {AppText} from './AppText.js';
 import {colors, pressedLook, radii, space, TOUCH_TARGET} from './Theme.js';
+import {useSpoken} from './UseSpoken.js';
 
 /** A dark bar with one action. A screen reader says `spoken` when it appears or changes. */
 export function MessageBar({text, spoken = text, actionLabel, onAction, testID}) {
-  useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(spoken);
-  }, [spoken]);
+  useSpoken(spoken);
 
   return (
     <View testID={testID} role="alert" style={styles.bar}>

@@ -4,7 +4,7 @@ const quoted = (words) => words.map((word) => `“${word}”`).join(', ');
 
 export const searchWording = {
   boxLabel: 'Search ICD-10-CM',
-  placeholder: 'Code or diagnosis',
+  placeholder: 'Code or words',
   clear: 'Clear search',
   recent: (query) => `Search again for ${query}`,
   noRecent: 'No recent searches',
@@ -22,5 +22,5 @@ export const searchWording = {
   nearest: 'Nearest codes, not matches',
   includes: 'Includes: ',
   capped: (limit) => `Showing the first ${limit} codes. Refine your search to see others.`,
-  found: (count) => `${counted(count, 'code')} found`,
+  found: (count, query) => `${counted(count, 'code')} found for ${query}`,
 };
