@@ -54,7 +54,7 @@ test.each([
   const before = await lasting();
 
   await update(device);
-  const {codes, marks} = await device.shortlist.readList(10);
+  const [codes, marks] = [await device.listed(), await device.shortlist.readMarks()];
   const favorite = device.shortlist.favoriteOf;
   expect([codes, marks]).toEqual([[...SAVED].reverse(), {missing: 2, split: 2}]);
   expect(await lasting()).toEqual(before);
@@ -78,10 +78,10 @@ test('every code that FY2027 removes is marked, and still sorts between its FY20
   for (const code of withNeighbours) {
     await device.save(code);
   }
-  await device.shortlist.chooseSort('code');
+  await device.sortBy('code');
   await updateApp(device);
-  const {codes, marks} = await device.shortlist.readList(withNeighbours.length);
-  expect(codes).toEqual(withNeighbours);
+  const marks = await device.shortlist.readMarks();
+  expect(await device.listed()).toEqual(withNeighbours);
   expect(marks.missing).toBe(all.filter(isRemoved).length);
   expect(marks.missing).toBeGreaterThan(10);
 });

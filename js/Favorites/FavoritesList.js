@@ -1,4 +1,3 @@
-import {useLayoutEffect, useRef} from 'react';
 import {FlatList, StyleSheet, View} from 'react-native';
 import {AppText} from '../controls/AppText.js';
 import {Callout} from '../controls/Callout.js';
@@ -13,7 +12,7 @@ const renderRow = ({item}) => <FavoriteRow code={item} />;
 
 function Summary({sort, marks}) {
   const count = useWatched(OVERVIEW, useShortlist().count);
-  const marked = marks.missing + marks.split;
+  const marked = marks ? marks.missing + marks.split : 0;
   return (
     <View style={styles.summary}>
       {marked > 0 ? (
@@ -40,16 +39,16 @@ function RemovalHint() {
 }
 
 export function FavoritesList({sort, codes, marks, onEndReached}) {
-  const list = useRef(null);
-  useLayoutEffect(() => list.current.scrollToOffset({offset: 0, animated: false}), [sort]);
   return (
     <FlatList
-      ref={list}
+      // Another order starts at its top, and draws one screenful before the rest.
+      key={sort}
       testID="favorites-list"
       data={codes}
       keyExtractor={keyOf}
       renderItem={renderRow}
-      windowSize={7}
+      initialNumToRender={8}
+      windowSize={5}
       contentContainerStyle={scrollContent}
       ListHeaderComponent={<Summary sort={sort} marks={marks} />}
       ListFooterComponent={RemovalHint}

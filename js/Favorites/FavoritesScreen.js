@@ -14,6 +14,7 @@ import {OVERVIEW} from './Shortlist.js';
 import {useShortlist, useWatched} from './UseShortlist.js';
 
 const ROWS_PER_READ = 60;
+const TOPICS = ['favorites', 'datasets'];
 
 export function FavoritesScreen({navigation}) {
   const shortlist = useShortlist();
@@ -24,7 +25,8 @@ export function FavoritesScreen({navigation}) {
     setExtent({sort, limit: ROWS_PER_READ});
   }
   const readList = useCallback(() => shortlist.readList(extent.limit), [shortlist, extent]);
-  const stored = useStored(readList, ['favorites', 'datasets']);
+  const stored = useStored(readList, TOPICS);
+  const marks = useStored(shortlist.readMarks, TOPICS);
 
   function readMore({codes}) {
     if (codes.length === extent.limit) {
@@ -53,7 +55,9 @@ export function FavoritesScreen({navigation}) {
           </EmptyState>
         </PageScroll>
       ) : (
-        <Loaded stored={stored}>{(list) => <FavoritesList {...list} onEndReached={() => readMore(list)} />}</Loaded>
+        <Loaded stored={marks.error ? marks : stored}>
+          {(list) => <FavoritesList {...list} marks={marks.data} onEndReached={() => readMore(list)} />}
+        </Loaded>
       )}
     </Page>
   );

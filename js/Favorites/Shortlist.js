@@ -18,6 +18,7 @@ export function createShortlist({db, changes, now, newId, timers, onFailure}) {
   const {endUndoOffer, ...edits} = createEdits({stars, show, showThenDo, now, newId, timers, onFailure});
   let storedSort = SORTS[0];
   let unstoredChoice = null;
+  let markCounts = null;
   let lastTurn = Promise.resolve();
 
   const chosenSort = () => unstoredChoice?.sort ?? storedSort;
@@ -41,15 +42,27 @@ export function createShortlist({db, changes, now, newId, timers, onFailure}) {
       await work();
       show(code);
       if (wasStored !== stars.isStored(code)) {
+        markCounts = null;
         changes.announce('favorites');
       }
     });
   }
 
   async function readStored() {
+    markCounts = null;
     await stars.reload();
     storedSort = await readSort(db);
     watchers.announceAll();
+  }
+
+  async function storeChoice(choice) {
+    try {
+      await db.transaction((tx) => writeSort(tx, choice.sort));
+      storedSort = choice.sort;
+      unstoredChoice = unstoredChoice === choice ? null : unstoredChoice;
+    } catch (error) {
+      onFailure({action: 'sort', error});
+    }
   }
 
   function reload() {
@@ -70,7 +83,7 @@ export function createShortlist({db, changes, now, newId, timers, onFailure}) {
     /** Reads the code's favorite and note. */
     open: (code) => inTurn(async () => (await stars.load([code])).forEach(show)),
 
-    /** Resolves to the first `limit` codes in the chosen order, each of them opened, and to the count of each mark. */
+    /** Resolves to the chosen `sort` and the first `limit` of its `codes`, each of them opened. */
     readList: (limit) =>
       inTurn(async () => {
         if (stars.count() === undefined) {
@@ -79,18 +92,18 @@ export function createShortlist({db, changes, now, newId, timers, onFailure}) {
         const sort = chosenSort();
         const codes = await readSortedCodes(db, sort, limit);
         (await stars.load(codes)).forEach(watchers.announce);
-        return {sort, codes, marks: await countMarks(db)};
+        return {sort, codes};
       }),
+
+    /** Resolves to how many favorites have each mark. It looks up every one, so the rows do not wait for it. */
+    readMarks: () => inTurn(async () => (markCounts ??= await countMarks(db))),
 
     chooseSort(sort) {
       const choice = {sort};
       unstoredChoice = choice;
       watchers.announce(OVERVIEW);
-      return inTurn(async () => {
-        await db.transaction((tx) => writeSort(tx, sort));
-        storedSort = sort;
-        unstoredChoice = unstoredChoice === choice ? null : unstoredChoice;
-      }).catch((error) => onFailure({action: 'sort', error}));
+      // The list reads its new order first, and does not wait for the disk.
+      timers.setTimeout(() => inTurn(() => storeChoice(choice)), 0);
     },
 
     /** Resolves once everything asked for so far is done. */

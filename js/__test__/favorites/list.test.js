@@ -15,7 +15,7 @@ beforeEach(async () => {
   }
 });
 
-const marks = async () => (await device.shortlist.readList(1)).marks;
+const marks = () => device.shortlist.readMarks();
 const favoriteOf = (code) => device.open(code).then(() => device.shortlist.favoriteOf(code));
 
 test('the newest is first, though a note is edited or the clock is set back', async () => {
@@ -28,7 +28,7 @@ test('the newest is first, though a note is edited or the clock is set back', as
 });
 
 test('by code is Tabular order, and the choice outlasts a restart', async () => {
-  device.shortlist.chooseSort('code');
+  await device.sortBy('code');
   expect(device.shortlist.sort()).toBe('code');
   await device.restart();
   expect([device.shortlist.sort(), await device.listed()]).toEqual(['code', TABULAR_ORDER]);
@@ -37,7 +37,7 @@ test('by code is Tabular order, and the choice outlasts a restart', async () => 
 
 test('a sort that cannot be stored is reported, and still applies', async () => {
   device.refusesWrite = () => true;
-  await device.shortlist.chooseSort('code');
+  await device.sortBy('code');
   expect(await device.listed()).toEqual(TABULAR_ORDER);
   expect(device.failures).toMatchObject([{action: 'sort'}]);
 });
@@ -54,6 +54,7 @@ test('an update marks what it removed or split, even if nothing more can be writ
 
 test('the marks go when the codes return', async () => {
   await device.update(SECOND_RELEASE);
+  expect(await marks()).toEqual({missing: 3, split: 1});
   await device.update(FIRST_RELEASE);
   expect(await marks()).toEqual({missing: 0, split: 0});
   expect(await favoriteOf('C50')).toMatchObject({mark: null, note: 'about C50'});
@@ -70,7 +71,7 @@ test('the last known description is the latest, also when updates arrive before 
 test('missing codes keep their place in both orders', async () => {
   await device.update(SECOND_RELEASE);
   expect(await device.listed()).toEqual(NEWEST_FIRST);
-  device.shortlist.chooseSort('code');
+  await device.sortBy('code');
   expect(await device.listed()).toEqual(TABULAR_ORDER);
   await device.update({...THIRD_RELEASE, Z99: 'Dependence on machines', U07: 'Emergency use'});
   expect((await device.listed()).slice(3)).toEqual(TABULAR_ORDER.slice(3));
@@ -84,6 +85,7 @@ test('a missing code can be edited, removed and put back', async () => {
   expect(await marks()).toEqual({missing: 2, split: 1});
   device.shortlist.undo();
   expect(await device.stored()).toEqual(before);
+  expect(await marks()).toEqual({missing: 3, split: 1});
   expect(await favoriteOf('C50')).toMatchObject({note: 'use C50.9', longDesc: 'Breast cancer'});
 });
 

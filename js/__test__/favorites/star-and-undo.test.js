@@ -111,7 +111,7 @@ describe('with a second browser tab', () => {
     await device.open('I420');
     await other.save('I420', 'theirs');
     await other.save('E119', 'theirs');
-    await other.shortlist.chooseSort('code');
+    await other.sortBy('code');
 
     shortlist.editNote(typedOn, 'ours, still typing');
     const starsShown = new Set();

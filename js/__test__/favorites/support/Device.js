@@ -83,6 +83,11 @@ export async function openDevice(file) {
       return row;
     },
 
+    sortBy(sort) {
+      device.shortlist.chooseSort(sort);
+      return clock.pass(0);
+    },
+
     listed: async () => (await device.shortlist.readList(10000)).codes,
 
     /** The table's rows, oldest first, once every write has ended. */
