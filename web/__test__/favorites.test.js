@@ -20,6 +20,10 @@ test('quick taps end in the state shown, which Search, Code Detail, Favorites an
   }
   await app.tap('code-I10');
   await expectStar(app, 'I10', true);
+  await app.id('star-I10').press('Space');
+  await expectStar(app, 'I10', false);
+  await app.id('star-I10').press('Enter');
+  await expectStar(app, 'I10', true);
   await writeNote(app, 'stored');
   await app.tap('back');
   await app.tap('tab-progress');
