@@ -1,6 +1,6 @@
 export const search = [
-  // The words of one Tabular code, or of one set of 7th characters: see js/codes/search/Entries.js. plain_id is the
-  // child that a heading stands for when no more is said. A link to no entry is 0.
+  // The words of one Tabular code, or of one set of 7th characters: see js/codes/search/entries/Entries.js.
+  // plain_id is the child that a heading stands for when no more is said. A link to no entry is 0.
   // Codes with the shortest names have the lowest ids, so a full-text query can stop after its first matches.
   `CREATE TABLE search_entry (
     id INTEGER PRIMARY KEY,
@@ -10,8 +10,8 @@ export const search = [
     code TEXT NOT NULL,
     body TEXT NOT NULL
   )`,
-  // The root of each word by which an entry can be found. The docid is the entry's id.
-  'CREATE VIRTUAL TABLE search_text USING fts4(roots, content="", matchinfo=fts3)',
+  // The root of each word by which an entry can be found, its own and its ancestors'. The docid is the entry's id.
+  'CREATE VIRTUAL TABLE search_text USING fts4(own, inherited, content="", matchinfo=fts3)',
   // The release's vocabulary. uses counts the codes that have the word's root; letters and sound serve to correct
   // spelling. A hyphenated compound is listed as one word too, with its spelling in two.
   `CREATE TABLE search_word (

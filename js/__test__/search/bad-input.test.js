@@ -7,7 +7,7 @@ import {searchingBundled} from './Searching.js';
 const {database, search, codesFor} = searchingBundled();
 
 const PIECES = [
-  ...'" \' * - % _ ( ) : ; ^ | \\ / . , ’ 😀 é ß İ 心 \0 \n \ud83d OR AND NOT NEAR NEAR/2 roots: constructor __proto__'.split(
+  ...'" \' * - % _ ( ) : ; ^ | \\ / . , ’ 😀 é ß İ 心 \0 \n \ud83d OR AND NOT NEAR NEAR/2 own: constructor __proto__'.split(
     ' ',
   ),
   ...'E11 e11.9 S72.001A T81.4XXA 110 0 2 x non not w/o 2/2 with without of left other fracture pnuemonia htn un'.split(

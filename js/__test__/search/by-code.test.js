@@ -93,6 +93,11 @@ test('a code that does not exist is reported beside the results of its words', a
   expect([results[0].displayCode, unknownCode.typed]).toEqual(['M54.50', 'M54.55']);
 });
 
+test('a description is found among hundreds of relatives, and when it has shorthand in it', async () => {
+  const rows = (await readAllCodes(database())).filter(({code}) => code === 'M2489' || code === 'T8182');
+  expect([rows.length, await notInTenByDescription(database(), rows)]).toEqual([2, []]);
+});
+
 test('a seeded sample of codes is found by code and by description', async () => {
   const codes = await readAllCodes(database());
   const sample = fc.sample(fc.noBias(fc.nat(codes.length - 1)), {seed: 4, numRuns: 300}).map((index) => codes[index]);

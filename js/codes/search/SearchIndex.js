@@ -20,12 +20,14 @@ function addRoots(roots, {title, aliases}) {
 
 const ownRoots = (entry) => addRoots(new Set(entry.sevenths?.roots), entry);
 
-function lineageRoots(entry) {
+function textRow(entry) {
   const roots = ownRoots(entry);
+  const ownCount = roots.size;
   for (let ancestor = entry.parent; ancestor; ancestor = ancestor.parent) {
     addRoots(roots, ancestor);
   }
-  return roots;
+  const all = [...roots];
+  return [entry.id, all.slice(0, ownCount).join(' '), all.slice(ownCount).join(' ')];
 }
 
 // In "of unspecified retina" only the side is open: the parent's title shows that the retina is part of the meaning.
@@ -121,13 +123,13 @@ export async function fillSearchTables(staging) {
       aliases: entry.aliases.map(([label, phrase]) => [label, written(phrase)]),
     }),
   ];
-  const textRow = (entry) => [entry.id, [...lineageRoots(entry)].join(' ')];
+
   await staging.insert(
     'search_entry',
     ['id', 'parent_id', 'plain_id', 'sevenths_id', 'code', 'body'],
     mapped(entries, entryRow),
   );
-  await staging.insert('search_text', ['docid', 'roots'], mapped(codes, textRow));
+  await staging.insert('search_text', ['docid', 'own', 'inherited'], mapped(codes, textRow));
   await staging.insert('search_word', ['word', 'spelling', 'uses', 'letters', 'sound'], collector.vocabularyRows());
   // Each step left a segment of its own, and a query would have to read them all.
   const text = staging.twinOf('search_text');

@@ -8,12 +8,12 @@ const MOST_PER_PARTIAL_PLAN = 25;
 const MOST_COUNTED_USES = 6000;
 const MOST_BY_ANY_WORD = 60;
 
-function selectMatches(match, within) {
+function selectMatches({match, column = 'search_text'}, within) {
   const codePattern = `${within.slice(0, 6)}*`;
   if (match === '') {
     return {sql: "SELECT id FROM search_entry WHERE code || 'XXX' GLOB ?", params: [codePattern]};
   }
-  const select = 'SELECT docid AS id FROM search_text WHERE search_text MATCH ?';
+  const select = `SELECT docid AS id FROM search_text WHERE ${column} MATCH ?`;
   const codeStart = "(SELECT code || 'XXX' FROM search_entry WHERE search_entry.id = docid)";
   return within
     ? {sql: `${select} AND ${codeStart} GLOB ?`, params: [match, codePattern]}
@@ -34,10 +34,12 @@ async function withAncestors(reader, selectIds, selects) {
 
 /** The first entries that the plans match, and their ancestors. `within` keeps to the codes that start with it. */
 export function fetchByPlans(reader, plans, within) {
-  const selects = plans.map(({match}) => selectMatches(match, within));
+  // Codes that only inherit the words must not use up the limit before those that have them.
+  const tried = [{...plans[0], column: 'own'}, ...plans];
+  const selects = tried.map((plan) => selectMatches(plan, within));
   const limited = selects.map(
     ({sql}, index) =>
-      `SELECT id FROM (${sql} LIMIT ${plans[index].isWhole ? MOST_PER_WHOLE_PLAN : MOST_PER_PARTIAL_PLAN})`,
+      `SELECT id FROM (${sql} LIMIT ${tried[index].isWhole ? MOST_PER_WHOLE_PLAN : MOST_PER_PARTIAL_PLAN})`,
   );
   return withAncestors(
     reader,
@@ -54,7 +56,7 @@ export function fetchByAnyWord(reader, terms, within) {
     .sort((a, b) => a.uses - b.uses)
     .filter(({uses}, index) => (counted += uses) <= MOST_COUNTED_USES || index === 0)
     .slice(0, MOST_BY_ANY_WORD);
-  const selects = rarest.map((term) => selectMatches(matchTokenOf(term), within));
+  const selects = rarest.map((term) => selectMatches({match: matchTokenOf(term)}, within));
   const weighed = selects.map(({sql}, index) => `SELECT id, ${rarest[index].weight} AS weight FROM (${sql})`);
   return rarest.length === 0
     ? []

@@ -2,7 +2,7 @@ const setOf = (words) => new Set(words.split(' '));
 
 /** Words that only join others, and are neither indexed nor searched. */
 export const JOINING_WORDS = setOf(
-  'of the in and or to due by for on at as an from into is with without not no except than',
+  'of the in and or to due by for on at as an resulting from into is with without not no except than',
 );
 
 /** Words that negate those that follow them. */
