@@ -15,7 +15,10 @@ export default async function configure({serverAddress = process.env.DATASET_SER
   await ensureBundledDatabase();
   return {
     mode,
-    entry: inProject('index.web.js'),
+    entry: {
+      database: inProject('js/platform/browser/EarlyStart.js'),
+      main: {import: inProject('index.web.js'), dependOn: 'database'},
+    },
     devtool: isDevelopment && 'cheap-module-source-map',
     cache: {type: 'filesystem', buildDependencies: {config: [inProject('web/webpack.config.js')]}},
     // Relative addresses let the build be served from any folder.
@@ -37,7 +40,9 @@ export default async function configure({serverAddress = process.env.DATASET_SER
           include: [inProject('js'), NEEDS_BABEL],
           loader: 'babel-loader',
           options: {
+            configFile: false,
             envName: mode,
+            plugins: [['react-native-worklets/plugin', {omitNativeOnlyData: true, substituteWebPlatformChecks: true}]],
             presets: [
               ['module:@react-native/babel-preset', {disableImportExportTransform: true, enableBabelRuntime: false}],
             ],
@@ -51,6 +56,7 @@ export default async function configure({serverAddress = process.env.DATASET_SER
         /^\.\/exports\/BackHandler$/,
         inProject('js/platform/browser/QuietBackHandler.js'),
       ),
+      new webpack.IgnorePlugin({resourceRegExp: /^\.\/locale$/, contextRegExp: /moment$/}),
       new HtmlWebpackPlugin({template: inProject('web/index.html')}),
       new webpack.DefinePlugin({
         __DEV__: isDevelopment,
@@ -59,7 +65,12 @@ export default async function configure({serverAddress = process.env.DATASET_SER
         'process.env.DATASET_SERVER_URL': JSON.stringify(address),
       }),
     ],
-    optimization: {minimizer: [new TerserPlugin({minify: TerserPlugin.esbuildMinify})]},
+    optimization: {
+      // Parsing is most of a launch. The browser parses separate scripts side by side, and small functions lazily.
+      splitChunks: {chunks: ({name}) => name === 'main', maxSize: 800000},
+      concatenateModules: false,
+      minimizer: [new TerserPlugin({minify: TerserPlugin.esbuildMinify})],
+    },
     performance: false,
     stats: 'errors-warnings',
   };

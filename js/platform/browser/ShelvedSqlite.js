@@ -4,7 +4,7 @@ const WEIGHT_OF_STATEMENT = 40;
 const NOTHING_LOADED = -1;
 
 /** An in-memory SQLite kept in step with the shelf. Callers hold the tabs' lock for all but `run`. */
-export function createShelvedSqlite(SQL, shelf, fetchBundled) {
+export function createShelvedSqlite(shelf, {openBytes, fetchBundled}) {
   let sqlite = null;
   let applied = NOTHING_LOADED;
   let journalWeight = 0;
@@ -26,9 +26,10 @@ export function createShelvedSqlite(SQL, shelf, fetchBundled) {
     }
   }
 
-  function load(bytes, number) {
+  async function load(bytes, number) {
+    const opened = await openBytes(bytes);
     sqlite?.close();
-    sqlite = new SQL.Database(bytes);
+    sqlite = opened;
     applied = number;
     journalWeight = 0;
   }
@@ -40,7 +41,7 @@ export function createShelvedSqlite(SQL, shelf, fetchBundled) {
 
   async function install() {
     const bytes = await fetchBundled();
-    load(bytes, 0);
+    await load(bytes, 0);
     // Fails on a page that some proxy sent in the database's place, before it can be kept.
     run('SELECT COUNT(*) FROM sqlite_master');
     await shelf.saveSnapshot(bytes, 0);
@@ -52,7 +53,7 @@ export function createShelvedSqlite(SQL, shelf, fetchBundled) {
       return install();
     }
     if (snapshotNumber > applied) {
-      load(await shelf.readSnapshot(), snapshotNumber);
+      await load(await shelf.readSnapshot(), snapshotNumber);
     }
     for (const entry of entries) {
       [['BEGIN'], ...entry.statements, ['COMMIT']].forEach(([sql, params]) => run(sql, params));

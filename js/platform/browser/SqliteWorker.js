@@ -18,11 +18,13 @@ async function startSession() {
   if (!navigator.locks) {
     throw new Error('The browser keeps data safely only for pages served over HTTPS or from localhost');
   }
-  const [SQL, shelf] = await Promise.all([initSqlJs({locateFile: () => wasmUrl}), openShelf()]);
+  const engine = initSqlJs({locateFile: () => wasmUrl});
+  // Awaited last, so that it compiles while the file is being read.
+  const openBytes = async (bytes) => new (await engine).Database(bytes);
   const otherTabs = new BroadcastChannel('medical-coding-study');
   otherTabs.onmessage = () => postMessage({outsideWrite: true});
-  return createTabSession(createShelvedSqlite(SQL, shelf, fetchBundled), {
-    openBundled: async () => new SQL.Database(await fetchBundled()),
+  return createTabSession(createShelvedSqlite(await openShelf(), {openBytes, fetchBundled}), {
+    openBundled: () => fetchBundled().then(openBytes),
     onWritten: () => otherTabs.postMessage('written'),
   });
 }
