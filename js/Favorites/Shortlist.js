@@ -1,4 +1,5 @@
 import {createChanges} from '../storage/Changes.js';
+import {createQueue} from '../storage/Queue.js';
 import {createEdits} from './Edits.js';
 import {rememberDescriptions} from './FavoriteQueries.js';
 import {countMarks, readSort, readSortedCodes, SORTS, writeSort} from './ListQueries.js';
@@ -13,26 +14,20 @@ export const OVERVIEW = 'overview';
  * the stored list has gained or lost a code.
  */
 export function createShortlist({db, changes, now, newId, timers, onFailure}) {
+  // The database's own queue orders statements. This one also orders what is remembered of their outcomes.
+  const inTurn = createQueue();
   const watchers = createChanges();
   const stars = createStars(db);
   const {endUndoOffer, ...edits} = createEdits({stars, show, showThenDo, now, newId, timers, onFailure});
   let storedSort = SORTS[0];
   let unstoredChoice = null;
   let markCounts = null;
-  let lastTurn = Promise.resolve();
 
   const chosenSort = () => unstoredChoice?.sort ?? storedSort;
 
   function show(code) {
     watchers.announce(code);
     watchers.announce(OVERVIEW);
-  }
-
-  // The database's own queue orders statements. This one also orders what is remembered of their outcomes.
-  function inTurn(work) {
-    const turn = lastTurn.then(work);
-    lastTurn = turn.catch(() => {});
-    return turn;
   }
 
   function showThenDo(code, work) {
@@ -107,7 +102,7 @@ export function createShortlist({db, changes, now, newId, timers, onFailure}) {
     },
 
     /** Resolves once everything asked for so far is done. */
-    settled: () => lastTurn,
+    settled: () => inTurn(() => {}),
 
     /** Follows the database, through updates and other browser tabs' writes, until the returned function is called. */
     start() {

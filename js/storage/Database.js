@@ -1,3 +1,5 @@
+import {createQueue} from './Queue.js';
+
 /**
  * Wraps a host's driver, {execute(sql, params), close()}, in one queue. There is a single connection, so a
  * statement that ran out of turn would join someone else's transaction and be rolled back with it.
@@ -5,13 +7,7 @@
  */
 export function createDatabase(driver) {
   const handle = {query: (sql, params = []) => driver.execute(sql, params)};
-  let lastTurn = Promise.resolve();
-
-  function inTurn(work) {
-    const turn = lastTurn.then(work);
-    lastTurn = turn.catch(() => {});
-    return turn;
-  }
+  const inTurn = createQueue();
 
   async function allOrNothing(work) {
     await handle.query('BEGIN');
