@@ -15,16 +15,6 @@ export function StarButton({code: row, onStarred}) {
     }
   }
 
-  // In a browser, Pressable answers Space only for the role of button.
-  function toggleOnSpace(event) {
-    if (event.key === ' ') {
-      event.preventDefault();
-      if (!event.repeat) {
-        toggle();
-      }
-    }
-  }
-
   return canBeSaved ? (
     <IconButton
       testID={`star-${row.code}`}
@@ -33,7 +23,6 @@ export function StarButton({code: row, onStarred}) {
       icon="star"
       filled={isStarred}
       label={favoritesWording.star(row)}
-      onKeyDown={toggleOnSpace}
       onPress={toggle}
     />
   ) : null;

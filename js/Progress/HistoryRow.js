@@ -2,7 +2,7 @@ import {useNavigation} from '@react-navigation/native';
 import {StyleSheet, View} from 'react-native';
 import {AppText} from '../controls/AppText.js';
 import {ListRow} from '../controls/ListRow.js';
-import {space} from '../controls/Theme.js';
+import {space, textSize} from '../controls/Theme.js';
 import {practiceWording} from '../controls/wording/PracticeWording.js';
 import {progressWording} from '../controls/wording/ProgressWording.js';
 import {scoreWording} from '../controls/wording/ScoreWording.js';
@@ -35,6 +35,6 @@ export function HistoryRow({attempt}) {
 
 const styles = StyleSheet.create({
   line: {flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', columnGap: space.s},
-  name: {flexGrow: 1, flexBasis: 190},
+  name: {flexGrow: 1, flexBasis: 10 * textSize(16).fontSize, flexShrink: 1},
   wraps: {flexShrink: 1},
 });

@@ -1,5 +1,6 @@
 import {Pressable, StyleSheet} from 'react-native';
 import {Icon} from './Icon.js';
+import {pressOnSpace} from './PressOnSpace.js';
 import {colors, TOUCH_TARGET} from './Theme.js';
 
 export function IconButton({icon, label, tone, filled, disabled, ...props}) {
@@ -9,6 +10,7 @@ export function IconButton({icon, label, tone, filled, disabled, ...props}) {
       aria-label={label}
       disabled={disabled}
       style={({pressed}) => [styles.button, pressed && styles.pressed]}
+      onKeyDown={pressOnSpace({...props, disabled})}
       {...props}>
       <Icon name={icon} tone={disabled ? 'divider' : tone} filled={filled} />
     </Pressable>

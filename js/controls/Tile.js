@@ -1,4 +1,5 @@
 import {Pressable, StyleSheet, View} from 'react-native';
+import {pressOnSpace} from './PressOnSpace.js';
 import {colors, OUTLINE_WIDTH, pressedLook, radii, space, TOUCH_TARGET} from './Theme.js';
 
 /** A choice, or a card that leads somewhere. With `role` radio or checkbox, `chosen` is its state. */
@@ -8,6 +9,7 @@ export function Tile({role = 'button', chosen, leading, trailing, children, styl
       role={role}
       aria-checked={chosen}
       style={({pressed}) => [styles.tile, chosen && styles.chosen, pressed && pressedLook, style]}
+      onKeyDown={pressOnSpace({...props, role})}
       {...props}>
       {leading}
       <View style={styles.body}>{children}</View>
