@@ -139,6 +139,8 @@ describe('nothing is written, and the cause is named', () => {
     ['an added code', withOrder(orderText([...ORDER_ROWS, ['T340', 1, 'Head']])), /different releases.*order.*T34.0/],
     ['a deleted code', withOrder(orderText(ORDER_ROWS.slice(1))), /different releases: only the Tabular List has C4A/],
     ['a retitled code', withTabular(TABULAR_XML.replace('Merkel', 'Basal')), /different releases.*titles to C4A/],
+    ['a stray NUL', withOrder(ORDER_TEXT.replace('\r', '\0\r')), /C4A/],
+    ['a stray letter of another script', withOrder(ORDER_TEXT.replace('\r', 'ж\r')), /C4A/],
     ['a version without a release', {version: '2027'}, /such as 2027.0/],
     ["another year's version", {version: '2026.1'}, /Version 2026.1 contradicts the Tabular List, which is for FY2027/],
     ['a start before the year', {validFrom: '2026-04-01'}, /dates .* contradict the Tabular List/],

@@ -97,13 +97,14 @@ test('a sequencing answer is kept through a forced stop', async () => {
   expect(await screen.findByTestId('quiz-place')).toHaveTextContent(/2 of 8/);
 });
 
-test('Settings opens from the gear menu, with the bundled versions', async () => {
+test('Settings opens from the gear menu, with the bundled versions, and says that this build has no server', async () => {
   await launchApp();
   await tap('gear');
   await tap('open-settings');
   for (const {kind, version} of bundled.datasets) {
     expect(await screen.findByTestId(`dataset-${kind}`)).toHaveTextContent(version, {exact: false});
   }
+  expect(screen.getByTestId('updates-not-set-up')).toBeOnTheScreen();
 });
 
 if (Platform.OS === 'android') {
