@@ -18,7 +18,14 @@ findsFirst('case and punctuation do not matter', {
   'Ｅ１１．９': 'E11.9',
 });
 
-findsFirst('letters can follow the first', {QA0: 'QA0', qa: 'QA0', C4A: 'C4A', J4B: 'J4B', U071: 'U07.1'});
+findsFirst('letters can follow the first', {
+  QA0: 'QA0',
+  qa: 'QA0',
+  C4A: 'C4A',
+  J4B: 'J4B',
+  'J09.X': 'J09.X',
+  U071: 'U07.1',
+});
 
 findsFirst('placeholders may be left out', {
   'S02.2B': 'S02.2XXB',

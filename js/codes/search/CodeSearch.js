@@ -5,8 +5,8 @@ import {dotted, undotted} from '../CodeText.js';
 
 const MOST_OFFERED = 20;
 
-/** Text as a stored code would be, without what surrounds a code in prose: "(E11.9)", "E11.x", "E11*". */
-export const asCode = (text) => undotted(text.replace(/["“”'‘’()[\]*%;:]/g, '').replace(/\.x+\s*$/i, ''));
+/** Text as a stored code would be, without what surrounds a code in prose: "(E11.9)", "E11*". */
+export const asCode = (text) => undotted(text.replace(/["“”'‘’()[\]*%;:]/g, ''));
 
 /** Whether that looks like a code or its start, even one with a character or two too many. */
 export const isCodeShaped = (code) => /^(?:[A-Z]|Q[A-Z])\d[0-9A-Z]{0,7}$/.test(code);
@@ -31,6 +31,10 @@ export async function codesStartingWith(reader, start, limit) {
   const [category, rest] = [start.slice(0, 3), start.slice(3)];
   if (rows.length > 0 || rest === '') {
     return rows;
+  }
+  // Papers write "E11.x" for the whole category.
+  if (/^X+$/.test(rest)) {
+    return selectInOrder(reader, category, {limit});
   }
   return selectInOrder(reader, category, {
     where: "replace(substr(code, 4), 'X', '') GLOB ? AND substr(code, 4) GLOB ?",

@@ -54,5 +54,13 @@ export function plansFor({slots, options, weight}) {
       }
     }
   });
-  return cheapest(reaching[slots.length]).map((plan) => ({...plan, match: plan.match.trim()}));
+  // With its rarest word first, a plan that matches nothing ends sooner.
+  const uses = new Map(options.flatMap(({terms}) => terms.map((term) => [matchTokenOf(term), term.uses])));
+  const rarestFirst = (match) =>
+    match
+      .trim()
+      .split(' ')
+      .sort((a, b) => uses.get(a) - uses.get(b))
+      .join(' ');
+  return cheapest(reaching[slots.length]).map((plan) => ({...plan, match: rarestFirst(plan.match)}));
 }
