@@ -141,7 +141,7 @@ export function createEdits({stars, show, showThenDo, now, newId, timers, onFail
       drafts.delete(code);
       failures.delete(code);
     } else {
-      drafts.set(code, {text: fitted.text});
+      drafts.set(code, {row, text: fitted.text});
       // After a failure the box says so, and a message at every pause would only cover it.
       const timer = timers.setTimeout(() => saveNote(code, {quietly: failures.has(code)}), AUTOSAVE_MS);
       dueSaves.set(code, {row: favoriteOf(code) ?? row, timer});
@@ -151,6 +151,11 @@ export function createEdits({stars, show, showThenDo, now, newId, timers, onFail
     }
     show(code);
     return fitted;
+  }
+
+  function restoreNote(draft) {
+    drafts.set(draft.row.code, draft);
+    keep(draft.row, 'note');
   }
 
   return {
@@ -173,5 +178,8 @@ export function createEdits({stars, show, showThenDo, now, newId, timers, onFail
     saveNote,
     /** Stores every waiting note, and tries each failed note or Undo again. */
     saveAll: () => Promise.all([...dueSaves.keys()].map((code) => saveNote(code))),
+    /** What would be lost if the app ended now, as plain data for `restoreNotes`. */
+    unsavedNotes: () => [...drafts.values()].filter(({row}) => stars.isStarred(row.code) || dueSaves.has(row.code)),
+    restoreNotes: (notes) => notes.forEach(restoreNote),
   };
 }

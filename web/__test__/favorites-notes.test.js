@@ -63,6 +63,30 @@ test('with no pause in typing, a note is saved on going to the background and on
   await expectStored('third');
 });
 
+test('a note typed just before a reload is kept, and is not put back over a later one', async () => {
+  const app = await openApp();
+  await openCode(app, 'E119');
+  await app.id('note-box').pressSequentially('check the A1c first');
+  await app.reload();
+  await openCode(app, 'E119');
+  await expectNote(app, 'check the A1c first');
+
+  await writeNote(app, 'later');
+  await app.reload();
+  await openCode(app, 'E119');
+  await expectNote(app, 'later');
+});
+
+test('a note typed just before its tab closes reaches the tab that stays open', async () => {
+  const app = await openFavorites([{code: 'E119', note: 'old'}]);
+  const closing = drive(await app.context.newPage());
+  await closing.page.goto(app.url);
+  await openCode(closing, 'E119');
+  await closing.id('note-box').fill('last words');
+  await closing.page.close({runBeforeUnload: true});
+  await app.shows('note-E119', 'last words');
+});
+
 test('un-starring just after typing keeps the text for Undo, and for starring again', async () => {
   const app = await openFavorites([{code: 'E119', note: 'old'}]);
   await app.tap('code-E119');
