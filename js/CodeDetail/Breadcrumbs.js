@@ -1,14 +1,14 @@
-import {useNavigation} from '@react-navigation/native';
 import {Pressable, StyleSheet, View} from 'react-native';
 import {AppText} from '../controls/AppText.js';
 import {Icon} from '../controls/Icon.js';
 import {pressedLook, space, TOUCH_TARGET} from '../controls/Theme.js';
+import {usePush} from '../controls/UsePush.js';
 import {InCodeFont} from './InCodeFont.js';
 import {routeOfLevel} from './LevelRoute.js';
 
 /** The way up, from the code's block to its parent, within reach above the notes. */
 export function Breadcrumbs({levels}) {
-  const navigation = useNavigation();
+  const push = usePush();
   const crumbs = levels.slice(1, levels.findIndex(({level}) => level === 'block') + 1).reverse();
   return (
     <View style={styles.crumbs}>
@@ -19,7 +19,7 @@ export function Breadcrumbs({levels}) {
           role="link"
           aria-label={`${level.from}, ${level.title}`}
           style={({pressed}) => [styles.crumb, pressed && pressedLook]}
-          onPress={() => navigation.push(...routeOfLevel(level))}>
+          onPress={() => push(...routeOfLevel(level))}>
           <AppText variant="small" tone="accent" style={styles.name}>
             <InCodeFont text={level.from} />
           </AppText>

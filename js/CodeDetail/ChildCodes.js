@@ -1,11 +1,11 @@
-import {useNavigation} from '@react-navigation/native';
 import {PillButton} from '../controls/PillButton.js';
+import {usePush} from '../controls/UsePush.js';
 import {codeDetailWording as wording} from '../controls/wording/CodeDetailWording.js';
 import {CodeList} from './CodeList.js';
 import {Section} from './Section.js';
 
 export function ChildCodes({detail: {code, children}}) {
-  const navigation = useNavigation();
+  const push = usePush();
   if (children.length === 0) {
     return null;
   }
@@ -17,7 +17,7 @@ export function ChildCodes({detail: {code, children}}) {
           testID="list-billable"
           label={wording.showBillable}
           outlined
-          onPress={() => navigation.push('codeRange', {code})}
+          onPress={() => push('codeRange', {code})}
         />
       )}
     </Section>

@@ -1,10 +1,10 @@
-import {useNavigation} from '@react-navigation/native';
 import {CodeRow} from '../controls/CodeRow.js';
+import {usePush} from '../controls/UsePush.js';
 import {Rows} from './Section.js';
 
 export function LinkedCodeRow({row}) {
-  const navigation = useNavigation();
-  return <CodeRow row={row} onPress={() => navigation.push('codeDetail', {code: row.code})} />;
+  const push = usePush();
+  return <CodeRow row={row} onPress={() => push('codeDetail', {code: row.code})} />;
 }
 
 export function CodeList({rows}) {

@@ -1,6 +1,6 @@
-import {useNavigation} from '@react-navigation/native';
 import {AppText} from '../controls/AppText.js';
 import {ListRow} from '../controls/ListRow.js';
+import {usePush} from '../controls/UsePush.js';
 import {codeDetailWording as wording} from '../controls/wording/CodeDetailWording.js';
 import {InCodeFont} from './InCodeFont.js';
 import {routeOfLevel} from './LevelRoute.js';
@@ -18,7 +18,7 @@ function labelOf({level, name, from}, isNearest) {
 
 /** The code's chapter, blocks and ancestors, widest first. */
 export function CodePath({levels: [, ...above]}) {
-  const navigation = useNavigation();
+  const push = usePush();
   return (
     <Section testID="detail-path" title={wording.path}>
       <Rows>
@@ -26,7 +26,7 @@ export function CodePath({levels: [, ...above]}) {
           <ListRow
             key={level.level + level.name}
             testID={`path-${level.level}-${level.name}`}
-            onPress={() => navigation.push(...routeOfLevel(level))}>
+            onPress={() => push(...routeOfLevel(level))}>
             <AppText variant="small" tone="secondary">
               {labelOf(level, level === above[0])}
             </AppText>

@@ -3,6 +3,7 @@ import {memo, useCallback} from 'react';
 import {Badge} from '../controls/Badge.js';
 import {CodeRow} from '../controls/CodeRow.js';
 import {IconButton} from '../controls/IconButton.js';
+import {useTapShield} from '../controls/TapShield.js';
 import {favoritesWording} from '../controls/wording/FavoritesWording.js';
 import {ignoreLift} from '../platform/LiftedFinger';
 import {NotePreview} from './NotePreview.js';
@@ -17,8 +18,15 @@ function SavedRow({favorite}) {
   const navigation = useNavigation();
   const shortlist = useShortlist();
   const {handlers, unlessDragging} = useDragGuard();
+  const shield = useTapShield();
   const remove = useCallback(() => shortlist.remove(favorite), [shortlist, favorite]);
   const mark = favoritesWording.marks[favorite.mark];
+
+  function removeTapped() {
+    // The next row's button moves up under the finger.
+    shield();
+    remove();
+  }
 
   function removeHeld(event) {
     ignoreLift(event);
@@ -32,7 +40,7 @@ function SavedRow({favorite}) {
       icon="star"
       filled
       label={favoritesWording.removeCode(favorite)}
-      onPress={unlessDragging(remove)}
+      onPress={unlessDragging(removeTapped)}
     />
   );
 

@@ -9,7 +9,6 @@ import {AttemptPage} from './AttemptPage.js';
 import {MainAction} from './MainAction.js';
 import {isScored, scoresByTopic} from './rules/Scoring.js';
 import {ScoreBars} from './ScoreBars.js';
-import {TapShield} from './TapShield.js';
 import {WrongAnswer} from './WrongAnswer.js';
 
 function Summary({attempt}) {
@@ -55,10 +54,10 @@ export function ResultScreen({navigation}) {
   return (
     <AttemptPage testID="result-screen" titleFor={() => resultWording.title}>
       {(attempt) => (
-        <TapShield>
+        <>
           <Result attempt={attempt} />
           <MainAction testID="result-done" label={resultWording.done} onPress={close} />
-        </TapShield>
+        </>
       )}
     </AttemptPage>
   );

@@ -11,7 +11,6 @@ import {practiceWording} from '../controls/wording/PracticeWording.js';
 import {MainAction} from './MainAction.js';
 import {MODES} from './rules/Modes.js';
 import {readSectionCounts} from './store/QuestionBank.js';
-import {TapShield} from './TapShield.js';
 import {useQuizStart} from './UseQuizStart.js';
 
 const {picker: wording} = practiceWording;
@@ -45,7 +44,7 @@ function SectionPicker({mode, sections}) {
   const total = Math.min(MODES[mode].count, questionsIn(chosen));
 
   return (
-    <TapShield>
+    <>
       <PageScroll>
         <Heading centered>{wording.title}</Heading>
         <SectionTile
@@ -73,7 +72,7 @@ function SectionPicker({mode, sections}) {
         onPress={() => start({mode, sections: namesOf(chosen)})}
       />
       {dialog}
-    </TapShield>
+    </>
   );
 }
 

@@ -1,5 +1,6 @@
 import {Pressable, ScrollView, StyleSheet, View} from 'react-native';
 import {AppText} from '../controls/AppText.js';
+import {useTapShield} from '../controls/TapShield.js';
 import {colors, pressedLook, radii, space, TOUCH_TARGET} from '../controls/Theme.js';
 import {useStored} from '../controls/UseStored.js';
 import {searchWording} from '../controls/wording/SearchWording.js';
@@ -8,6 +9,14 @@ import {readRecentSearches} from './RecentSearches.js';
 /** One line, as tall empty as full: starring a result adds a chip, and the list must not move under the finger. */
 export function RecentChips({onSelect}) {
   const {data: queries} = useStored(readRecentSearches, ['searches']);
+  const shield = useTapShield();
+
+  function select(query) {
+    // The chip moves to the front, and another takes its place.
+    shield();
+    onSelect(query);
+  }
+
   return (
     <ScrollView
       // A new first chip starts the line afresh, scrolled to its start.
@@ -28,7 +37,7 @@ export function RecentChips({onSelect}) {
           role="button"
           aria-label={searchWording.recent(query)}
           style={({pressed}) => [styles.target, pressed && pressedLook]}
-          onPress={() => onSelect(query)}>
+          onPress={() => select(query)}>
           <View style={styles.chip}>
             <AppText variant="small" numberOfLines={1} centered style={styles.label}>
               {query}

@@ -2,6 +2,7 @@ import {KeyboardAvoidingView, StatusBar, StyleSheet} from 'react-native';
 import {GestureHandlerRootView} from 'react-native-gesture-handler';
 import {MenuProvider} from 'react-native-popup-menu';
 import {initialWindowMetrics, SafeAreaProvider, SafeAreaView} from 'react-native-safe-area-context';
+import {TapShield} from '../controls/TapShield.js';
 import {colors} from '../controls/Theme.js';
 
 // The tab bar's colour runs to the bottom edge, so it and each page keep clear of the home bar themselves.
@@ -13,13 +14,15 @@ export function Frame({children}) {
     <GestureHandlerRootView style={styles.fill}>
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>
         <StatusBar barStyle="dark-content" />
-        <MenuProvider>
-          <KeyboardAvoidingView behavior="padding" style={styles.fill}>
-            <SafeAreaView edges={SAFE_EDGES} style={styles.fill}>
-              {children}
-            </SafeAreaView>
-          </KeyboardAvoidingView>
-        </MenuProvider>
+        <TapShield>
+          <MenuProvider>
+            <KeyboardAvoidingView behavior="padding" style={styles.fill}>
+              <SafeAreaView edges={SAFE_EDGES} style={styles.fill}>
+                {children}
+              </SafeAreaView>
+            </KeyboardAvoidingView>
+          </MenuProvider>
+        </TapShield>
       </SafeAreaProvider>
     </GestureHandlerRootView>
   );

@@ -2,6 +2,7 @@ import {useEffect} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {MessageBar} from '../controls/MessageBar.js';
+import {useTapShield} from '../controls/TapShield.js';
 import {column, space, TAB_BAR_HEIGHT} from '../controls/Theme.js';
 import {useKeyboardOpen} from '../controls/UseKeyboardOpen.js';
 import {commonWording} from '../controls/wording/CommonWording.js';
@@ -13,6 +14,7 @@ const NOTICE_MS = 10000;
 export function Messages({notice, onDismiss}) {
   const insets = useSafeAreaInsets();
   const bottom = useKeyboardOpen() ? 0 : TAB_BAR_HEIGHT + insets.bottom;
+  const shield = useTapShield();
 
   useEffect(() => {
     if (notice) {
@@ -21,10 +23,15 @@ export function Messages({notice, onDismiss}) {
     }
   }, [notice, onDismiss]);
 
+  function dismiss() {
+    shield();
+    onDismiss();
+  }
+
   return (
     <View style={[styles.messages, {bottom}]}>
       {notice ? (
-        <MessageBar testID="notice" text={notice.text} actionLabel={commonWording.dismiss} onAction={onDismiss} />
+        <MessageBar testID="notice" text={notice.text} actionLabel={commonWording.dismiss} onAction={dismiss} />
       ) : null}
       <UndoBar />
     </View>

@@ -2,6 +2,7 @@ import {NavigationContainer} from '@react-navigation/native';
 import {createStackNavigator} from '@react-navigation/stack';
 import {CodeDetailScreen} from '../CodeDetail/CodeDetailScreen.js';
 import {CodeRangeScreen} from '../CodeDetail/CodeRangeScreen.js';
+import {useTapShield} from '../controls/TapShield.js';
 import {colors} from '../controls/Theme.js';
 import {FavoritesScreen} from '../Favorites/FavoritesScreen.js';
 import {QuizScreen} from '../Practice/QuizScreen.js';
@@ -18,7 +19,7 @@ const SCREEN_OPTIONS = {headerShown: false, cardStyle: {flex: 1, backgroundColor
 
 export function Routes() {
   return (
-    <NavigationContainer documentTitle={{enabled: false}}>
+    <NavigationContainer documentTitle={{enabled: false}} onStateChange={useTapShield()}>
       <Stack.Navigator screenOptions={SCREEN_OPTIONS}>
         <Stack.Screen name="home" component={HomeScreen} />
         <Stack.Screen name="codeDetail" component={CodeDetailScreen} />

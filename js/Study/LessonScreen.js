@@ -7,7 +7,6 @@ import {PageScroll} from '../controls/PageScroll.js';
 import {PillButton} from '../controls/PillButton.js';
 import {useStored} from '../controls/UseStored.js';
 import {studyWording} from '../controls/wording/StudyWording.js';
-import {TapShield} from '../Practice/TapShield.js';
 import {useQuizStart} from '../Practice/UseQuizStart.js';
 import {useSave} from '../Practice/UseSave.js';
 import {markLessonRead, readLesson} from './Lessons.js';
@@ -17,7 +16,7 @@ function Lesson({lesson}) {
   const save = useSave(studyWording.notMarked);
   const {start, dialog} = useQuizStart();
   return (
-    <TapShield>
+    <>
       <PageScroll testID="lesson-text">
         <Heading testID="lesson-title" variant="title" tone="text">
           {lesson.title}
@@ -37,7 +36,7 @@ function Lesson({lesson}) {
         />
       </PageScroll>
       {dialog}
-    </TapShield>
+    </>
   );
 }
 

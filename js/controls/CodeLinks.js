@@ -1,13 +1,12 @@
-import {useNavigation} from '@react-navigation/native';
 import {StyleSheet, Text} from 'react-native';
 import {splitAtCodes} from '../codes/CodeMentions.js';
 import {codeFonts, colors} from './Theme.js';
+import {usePush} from './UsePush.js';
 
 /** `text`, with each code and range as a link. Goes inside an AppText. */
 export function CodeLinks({text}) {
-  const navigation = useNavigation();
-  const open = ({code, lastCode}) =>
-    lastCode ? navigation.push('codeRange', {code, lastCode}) : navigation.push('codeDetail', {code});
+  const push = usePush();
+  const open = ({code, lastCode}) => (lastCode ? push('codeRange', {code, lastCode}) : push('codeDetail', {code}));
 
   return splitAtCodes(text).map((part, index) =>
     part.code ? (

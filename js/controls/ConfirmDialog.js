@@ -2,6 +2,7 @@ import {Modal, ScrollView, StyleSheet} from 'react-native';
 import {AppText} from './AppText.js';
 import {Panel} from './Panel.js';
 import {PillButton} from './PillButton.js';
+import {ShieldedWindow, useShieldOnChange} from './TapShield.js';
 import {colors, space} from './Theme.js';
 import {commonWording} from './wording/CommonWording.js';
 
@@ -17,6 +18,7 @@ export function ConfirmDialog({
   onDismiss = onCancel,
   testID = 'dialog',
 }) {
+  useShieldOnChange();
   return (
     <Modal
       transparent
@@ -25,18 +27,20 @@ export function ConfirmDialog({
       supportedOrientations={['portrait', 'landscape']}
       aria-label={title}
       onRequestClose={onDismiss}>
-      <ScrollView style={styles.scrim} contentContainerStyle={styles.centre}>
-        <Panel testID={testID} title={title} style={styles.dialog}>
-          <AppText centered>{message}</AppText>
-          <PillButton
-            testID={`${testID}-confirm`}
-            label={confirmLabel}
-            tone={destructive ? 'error' : 'accent'}
-            onPress={onConfirm}
-          />
-          <PillButton testID={`${testID}-cancel`} label={cancelLabel} outlined onPress={onCancel} />
-        </Panel>
-      </ScrollView>
+      <ShieldedWindow>
+        <ScrollView style={styles.scrim} contentContainerStyle={styles.centre}>
+          <Panel testID={testID} title={title} style={styles.dialog}>
+            <AppText centered>{message}</AppText>
+            <PillButton
+              testID={`${testID}-confirm`}
+              label={confirmLabel}
+              tone={destructive ? 'error' : 'accent'}
+              onPress={onConfirm}
+            />
+            <PillButton testID={`${testID}-cancel`} label={cancelLabel} outlined onPress={onCancel} />
+          </Panel>
+        </ScrollView>
+      </ShieldedWindow>
     </Modal>
   );
 }

@@ -4,6 +4,7 @@ import {Menu, MenuOptions, MenuTrigger} from 'react-native-popup-menu';
 import {AppText} from './AppText.js';
 import {Icon} from './Icon.js';
 import {IconButton} from './IconButton.js';
+import {useTapShield} from './TapShield.js';
 import {colors, OUTLINE_WIDTH, radii, space, TOUCH_TARGET} from './Theme.js';
 import {useBackButton} from './UseBackButton.js';
 import {commonWording} from './wording/CommonWording.js';
@@ -14,9 +15,16 @@ const INERT_TRIGGER = {TriggerTouchableComponent: () => null};
 export function MenuButton({icon, label, items, testID}) {
   const menu = useRef(null);
   const [isOpen, setIsOpen] = useState(false);
+  const shield = useTapShield();
   useBackButton(isOpen, () => menu.current.close());
 
+  function open() {
+    shield();
+    menu.current.open();
+  }
+
   function select(item) {
+    shield();
     menu.current.close();
     item.onSelect();
   }
@@ -24,13 +32,7 @@ export function MenuButton({icon, label, items, testID}) {
   // The library's own trigger and options take no role or state, so ours stand in their place.
   return (
     <Menu ref={menu} onOpen={() => setIsOpen(true)} onClose={() => setIsOpen(false)}>
-      <IconButton
-        testID={testID}
-        icon={icon}
-        label={label}
-        aria-expanded={isOpen}
-        onPress={() => menu.current.open()}
-      />
+      <IconButton testID={testID} icon={icon} label={label} aria-expanded={isOpen} onPress={open} />
       <MenuTrigger customStyles={INERT_TRIGGER} />
       <MenuOptions optionsContainerStyle={styles.menu}>
         <View role="menu" aria-label={label}>

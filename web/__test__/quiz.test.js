@@ -1,23 +1,11 @@
 import {MINUTE, START} from '../../js/__test__/practice/support/Quizzes.js';
-import {touchDown} from './support/Finger.js';
+import {doubleTap, touchDown} from './support/Finger.js';
 import {asLearner, bank, topics} from './support/Learner.js';
 import {eventually, openApp, seededDatabase} from './support/OpenApp.js';
 
 const atStart = (page) => page.clock.setFixedTime(START);
 const setClock = (app, minutes) => app.page.clock.setFixedTime(START + minutes * MINUTE);
 const resumePointer = (app) => app.page.evaluate(() => localStorage.getItem('resumeAttemptId'));
-
-// Timed inside the page, since a busy machine could stretch two taps from outside into two separate ones.
-async function doubleTap(app, testID, gapMs) {
-  await app.id(testID).tap({trial: true});
-  await app.id(testID).evaluate((control, gap) => {
-    const {x, y, width, height} = control.getBoundingClientRect();
-    const tap = () =>
-      document.elementFromPoint(x + width / 2, y + height / 2).dispatchEvent(new MouseEvent('click', {bubbles: true}));
-    tap();
-    return new Promise((resolve) => setTimeout(resolve, gap)).then(tap);
-  }, gapMs);
-}
 
 test('the picker counts questions, starts no empty quiz, and shows the real total', async () => {
   const app = await openApp();
@@ -40,10 +28,10 @@ test.each([0, 150])('taps %i ms apart start one quiz, store one answer and skip 
   const app = await openApp();
   await app.tap('tab-practice');
   await app.tap('mode-sequencing');
-  await doubleTap(app, 'start-quiz', gap);
-  await doubleTap(app, 'submit', gap);
+  await doubleTap(app.id('start-quiz'), gap);
+  await doubleTap(app.id('submit'), gap);
   await app.shows('feedback', /^Incorrect/);
-  await doubleTap(app, 'next', gap);
+  await doubleTap(app.id('next'), gap);
   await app.shows('quiz-place', 'Question 2 of 8');
   await asLearner(app).quit();
 

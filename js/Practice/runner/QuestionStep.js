@@ -1,12 +1,12 @@
 import {useRef, useState} from 'react';
 import {PageScroll} from '../../controls/PageScroll.js';
+import {useShieldOnChange} from '../../controls/TapShield.js';
 import {space} from '../../controls/Theme.js';
 import {quizWording} from '../../controls/wording/QuizWording.js';
 import {AnswerAndKey} from '../AnswerAndKey.js';
 import {MainAction} from '../MainAction.js';
 import {QuestionText} from '../QuestionText.js';
 import {listedOrder} from '../rules/Sampling.js';
-import {TapShield} from '../TapShield.js';
 import {ChoiceOptions} from './ChoiceOptions.js';
 import {Feedback} from './Feedback.js';
 import {SequenceOptions} from './SequenceOptions.js';
@@ -19,6 +19,7 @@ export function QuestionStep({question, isLast, onSubmit, onNext}) {
   const visibleHeight = useRef(0);
   const [draft, setDraft] = useState(isSequence ? listedOrder(question) : null);
   const [isSettling, setIsSettling] = useState(false);
+  useShieldOnChange(Boolean(answer));
 
   // No further than shows all of the feedback, so that the marked options stay in sight.
   function bringIntoView({nativeEvent: {layout}}) {
@@ -38,7 +39,7 @@ export function QuestionStep({question, isLast, onSubmit, onNext}) {
   }
 
   return (
-    <TapShield step={answer ? 'feedback' : 'question'}>
+    <>
       <PageScroll
         ref={scroll}
         testID={`question-${question.id}`}
@@ -57,6 +58,6 @@ export function QuestionStep({question, isLast, onSubmit, onNext}) {
           onPress={() => onSubmit(draft)}
         />
       )}
-    </TapShield>
+    </>
   );
 }

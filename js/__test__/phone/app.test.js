@@ -51,6 +51,14 @@ test('a result opens its detail, and Back returns to the same search', async () 
   expect(screen.getByTestId('search-box')).toHaveDisplayValue('e11.9');
 });
 
+test.each(['crumb-code-E11', 'link-Z794', 'path-code-E11'])('two queued taps on %s open one page', async (testID) => {
+  await launchApp();
+  await openE119();
+  const [link] = screen.getAllByTestId(testID);
+  await act(async () => [link, link].forEach((control) => fireEvent.press(control)));
+  expect(screen.getAllByTestId('code-detail-screen', {includeHiddenElements: true}).length).toBe(2);
+});
+
 test('a note survives a forced stop, and a removal that is undone', async () => {
   const note = 'Check the A1c 🩺';
   const app = await launchApp();

@@ -27,3 +27,18 @@ export async function touchDown(locator) {
     },
   };
 }
+
+/** Two presses on the place where `locator` is. The page times them, so that a busy machine cannot widen the gap. */
+export async function doubleTap(locator, gapMs = 120) {
+  await locator.tap({trial: true});
+  await locator.evaluate((control, gap) => {
+    const {x, y, width, height} = control.getBoundingClientRect();
+    const where = {bubbles: true, clientX: x + width / 2, clientY: y + height / 2};
+    function tap() {
+      const target = document.elementFromPoint(where.clientX, where.clientY);
+      ['mousedown', 'mouseup', 'click'].forEach((type) => target.dispatchEvent(new MouseEvent(type, where)));
+      return new Promise((resolve) => setTimeout(resolve, gap));
+    }
+    return tap().then(tap);
+  }, gapMs);
+}
