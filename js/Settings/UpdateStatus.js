@@ -1,9 +1,8 @@
-import {useEffect} from 'react';
-import {AccessibilityInfo} from 'react-native';
 import {AppText} from '../controls/AppText.js';
 import {Callout} from '../controls/Callout.js';
 import {PillButton} from '../controls/PillButton.js';
 import {ProgressBar} from '../controls/ProgressBar.js';
+import {useSpoken} from '../controls/UseSpoken.js';
 import {commonWording} from '../controls/wording/CommonWording.js';
 import {settingsWording} from '../controls/wording/SettingsWording.js';
 
@@ -11,12 +10,7 @@ const TONES = {upToDate: 'done', updated: 'done', cancelled: 'secondary', failed
 
 export function UpdateOutcome({outcome, error}) {
   const title = settingsWording.outcomes[outcome];
-
-  useEffect(() => {
-    if (title) {
-      AccessibilityInfo.announceForAccessibility(title);
-    }
-  }, [title]);
+  useSpoken(title);
 
   return title ? (
     <Callout

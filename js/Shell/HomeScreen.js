@@ -68,6 +68,8 @@ export function HomeScreen({navigation, route}) {
             <View
               key={name}
               testID={`${name}-tab`}
+              // Else a phone flattens the tab in front, and moves its native views to another parent at each change.
+              collapsable={false}
               aria-hidden={name !== current}
               style={[StyleSheet.absoluteFill, name !== current && styles.concealed]}>
               {content}

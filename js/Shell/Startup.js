@@ -1,8 +1,9 @@
 import {useEffect, useState} from 'react';
-import {ActivityIndicator, StyleSheet, View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import {AppText} from '../controls/AppText.js';
 import {ServicesContext} from '../controls/Services.js';
-import {colors, space} from '../controls/Theme.js';
+import {Spinner} from '../controls/Spinner.js';
+import {space} from '../controls/Theme.js';
 import {commonWording} from '../controls/wording/CommonWording.js';
 import {CrashCard} from './CrashCard.js';
 import {startServices} from './StartServices.js';
@@ -37,7 +38,7 @@ export function Startup({notify, children}) {
         <AppText role="heading" variant="title" tone="accent" centered>
           {commonWording.appName}
         </AppText>
-        <ActivityIndicator aria-label={commonWording.loading} color={colors.accent} />
+        <Spinner />
       </View>
     );
   }

@@ -1,7 +1,8 @@
-import {ActivityIndicator, StyleSheet} from 'react-native';
+import {StyleSheet} from 'react-native';
 import {EmptyState} from './EmptyState.js';
 import {PillButton} from './PillButton.js';
-import {colors, space} from './Theme.js';
+import {Spinner} from './Spinner.js';
+import {space} from './Theme.js';
 import {commonWording} from './wording/CommonWording.js';
 
 /** Shows what `useStored` gave: its failure, a spinner, or `children(data)`. */
@@ -18,7 +19,7 @@ export function Loaded({stored: {data, error, reload}, children}) {
     );
   }
   if (data === undefined) {
-    return <ActivityIndicator aria-label={commonWording.loading} color={colors.accent} style={styles.spinner} />;
+    return <Spinner style={styles.spinner} />;
   }
   return children(data);
 }

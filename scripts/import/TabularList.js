@@ -36,7 +36,7 @@ function* groupsOf(chapter) {
 }
 
 /** The Tabular List's XML → its fiscal year, its chapters and blocks, and its codes, all in printed order. */
-export function parseTabularList(text) {
+function parseTabularList(text) {
   if (!text.startsWith('<')) {
     throw new Error('it is not XML');
   }
