@@ -1,6 +1,7 @@
 import {Pressable, StyleSheet, View} from 'react-native';
 import {AppText} from '../controls/AppText.js';
 import {Icon} from '../controls/Icon.js';
+import {pressOnKey} from '../controls/PressOnKey.js';
 import {pressedLook, space, TOUCH_TARGET} from '../controls/Theme.js';
 import {usePush} from '../controls/UsePush.js';
 import {InCodeFont} from './InCodeFont.js';
@@ -16,10 +17,9 @@ export function Breadcrumbs({levels}) {
         <Pressable
           key={level.level + level.name}
           testID={`crumb-${level.level}-${level.name}`}
-          role="link"
           aria-label={`${level.from}, ${level.title}`}
           style={({pressed}) => [styles.crumb, pressed && pressedLook]}
-          onPress={() => push(...routeOfLevel(level))}>
+          {...pressOnKey({role: 'link', onPress: () => push(...routeOfLevel(level))})}>
           <AppText variant="small" tone="accent" style={styles.name}>
             <InCodeFont text={level.from} />
           </AppText>

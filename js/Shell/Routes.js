@@ -11,16 +11,19 @@ import {SectionPickerScreen} from '../Practice/SectionPickerScreen.js';
 import {SettingsScreen} from '../Settings/SettingsScreen.js';
 import {LessonScreen} from '../Study/LessonScreen.js';
 import {HomeScreen} from './HomeScreen.js';
+import {KeptFocus} from './KeptFocus.js';
 
 const Stack = createStackNavigator();
 
 // Without the flex, a card in the browser grows instead of scrolling.
 const SCREEN_OPTIONS = {headerShown: false, cardStyle: {flex: 1, backgroundColor: colors.page}};
 
+const layOutScreen = ({children}) => <KeptFocus>{children}</KeptFocus>;
+
 export function Routes() {
   return (
     <NavigationContainer documentTitle={{enabled: false}} onStateChange={useTapShield()}>
-      <Stack.Navigator screenOptions={SCREEN_OPTIONS}>
+      <Stack.Navigator screenOptions={SCREEN_OPTIONS} screenLayout={layOutScreen}>
         <Stack.Screen name="home" component={HomeScreen} />
         <Stack.Screen name="codeDetail" component={CodeDetailScreen} />
         <Stack.Screen name="codeRange" component={CodeRangeScreen} />

@@ -2,7 +2,7 @@ import {Pressable, StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {AppText} from '../controls/AppText.js';
 import {Icon} from '../controls/Icon.js';
-import {pressOnSpace} from '../controls/PressOnSpace.js';
+import {pressOnKey} from '../controls/PressOnKey.js';
 import {colors, column, pressedLook, radii, space, TAB_BAR_HEIGHT} from '../controls/Theme.js';
 import {commonWording} from '../controls/wording/CommonWording.js';
 
@@ -13,7 +13,6 @@ export function TabBar({tabs, current, onSelect}) {
       <View role="tablist" style={styles.tabs}>
         {tabs.map(({name, icon}) => {
           const isCurrent = name === current;
-          const control = {role: 'tab', onPress: () => onSelect(name)};
           return (
             <Pressable
               key={name}
@@ -21,8 +20,7 @@ export function TabBar({tabs, current, onSelect}) {
               aria-label={commonWording.tabs[name]}
               aria-selected={isCurrent}
               style={({pressed}) => [styles.tab, pressed && pressedLook]}
-              onKeyDown={pressOnSpace(control)}
-              {...control}>
+              {...pressOnKey({role: 'tab', onPress: () => onSelect(name)})}>
               <View style={[styles.pill, isCurrent && styles.currentPill]}>
                 <Icon name={icon} tone={isCurrent ? 'accent' : 'inverse'} />
               </View>

@@ -1,5 +1,6 @@
 import {StyleSheet, Text} from 'react-native';
 import {splitAtCodes} from '../codes/CodeMentions.js';
+import {pressOnKey} from './PressOnKey.js';
 import {codeFonts, colors} from './Theme.js';
 import {usePush} from './UsePush.js';
 
@@ -10,7 +11,11 @@ export function CodeLinks({text}) {
 
   return splitAtCodes(text).map((part, index) =>
     part.code ? (
-      <Text key={index} testID={`link-${part.code}`} role="link" style={styles.link} onPress={() => open(part)}>
+      <Text
+        key={index}
+        testID={`link-${part.code}`}
+        style={styles.link}
+        {...pressOnKey({role: 'link', onPress: () => open(part)})}>
         {part.text}
       </Text>
     ) : (

@@ -1,6 +1,6 @@
 import {Pressable, StyleSheet} from 'react-native';
 import {Icon} from './Icon.js';
-import {pressOnSpace} from './PressOnSpace.js';
+import {pressOnKey} from './PressOnKey.js';
 import {colors, TOUCH_TARGET} from './Theme.js';
 
 export function IconButton({icon, label, tone, filled, disabled, ...props}) {
@@ -8,10 +8,8 @@ export function IconButton({icon, label, tone, filled, disabled, ...props}) {
     <Pressable
       role="button"
       aria-label={label}
-      disabled={disabled}
       style={({pressed}) => [styles.button, pressed && styles.pressed]}
-      onKeyDown={pressOnSpace({...props, disabled})}
-      {...props}>
+      {...pressOnKey({...props, disabled})}>
       <Icon name={icon} tone={disabled ? 'divider' : tone} filled={filled} />
     </Pressable>
   );

@@ -1,9 +1,11 @@
 import {useRef, useState} from 'react';
 import {Pressable, StyleSheet, View} from 'react-native';
 import {Menu, MenuOptions, MenuTrigger} from 'react-native-popup-menu';
+import {escapeProps, moveFocusTo, rememberFocus} from '../platform/Focus';
 import {AppText} from './AppText.js';
 import {Icon} from './Icon.js';
 import {IconButton} from './IconButton.js';
+import {pressOnKey} from './PressOnKey.js';
 import {useTapShield} from './TapShield.js';
 import {colors, OUTLINE_WIDTH, radii, space, TOUCH_TARGET} from './Theme.js';
 import {useBackButton} from './UseBackButton.js';
@@ -11,39 +13,53 @@ import {commonWording} from './wording/CommonWording.js';
 
 const INERT_TRIGGER = {TriggerTouchableComponent: () => null};
 
+function takeFocus(item) {
+  if (item) {
+    moveFocusTo(item);
+  }
+}
+
 /** An icon that opens a menu of `items`: {label, onSelect, testID}, with `chosen` where they are alternatives. */
 export function MenuButton({icon, label, items, testID}) {
   const menu = useRef(null);
   const [isOpen, setIsOpen] = useState(false);
   const shield = useTapShield();
-  useBackButton(isOpen, () => menu.current.close());
+  const restoreFocus = useRef(null);
+  const close = () => menu.current.close();
+  useBackButton(isOpen, close);
 
   function open() {
     shield();
+    restoreFocus.current = rememberFocus();
     menu.current.open();
+  }
+
+  function onClose() {
+    setIsOpen(false);
+    restoreFocus.current();
   }
 
   function select(item) {
     shield();
-    menu.current.close();
+    close();
     item.onSelect();
   }
 
   // The library's own trigger and options take no role or state, so ours stand in their place.
   return (
-    <Menu ref={menu} onOpen={() => setIsOpen(true)} onClose={() => setIsOpen(false)}>
+    <Menu ref={menu} onOpen={() => setIsOpen(true)} onClose={onClose}>
       <IconButton testID={testID} icon={icon} label={label} aria-expanded={isOpen} onPress={open} />
       <MenuTrigger customStyles={INERT_TRIGGER} />
       <MenuOptions optionsContainerStyle={styles.menu}>
-        <View role="menu" aria-label={label}>
-          {items.map((item) => (
+        <View role="menu" aria-label={label} {...escapeProps(close)}>
+          {items.map((item, index) => (
             <Pressable
               key={item.label}
               testID={item.testID}
-              role="menuitem"
+              ref={index === 0 ? takeFocus : null}
               aria-label={item.chosen ? commonWording.chosen(item.label) : item.label}
               style={({pressed}) => [styles.item, (pressed || item.chosen) && styles.chosen]}
-              onPress={() => select(item)}>
+              {...pressOnKey({role: 'menuitem', onPress: () => select(item)})}>
               <AppText style={styles.label}>{item.label}</AppText>
               {item.chosen ? <Icon name="check" /> : null}
             </Pressable>

@@ -1,16 +1,14 @@
 import {Pressable, StyleSheet, View} from 'react-native';
-import {pressOnSpace} from './PressOnSpace.js';
+import {pressOnKey} from './PressOnKey.js';
 import {colors, OUTLINE_WIDTH, pressedLook, radii, space, TOUCH_TARGET} from './Theme.js';
 
 /** A choice, or a card that leads somewhere. With `role` radio or checkbox, `chosen` is its state. */
 export function Tile({role = 'button', chosen, leading, trailing, children, style, ...props}) {
   return (
     <Pressable
-      role={role}
       aria-checked={chosen}
       style={({pressed}) => [styles.tile, chosen && styles.chosen, pressed && pressedLook, style]}
-      onKeyDown={pressOnSpace({...props, role})}
-      {...props}>
+      {...pressOnKey({...props, role})}>
       {leading}
       <View style={styles.body}>{children}</View>
       {trailing}

@@ -1,0 +1,28 @@
+import {act, render, screen} from '@testing-library/react-native';
+import {AccessibilityInfo, DeviceEventEmitter, Platform} from 'react-native';
+import {Loaded} from '../../controls/Loaded.js';
+import {launchApp, tap} from './support/LaunchApp.js';
+
+const KEYBOARD = {endCoordinates: {screenX: 0, screenY: 500, width: 390, height: 344}};
+
+test('the tab bar gives way at the moment that the frame makes room for the keyboard', async () => {
+  const event = Platform.OS === 'ios' ? 'keyboardWill' : 'keyboardDid';
+  await launchApp();
+  await act(async () => DeviceEventEmitter.emit(`${event}Show`, KEYBOARD));
+  expect(screen.queryAllByTestId('tab-search').length).toBe(0);
+  await act(async () => DeviceEventEmitter.emit(`${event}Hide`, KEYBOARD));
+  expect(screen.getByTestId('tab-search')).toBeOnTheScreen();
+});
+
+test('a menu takes the screen reader to its first item', async () => {
+  await launchApp();
+  await tap('gear');
+  await screen.findByTestId('open-settings');
+  const [view, event] = AccessibilityInfo.sendAccessibilityEvent.mock.lastCall;
+  expect([view.props.testID, event]).toEqual(['open-settings', 'focus']);
+});
+
+test('a screen reader can find the spinner', () => {
+  render(<Loaded stored={{}} />);
+  expect(screen.getByRole('progressbar', {name: 'Loading'})).toBeOnTheScreen();
+});
