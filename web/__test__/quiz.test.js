@@ -1,7 +1,7 @@
 import {MINUTE, START} from '../../js/__test__/practice/support/Quizzes.js';
 import {doubleTap, touchDown} from './support/Finger.js';
 import {asLearner, bank, topics} from './support/Learner.js';
-import {eventually, openApp, seededDatabase} from './support/OpenApp.js';
+import {drive, eventually, openApp, seededDatabase} from './support/OpenApp.js';
 
 const atStart = (page) => page.clock.setFixedTime(START);
 const setClock = (app, minutes) => app.page.clock.setFixedTime(START + minutes * MINUTE);
@@ -166,4 +166,25 @@ test('a swipe on a code of a sequence scrolls the page, and reorders nothing', a
   await finger.lift();
   await eventually(async () => expect(await scrolled()).toBeGreaterThan(from + 60));
   expect(await learner.listed()).toEqual(before);
+});
+
+test('a quiz that another tab ends waits beneath the code that is being read, and then closes', async () => {
+  const app = await openApp();
+  await asLearner(app).start('sequencing');
+  await app.tap('submit');
+  await app
+    .id(/^link-/)
+    .first()
+    .tap();
+
+  const otherTab = drive(await app.context.newPage());
+  await otherTab.page.goto(app.url);
+  await otherTab.tap('resume-dialog-confirm');
+  await otherTab.shows('quiz-place', 'Question 2 of');
+  await asLearner(otherTab).quit();
+  await app.page.waitForTimeout(1000);
+
+  await app.tap('back');
+  await app.tap('tab-progress');
+  await app.shows('history-row', 'Abandoned');
 });

@@ -1,4 +1,4 @@
-import {CommonActions, useNavigation, usePreventRemove} from '@react-navigation/native';
+import {CommonActions, useIsFocused, useNavigation, usePreventRemove} from '@react-navigation/native';
 import {useEffect, useRef, useState} from 'react';
 import {ConfirmDialog} from '../../controls/ConfirmDialog.js';
 import {quizWording} from '../../controls/wording/QuizWording.js';
@@ -10,6 +10,7 @@ const {quit: wording} = quizWording;
 /** Leads from a quiz that is over to its result, and asks before Quit, the back button or the back swipe ends one. */
 export function QuizExit({attempt, isOver}) {
   const navigation = useNavigation();
+  const isFocused = useIsFocused();
   const save = useSave(wording.failed);
   const [isAsking, setIsAsking] = useState(false);
   const wayOut = useRef(CommonActions.goBack());
@@ -22,12 +23,16 @@ export function QuizExit({attempt, isOver}) {
   });
 
   useEffect(() => {
+    // Another browser tab can end the quiz beneath a code's page, which would be the one to close.
+    if (!isFocused) {
+      return;
+    }
     if (isAbandoned) {
       navigation.dispatch(wayOut.current);
     } else if (hasResult) {
       navigation.replace('result', {attemptId: attempt.id});
     }
-  }, [navigation, attempt.id, isAbandoned, hasResult]);
+  }, [navigation, isFocused, attempt.id, isAbandoned, hasResult]);
 
   function quit() {
     setIsAsking(false);
