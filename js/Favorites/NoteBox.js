@@ -93,7 +93,7 @@ const styles = StyleSheet.create({
     borderWidth: OUTLINE_WIDTH,
     borderColor: colors.inputOutline,
   },
-  focused: {borderColor: colors.accent},
+  focused: {borderColor: colors.accent, outlineColor: colors.accent},
   footer: {flexDirection: 'row', gap: space.m},
   state: {flex: 1},
 });

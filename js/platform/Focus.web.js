@@ -9,4 +9,13 @@ export function rememberFocus() {
   return () => element && moveFocusTo(element);
 }
 
-export const escapeProps = (onEscape) => ({onKeyDown: ({key}) => key === 'Escape' && onEscape()});
+/** For a popup, which Escape leaves, as does Tab past either end. */
+export const escapeProps = (onEscape) => ({
+  onKeyDown(event) {
+    const end = event.currentTarget[event.shiftKey ? 'firstElementChild' : 'lastElementChild'];
+    if (event.key === 'Escape' || (event.key === 'Tab' && event.target === end)) {
+      event.preventDefault();
+      onEscape();
+    }
+  },
+});

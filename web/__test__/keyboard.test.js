@@ -23,9 +23,9 @@ test('Enter follows links, and each Back returns to the control that led away', 
   expect(app.complaints).toEqual([]);
 });
 
-test('a menu takes the focus, and gives it back after Escape or a choice', async () => {
+test('a menu takes the focus, and gives it back after Escape, Tab past its end or a choice', async () => {
   const app = await openFavorites([{code: 'A000'}, {code: 'I10'}]);
-  for (const keys of [['Escape'], ['Tab', 'Space']]) {
+  for (const keys of [['Escape'], ['Shift+Tab'], ['Tab', 'Tab'], ['Tab', 'Space']]) {
     await app.id('sort').press('Enter');
     await expectFocus(app, 'sort-date');
     await app.id('sort-date').tap({trial: true});
