@@ -90,9 +90,10 @@ test.each([
   ['110', 'I10'],
   ['009.90', 'O09.90'],
   ['E1O.9', 'E10.9'],
+  ['E1l.9', 'E11.9'],
 ])('%s does not exist: %s is offered, and is no match', async (typed, offered) => {
   const {results, unknownCode} = await search(typed);
-  expect([results, unknownCode.typed, unknownCode.nearest[0].displayCode]).toEqual([[], typed, offered]);
+  expect([results, unknownCode.typed, unknownCode.nearest[0].displayCode]).toEqual([[], typed.toUpperCase(), offered]);
 });
 
 test('a code that does not exist is reported beside the results of its words', async () => {

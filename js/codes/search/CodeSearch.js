@@ -11,10 +11,10 @@ export const asCode = (text) => undotted(text.replace(/["“”'‘’()[\]*%;:]
 /** Whether that looks like a code or its start, even one with a character or two too many. */
 export const isCodeShaped = (code) => /^(?:[A-Z]|Q[A-Z])\d[0-9A-Z]{0,7}$/.test(code);
 
-/** A code starts with a letter, and has no I, O or hyphen after that. */
+/** A code starts with a letter, has no I, O or hyphen after that, and seldom an L. */
 export const withLookalikesMended = (code) =>
   code.slice(0, 1).replace('1', 'I').replace('0', 'O') +
-  code.slice(1).replace(/I/g, '1').replace(/O/g, '0').replace('-', '');
+  code.slice(1).replace(/[IL]/g, '1').replace(/O/g, '0').replace('-', '');
 
 const selectInOrder = (reader, prefix, {where = '1', params = [], limit}) =>
   selectCodeRows(

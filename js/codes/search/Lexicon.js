@@ -14,6 +14,9 @@ const MOST_UNFINISHED_PHRASES = 2;
 const ABBREVIATION_LENGTH = 4;
 const LINKS = new Set(['of', 'the', 'in', 'from', 'on', 'at', 'to', 'and', 'for', 'due']);
 
+/** A reading written "~foot" is broader than what was typed, for conditions whose codes name no finer site. */
+export const isBroader = (reading) => reading[0].gap === '~';
+
 /** The keys under which the lexicon may hold these words, the closest first. */
 function phraseKeys(words) {
   const standard = words.map(({word}) => word).join(' ');
@@ -79,7 +82,7 @@ const selectUnfinished = (start) => [
 /**
  * How to find the lexicon's phrases among typed words: one-value `selects`, each [sql, params], and `read`, which
  * turns their values into {from, to, readings, isReordered, isUnfinished}. Each reading is a list of words.
- * `isAbbreviation` marks a word that only looks like a plural.
+ * `isAbbreviation` marks a single letter, or a word that only looks like a plural.
  */
 export function phraseLookup(words) {
   const spans = spansOf(words);
@@ -107,7 +110,7 @@ export function phraseLookup(words) {
           to,
           readings: readings ?? byWordSet.get(wordSet),
           isReordered: !readings,
-          isAbbreviation: keys[0] === `${keys[1]}s` && byKey.has(keys[0]),
+          isAbbreviation: (keys[0] === `${keys[1]}s` || keys[0].length === 1) && byKey.has(keys[0]),
         };
       });
       return finished

@@ -6,6 +6,7 @@ import {
   readParts,
   withLookalikesMended,
 } from './CodeSearch.js';
+import {splitAsides} from './query/Asides.js';
 import {wordsOf} from './text/Phrases.js';
 import {JOINING_WORDS} from './text/WordKinds.js';
 import {searchWords} from './WordSearch.js';
@@ -27,6 +28,11 @@ const listing = (rows) => ({results: rows.map((row) => ({...row, includes: null}
 // A half-typed "with" or "without" would otherwise be completed to "Wilson".
 const typedWords = (text) => wordsOf(text.replace(/ (wi|wit|witho|withou)$/i, ''));
 
+const wordTexts = (text) =>
+  typedWords(text)
+    .filter(({word}) => !JOINING_WORDS.has(word))
+    .map((word) => word.text);
+
 const searchText = (reader, text, within) => searchWords(reader, typedWords(text), {within, limit});
 
 const textOf = (parts) => parts.map(({text}) => text).join(' ');
@@ -34,9 +40,7 @@ const textOf = (parts) => parts.map(({text}) => text).join(' ');
 async function searchAroundCode(reader, text, parts) {
   const rows = [...new Set(parts.map(({row}) => row).filter(Boolean))];
   const rest = textOf(parts.filter(({row}) => !row));
-  const omitted = typedWords(rest)
-    .filter(({word}) => !JOINING_WORDS.has(word))
-    .map((word) => word.text);
+  const omitted = wordTexts(rest);
   if (rows.length > 1) {
     return {...listing(rows), omitted};
   }
@@ -81,6 +85,12 @@ async function search(reader, text) {
   return missing ? {...found, unknownCode: await describeUnknown(reader, missing.code)} : found;
 }
 
+async function searchAsked(reader, text) {
+  const {asked, asides} = splitAsides(text);
+  const found = await search(reader, asked);
+  return {...found, omitted: [...(found?.omitted ?? []), ...wordTexts(asides)]};
+}
+
 const bare = (text) => text.toLowerCase().replace(/[^a-z0-9]+/g, '');
 
 /** A pasted description means its own code, even where a sibling has the same words in other numbers. */
@@ -105,7 +115,8 @@ export async function searchCodes(db, typed) {
     .replace(/´/g, "'")
     .normalize('NFKC');
   const tooLong = typed.trim().length > MAX_QUERY_LENGTH || wordsOf(text).length > MAX_QUERY_WORDS;
-  const found = tooLong || text.length < MIN_QUERY_LENGTH ? {tooLong} : await db.read((reader) => search(reader, text));
+  const found =
+    tooLong || text.length < MIN_QUERY_LENGTH ? {tooLong} : await db.read((reader) => searchAsked(reader, text));
   const {results, ...answer} = {...nothing(), ...found};
   return {
     ...answer,

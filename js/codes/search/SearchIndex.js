@@ -38,6 +38,13 @@ const withParentRoles = (title, parent) =>
       each,
   );
 
+// Square brackets at the end of a simple title hold another name for all of it: "Acute nasopharyngitis [common cold]".
+// It is no note, so it has no ordinal.
+function synonymsIn(title) {
+  const synonym = title.endsWith(']') && !/,| (of|in|due|with|by|for|and) /.test(title) && /\[(.+)\]/.exec(title);
+  return synonym ? [['', synonym[1]]] : [];
+}
+
 function titleLayers(entry) {
   const layers = [];
   let rest = entry.title;
@@ -79,7 +86,7 @@ async function collectEntries(staging, collector) {
       billable: row.billable,
       parent: byPosition.get(row.parentPosition),
       title: withParentRoles(collector.readPhrase(row.title), byPosition.get(row.parentPosition)),
-      aliases: readAliases(row.terms),
+      aliases: readAliases([...synonymsIn(row.title), ...row.terms]),
       sevenths: row.sevenths ? seventhSet(row.sevenths) : undefined,
     };
     byPosition.set(row.position, entry);

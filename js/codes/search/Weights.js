@@ -2,6 +2,11 @@
 export const TRUST = {
   // The lexicon's reading of words that the code set has too. Where it has none of them, the reading is all there is.
   reading: 0.92,
+  // The same for a phrase, which says more than its words do one by one.
+  phrase: 0.96,
+  // A broader site than the typed one, and each still broader.
+  broader: 0.85,
+  laterBroader: 0.97,
   // Each further reading or guess, against the one before it.
   laterReading: 0.94,
   laterGuess: 0.93,
@@ -79,6 +84,17 @@ export const SCORE = {
   // The share of its lead that a heading passes to a child: beside a plain one, and where there is none.
   toRarerChild: 0.15,
   toEqualChild: 0.7,
+  toTypedVariant: 0.8,
+  // For leaving out the condition itself: in favor of its site or context, and in favor of a word that describes it.
+  subject: 0.35,
+  subjectAlone: 0.08,
+  // For naming another site than the typed one, and a broader one.
+  otherSite: 0.25,
+  broaderSite: 0.16,
+  // For a code of pregnancy, a newborn or an injury, when no typed word points there.
+  setting: 0.12,
+  // For the heading, or the other side, of a code that is listed above.
+  repeat: 0.15,
   // A detail that no code names belongs under "other", not "unspecified".
   other: 0.05,
   // A heading cannot go on a claim.
@@ -87,4 +103,6 @@ export const SCORE = {
   contradiction: 2,
   // A code that covers this much less than the first is not listed.
   shown: 0.45,
+  // Beside a code that has every word, one that lacks some is listed only if it scores this close.
+  near: 0.25,
 };

@@ -1,38 +1,57 @@
-import {fetchByAnyWord, fetchByPlans} from './query/Candidates.js';
+import {createCandidates, mayBeCut} from './query/Candidates.js';
 import {plansFor} from './query/Plans.js';
 import {readQuery} from './query/Query.js';
+import {listAnswers} from './rank/Listing.js';
 import {createRanker} from './rank/Rank.js';
-import {readResultRows} from './rank/ResultRows.js';
+import {listCodes, readResultRows} from './rank/ResultRows.js';
 import {SCORE, WEIGHT} from './Weights.js';
 
 const MOST_FIRST_PLANS = 8;
+const MOST_PLANS_FOR_LEFT_OUT = 4;
+
+/** The plans that give up no more than `loss` and a qualifier. */
+const plansNear = (plans, loss, query) =>
+  plans.filter((plan) => plan.loss <= loss + (WEIGHT.qualifier + 1) / query.weight);
 
 /** Tries the plans that give up no more than a qualifier, then those that could still do better, then any word. */
-async function findAnswers(reader, query, within) {
-  const plans = plansFor(query).filter(({match}) => match || within);
-  if (plans.length === 0) {
-    return [];
-  }
-  const rank = createRanker(query, within);
-  const mostLoss = plans[0].loss + (WEIGHT.qualifier + 1) / query.weight;
-  const first = plans.slice(0, MOST_FIRST_PLANS).filter(({loss}) => loss <= mostLoss);
-  let answers = rank(await fetchByPlans(reader, first, within));
+async function findAnswers({query, plans, candidates, rank}) {
+  const first = plansNear(plans, plans[0].loss, query)
+    .filter(({isWhole}) => isWhole || !plans[0].isWhole)
+    .slice(0, MOST_FIRST_PLANS);
+  let answers = rank(await candidates.byPlans(first));
 
-  const hopeful = plans.slice(first.length).filter(({loss}) => 1 - loss + SCORE.fit > (answers[0]?.score ?? 0));
+  const hopeful = plans.filter((plan) => !first.includes(plan) && 1 - plan.loss + SCORE.fit > (answers[0]?.score ?? 0));
   if (hopeful.length > 0) {
-    answers = rank(await fetchByPlans(reader, hopeful, within), answers);
+    answers = rank(await candidates.byPlans(hopeful), answers);
   }
   // A long query has more ways to leave words out than there are plans.
   const best = answers[0]?.coverage;
-  const isAnswered = best && !best.contradicts && !(best.leavesDetail && 1 - best.share > plans[plans.length - 1].loss);
-  return isAnswered ? answers : rank(await fetchByAnyWord(reader, query.terms, within), answers);
+  const isAnswered = best && !best.contradicts && !(best.leavesDetail && best.loss > plans[plans.length - 1].loss);
+  return isAnswered ? answers : rank(await candidates.byAnyWord(query.terms), answers);
 }
 
-/** A code that lacks a word, or contradicts one, is listed only when the best does too. */
-const isListed = (coverage, best) =>
-  coverage.share >= best.share - SCORE.shown &&
-  (best.leavesDetail || !coverage.leavesDetail) &&
-  (best.contradicts || !coverage.contradicts);
+/** Adds answers for a second condition, which the best answer leaves out: the "dehydration" of "AKI 2/2 dehydration". */
+async function withLeftOutAnswered({query, candidates, rank}, answers) {
+  const {leftOut, readBy} = answers[0].coverage;
+  const isUnanswered = ({index, weight, isSite, isRemark}) =>
+    weight > 0 && !isSite && !isRemark && !answers.some(({coverage}) => coverage.readBy[index]);
+  const plans = leftOut.some(isUnanswered)
+    ? plansFor({...query, options: query.options.filter(({slots}) => slots.every(({index}) => !readBy[index]))})
+    : [];
+  const tried = plans.filter(({match}) => match).slice(0, MOST_PLANS_FOR_LEFT_OUT);
+  return tried.length > 0 ? rank(await candidates.byPlans(tried), answers) : answers;
+}
+
+/** The codes to list. Where a limit on the candidates may have left the list short, the rest are fetched too. */
+async function fillList(search, answers, bounds) {
+  const {query, plans, candidates, rank} = search;
+  const listOf = (ranked) => ({best: ranked[0].coverage, listed: listCodes(listAnswers(ranked), bounds)});
+  const list = listOf(answers);
+  const close = plansNear(plans, list.best.loss, query);
+  return list.listed.length < bounds.limit && close.length > 0 && mayBeCut(answers, candidates.count())
+    ? listOf(rank(await candidates.allByPlans(close), answers))
+    : list;
+}
 
 /**
  * Resolves to {results, corrections, omitted, terms} for typed words, among the codes that start with `within`,
@@ -40,17 +59,20 @@ const isListed = (coverage, best) =>
  */
 export async function searchWords(reader, words, {within = '', limit}) {
   const query = words.length > 0 ? await readQuery(reader, words) : null;
-  const answers = query?.weight > 0 ? await findAnswers(reader, query, within) : [];
+  const plans = query?.weight > 0 ? plansFor(query).filter(({match}) => match || within) : [];
+  if (plans.length === 0) {
+    return null;
+  }
+  const search = {query, plans, candidates: createCandidates(reader, within), rank: createRanker(query, within)};
+  const answers = await findAnswers(search);
   if (answers.length === 0) {
     return null;
   }
-  const best = answers[0].coverage;
-  const matches = answers.filter(({coverage}) => isListed(coverage, best));
-  const results = await readResultRows(reader, matches, {within, limit});
-  return results.length === 0
+  const {best, listed} = await fillList(search, await withLeftOutAnswered(search, answers), {within, limit});
+  return listed.length === 0
     ? null
     : {
-        results,
+        results: await readResultRows(reader, listed, best),
         corrections: query.slots
           .filter(({guess, index}) => guess && best.readBy[index])
           .map(({text, guess, index}) => ({typed: text, searched: best.readBy[index].guess ?? guess})),

@@ -42,26 +42,30 @@ function readAliases(text) {
   return aliases;
 }
 
-/** Reads ENTRIES_AS_TEXT into entries that are linked to their `parent` and their `sevenths`. */
-export function readEntries(text) {
-  const byId = new Map();
+/** Reads those of ENTRIES_AS_TEXT that `byId` lacks into it, and gives them, linked to their `parent` and `sevenths`. */
+export function readEntries(text, byId) {
+  const entries = [];
   for (const row of text?.split(',') ?? []) {
     const fields = row.split(FIELDS);
-    byId.set(fields[0], {
-      id: Number(fields[0]),
-      parent: fields[1],
-      plain: fields[2],
-      sevenths: fields[3],
-      code: fields[4],
-      billable: fields[5] === '1',
-      layers: fields[6].split(PHRASES),
-      aliases: readAliases(fields[7]),
-    });
+    if (!byId.has(fields[0])) {
+      const entry = {
+        id: Number(fields[0]),
+        parent: fields[1],
+        plain: fields[2],
+        sevenths: fields[3],
+        code: fields[4],
+        billable: fields[5] === '1',
+        layers: fields[6].split(PHRASES),
+        aliases: readAliases(fields[7]),
+      };
+      byId.set(fields[0], entry);
+      entries.push(entry);
+    }
   }
-  byId.forEach((entry) => {
+  entries.forEach((entry) => {
     entry.parent = byId.get(entry.parent);
     entry.plain = byId.get(entry.plain);
     entry.sevenths = byId.get(entry.sevenths)?.aliases;
   });
-  return [...byId.values()].filter((entry) => entry.code !== '');
+  return entries.filter((entry) => entry.code !== '');
 }

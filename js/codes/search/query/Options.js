@@ -1,9 +1,12 @@
+import {isBroader} from '../Lexicon.js';
 import {wordsOf} from '../text/Phrases.js';
 import {JOINING_WORDS} from '../text/WordKinds.js';
 import {TRUST} from '../Weights.js';
 import {SENSE} from './Terms.js';
 
-function readingsOfWord(typed, usage, {vocabulary, terms}) {
+const CLIPPED_LENGTH = 4;
+
+function readingsOfWord(typed, usage, {vocabulary, terms, isLast}) {
   const {word, relative, completions, isValid, guesses} = typed;
   const asKnown = (known, details) => [
     {terms: [terms.forWord(known.word, usage, known.uses)], ...details},
@@ -18,7 +21,8 @@ function readingsOfWord(typed, usage, {vocabulary, terms}) {
   } else if (relative) {
     readings.push(...asKnown({...relative, word}, {trust: isValid ? TRUST.relative : 1}));
   }
-  if (completions.length > 0) {
+  // Only the last word may still be growing, though claims cut any word to its first few letters.
+  if (completions.length > 0 && (!isValid || isLast || word.length <= CLIPPED_LENGTH)) {
     readings.push({terms: [terms.forPrefix(typed, usage)], trust: isValid ? TRUST.longShot : TRUST.prefix});
   }
   return readings;
@@ -28,7 +32,13 @@ function readingsOfWord(typed, usage, {vocabulary, terms}) {
 export function optionsOf({words, vocabulary, phrases, usages, terms}) {
   const asTyped = words.flatMap((word, from) =>
     usages[from]
-      ? readingsOfWord(word, usages[from], {vocabulary, terms}).map((each) => ({...each, from, to: from + 1}))
+      ? readingsOfWord(word, usages[from], {vocabulary, terms, isLast: !usages.slice(from + 1).some(Boolean)}).map(
+          (each) => ({
+            ...each,
+            from,
+            to: from + 1,
+          }),
+        )
       : [],
   );
   const asOneWord = words.flatMap(({joined}, index) =>
@@ -38,11 +48,13 @@ export function optionsOf({words, vocabulary, phrases, usages, terms}) {
   );
   const byLexicon = phrases.flatMap(({from, to, readings, isUnfinished, isReordered, isAbbreviation}) => {
     const isInRelease = words.slice(from, to).every(({word}) => vocabulary.has(word) || JOINING_WORDS.has(word));
+    const besideTyped = to - from > 1 && !isUnfinished && !isReordered ? TRUST.phrase : TRUST.reading;
     const trust =
-      ((isInRelease && !isAbbreviation) || isUnfinished ? TRUST.reading : 1) * (isReordered ? TRUST.reordered : 1);
+      ((isInRelease && !isAbbreviation) || isUnfinished ? besideTyped : 1) * (isReordered ? TRUST.reordered : 1);
     return readings.map((reading, rank) => ({
       terms: terms.forPhrase(reading, usages[from] ?? {sense: SENSE.present}),
-      trust: trust * TRUST.laterReading ** rank,
+      trust: trust * (isBroader(reading) ? TRUST.broader * TRUST.laterBroader ** rank : TRUST.laterReading ** rank),
+      isBroader: isBroader(reading),
       from,
       to,
     }));

@@ -1,6 +1,7 @@
 import {isQualifier, JOINING_WORDS} from '../text/WordKinds.js';
 import {WEIGHT} from '../Weights.js';
 import {optionsOf} from './Options.js';
+import {markSubject} from './Subject.js';
 import {createTerms, SENSE, usagesOf} from './Terms.js';
 import {recognizeWords} from './TypedWords.js';
 
@@ -22,6 +23,7 @@ function characterize(slot, options) {
     .sort((a, b) => a.slots.length - b.slots.length || b.trust - a.trust);
   if (likeliest) {
     const {terms, weight, slots} = likeliest;
+    slot.terms = terms;
     slot.weight = Math.min(WEIGHT.most, weight / slots.length) * (slot.isAdded ? WEIGHT.added : 1);
     slot.isLight = terms.every(({isLight}) => isLight);
     slot.isEncounter = terms.every(({isEncounter}) => isEncounter);
@@ -37,11 +39,12 @@ function characterize(slot, options) {
  */
 export async function readQuery(reader, typed) {
   const {words, vocabulary, phrases} = await recognizeWords(reader, typed);
-  const usages = usagesOf(withJoiningShorthand(words, phrases));
+  const spelledOut = withJoiningShorthand(words, phrases);
+  const usages = usagesOf(spelledOut);
   const slots = words
-    .map(({text, guesses}, place) => ({place, text, guess: guesses?.[0].spelling, ...usages[place], weight: 0}))
+    .map(({text, guesses}, place) => ({place, text, guess: guesses?.[0].spelling, ...usages[place]}))
     .filter(({sense}) => sense)
-    .map((slot, index) => ({...slot, index}));
+    .map((slot, index) => ({...slot, index, terms: [], weight: 0, stake: 0}));
   const terms = createTerms(vocabulary);
   const options = optionsOf({words, vocabulary, phrases, usages, terms})
     .map((option) => ({
@@ -52,5 +55,6 @@ export async function readQuery(reader, typed) {
     .filter((option) => option.slots.length > 0);
   slots.forEach((slot) => characterize(slot, options));
   const details = slots.filter((slot) => !slot.isLight && !slot.isQualifier);
+  markSubject(details, spelledOut);
   return {slots, details, options, terms: terms.all(), weight: totalWeight(slots)};
 }

@@ -54,7 +54,7 @@ export function createTerms(vocabulary) {
         ...term,
         index: terms.size,
         isLight: !prefix && LIGHT_WORDS.has(word),
-        isEncounter: [...ENCOUNTER_WORDS].some((each) => (prefix ? each.startsWith(prefix) : each === word)),
+        isEncounter: prefix ? [...ENCOUNTER_WORDS].some((each) => each.startsWith(prefix)) : ENCOUNTER_WORDS.has(word),
         weight: weightOf(word, uses) * (sense === SENSE.absent ? WEIGHT.absent : 1),
         rivals: rivalsOf(word),
         slots: [],
@@ -69,10 +69,12 @@ export function createTerms(vocabulary) {
   return {
     forWord,
 
+    /** A reading has all its commas, so what it negates is never in doubt. */
     forPhrase: (words, {sense}) =>
-      usagesOf(words).flatMap((usage, index) =>
-        usage ? [forWord(words[index].word, sense === SENSE.present ? usage : {...usage, sense})] : [],
-      ),
+      usagesOf(words).flatMap((usage, index) => {
+        const ownSense = usage?.sense === SENSE.present ? SENSE.present : SENSE.absent;
+        return usage ? [forWord(words[index].word, {...usage, sense: sense === SENSE.present ? ownSense : sense})] : [];
+      }),
 
     /** A word that is valid as it stands is only a long shot as the start of another. */
     forPrefix({prefix, completions, isValid}, {sense}) {

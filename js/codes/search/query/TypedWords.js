@@ -1,6 +1,7 @@
+import {isBroader} from '../Lexicon.js';
 import {wordsOf} from '../text/Phrases.js';
 import {rootOf} from '../text/Roots.js';
-import {JOINING_WORDS} from '../text/WordKinds.js';
+import {JOINING_WORDS, LIGHT_WORDS} from '../text/WordKinds.js';
 import {americanSpelling, standardWord} from '../text/Words.js';
 import {findWords, guessWords, lookUpWords} from './Vocabulary.js';
 
@@ -12,6 +13,17 @@ const GUESSABLE = /^[a-z]{3,30}$/;
 // "Type2" and "32weeks", but not "B12".
 const RUN_TOGETHER = /^([a-z]{3,})(\d+[a-c]?)$|^(\d+)([a-w]{3,})$/;
 
+// A word that ends so is another part of speech, and no misspelling.
+const REGULAR_ENDING = /(ed|ing|ic|al|ar|ary|ory|ous|ive|ion|ate|ism|ity|ness)$/;
+
+/** The word that one with a misspelt ending stands for: "diabetis" has the root of "diabetes", so needs no guess. */
+function meantBy(spelling, relatives) {
+  const isWellSpelt = REGULAR_ENDING.test(spelling) || relatives.some((each) => each.spelling.startsWith(spelling));
+  const distance = (each) =>
+    Math.abs(each.spelling.length - spelling.length) + (each.spelling.endsWith(spelling.slice(-1)) ? 0 : 1.5);
+  return isWellSpelt ? undefined : [...relatives].sort((a, b) => distance(a) - distance(b))[0];
+}
+
 async function describe(reader, bareWords) {
   const paired = bareWords.map((each, index) => ({
     ...each,
@@ -22,7 +34,7 @@ async function describe(reader, bareWords) {
   const words = paired.map((each, index) => {
     const [root, prefix] = [rootOf(each.word), americanSpelling(each.spelling)];
     const alike = known.filter(({word}) => word.startsWith(root));
-    const relative = alike.find(({word}) => rootOf(word) === root);
+    const relatives = alike.filter(({word}) => rootOf(word) === root);
     const canComplete = /^[a-z]{2}/.test(prefix) && !each.guesses;
     const completions = alike.filter(
       ({word, spelling}) =>
@@ -31,9 +43,11 @@ async function describe(reader, bareWords) {
     const inPhrases = phrases.filter(({from, to}) => from <= index && index < to);
     const isValid =
       vocabulary.has(each.word) || JOINING_WORDS.has(each.word) || inPhrases.some(({isUnfinished}) => !isUnfinished);
-    const isUnknown = !isValid && !relative && completions.length === 0 && inPhrases.length === 0;
+    const isUnread = !isValid && completions.length === 0 && inPhrases.length === 0;
+    const isUnknown = isUnread && relatives.length === 0;
+    const meant = isUnread ? meantBy(prefix, relatives) : undefined;
     const isAbbreviation = inPhrases.some((phrase) => phrase.isAbbreviation);
-    return {...each, isAbbreviation, prefix, relative, completions, isValid, isUnknown};
+    return {...each, isAbbreviation, prefix, relative: relatives[0], meant, completions, isValid, isUnknown};
   });
   const isFinished = words[words.length - 1].isValid;
   return {words, vocabulary, phrases: phrases.filter(({isUnfinished}) => !(isUnfinished && isFinished))};
@@ -50,10 +64,16 @@ async function mend(reader, words) {
       const [first, second] = wordsOf(each.spelling.replace(RUN_TOGETHER, '$1$3 $2$4'));
       return second ? [{...first, gap: each.gap}, second] : [each];
     }
-    const guesses = guessesFor.get(each.word) ?? [];
+    const guesses = each.meant ? [each.meant] : (guessesFor.get(each.word) ?? []);
     return [guesses.length > 0 ? {...each, word: guesses[0].word, spelling: guesses[0].word, guesses} : each];
   });
 }
+
+/** A word that stands in for one of the release's takes that one's weight, which spares a statement. */
+const needsRarities = ({from, to, readings, isAbbreviation}, words, vocabulary) =>
+  isAbbreviation ||
+  words.slice(from, to).some(({word}) => !vocabulary.has(word)) ||
+  readings.some((reading) => !isBroader(reading) && reading.filter(({word}) => !LIGHT_WORDS.has(word)).length > 1);
 
 /**
  * Looks typed words up, and puts its likeliest guess in place of each that neither the release nor the lexicon knows.
@@ -64,7 +84,10 @@ export async function recognizeWords(reader, typed) {
   const mended = await mend(reader, asTyped.words);
   const described = mended.every((each) => asTyped.words.includes(each)) ? asTyped : await describe(reader, mended);
 
-  const {vocabulary, phrases} = described;
+  const {words, vocabulary, phrases} = described;
+  if (!phrases.some((phrase) => needsRarities(phrase, words, vocabulary))) {
+    return described;
+  }
   const readingWords = new Set(phrases.flatMap(({readings}) => readings.flat().map(({word}) => word)));
   const missing = [...readingWords].filter((word) => !vocabulary.has(word) && !JOINING_WORDS.has(word));
   (await findWords(reader, missing.slice(0, MOST_READING_WORDS))).forEach((known) => vocabulary.set(known.word, known));

@@ -1,6 +1,6 @@
 import {remembered} from '../Remembered.js';
 import {distinctHits, hitsAgainst} from './Hits.js';
-import {NO_MATCH, together} from './PhraseMatch.js';
+import {matchOf, together} from './PhraseMatch.js';
 
 /**
  * Gives a function from an entry to how its words match: its `title`, its `aliases`, and the hits of all that it and
@@ -9,11 +9,11 @@ import {NO_MATCH, together} from './PhraseMatch.js';
  */
 export function createNameMatcher(matchPhrase) {
   const distinct = remembered(distinctHits);
-  const against = remembered((hits) => ({...NO_MATCH, hits: hitsAgainst(hits)}));
+  const against = remembered((hits) => matchOf(hitsAgainst(hits)));
 
   const ownWords = remembered((entry) => {
     const layers = entry.layers.map(matchPhrase);
-    const title = layers.reduce(together);
+    const title = together(layers);
     const terms = entry.aliases
       .map(({label, phrase}) => ({code: entry.code, ordinal: label, match: matchPhrase(phrase)}))
       .filter(({match}) => match.explained > 0);
@@ -29,8 +29,7 @@ export function createNameMatcher(matchPhrase) {
   return remembered((entry) => {
     const {layers, title, context} = ownWords(entry);
     const aliases = [];
-    // What the title contradicts, the code contradicts under any name.
-    let added = against(title.hits);
+
     for (let owner = entry, distance = 0; owner; owner = owner.parent, distance++) {
       for (const {code, ordinal, match} of ownWords(owner).terms) {
         aliases.push({
@@ -38,11 +37,12 @@ export function createNameMatcher(matchPhrase) {
           ordinal,
           distance,
           isOpen: match.isOpen,
+          isTyped: match.unexplained === 0,
           isShared: distance > 0 && match.hasChoice,
-          match: together(match, added),
+          // What the title contradicts, the code contradicts under any name.
+          match: together([match, against(title.hits)].concat(layers.slice(0, distance))),
         });
       }
-      added = owner.parent && together(added, layers[distance]);
     }
     return {title, aliases, context};
   });

@@ -1,12 +1,14 @@
 import {readToken} from '../entries/Entries.js';
 import {remembered} from '../Remembered.js';
 import {ROLE} from '../text/Phrases.js';
-import {LIGHT_WORDS, OPEN_WORDS, SETTING_WORDS} from '../text/WordKinds.js';
+import {isSite} from '../text/Sites.js';
+import {FILLER_WORDS, isNumber, LIGHT_WORDS, OPEN_WORDS, SETTING_WORDS, SIDES} from '../text/WordKinds.js';
 import {COST, SCORE, TRUST} from '../Weights.js';
 import {HIT, hitOn, writeHit} from './Hits.js';
 
-export const NO_MATCH = {
-  hits: '',
+/** The match of a phrase that has no word of its own. */
+export const matchOf = (hits) => ({
+  hits,
   unmatched: 0,
   explained: 0,
   unexplained: 0,
@@ -14,18 +16,27 @@ export const NO_MATCH = {
   hasChoice: false,
   isOpen: false,
   isOther: false,
-};
-
-export const together = (a, b) => ({
-  hits: a.hits + b.hits,
-  unmatched: a.unmatched + b.unmatched,
-  explained: a.explained + b.explained,
-  unexplained: a.unexplained + b.unexplained,
-  unchosen: a.unchosen + b.unchosen,
-  hasChoice: a.hasChoice || b.hasChoice,
-  isOpen: a.isOpen || b.isOpen,
-  isOther: a.isOther || b.isOther,
+  hasTypedVariant: false,
+  addsSide: false,
+  addsSite: false,
 });
+
+function addTo(sum, match) {
+  sum.hits += match.hits;
+  sum.unmatched += match.unmatched;
+  sum.explained += match.explained;
+  sum.unexplained += match.unexplained;
+  sum.unchosen += match.unchosen;
+  sum.hasChoice ||= match.hasChoice;
+  sum.isOpen ||= match.isOpen;
+  sum.isOther ||= match.isOther;
+  sum.hasTypedVariant ||= match.hasTypedVariant;
+  sum.addsSide ||= match.addsSide;
+  sum.addsSite ||= match.addsSite;
+  return sum;
+}
+
+export const together = (matches) => (matches.length === 1 ? matches[0] : matches.reduce(addTo, matchOf('')));
 
 /** From 0 to 1: how much of a name the query explains. Once one of "wrist and hand" is typed, the other matters little. */
 export function fitOf({explained, unexplained, unchosen, hasChoice}) {
@@ -39,7 +50,7 @@ const worthOf = ({word, rarity}) => (LIGHT_WORDS.has(word) ? COST.light : COST.b
 function costOf(token) {
   const {word, role} = token;
   const full = word === 'other' ? COST.other : worthOf(token) + (SETTING_WORDS.has(word) ? COST.setting : 0);
-  if (role === ROLE.optional || OPEN_WORDS.has(word)) {
+  if (role === ROLE.optional || OPEN_WORDS.has(word) || FILLER_WORDS.has(word)) {
     return 0;
   }
   if (role === ROLE.negated) {
@@ -51,7 +62,7 @@ function costOf(token) {
   return role === ROLE.added ? full * COST.added : full;
 }
 
-function matchToken(token, terms) {
+function matchToken(token, terms, needsSite) {
   let hits = '';
   let against = '';
   let isTyped = false;
@@ -78,11 +89,16 @@ function matchToken(token, terms) {
     hasChoice: isChoice && share > 0,
     isOpen: OPEN_WORDS.has(token.word),
     isOther: token.word === 'other',
+    hasTypedVariant: share > 0 && (SIDES.has(token.word) || isNumber(token.word)),
+    addsSide: share === 0 && SIDES.has(token.word),
+    addsSite:
+      share === 0 && token.role !== ROLE.optional && token.role !== ROLE.negated && needsSite && isSite(token.word),
   };
 }
 
 /** Gives a function from a stored phrase to its `hits`, and the weight of the words that the terms do and don't explain. */
-export function createPhraseMatcher(terms) {
-  const matchText = remembered((text) => matchToken(readToken(text), terms));
-  return remembered((phrase) => (phrase === '' ? NO_MATCH : phrase.split(' ').map(matchText).reduce(together)));
+export function createPhraseMatcher({terms, details}) {
+  const needsSite = details.some((slot) => slot.isSite);
+  const matchText = remembered((text) => matchToken(readToken(text), terms, needsSite));
+  return remembered((phrase) => together(phrase === '' ? [] : phrase.split(' ').map(matchText)));
 }

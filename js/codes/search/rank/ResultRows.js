@@ -19,7 +19,7 @@ function variantsOf({code, score, alias, sevenths}, within) {
  * Each answer's best 7th character comes in its place, and the others after every answer.
  * A heading whose very title was typed follows the first few codes, however many rank above it.
  */
-function listCodes(answers, {within, limit}) {
+export function listCodes(answers, {within, limit}) {
   const listed = [];
   const later = [];
   for (const answer of answers.slice(0, limit)) {
@@ -78,13 +78,17 @@ function withTiesInTypedOrder(rows, listed, {readBy}) {
     .concat(rows.slice(tied));
 }
 
-/** Turns ranked answers into CodeRows, each with the inclusion term that it was found by, or null. */
-export async function readResultRows(reader, answers, bounds) {
-  const listed = listCodes(answers, bounds);
+/** Turns listed codes into CodeRows, each with the inclusion term that it was found by, or null. */
+export async function readResultRows(reader, listed, bestCoverage) {
   const codes = listed.map(({code}) => code);
-  const rows = await selectCodeRows(reader, `WHERE c.code IN (${placeholders(codes.length)})`, codes);
-  const texts = await readAliasTexts(reader, listed.map(({alias}) => alias).filter(Boolean));
+  const [rows, texts] = await Promise.all([
+    selectCodeRows(reader, `WHERE c.code IN (${placeholders(codes.length)})`, codes),
+    readAliasTexts(reader, listed.map(({alias}) => alias).filter(Boolean)),
+  ]);
   const byCode = new Map(rows.map((row) => [row.code, row]));
-  const results = listed.map(({code, alias}) => ({...byCode.get(code), includes: alias && texts.get(aliasKey(alias))}));
-  return withTiesInTypedOrder(results, listed, answers[0].coverage);
+  const results = listed.map(({code, alias}) => ({
+    ...byCode.get(code),
+    includes: (alias && texts.get(aliasKey(alias))) ?? null,
+  }));
+  return withTiesInTypedOrder(results, listed, bestCoverage);
 }

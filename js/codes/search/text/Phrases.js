@@ -1,4 +1,4 @@
-import {isNumber, JOINING_WORDS, NEGATIONS} from './WordKinds.js';
+import {ENCOUNTER_WORDS, isNumber, JOINING_WORDS, NEGATIONS} from './WordKinds.js';
 import {splitWords} from './Words.js';
 
 /** The part that a word plays in its phrase. Each is one character, as it is stored. */
@@ -16,7 +16,7 @@ export const ROLE = {
   choice: '&',
 };
 
-const CLAUSE_END = /[,;:]| [-–—] /;
+export const CLAUSE_END = /[,;:]| [-–—] /;
 const ADDING_WORDS = new Set(['with', 'due', 'following']);
 const CHOICE_WORDS = new Set(['and', 'or']);
 const PLACE_WORDS = new Set(['of', 'in', 'for']);
@@ -113,14 +113,20 @@ export function rolesOf(words) {
   });
 }
 
-/** What a number counts ("stage" for the 2 of "stage 1 or 2"), or whose a history is. For any other word, "". */
+/** What a number counts ("stage" for the 2 of "stage 1 or 2"), whose a history is, or what is subsequent. Else "". */
 export function scaleOf(words, index) {
   if (words[index].word === 'history') {
     return words.some(({word}) => word === 'family' || word === 'fam') ? 'family' : 'own';
+  }
+  if (ENCOUNTER_WORDS.has(words[index].word) && words[index + 1]?.word === 'encounter') {
+    return 'encounter';
+  }
+  if (words[index].word === 'subsequent' && words[index - 1]?.word === 'with') {
+    return 'event';
   }
   let place = index;
   while (place >= 0 && (isNumber(words[place].word) || (place < index && CHOICE_WORDS.has(words[place].word)))) {
     place--;
   }
-  return place < index && SCALES.has(words[place]?.word) ? words[place].word : '';
+  return place < index && SCALES.has(words[place]?.word) ? words[place].word.replace('grade', 'stage') : '';
 }

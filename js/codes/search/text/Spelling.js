@@ -1,5 +1,7 @@
 const ALPHABET = [...'abcdefghijklmnopqrstuvwxyz'];
 
+const KEYBOARD = 'qwertyuiop asdfghjkl zxcvbnm';
+
 // One slip turns a short word into too many others.
 const LENGTH_FOR_ONE_SLIP = 4;
 const LENGTH_FOR_TWO_SLIPS = 9;
@@ -93,8 +95,18 @@ function doubtAsShortened(typed, word) {
     }
   }
   const base = /[^aeiouy]{3}|^.{2,}[^aeiouy]{2}$/.test(typed) ? DOUBT.shortened : DOUBT.shortenedYetSpeakable;
-  return typed[0] === word[0] && found === typed.length ? base + dropped * DOUBT.droppedConsonant : Infinity;
+  const isTooShort = base === DOUBT.shortenedYetSpeakable && typed.length < LENGTH_FOR_ONE_SLIP;
+  return !isTooShort && typed[0] === word[0] && found === typed.length
+    ? base + dropped * DOUBT.droppedConsonant
+    : Infinity;
 }
+
+// People seldom get a first letter wrong, unless by its sound or by a key beside it: "Warburg" is no "Marburg".
+const startsUnlike = (typed, word) =>
+  typed[0] !== word[0] &&
+  typed.slice(1) === word.slice(1) &&
+  soundOf(typed) !== soundOf(word) &&
+  ![typed[0] + word[0], word[0] + typed[0]].some((keys) => KEYBOARD.includes(keys));
 
 function doubtAsMisspelt(typed, word) {
   const allowed = slipsAllowed(typed);
@@ -117,7 +129,9 @@ function doubtOf(typed, word) {
     return part && otherPart && part !== otherPart;
   });
   const asCompound = typed.endsWith(word) ? DOUBT.compound - word.length / typed.length : Infinity;
-  return changesMeaning ? Infinity : Math.min(doubtAsShortened(typed, word), doubtAsMisspelt(typed, word), asCompound);
+  return changesMeaning || startsUnlike(typed, word)
+    ? Infinity
+    : Math.min(doubtAsShortened(typed, word), doubtAsMisspelt(typed, word), asCompound);
 }
 
 /** The likeliest of `candidates` ({word, uses}) for a word that is misspelt or shortened, best first. */

@@ -2,7 +2,7 @@ const setOf = (words) => new Set(words.split(' '));
 
 /** Words that only join others, and are neither indexed nor searched. */
 export const JOINING_WORDS = setOf(
-  'of the in and or to due by for on at as an resulting from into is with without not no except than',
+  'of the in and or to due by for on at as an resulting from into is my with without not no except than',
 );
 
 /** Words that negate those that follow them. */
@@ -29,6 +29,17 @@ export const SETTING_WORDS = setOf(
 /** Nearly every 7th character offers these, so they choose a code's variant and are not needed to find the code. */
 export const ENCOUNTER_WORDS = setOf('initial subsequent sequela encounter');
 
+/** What a chart says of a condition's course or care. They name no condition, and no kind of one. */
+export const REMARK_WORDS = setOf(
+  'stable controlled well poorly improving improved worsening worse better resolved resolving unchanged ongoing new ' +
+    'known likely probable possible today continue history status',
+);
+
+/** Words of a title that add nothing to the site beside them: "cervical region". */
+export const FILLER_WORDS = setOf('region part level');
+
+export const SIDES = setOf('left right bilateral');
+
 // The words of a row exclude each other.
 const RIVALS = [
   'left right',
@@ -53,7 +64,7 @@ const QUALIFIERS = setOf(
     'autosomal dominant recessive x linked',
 );
 
-export const isAdjective = (word) => /..(al|ic|ous|ive|ar|ary|ant|ed|oid|ile)$/.test(word);
+export const isAdjective = (word) => /..(al|ic|ous|ive|ar|ary|ant|ed|oid|ile|iple|imple|able)$/.test(word);
 
 export const isCondition = (word) => /..(itis|sis|oma|pathy|ia|ism|cele|rrhea|ness|ly|phy)$/.test(word);
 

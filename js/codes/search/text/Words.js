@@ -22,7 +22,7 @@ const SPECIAL_FORMS = new Map([
   ...['i', 'ii', 'iii', 'iv', 'v', 'vi', 'vii', 'viii', 'ix'].map((numeral, index) => [numeral, String(index + 1)]),
   ...Object.entries({xi: '11', xii: '12', xiii: '13', iia: '2a', iib: '2b', iiia: '3a', iiib: '3b', iiic: '3c'}),
   ...Object.entries({'1st': 'first', '2nd': 'second', '3rd': 'third', '4th': 'fourth', '5th': 'fifth'}),
-  ...Object.entries({nos: 'unspecified', w: 'with', 'w/o': 'without'}),
+  ...Object.entries({nos: 'unspecified', w: 'with', 'w/o': 'without', hx: 'history', 'h/o': 'history'}),
   // Not plurals.
   ...['aids', 'caries', 'rabies', 'scabies'].map((word) => [word, word]),
 ]);
@@ -31,16 +31,21 @@ const rewritten = (text, [pattern, replacement]) => text.replace(pattern, replac
 
 /** A word without its case, accents and possessive. */
 export const plainSpelling = (text) =>
-  text
-    .toLowerCase()
-    .replace(/['’‘`´ʼ]s$/, '')
-    .replace(/æ/g, 'ae')
-    .replace(/œ/g, 'oe')
-    .replace(/ø/g, 'o')
-    .normalize('NFD')
-    .replace(/[^a-z0-9/]/g, '');
+  /^[a-z0-9]+$/i.test(text)
+    ? text.toLowerCase()
+    : text
+        .toLowerCase()
+        .replace(/['’‘`´ʼ]s$/, '')
+        .replace(/æ/g, 'ae')
+        .replace(/œ/g, 'oe')
+        .replace(/ø/g, 'o')
+        .normalize('NFD')
+        .replace(/[^a-z0-9/]/g, '');
 
-export const americanSpelling = (spelling) => BRITISH_SPELLINGS.reduce(rewritten, spelling);
+const ANY_BRITISH_SPELLING = new RegExp(BRITISH_SPELLINGS.map(([{source}]) => source).join('|'));
+
+export const americanSpelling = (spelling) =>
+  ANY_BRITISH_SPELLING.test(spelling) ? BRITISH_SPELLINGS.reduce(rewritten, spelling) : spelling;
 
 /** The one form in which every spelling of a word is indexed and compared: American, singular, in Arabic numerals. */
 export function standardWord(spelling) {
