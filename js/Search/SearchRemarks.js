@@ -1,5 +1,7 @@
 import {StyleSheet, View} from 'react-native';
+import {AppText} from '../controls/AppText.js';
 import {Callout} from '../controls/Callout.js';
+import {CodeLinks} from '../controls/CodeLinks.js';
 import {Heading} from '../controls/Heading.js';
 import {space} from '../controls/Theme.js';
 import {searchWording} from '../controls/wording/SearchWording.js';
@@ -7,6 +9,7 @@ import {searchWording} from '../controls/wording/SearchWording.js';
 /** Says wherever the results are not for exactly what was typed. */
 export function SearchRemarks({answer: {corrections, omitted, unknownCode, results}}) {
   const hasResults = results.length > 0;
+  const nearest = unknownCode?.nearest.map((row) => row.displayCode) ?? [];
   return (
     <View style={styles.remarks}>
       {hasResults && corrections.length > 0 ? (
@@ -16,9 +19,15 @@ export function SearchRemarks({answer: {corrections, omitted, unknownCode, resul
         <Callout testID="search-omitted" tone="warning" text={searchWording.omitted(omitted)} />
       ) : null}
       {unknownCode ? (
-        <Callout testID="search-unknown-code" tone="warning" title={searchWording.unknownCode(unknownCode.typed)} />
+        <Callout testID="search-unknown-code" tone="warning" title={searchWording.unknownCode(unknownCode.typed)}>
+          {hasResults && nearest.length > 0 ? (
+            <AppText>
+              <CodeLinks text={searchWording.nearestInBrief(nearest)} />
+            </AppText>
+          ) : null}
+        </Callout>
       ) : null}
-      {unknownCode?.nearest.length > 0 ? <Heading testID="search-nearest">{searchWording.nearest}</Heading> : null}
+      {!hasResults && nearest.length > 0 ? <Heading testID="search-nearest">{searchWording.nearest}</Heading> : null}
     </View>
   );
 }

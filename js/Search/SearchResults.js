@@ -22,7 +22,7 @@ export const SearchResults = memo(function Results({answer, onUsed}) {
       // A new list starts at its top, and draws one screenful before the rest.
       key={query}
       testID="search-results"
-      data={unknownCode?.nearest ?? results}
+      data={unknownCode && results.length === 0 ? unknownCode.nearest : results}
       keyExtractor={codeOf}
       renderItem={({item}) => <SearchResult row={item} terms={terms} onUsed={onRowUsed} />}
       keyboardShouldPersistTaps="handled"

@@ -43,6 +43,10 @@ test('says when the results are not for exactly what was typed', async () => {
   await app.shows('search-unknown-code', 'T81.4XXA is not in this code set');
   await app.shows('search-nearest', 'not matches');
   expect(await listedCodes(app)).toContain('T8140XA');
+  await app.search('M54.55 low back pain');
+  await app.shows('search-unknown-code', /M54.55 is not in this code set\s+Nearest: M54.50, M54.51, M54.59$/);
+  await expectFirst(app, 'M5450');
+  await app.gone('search-nearest');
   await app.search('zzqqxx');
   await app.shows('search-empty', /No codes match\s+Try fewer words/);
   await app.search('<b>pain</b> '.repeat(900));

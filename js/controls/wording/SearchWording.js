@@ -1,5 +1,7 @@
 import {counted} from './CommonWording.js';
 
+const BRIEF = 6;
+
 const quoted = (words) => words.map((word) => `“${word}”`).join(', ');
 
 export const searchWording = {
@@ -20,6 +22,7 @@ export const searchWording = {
   omitted: (words) => `Not every word was matched. Left out: ${quoted(words)}.`,
   unknownCode: (code) => `${code} is not in this code set`,
   nearest: 'Nearest codes, not matches',
+  nearestInBrief: (codes) => `Nearest: ${codes.slice(0, BRIEF).join(', ')}${codes.length > BRIEF ? '…' : ''}`,
   includes: 'Includes: ',
   capped: (limit) => `Showing the first ${limit} codes. Refine your search to see others.`,
   found: (count, query) => `${counted(count, 'code')} found for ${query}`,
