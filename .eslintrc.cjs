@@ -41,6 +41,20 @@ module.exports = {
   },
   overrides: [
     {
+      files: ['js/**'],
+      excludedFiles: ['js/__test__/**'],
+      rules: {
+        'no-restricted-imports': [
+          'error',
+          {
+            patterns: [
+              {group: ['**/platform/*.js'], message: "Leave out the ending, or the browser gets the phone's file."},
+            ],
+          },
+        ],
+      },
+    },
+    {
       files: WITHOUT_REACT.map((folder) => `js/${folder}/**`),
       rules: {'no-restricted-imports': ['error', {patterns: ['react', 'react-*', '@react-*', '**/platform']}]},
     },

@@ -76,10 +76,10 @@ test('each fault, and a stall, ends in the message with its cause', async () => 
 });
 
 test('an update can be cancelled, and otherwise carries on when Settings is closed', async () => {
-  let sendRest;
+  let sendSecondHalf;
   function send(response, body) {
     sendHalf(response, body);
-    sendRest = () => response.end(body.slice(body.length / 2));
+    sendSecondHalf = () => response.end(body.slice(body.length / 2));
   }
   const app = await openApp({intercept: faultyServer(codes, {send})});
   await app.openSettings();
@@ -92,7 +92,7 @@ test('an update can be cancelled, and otherwise carries on when Settings is clos
   await downloadBegun(app);
   await app.tap('back');
   await app.gone('settings-screen');
-  sendRest();
+  sendSecondHalf();
   await app.shows('notice', 'Update installed');
   await app.openSettings();
   await app.shows('dataset-codes', 'Version 9000.0 · 50 codes');
