@@ -8,6 +8,7 @@ findsFirst('a site that is finer than the codes falls back to a broader one', {
   'diverticulosis of descending colon': 'K57.30',
   'family hx colon cancer': 'Z80.0',
   'family history of pancreatic cancer': 'Z80.0',
+  'abscess of cecum': 'K63.0',
   'melanoma upper back': 'C43.59',
 });
 
@@ -31,10 +32,12 @@ test.each([
   ['spinal cord injury', /^S/],
   ['spinal cord injury at birth', /^P11\.5/],
   ['cold', /^J00/],
+  ['acute on chronic kidney failure', /^N17\.9/],
+  ['postop kidney failure', /^N99\.0/],
   ['common cold', /^J00/],
   ['urinary tract infection', /^N39\.0/],
   ['urinary tract infection in pregnancy', /^O23/],
-])('injury, newborn and pregnancy codes need a cue: %s', async (text, code) => {
+])('injury, newborn, pregnancy and postprocedural codes need a cue: %s', async (text, code) => {
   expect((await codesFor(text))[0]).toMatch(code);
 });
 
@@ -79,6 +82,7 @@ findsFirst('the whole phrase beats its words one by one', {
   'renal cancer': 'C64.9',
   'renal pelvis cancer': 'C65.9',
   'uterine cancer': 'C55',
+  'acute on chronic renal failure': 'N17.9',
   'LBP with left sciatica': 'M54.42',
   'C6 radiculopathy': 'M54.12',
   'C5-C6 disc with radiculopathy': 'M50.122',

@@ -12,7 +12,7 @@ const MOST_UNFINISHED_PHRASES = 2;
 
 // Up to here a last "s" is more often part of an abbreviation than a plural: "ARDS" is not "ARD".
 const ABBREVIATION_LENGTH = 4;
-const LINKS = new Set(['of', 'the', 'in', 'from', 'on', 'at', 'to', 'and', 'for', 'due']);
+const LINKS = new Set(['of', 'the', 'in', 'from', 'on', 'at', 'to', 'and', 'for', 'due', 'up']);
 
 /** A reading written "~foot" is broader than what was typed, for conditions whose codes name no finer site. */
 export const isBroader = (reading) => reading[0].gap === '~';

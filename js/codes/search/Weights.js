@@ -91,7 +91,7 @@ export const SCORE = {
   // For naming another site than the typed one, and a broader one.
   otherSite: 0.25,
   broaderSite: 0.16,
-  // For a code of pregnancy, a newborn or an injury, when no typed word points there.
+  // For a code of pregnancy, a newborn, an injury or a procedure, when no typed word points there.
   setting: 0.12,
   // For the heading, or the other side, of a code that is listed above.
   repeat: 0.15,

@@ -63,7 +63,7 @@ export function createCandidates(reader, within) {
     /** The first few matches of each plan. */
     byPlans(plans) {
       // Codes that only inherit the words must not use up the limit before those that have them.
-      return fetchMatches([{...plans[0], column: 'own'}, ...plans], USUAL_LIMITS);
+      return fetchMatches(plans[0].isNarrow ? plans : [{...plans[0], column: 'own'}, ...plans], USUAL_LIMITS);
     },
 
     allByPlans: (plans) => fetchMatches(plans, WIDE_LIMITS),

@@ -3,6 +3,7 @@ import {SENSE} from './Terms.js';
 
 const MOST_PLANS = 24;
 const MOST_OF_ONE_WAY = 4;
+const MOST_USES_OF_NARROW = 30;
 // "Sequelae of stroke" names a condition; in a longer query "sequela" only picks a 7th character.
 const MAX_SLOTS_OF_NAMED_ENCOUNTER = 3;
 
@@ -48,6 +49,7 @@ function stepsFrom(slot, {options, weight: total}, isNeeded) {
  * The full-text queries to try, best first, as {match, loss, isWhole}. Each picks one reading of each typed word or
  * leaves it out, and asks for all that it picked: SQLite's two MATCH dialects disagree on any mix of AND and OR.
  * `loss` is the share of the query that a plan gives up, plus its stakes. Leaving every word out gives an empty `match`.
+ * One with a rare word `isNarrow`.
  */
 export function plansFor(query) {
   const {slots, options} = query;
@@ -75,5 +77,6 @@ export function plansFor(query) {
     match: rarestFirst(tokens),
     loss,
     isWhole: !leftOut,
+    isNarrow: tokens.some((token) => uses.get(token) > 0 && uses.get(token) <= MOST_USES_OF_NARROW),
   }));
 }

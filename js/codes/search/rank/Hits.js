@@ -46,6 +46,10 @@ export function likeness(word, term) {
   return rootOf(word) === term.root && !areOtherNumbers(word, term.word) ? HIT.relative : undefined;
 }
 
+/** Whether any word that starts with the character can make a hit on the term. */
+export const mayBeHit = ({word, root, rivals}, initial) =>
+  root[0] === initial || (isNumber(initial) && isNumber(word)) || rivals.some((rival) => rival[0] === initial);
+
 /** The HIT that a word in its role makes on a term, if any. */
 export function hitOn(term, {word, role, scale}) {
   // The 2 of "stage 2" says nothing of any type.

@@ -21,7 +21,7 @@ function withRepeatsLowered(answers) {
       const {entry} = answer;
       const isOtherSide = answer.addsSide && headings.has(entry.parent) && entry.parent !== answers[0].entry.parent;
       const isRepeat = headings.has(entry) || isOtherSide;
-      for (let heading = entry.parent; heading; heading = heading.parent) {
+      for (let heading = entry.parent; heading && !headings.has(heading); heading = heading.parent) {
         headings.add(heading);
       }
       return isRepeat ? {...answer, score: answer.score - SCORE.repeat} : answer;

@@ -7,7 +7,9 @@ import {matchOf, together} from './PhraseMatch.js';
  * its ancestors say (`context`). An alias is an inclusion term: the code's own, or an ancestor's with the words that
  * the code's title adds. So "frozen shoulder" on a heading is "frozen shoulder, left" on its child.
  */
-export function createNameMatcher(matchPhrase) {
+export function createNameMatcher(matchPhrase, queryTerms) {
+  // Most inclusion terms have no typed word, and need not be read.
+  const anyRoot = new RegExp(queryTerms.map(({root}) => root).join('|'));
   const distinct = remembered(distinctHits);
   const against = remembered((hits) => matchOf(hitsAgainst(hits)));
 
@@ -15,6 +17,7 @@ export function createNameMatcher(matchPhrase) {
     const layers = entry.layers.map(matchPhrase);
     const title = together(layers);
     const terms = entry.aliases
+      .filter(({phrase}) => anyRoot.test(phrase))
       .map(({label, phrase}) => ({code: entry.code, ordinal: label, match: matchPhrase(phrase)}))
       .filter(({match}) => match.explained > 0);
     const inherited = entry.parent ? ownWords(entry.parent).context : '';

@@ -2,9 +2,17 @@ import {readToken} from '../entries/Entries.js';
 import {remembered} from '../Remembered.js';
 import {ROLE} from '../text/Phrases.js';
 import {isSite} from '../text/Sites.js';
-import {FILLER_WORDS, isNumber, LIGHT_WORDS, OPEN_WORDS, SETTING_WORDS, SIDES} from '../text/WordKinds.js';
+import {
+  FILLER_WORDS,
+  isNumber,
+  LIGHT_WORDS,
+  OPEN_WORDS,
+  PROCEDURE_WORDS,
+  SETTING_WORDS,
+  SIDES,
+} from '../text/WordKinds.js';
 import {COST, SCORE, TRUST} from '../Weights.js';
-import {HIT, hitOn, writeHit} from './Hits.js';
+import {HIT, hitOn, mayBeHit, writeHit} from './Hits.js';
 
 /** The match of a phrase that has no word of its own. */
 export const matchOf = (hits) => ({
@@ -19,6 +27,7 @@ export const matchOf = (hits) => ({
   hasTypedVariant: false,
   addsSide: false,
   addsSite: false,
+  addsProcedure: false,
 });
 
 function addTo(sum, match) {
@@ -33,6 +42,7 @@ function addTo(sum, match) {
   sum.hasTypedVariant ||= match.hasTypedVariant;
   sum.addsSide ||= match.addsSide;
   sum.addsSite ||= match.addsSite;
+  sum.addsProcedure ||= match.addsProcedure;
   return sum;
 }
 
@@ -67,14 +77,14 @@ function matchToken(token, terms, needsSite) {
   let against = '';
   let isTyped = false;
   let share = 0;
-  for (let index = 0; index < terms.length; index++) {
-    const kind = hitOn(terms[index], token);
+  for (const term of terms) {
+    const kind = hitOn(term, token);
     if (kind === HIT.against) {
-      against += writeHit(index, kind);
+      against += writeHit(term.index, kind);
     } else if (kind !== undefined) {
-      hits += writeHit(index, kind);
-      share = Math.max(share, terms[index].isLongShot ? TRUST.longShot : 1);
-      isTyped = isTyped || terms[index].slots.length > 0;
+      hits += writeHit(term.index, kind);
+      share = Math.max(share, term.isLongShot ? TRUST.longShot : 1);
+      isTyped = isTyped || term.slots.length > 0;
     }
   }
   const cost = (1 - share) * costOf(token);
@@ -90,6 +100,7 @@ function matchToken(token, terms, needsSite) {
     isOpen: OPEN_WORDS.has(token.word),
     isOther: token.word === 'other',
     hasTypedVariant: share > 0 && (SIDES.has(token.word) || isNumber(token.word)),
+    addsProcedure: share === 0 && token.role !== ROLE.optional && PROCEDURE_WORDS.has(token.word),
     addsSide: share === 0 && SIDES.has(token.word),
     addsSite:
       share === 0 && token.role !== ROLE.optional && token.role !== ROLE.negated && needsSite && isSite(token.word),
@@ -99,6 +110,10 @@ function matchToken(token, terms, needsSite) {
 /** Gives a function from a stored phrase to its `hits`, and the weight of the words that the terms do and don't explain. */
 export function createPhraseMatcher({terms, details}) {
   const needsSite = details.some((slot) => slot.isSite);
-  const matchText = remembered((text) => matchToken(readToken(text), terms, needsSite));
+  const termsFor = remembered((initial) => terms.filter((term) => mayBeHit(term, initial)));
+  const matchText = remembered((text) => {
+    const token = readToken(text);
+    return matchToken(token, termsFor(token.word[0]), needsSite);
+  });
   return remembered((phrase) => together(phrase === '' ? [] : phrase.split(' ').map(matchText)));
 }

@@ -46,7 +46,7 @@ function withHeadingScore(own, heading) {
 export function createRanker(query, within) {
   const matchPhrase = createPhraseMatcher(query);
   const isInUnaskedSetting = createSettingTest(query.terms);
-  const namesOf = createNameMatcher(matchPhrase);
+  const namesOf = createNameMatcher(matchPhrase, query.terms);
   const coverageOf = createCoverage(query);
 
   const rankSevenths = remembered((sevenths) =>
@@ -73,6 +73,7 @@ export function createRanker(query, within) {
       SCORE.fit * fit +
       (title.isOther && coverage.leavesKind ? SCORE.other : 0) -
       (coverage.leavesSite && title.addsSite ? SCORE.otherSite : 0) -
+      (match.addsProcedure ? SCORE.setting : 0) -
       (alias ? aliasDiscount(alias, title) : 0);
     const {addsSide, hasTypedVariant} = title;
     return {entry, code: entry.code, order: entry.id, score, fit, coverage, alias, sevenths, addsSide, hasTypedVariant};

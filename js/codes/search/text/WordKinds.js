@@ -38,6 +38,8 @@ export const REMARK_WORDS = setOf(
 /** Words of a title that add nothing to the site beside them: "cervical region". */
 export const FILLER_WORDS = setOf('region part level');
 
+export const PROCEDURE_WORDS = setOf('postprocedural intraoperative');
+
 export const SIDES = setOf('left right bilateral');
 
 // The words of a row exclude each other.
@@ -75,7 +77,7 @@ export const isQualifier = (word) => QUALIFIERS.has(word) || isNumber(word);
 
 /** The words that contradict `word`, other numbers aside. */
 export const rivalsOf = (word) => [
-  ...RIVALS.flatMap((row) => (row.has(word) ? [...row].filter((rival) => rival !== word) : [])),
+  ...[...(RIVALS.find((row) => row.has(word)) ?? [])].filter((rival) => rival !== word),
   // One way only: where no code is bilateral, both the left and the right one are reported.
   ...(word === 'left' || word === 'right' ? ['bilateral'] : []),
   word.startsWith('non') ? word.slice(3) : `non${word}`,
