@@ -102,8 +102,8 @@ test('a code that does not exist is reported beside the results of its words', a
 });
 
 test('a description is found among hundreds of relatives, and when it has shorthand in it', async () => {
-  const rows = (await readAllCodes(database())).filter(({code}) => code === 'M2489' || code === 'T8182');
-  expect([rows.length, await notInTenByDescription(database(), rows)]).toEqual([2, []]);
+  const rows = (await readAllCodes(database())).filter(({code}) => ['M2489', 'T8182', 'A74'].includes(code));
+  expect([rows.length, await notInTenByDescription(database(), rows)]).toEqual([3, []]);
 });
 
 test('a seeded sample of codes is found by code and by description', async () => {

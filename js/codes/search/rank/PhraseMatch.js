@@ -92,7 +92,8 @@ function matchToken(token, terms, needsSite) {
   return {
     // "Chronic" does not contradict "acute" when both were typed.
     hits: isTyped ? hits : hits + against,
-    unmatched: Number(share === 0 && token.role !== ROLE.optional),
+    // A typed "caused by" is read as "due to", so it can match nothing.
+    unmatched: Number(share === 0 && token.role !== ROLE.optional && token.word !== 'caused'),
     explained: share * worthOf(token) * (token.role === ROLE.optional ? COST.optional : 1),
     unexplained: isChoice ? 0 : cost,
     unchosen: isChoice ? cost : 0,
