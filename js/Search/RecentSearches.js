@@ -1,4 +1,4 @@
-import {MIN_QUERY_LENGTH} from '../codes/search/SearchCodes.js';
+import {isTooShort} from '../codes/search/SearchCodes.js';
 
 const KEPT = 5;
 // A pasted chart note is not a search to keep.
@@ -14,7 +14,7 @@ export const readRecentSearches = async (reader) => (await readRows(reader)).map
 
 export async function rememberSearch(db, typed, time) {
   const query = tidy(typed);
-  if (query.length < MIN_QUERY_LENGTH || query.length > LONGEST_KEPT) {
+  if (isTooShort(query) || query.length > LONGEST_KEPT) {
     return;
   }
   await db.transaction(async (tx) => {

@@ -1,5 +1,5 @@
 import {useCallback, useEffect, useState} from 'react';
-import {MIN_QUERY_LENGTH, searchCodes} from '../codes/search/SearchCodes.js';
+import {isTooShort, searchCodes} from '../codes/search/SearchCodes.js';
 import {useStored} from '../controls/UseStored.js';
 
 const TYPING_PAUSE_MS = 200;
@@ -23,7 +23,7 @@ export function useCodeSearch() {
   }, []);
 
   const search = useCallback(
-    async (db) => (query.length < MIN_QUERY_LENGTH ? null : {query, ...(await searchCodes(db, query))}),
+    async (db) => (isTooShort(query) ? null : {query, ...(await searchCodes(db, query))}),
     [query],
   );
 

@@ -48,6 +48,7 @@ test.each(['S7', 'fracture', 'pain'])('the list for %s is capped, and says so', 
 test('a short list is not capped, and one character is not searched', async () => {
   expect(await search('I10')).toMatchObject({capped: false, results: [{code: 'I10', billable: true, includes: null}]});
   expect((await search(' E ')).results).toEqual([]);
+  expect((await search('E.')).results).toEqual([]);
 });
 
 test.each(['t2dm', 'b12', 'g6pd', 'h1n1', 'l4-l5'])('%s looks like a code and is searched as words', async (text) => {

@@ -12,6 +12,13 @@ findsFirst('a site that is finer than the codes falls back to a broader one', {
   'melanoma upper back': 'C43.59',
 });
 
+findsFirst('a site that was not typed is not assumed', {diverticulitis: 'K57.92', diverticulosis: 'K57.90'});
+
+findsFirst("a code that has every word beats the lexicon's reading of some of them", {
+  'mild cognitive impairment': 'G31.84',
+  'cognitive impairment': 'R41.89',
+});
+
 findsFirst('a site that has its own code keeps it', {
   'sigmoid colon cancer': 'C18.7',
   'secondary malignant neoplasm of liver': 'C78.7',

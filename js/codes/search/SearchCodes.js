@@ -1,3 +1,4 @@
+import {undotted} from '../CodeText.js';
 import {
   asCode,
   codesStartingWith,
@@ -11,7 +12,7 @@ import {wordsOf} from './text/Phrases.js';
 import {JOINING_WORDS} from './text/WordKinds.js';
 import {searchWords} from './WordSearch.js';
 
-export const MIN_QUERY_LENGTH = 2;
+const MIN_QUERY_LENGTH = 2;
 export const RESULT_LIMIT = 100;
 
 // The longest description has 228 characters and 36 words. More words would bind more values than SQLite 3.9 takes.
@@ -20,6 +21,8 @@ const MAX_QUERY_WORDS = 44;
 
 // One more than is shown tells whether the list was cut.
 const limit = RESULT_LIMIT + 1;
+
+export const isTooShort = (text) => undotted(text).length < MIN_QUERY_LENGTH;
 
 const nothing = () => ({results: [], corrections: [], omitted: [], unknownCode: null, tooLong: false, terms: []});
 
@@ -115,8 +118,7 @@ export async function searchCodes(db, typed) {
     .replace(/´/g, "'")
     .normalize('NFKC');
   const tooLong = typed.trim().length > MAX_QUERY_LENGTH || wordsOf(text).length > MAX_QUERY_WORDS;
-  const found =
-    tooLong || text.length < MIN_QUERY_LENGTH ? {tooLong} : await db.read((reader) => searchAsked(reader, text));
+  const found = tooLong || isTooShort(text) ? {tooLong} : await db.read((reader) => searchAsked(reader, text));
   const {results, ...answer} = {...nothing(), ...found};
   return {
     ...answer,

@@ -91,6 +91,8 @@ export const SCORE = {
   // For naming another site than the typed one, and a broader one.
   otherSite: 0.25,
   broaderSite: 0.16,
+  // For answering the lexicon's reading of a phrase, which fits its code exactly, but not the word typed beside it.
+  rephrasedInPart: 0.1,
   // For a code of pregnancy, a newborn, an injury or a procedure, when no typed word points there.
   setting: 0.12,
   // For the heading, or the other side, of a code that is listed above.

@@ -59,20 +59,29 @@ function cover({slots, details, options, terms, weight}, hits, contextHits) {
     }
   }
   let found = 0;
-
   let lostStake = 0;
   for (const slot of slots) {
     const level = slotLevels[slot.index];
-
     lostStake += level > LEVEL.context ? 0 : slot.stake * (1 - level);
     found += slot.weight * (level || (slot.sense === SENSE.absent ? LEVEL.unsaid : 0));
   }
   const leftOut = details.filter(({index}) => !readBy[index]);
   const isBroader = readBy.some((option) => option?.isBroader);
   const isCovered = ({index, isContext}) => readBy[index] && !isContext;
+  const isRephrasedInPart =
+    !isBroader &&
+    readBy.some((option) => option?.slots.length > 1) &&
+    slots.some(
+      ({index, isLight, isContext, sense}) => !readBy[index] && !isLight && !isContext && sense === SENSE.present,
+    );
   return {
     share: found / weight,
-    loss: 1 - found / weight + lostStake + (isBroader ? SCORE.broaderSite : 0),
+    loss:
+      1 -
+      found / weight +
+      lostStake +
+      (isBroader ? SCORE.broaderSite : 0) +
+      (isRephrasedInPart ? SCORE.rephrasedInPart : 0),
     isBroader,
     slotLevels,
     readBy,

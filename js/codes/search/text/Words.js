@@ -30,7 +30,7 @@ const SPECIAL_FORMS = new Map([
 const rewritten = (text, [pattern, replacement]) => text.replace(pattern, replacement);
 
 /** A word without its case, accents and possessive. */
-export const plainSpelling = (text) =>
+const plainSpelling = (text) =>
   /^[a-z0-9]+$/i.test(text)
     ? text.toLowerCase()
     : text
