@@ -19,6 +19,12 @@ findsFirst("a code that has every word beats the lexicon's reading of some of th
   'cognitive impairment': 'R41.89',
 });
 
+findsFirst("a metastasis is not moved to the primary's site", {
+  'lung ca with mets to brain': 'C79.31',
+  'breast cancer with bone mets': 'C79.51',
+  'colon ca with liver mets': 'C78.7',
+});
+
 findsFirst('a site that has its own code keeps it', {
   'sigmoid colon cancer': 'C18.7',
   'secondary malignant neoplasm of liver': 'C78.7',

@@ -32,6 +32,11 @@ function characterize(slot, options) {
   }
 }
 
+/** "Colon" and "liver" are both digestive organs, and a code that says only that would seem to cover the two. */
+const mergesTwoSites = ({isBroader, terms, from, to}, options) =>
+  isBroader &&
+  options.some((other) => other.isBroader && (other.to <= from || to <= other.from) && other.terms[0] === terms[0]);
+
 /**
  * Reads typed words into {slots, details, options, terms, weight}. A slot is a typed word that is searched for, and
  * the details are those that are neither light nor qualifiers. An option is one way to read some neighbouring slots,
@@ -52,7 +57,8 @@ export async function readQuery(reader, typed) {
       slots: slots.filter(({place}) => option.from <= place && place < option.to),
       weight: totalWeight(option.terms),
     }))
-    .filter((option) => option.slots.length > 0);
+    .filter((option) => option.slots.length > 0)
+    .filter((option, _, all) => !mergesTwoSites(option, all));
   slots.forEach((slot) => characterize(slot, options));
   const details = slots.filter((slot) => !slot.isLight && !slot.isQualifier);
   markSubject(details, spelledOut);

@@ -45,6 +45,16 @@ const lacksOwnWord = (slot, option, levels) =>
   !slot.isLight &&
   slot.terms.every((term) => levels[term.index] === 0 && option.terms.includes(term));
 
+/** "Breast cancer with bone mets" is no metastasis in the breast: a phrase's word stays with the phrase's site. */
+function movesToOtherSite({slots, options}, readBy) {
+  const isNamed = ({index}) => Boolean(readBy[index]) && !readBy[index].isBroader;
+  const isMoved = (phrase) =>
+    phrase.some((slot) => slot.isSite && !isNamed(slot)) &&
+    phrase.some((slot) => !slot.isSite && !slot.isLight && isNamed(slot)) &&
+    slots.some((slot) => slot.isSite && readBy[slot.index] && !phrase.includes(slot));
+  return options.some((option) => option.slots.length > 1 && isMoved(option.slots));
+}
+
 function cover({slots, details, options, terms, weight}, hits, contextHits) {
   const {levels, opposed} = termLevels(terms, hits, contextHits);
   const slotLevels = slots.map(() => 0);
@@ -74,14 +84,13 @@ function cover({slots, details, options, terms, weight}, hits, contextHits) {
     slots.some(
       ({index, isLight, isContext, sense}) => !readBy[index] && !isLight && !isContext && sense === SENSE.present,
     );
+  const penalty =
+    (isBroader ? SCORE.broaderSite : 0) +
+    (isRephrasedInPart ? SCORE.rephrasedInPart : 0) +
+    (movesToOtherSite({slots, options}, readBy) ? SCORE.otherSite : 0);
   return {
     share: found / weight,
-    loss:
-      1 -
-      found / weight +
-      lostStake +
-      (isBroader ? SCORE.broaderSite : 0) +
-      (isRephrasedInPart ? SCORE.rephrasedInPart : 0),
+    loss: 1 - found / weight + lostStake + penalty,
     isBroader,
     slotLevels,
     readBy,
