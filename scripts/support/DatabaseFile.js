@@ -30,7 +30,7 @@ export async function writeWhole(file, write) {
 async function withJsonFile(file, work) {
   try {
     const bytes = await fs.readFile(file);
-    await work(JSON.parse(new TextDecoder().decode(bytes)), sha256(bytes));
+    await work(JSON.parse(new TextDecoder('utf-8', {fatal: true}).decode(bytes)), sha256(bytes));
   } catch (error) {
     throw new Error(`${path.relative('.', file)}: ${error.message}`, {cause: error});
   }
