@@ -1,6 +1,6 @@
 import {useRef} from 'react';
 import {useServices} from '../controls/Services.js';
-import {withCause} from '../controls/wording/PracticeWording.js';
+import {withCause} from '../controls/wording/CommonWording.js';
 
 /** Returns `save(work)`, which ignores a second tap while `work(services)` runs, and shows `failure` if it throws. */
 export function useSave(failure) {

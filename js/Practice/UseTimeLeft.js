@@ -1,7 +1,8 @@
 import {useEffect, useState} from 'react';
 import {AppState} from 'react-native';
 import {useServices} from '../controls/Services.js';
-import {practiceWording, withCause} from '../controls/wording/PracticeWording.js';
+import {withCause} from '../controls/wording/CommonWording.js';
+import {practiceWording} from '../controls/wording/PracticeWording.js';
 import {advancedTo, timeLeftMs} from './rules/Timing.js';
 import {keepTime} from './store/Attempts.js';
 

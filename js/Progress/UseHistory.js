@@ -1,6 +1,6 @@
 import {useState} from 'react';
 import {useServices} from '../controls/Services.js';
-import {withCause} from '../controls/wording/PracticeWording.js';
+import {withCause} from '../controls/wording/CommonWording.js';
 import {progressWording} from '../controls/wording/ProgressWording.js';
 import {readHistoryPage} from './History.js';
 

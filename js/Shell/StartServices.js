@@ -1,7 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import uuid from 'react-native-uuid';
 import bundledContents from '../../build/bundled.json';
-import {commonWording} from '../controls/wording/CommonWording.js';
+import {commonWording, withCause} from '../controls/wording/CommonWording.js';
 import {adoptBundledData} from '../datasets/Bundled.js';
 import {readInstalled} from '../datasets/Install.js';
 import {openAppDriver} from '../platform';
@@ -22,7 +22,7 @@ async function prepareData({db, mirror, now, newId, notify}, withBundledFile) {
     if (!(await readInstalled(db)).codes) {
       throw error;
     }
-    notify(`${commonWording.bundledDataNotInstalled} ${commonWording.cause(error)}`);
+    notify(withCause(commonWording.bundledDataNotInstalled, error));
   }
   const profile = await ensureDeviceProfile(db, {now, newId});
   mirror.installId(profile.installId);

@@ -1,6 +1,6 @@
 import {spreadCodes} from '../../js/__test__/favorites/support/Seed.js';
 import {openBundled} from '../../js/__test__/support/TestDatabase.js';
-import {expectListed, listedCodes, openFavorites, swipe} from './support/Favorites.js';
+import {expectListed, listedFavorites, openFavorites, swipe} from './support/Favorites.js';
 import {touchDown} from './support/Finger.js';
 import {eventually} from './support/OpenApp.js';
 
@@ -12,7 +12,7 @@ const leftEdge = async (app, code) => Math.round((await app.id(`code-${code}`).b
 async function expectNothingHappened(app) {
   await eventually(async () => expect(await leftEdge(app, 'I10')).toBe(0));
   await app.page.waitForTimeout(300);
-  expect([await listedCodes(app), await app.id('code-detail-screen').count()]).toEqual([ALL, 0]);
+  expect([await listedFavorites(app), await app.id('code-detail-screen').count()]).toEqual([ALL, 0]);
 }
 
 test('a row follows the finger; a short, reversed or rightward swipe neither removes nor opens it', async () => {
@@ -117,13 +117,13 @@ test('scrolling, even at a slant, removes nothing, and reaches the end of a long
 
   await eventually(async () => {
     await list.evaluate((node) => (node.scrollTop += 1500));
-    expect((await listedCodes(app)).at(-1)).toBe(codes[0]);
+    expect((await listedFavorites(app)).at(-1)).toBe(codes[0]);
   });
   await app.shows('favorites-summary', '150 saved codes');
 
   await app.tap('sort');
   await app.tap('sort-code');
-  await eventually(async () => expect((await listedCodes(app)).slice(0, 5)).toEqual(codes.slice(0, 5)));
+  await eventually(async () => expect((await listedFavorites(app)).slice(0, 5)).toEqual(codes.slice(0, 5)));
   expect(await list.evaluate((node) => node.scrollTop)).toBe(0);
   expect(app.complaints).toEqual([]);
 });

@@ -28,3 +28,5 @@ export const commonWording = {
   dataIsKept: 'Your saved codes, notes and progress have not been changed.',
   bundledDataNotInstalled: 'The newer data in this version of the app could not be installed.',
 };
+
+export const withCause = (failure, error) => `${failure} ${commonWording.cause(error)}`;

@@ -1,4 +1,4 @@
-import {commonWording, counted, withThousands} from './CommonWording.js';
+import {counted, withCause, withThousands} from './CommonWording.js';
 
 const FAILURES = {
   load: () => 'Your saved codes could not be loaded.',
@@ -55,5 +55,5 @@ export const favoritesWording = {
       .filter(Boolean)
       .join(', '),
 
-  failure: ({action, row, error}) => `${FAILURES[action](row?.displayCode)} ${commonWording.cause(error)}`,
+  failure: ({action, row, error}) => withCause(FAILURES[action](row?.displayCode), error),
 };

@@ -1,8 +1,6 @@
-import {commonWording, counted} from './CommonWording.js';
+import {counted} from './CommonWording.js';
 import {quizWording} from './QuizWording.js';
 import {scoreWording} from './ScoreWording.js';
-
-export const withCause = (failure, error) => `${failure} ${commonWording.cause(error)}`;
 
 const modes = {
   quick: 'Quick Drill',

@@ -1,3 +1,4 @@
+import {readRelease} from '../../codes/CodeDetail.js';
 import {readInstalled} from '../Install.js';
 import {KIND_NAMES} from '../Kinds.js';
 
@@ -5,8 +6,8 @@ import {KIND_NAMES} from '../Kinds.js';
 export const listInstalledData = (db) =>
   db.read(async (reader) => {
     const installed = await readInstalled(reader);
-    const [dates] = await reader.query('SELECT valid_from AS validFrom, valid_to AS validTo FROM code_release');
-    return KIND_NAMES.map((kind) => (kind === 'codes' ? {...installed.codes, ...dates} : installed[kind])).filter(
+    const release = await readRelease(reader);
+    return KIND_NAMES.map((kind) => (kind === 'codes' ? {...installed.codes, ...release} : installed[kind])).filter(
       Boolean,
     );
   });

@@ -1,6 +1,7 @@
 import {seedFavorites} from '../../../js/__test__/favorites/support/Seed.js';
 import {touchDown} from './Finger.js';
 import {eventually, openApp, seededDatabase} from './OpenApp.js';
+import {listedCodes} from './Results.js';
 
 /** As FY2026 would have saved them: FY2027 has removed the first and split the second. */
 export const OUTDATED = [
@@ -23,13 +24,9 @@ export async function openFavorites(favorites, options) {
   return app;
 }
 
-export const listedCodes = (app) =>
-  app
-    .id('favorites-list')
-    .getByTestId(/^code-/)
-    .evaluateAll((rows) => rows.map((row) => row.dataset.testid.slice('code-'.length)));
+export const listedFavorites = (app) => listedCodes(app, 'favorites-list');
 
-export const expectListed = (app, codes) => eventually(async () => expect(await listedCodes(app)).toEqual(codes));
+export const expectListed = (app, codes) => eventually(async () => expect(await listedFavorites(app)).toEqual(codes));
 
 export const expectStar = (app, code, isStarred) =>
   eventually(async () => expect(await app.id(`star-${code}`).getAttribute('aria-checked')).toBe(String(isStarred)));

@@ -1,9 +1,9 @@
 import {eventually} from './OpenApp.js';
 
-/** The undotted codes that the Search tab has drawn, in order. */
-export const listedCodes = (app) =>
+/** The undotted codes that a list has drawn, in order. */
+export const listedCodes = (app, list = 'search-results') =>
   app
-    .id('search-results')
+    .id(list)
     .getByTestId(/^code-/)
     .evaluateAll((rows) => rows.map((row) => row.dataset.testid.replace('code-', '')));
 
