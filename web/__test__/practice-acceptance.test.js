@@ -2,7 +2,7 @@ import {MINUTE, START} from '../../js/__test__/practice/support/Quizzes.js';
 import {MODES} from '../../js/Practice/rules/Modes.js';
 import {touchDown} from './support/Finger.js';
 import {asLearner, bank, topics} from './support/Learner.js';
-import {eventually, openApp} from './support/OpenApp.js';
+import {eventually, openApp, openOffline} from './support/OpenApp.js';
 
 async function dragBelowNext(app, place) {
   await app.gone('tap-shield');
@@ -31,9 +31,8 @@ function quizThatAddsUpToSix() {
 }
 
 test('Acceptance 5: 7 of 10 in a Quick Drill shows 70%, and History has 1 completed attempt', async () => {
-  const app = await openApp();
+  const app = await openOffline();
   const learner = asLearner(app);
-  await app.context.setOffline(true);
   await learner.start('quick');
   await learner.finish((_, number) => number <= 7);
   expect(await app.text('result-score')).toBe('70%');

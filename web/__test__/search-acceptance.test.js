@@ -1,11 +1,5 @@
-import {openApp} from './support/OpenApp.js';
+import {openOffline} from './support/OpenApp.js';
 import {expectFirst, listedCodes} from './support/Results.js';
-
-async function openOffline() {
-  const app = await openApp();
-  await app.context.setOffline(true);
-  return app;
-}
 
 // How soon they are listed is measured by `npm run bench -- launch`.
 test('Acceptance 1: on a fresh install, offline, "E11" lists the codes that start with it', async () => {
@@ -16,6 +10,7 @@ test('Acceptance 1: on a fresh install, offline, "E11" lists the codes that star
   expect(codes.slice(0, 4)).toEqual(['E11', 'E110', 'E1100', 'E1101']);
   expect(codes.filter((code) => !code.startsWith('E11'))).toEqual([]);
   expect(app.requests.filter((url) => !url.startsWith(app.url))).toEqual([]);
+  expect(app.complaints).toEqual([]);
 });
 
 test('Acceptance 2: "e11.9" and "E119" put the same code first', async () => {

@@ -1,6 +1,8 @@
 import {copyOfBundledFile, openTestDatabase, scratchFile} from '../../../js/__test__/support/TestDatabase.js';
+import {MANIFEST_PATH} from '../../../js/datasets/refresh/Protocol.js';
 import {launchPhoneBrowser, visibleById} from '../../../scripts/support/Chromium.js';
 import {serveWeb} from '../../../scripts/support/WebHost.js';
+import {seedChance} from './Chance.js';
 
 const PATIENCE_MS = 30000;
 const cleanUps = [];
@@ -59,8 +61,8 @@ export function drive(page) {
 
 /**
  * Opens a fresh install of the production build, closed after the test. Takes the options of serveWeb and
- * launchPhoneBrowser; `beforeLoad(page)` can fix the clock or the random seed. `complaints` gathers what the
- * console warns of, and `requests` every address asked for.
+ * launchPhoneBrowser; `beforeLoad(page)` can fix the clock. `complaints` gathers what the console warns of, and
+ * `requests` every address asked for.
  */
 export async function openApp({beforeLoad, waitUntilReady = true, ...options} = {}) {
   const host = await serveWeb(options);
@@ -72,15 +74,36 @@ export async function openApp({beforeLoad, waitUntilReady = true, ...options} = 
   const [page] = context.pages();
   const complaints = [];
   const requests = [];
-  page.on('console', (message) => ['warning', 'error'].includes(message.type()) && complaints.push(message.text()));
+  page.on('console', (message) => {
+    if (['warning', 'error'].includes(message.type())) {
+      complaints.push(`${message.text()} (${message.location().url})`);
+    }
+  });
   page.on('pageerror', (error) => complaints.push(error.message));
   context.on('request', (request) => requests.push(request.url()));
 
   const app = {...drive(page), context, url: host.url, complaints, requests};
+  await seedChance(page);
   await beforeLoad?.(page);
   await page.goto(host.url);
   if (waitUntilReady) {
     await app.ready();
   }
+  return app;
+}
+
+/**
+ * A fresh install whose network is cut once it has loaded. The launch's check for updates starts after the tabs show,
+ * and Chromium would log an error for any request that the cut caught.
+ */
+export async function openOffline() {
+  let checked;
+  const app = await openApp({
+    beforeLoad(page) {
+      checked = page.waitForEvent('requestfinished', (request) => request.url().endsWith(MANIFEST_PATH));
+    },
+  });
+  await Promise.all([checked, app.page.waitForLoadState('networkidle')]);
+  await app.context.setOffline(true);
   return app;
 }

@@ -3,10 +3,12 @@ import {entryFor} from './Fixtures.js';
 
 export const SIGN_IN_PAGE = '\n<!doctype html><title>Guest Wi-Fi</title><form>Sign in</form>';
 
+export const middleOf = (body) => Math.ceil(body.length / 2);
+
 export const sendHalf = (response, body, then) =>
   response
     .writeHead(200, {'content-type': 'application/json', [LENGTH_HEADER]: body.length})
-    .write(body.slice(0, body.length / 2), then);
+    .write(body.slice(0, middleOf(body)), then);
 
 /**
  * Answers requests for /datasets as a server that offers `dataset` would, and returns whether it did.
