@@ -19,3 +19,6 @@ export async function selectCodeRows(reader, clause, params) {
     billable: Boolean(row.billable),
   }));
 }
+
+/** Each code once, in the place where it first comes. */
+export const distinctRows = (rows) => [...new Map(rows.map((row) => [row.code, row])).values()];

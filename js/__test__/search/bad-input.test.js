@@ -13,6 +13,7 @@ const PIECES = [
   ...'E11 e11.9 S72.001A T81.4XXA 110 0 2 x non not w/o 2/2 with without of left other fracture pnuemonia htn un'.split(
     ' ',
   ),
+  ...'BMI|42|3.5|1,200|kg|hours|90th|history of|mother had|screening|exposure|vaccine|allergy|on'.split('|'),
 ];
 
 const queries = fc.oneof(

@@ -38,6 +38,8 @@ findsFirst('the condition is the last to be left out', {
   'postmastectomy lymphedema L arm': 'I97.2',
   'keloid earlobe': 'L91.0',
   'T2DM without complications, on metformin': 'E11.9',
+  'diabetes on insulin': 'E11.9',
+  'asthma on steroids': 'J45.909',
   'brain mets s/p radiation': 'C79.31',
 });
 
@@ -78,6 +80,8 @@ describe('what is ruled out or denied', () => {
     ['R/O MI, chest pain', 'chest pain', 'MI'],
     ['chest pain; MI ruled out', 'chest pain', 'MI'],
     ['cough, denies fever, chills', 'cough', 'chills'],
+    ['htn, no history of stroke', 'htn', 'stroke'],
+    ['cough, never smoker', 'cough', 'smoker'],
     ['headache, no evidence of meningitis', 'headache', 'meningitis'],
   ])('%s is searched as %s', async (text, asked, denied) => {
     expect(await codesFor(text)).toEqual(await codesFor(asked));
@@ -88,6 +92,7 @@ describe('what is ruled out or denied', () => {
     expect((await codesFor('r/o pneumonia')).filter((code) => !code.startsWith('Z0'))).toEqual([]);
     expect((await codesFor('r/o pneumonia'))[0]).toBe('Z03.89');
     expect(await codesFor('denies chest pain')).toEqual([]);
+    expect(await codesFor('no chest pain')).toEqual([]);
   });
 });
 
@@ -99,6 +104,8 @@ findsFirst('the whole phrase beats its words one by one', {
   'LBP with left sciatica': 'M54.42',
   'C6 radiculopathy': 'M54.12',
   'C5-C6 disc with radiculopathy': 'M50.122',
+  'post op anemia': 'D64.9',
+  'post op infection': 'T81.40XA',
   'h/o MI': 'I25.2',
   'h/o DVT': 'Z86.718',
 });

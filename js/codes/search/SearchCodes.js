@@ -8,6 +8,8 @@ import {
   withLookalikesMended,
 } from './CodeSearch.js';
 import {splitAsides} from './query/Asides.js';
+import {searchWithCircumstance} from './reword/Circumstances.js';
+import {searchWithMeasures} from './reword/Measures.js';
 import {wordsOf} from './text/Phrases.js';
 import {JOINING_WORDS} from './text/WordKinds.js';
 import {searchWords} from './WordSearch.js';
@@ -36,7 +38,12 @@ const wordTexts = (text) =>
     .filter(({word}) => !JOINING_WORDS.has(word))
     .map((word) => word.text);
 
-const searchText = (reader, text, within) => searchWords(reader, typedWords(text), {within, limit});
+const searchAsTyped = (reader, text, bounds) => searchWords(reader, typedWords(text), {limit, ...bounds});
+
+function searchText(reader, text) {
+  const searchPlainly = (words, bounds) => searchAsTyped(reader, words, bounds);
+  return searchWithMeasures(text, (words) => searchWithCircumstance(words, searchPlainly));
+}
 
 const textOf = (parts) => parts.map(({text}) => text).join(' ');
 
@@ -48,7 +55,7 @@ async function searchAroundCode(reader, text, parts) {
     return {...listing(rows), omitted};
   }
   return (
-    (await searchText(reader, rest, rows[0].code)) ??
+    (await searchAsTyped(reader, rest, {within: rows[0].code})) ??
     (omitted.some(({length}) => length > 1) ? await searchText(reader, text) : null) ?? {
       ...listing(await codesStartingWith(reader, rows[0].code, limit)),
       omitted,

@@ -1,6 +1,7 @@
 import {createCandidates, mayBeCut} from './query/Candidates.js';
 import {plansFor} from './query/Plans.js';
 import {readQuery} from './query/Query.js';
+import {completenessOf, ignoresDenial} from './rank/Completeness.js';
 import {listAnswers} from './rank/Listing.js';
 import {createRanker} from './rank/Rank.js';
 import {listCodes, readResultRows} from './rank/ResultRows.js';
@@ -45,7 +46,11 @@ async function withLeftOutAnswered({query, candidates, rank}, answers) {
 /** The codes to list. Where a limit on the candidates may have left the list short, the rest are fetched too. */
 async function fillList(search, answers, bounds) {
   const {query, plans, candidates, rank} = search;
-  const listOf = (ranked) => ({best: ranked[0].coverage, listed: listCodes(listAnswers(ranked), bounds)});
+  const listOf = (ranked) => ({
+    best: ranked[0].coverage,
+    fit: ranked[0].fit,
+    listed: listCodes(listAnswers(ranked), bounds),
+  });
   const list = listOf(answers);
   const close = plansNear(plans, list.best.loss, query);
   return list.listed.length < bounds.limit && close.length > 0 && mayBeCut(answers, candidates.count())
@@ -54,8 +59,8 @@ async function fillList(search, answers, bounds) {
 }
 
 /**
- * Resolves to {results, corrections, omitted, terms} for typed words, among the codes that start with `within`,
- * or to null when nothing matches.
+ * Resolves to {results, corrections, omitted, terms} and the first result's completeness for typed words, among the
+ * codes that start with `within`, or to null when nothing matches.
  */
 export async function searchWords(reader, words, {within = '', limit}) {
   const query = words.length > 0 ? await readQuery(reader, words) : null;
@@ -68,15 +73,17 @@ export async function searchWords(reader, words, {within = '', limit}) {
   if (answers.length === 0) {
     return null;
   }
-  const {best, listed} = await fillList(search, await withLeftOutAnswered(search, answers), {within, limit});
-  return listed.length === 0
+  const {best, fit, listed} = await fillList(search, await withLeftOutAnswered(search, answers), {within, limit});
+  const results = await readResultRows(reader, listed, best);
+  return results.length === 0 || ignoresDenial(query, best, results[0].longDesc)
     ? null
     : {
-        results: await readResultRows(reader, listed, best),
+        results,
         corrections: query.slots
           .filter(({guess, index}) => guess && best.readBy[index])
           .map(({text, guess, index}) => ({typed: text, searched: best.readBy[index].guess ?? guess})),
         omitted: query.slots.filter(({isLight, index}) => !isLight && !best.readBy[index]).map(({text}) => text),
+        ...completenessOf(best, fit),
         terms: query.terms.map(({word, root, prefix, likely}) => ({word, root, prefix, likely})),
       };
 }

@@ -1,4 +1,4 @@
-const CUE = String.raw`(?:r/o|(?:to )?rule[- ]out|denies|denying|neg(?:ative)? for|no (?:evidence|signs?) of)`;
+const CUE = String.raw`(?:r/o|(?:to )?rule[- ]out|denies|denying|neg(?:ative)? for|no (?:evidence|signs?|history|hx) of|never smok\w*)`;
 
 const ASIDES = [
   // "r/o MI, chest pain" ends at its comma, while "cough, denies fever, chills" runs to the end of its sentence.

@@ -5,6 +5,7 @@ import {TRUST} from '../Weights.js';
 import {SENSE} from './Terms.js';
 
 const CLIPPED_LENGTH = 4;
+const SCRAP_LENGTH = 2;
 
 function readingsOfWord(typed, usage, {vocabulary, terms, isLast}) {
   const {word, relative, completions, isValid, guesses} = typed;
@@ -28,6 +29,12 @@ function readingsOfWord(typed, usage, {vocabulary, terms, isLast}) {
   return readings;
 }
 
+/** The "op" of "post op" is no abbreviation of its own. */
+const isScrapOfPhrase = ({from, to}, phrases, words) =>
+  to - from === 1 &&
+  words[from].spelling.length <= SCRAP_LENGTH &&
+  phrases.some((other) => !other.isReordered && !other.isUnfinished && other.from === from - 1 && other.to === to);
+
 /** Each way to read the words `from` up to `to`, as {from, to, terms, trust}: as typed, joined, or by the lexicon. */
 export function optionsOf({words, vocabulary, phrases, usages, terms}) {
   const asTyped = words.flatMap((word, from) =>
@@ -46,7 +53,8 @@ export function optionsOf({words, vocabulary, phrases, usages, terms}) {
       ? [{terms: [terms.forWord(joined, usages[index - 1])], trust: 1, from: index - 1, to: index + 1}]
       : [],
   );
-  const byLexicon = phrases.flatMap(({from, to, readings, isUnfinished, isReordered, isAbbreviation}) => {
+  const meant = phrases.filter((phrase) => !isScrapOfPhrase(phrase, phrases, words));
+  const byLexicon = meant.flatMap(({from, to, readings, isUnfinished, isReordered, isAbbreviation}) => {
     const isInRelease = words.slice(from, to).every(({word}) => vocabulary.has(word) || JOINING_WORDS.has(word));
     const besideTyped = to - from > 1 && !isUnfinished && !isReordered ? TRUST.phrase : TRUST.reading;
     const trust =

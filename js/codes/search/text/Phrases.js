@@ -124,6 +124,10 @@ export function scaleOf(words, index) {
   if (words[index].word === 'subsequent' && words[index - 1]?.word === 'with') {
     return 'event';
   }
+  // The lexicon's bare "status", for "history of", is not that of "with status migrainosus".
+  if (words[index].word === 'status' && (words.length === 1 || words[index - 1]?.word.startsWith('with'))) {
+    return words.length === 1 ? 'past' : 'attack';
+  }
   let place = index;
   while (place >= 0 && (isNumber(words[place].word) || (place < index && CHOICE_WORDS.has(words[place].word)))) {
     place--;

@@ -3,7 +3,8 @@ const ENDINGS = [
   'ence|ency|ent|ance|ancy|ant|ism|ity|ness',
   'ical|ial|eal|al|ic|ious|eous|ous|ary|ar|ian|ium|um|us|ia|is|a|e|i|y',
 ];
-const ENDING = new RegExp(`^([a-z]{4,}?)(?:${ENDINGS.join('|')})$`);
+// "Status" is no form of "state".
+const ENDING = new RegExp(`^(?!status$)([a-z]{4,}?)(?:${ENDINGS.join('|')})$`);
 
 const SUBTYPE = /^(\d)[a-z]$/;
 

@@ -1,0 +1,242 @@
+// Model-written. The words for each class of conditions that a circumstance's codes name, and the Tabular ranges of
+// those conditions. The first class that has a code is its own.
+
+const BLOOD = {'diseases of the blood and blood-forming organs': 'D50-D89'};
+const ENDOCRINE = {'other endocrine, nutritional and metabolic diseases': 'E'};
+const INFECTIOUS = {'other infectious and parasitic diseases': 'A-B'};
+const LYMPHOID = {'other malignant neoplasms of lymphoid, hematopoietic and related tissues': 'C81-C96'};
+const MENTAL = {'other mental and behavioral disorders': 'F'};
+const MUSCULOSKELETAL = {'other diseases of the musculoskeletal system': 'M'};
+const RESPIRATORY = {'other diseases of the respiratory system': 'J'};
+const SEXUAL = {'infections with a predominantly sexual mode of transmission': 'A50-A64 A749'};
+const SKIN = {'diseases of the skin and subcutaneous tissue': 'L'};
+
+const BACTERIAL = 'A20-A49 A65-A69 B95-B96 G00 J020 J030 J13-J15 L01';
+const VIRAL = 'A80-B34 B97 J09-J12 J205 J210';
+
+export const PERSONAL_HISTORY = {
+  tuberculosis: 'A15-A19',
+  poliomyelitis: 'A80',
+  malaria: 'B50-B54',
+  'Clostridioides difficile infection': 'A047',
+  'other infectious and parasitic diseases': 'A00-B19 B25-B99',
+  'malignant neoplasm of tongue': 'C01-C02',
+  'malignant neoplasm of unspecified site of lip, oral cavity, and pharynx': 'C069 C140',
+  'malignant neoplasm of other sites of lip, oral cavity, and pharynx': 'C00-C14',
+  'malignant neoplasm of esophagus': 'C15',
+  'other malignant neoplasm of stomach': 'C16',
+  'other malignant neoplasm of small intestine': 'C17',
+  'other malignant neoplasm of large intestine': 'C18',
+  'other malignant neoplasm of rectum, rectosigmoid junction, and anus': 'C19-C21',
+  'malignant neoplasm of liver': 'C22',
+  'malignant neoplasm of pancreas': 'C25',
+  'malignant neoplasm of other digestive organs': 'C23-C24 C26',
+  'malignant neoplasm of nasal cavities, middle ear, and accessory sinuses': 'C30-C31',
+  'malignant neoplasm of larynx': 'C32',
+  'other malignant neoplasm of bronchus and lung': 'C34',
+  'malignant neoplasm of bone': 'C40-C41',
+  'malignant melanoma of skin': 'C43',
+  'other malignant neoplasm of skin': 'C44',
+  'malignant neoplasm of soft tissue': 'C49',
+  'malignant neoplasm of breast': 'C50',
+  'malignant neoplasm of other female genital organs': 'C51-C52 C58',
+  'malignant neoplasm of cervix uteri': 'C53',
+  'malignant neoplasm of other parts of uterus': 'C54-C55',
+  'malignant neoplasm of ovary': 'C56',
+  'malignant neoplasm of prostate': 'C61',
+  'malignant neoplasm of testis': 'C62',
+  'malignant neoplasm of other male genital organs': 'C60',
+  'other malignant neoplasm of kidney': 'C64',
+  'malignant neoplasm of bladder': 'C67',
+  'malignant neoplasm of other urinary tract organ': 'C68',
+  'malignant neoplasm of eye': 'C69',
+  'malignant neoplasm of brain': 'C71',
+  'malignant neoplasm of other parts of nervous tissue': 'C47 C70 C72',
+  'malignant neoplasm of thyroid': 'C73',
+  'malignant neoplasm of other endocrine glands': 'C74-C75',
+  'Hodgkin lymphoma': 'C81',
+  'non-Hodgkin lymphomas': 'C82-C85',
+  leukemia: 'C91-C95',
+  ...LYMPHOID,
+  'in-situ neoplasm of breast': 'D05',
+  'in-situ neoplasm of cervix uteri': 'D06',
+  'adenomatous and serrated colon polyps': 'D12',
+  'colon polyps': 'K635',
+  'benign neoplasm of the brain': 'D330-D332',
+  'other benign neoplasm': 'D10-D36',
+  'neoplasm of uncertain behavior': 'D37-D48',
+  ...BLOOD,
+  ...ENDOCRINE,
+  // A past substance disorder has codes of its own, "in remission".
+  'other mental and behavioral disorders': 'F0 F2-F9',
+  'infections of the central nervous system': 'G00-G07',
+  'transient ischemic attack and cerebral infarction': 'G45 I63',
+  'other diseases of the nervous system and sense organs': 'G-H',
+  'pulmonary embolism': 'I26',
+  'sudden cardiac arrest': 'I46',
+  thrombophlebitis: 'I80',
+  'other venous thrombosis and embolism': 'I81-I82',
+  'other diseases of the circulatory system': 'I0-I1 I20 I26-I99',
+  pneumonia: 'J12-J18 J69',
+  ...RESPIRATORY,
+  'peptic ulcer disease': 'K25-K28',
+  'other diseases of the digestive system': 'K',
+  ...SKIN,
+  'healed osteoporosis fracture': 'M80',
+  'healed stress fracture': 'M843',
+  'healed other pathological fracture': 'M844-M846',
+  ...MUSCULOSKELETAL,
+  'nephrotic syndrome': 'N04',
+  'urinary tract infections': 'N10 N12 N30 N390',
+  'urinary calculi': 'N20-N22',
+  'other diseases of urinary system': 'N00-N39',
+  'other diseases of male genital organs': 'N40-N53',
+  'cervical dysplasia': 'N87',
+  'other diseases of the female genital tract': 'N70-N98',
+  'gestational diabetes': 'O244',
+  'pre-term labor': 'O60',
+  'other complications of pregnancy, childbirth and the puerperium': 'O',
+  'other conditions arising in the perinatal period': 'P',
+  'congenital malformations of heart and circulatory system': 'Q20-Q28',
+  'other specified conditions': 'R00-R44 R46-R99',
+  'traumatic brain injury': 'S06',
+  'healed traumatic fracture': 'S02 S12 S22 S32 S42 S52 S62 S72 S82 S92',
+  'other healed physical injury and trauma': 'S T20-T34',
+};
+
+export const FAMILY_HISTORY = {
+  'human immunodeficiency virus disease': 'B20',
+  ...INFECTIOUS,
+  'malignant neoplasm of digestive organs': 'C15-C26',
+  'malignant neoplasm of trachea, bronchus and lung': 'C33-C34',
+  'malignant neoplasm of other respiratory and intrathoracic organs': 'C30-C39',
+  'malignant neoplasm of breast': 'C50',
+  'malignant neoplasm of ovary': 'C56',
+  'malignant neoplasm of prostate': 'C61',
+  'malignant neoplasm of testis': 'C62',
+  'malignant neoplasm of other genital organs': 'C51-C63',
+  'malignant neoplasm of kidney': 'C64',
+  'malignant neoplasm of bladder': 'C67',
+  'malignant neoplasm of other urinary tract organ': 'C65-C68',
+  leukemia: 'C91-C95',
+  ...LYMPHOID,
+  'malignant neoplasm of other organs or systems': 'C0-C7',
+  ...BLOOD,
+  'diabetes mellitus': 'E08-E13',
+  'other disorder of lipoprotein metabolism': 'E78',
+  ...ENDOCRINE,
+  'alcohol abuse and dependence': 'F10',
+  'tobacco abuse and dependence': 'F17',
+  'other psychoactive substance abuse and dependence': 'F11-F19',
+  'intellectual disabilities': 'F70-F79',
+  ...MENTAL,
+  'other diseases of the nervous system': 'G R56',
+  glaucoma: 'H40',
+  'blindness and visual loss': 'H54',
+  'other specified eye disorder': 'H00-H59',
+  'deafness and hearing loss': 'H90-H91',
+  'ear disorders': 'H60-H95',
+  stroke: 'I60-I63',
+  'ischemic heart disease and other diseases of the circulatory system': 'I',
+  'other chronic lower respiratory diseases': 'J4',
+  ...RESPIRATORY,
+  'colon polyps': 'K635',
+  'other diseases of the digestive system': 'K',
+  ...SKIN,
+  arthritis: 'M05-M19',
+  osteoporosis: 'M80-M81',
+  ...MUSCULOSKELETAL,
+  'other disorders of kidney and ureter': 'N00-N29',
+  'other diseases of the genitourinary system': 'N',
+  'polycystic kidney': 'Q611-Q613',
+  'other congenital malformations, deformations and chromosomal abnormalities': 'Q',
+  'other specified conditions': 'A-R',
+};
+
+export const SCREENING = {
+  'intestinal infectious diseases': 'A00-A09',
+  'respiratory tuberculosis': 'A15',
+  'human immunodeficiency virus': 'B20',
+  ...SEXUAL,
+  'other bacterial diseases': BACTERIAL,
+  'other viral diseases': VIRAL,
+  'other protozoal diseases and helminthiases': 'B50-B83',
+  ...INFECTIOUS,
+  'malignant neoplasm of oral cavity': 'C00-C06',
+  'malignant neoplasm of stomach': 'C16',
+  'malignant neoplasm of colon': 'C18',
+  'malignant neoplasm of rectum': 'C20',
+  'malignant neoplasm of respiratory organs': 'C30-C34',
+  'malignant neoplasm of skin': 'C43-C44 C4A',
+  'malignant neoplasm of breast': 'C50',
+  'malignant neoplasm of cervix': 'C53',
+  'malignant neoplasm of ovary': 'C56',
+  'malignant neoplasm of prostate': 'C61',
+  'malignant neoplasm of testis': 'C62',
+  'malignant neoplasm of bladder': 'C67',
+  'malignant neoplasm of other genitourinary organs': 'C51-C68',
+  'malignant neoplasm of nervous system': 'C70-C72',
+  'malignant neoplasm of other sites': 'C0-C7 C81-C96',
+  ...BLOOD,
+  'diabetes mellitus': 'E08-E13 R73',
+  'nutritional disorder': 'E40-E64',
+  'lipoid disorders': 'E78',
+  'other metabolic disorders': 'E70-E88',
+  'other suspected endocrine disorder': 'E00-E35',
+  depression: 'F32-F33',
+  ...MENTAL,
+  'other nervous system disorders': 'G00-G46 G5-G9',
+  'eye and ear disorders': 'H',
+  'cardiovascular disorders': 'I',
+  'respiratory disorder NEC': 'J',
+  'dental disorders': 'K00-K08',
+  'upper gastrointestinal disorder': 'K20-K31',
+  'lower gastrointestinal disorder': 'K50-K64',
+  'other digestive system disorders': 'K',
+  osteoporosis: 'M81',
+  'other musculoskeletal disorder': 'M',
+  'other disorder': 'D-N Q-R',
+};
+
+export const EXPOSURE = {
+  'other intestinal infectious diseases': 'A00-A09',
+  tuberculosis: 'A15-A19',
+  meningococcus: 'A39',
+  ...SEXUAL,
+  rabies: 'A82',
+  varicella: 'B01-B02',
+  'viral hepatitis': 'B15-B19',
+  'human immunodeficiency virus': 'B20',
+  'pediculosis, acariasis and other infestations': 'B85-B89',
+  'other bacterial communicable diseases': BACTERIAL,
+  'other viral communicable diseases': VIRAL,
+  'other communicable diseases': 'A-B',
+};
+
+export const DRUG_ALLERGY = {
+  'other antibiotic agents': 'T361-T369',
+  'other anti-infective agents': 'T371-T379',
+  'analgesic agent': 'T39 Z791 Z7982',
+  'narcotic agent': 'T400-T406 F11 Z79891',
+  'anesthetic agent': 'T410-T414',
+  'other drugs, medicaments and biological substances': 'T38 T42-T50 Z790 Z793-Z798',
+};
+
+export const LONG_TERM_DRUG = {
+  'use of antibiotics': 'T36 T370',
+  'use of opiate analgesic': 'T402-T406',
+  'other drug therapy': 'T37-T39 T42-T50',
+};
+
+export const IMMUNIZATION = {'encounter for immunization': 'A-B G00-G03 J09-J18 U07'};
+
+export const RISK = {'other specified personal risk factors': 'A-T'};
+
+function isWithin(code, range) {
+  const [first, last = first] = range.split('-');
+  return code >= first && code.slice(0, last.length) <= last;
+}
+
+/** The words for the one of `classes` that has the code, if any. */
+export const classOf = (code, classes) =>
+  Object.keys(classes).find((words) => classes[words].split(' ').some((range) => isWithin(code, range)));
