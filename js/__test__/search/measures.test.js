@@ -42,6 +42,7 @@ findsFirst('a measure of something else does not outweigh the condition', {
 
 test("a measure's code follows the condition typed before it", async () => {
   expect((await codesFor('obesity, bmi 52')).slice(0, 2)).toEqual(['E66.9', 'Z68.43']);
+  expect((await codesFor('class 3 obesity BMI 42')).slice(0, 2)).toEqual(['E66.813', 'Z68.41']);
 });
 
 test('the answer says which range was searched, and which duration was not', async () => {

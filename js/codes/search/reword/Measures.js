@@ -32,7 +32,9 @@ function rangeHolding(measure, rows) {
 
 /** The answer when each measure is put as a range that holds it, among the codes that the other words find. */
 async function searchByRanges(text, measures, search) {
-  const rows = (await search(withReplaced(text, measures, hintOf)))?.results ?? [];
+  // In "obesity, BMI 42" it is the measure's own clause that says what was measured.
+  const clauseStart = Math.max(0, text.slice(0, measures[0].start).search(/[,;][^,;]*\w[^,;]*$/));
+  const rows = (await search(withReplaced(text, measures, hintOf).slice(clauseStart)))?.results ?? [];
   const ranged = measures
     .map((measure) => ({...measure, range: rangeHolding(measure, rows)}))
     .filter(({range}) => range);
@@ -74,7 +76,7 @@ export async function searchWithMeasures(text, search) {
   if (!isRelevant) {
     return byWords;
   }
-  // In "obesity, BMI 42" the condition leads, and the measure's code follows.
+  // The condition that was typed first leads, and the measure's code follows.
   return lostBy(byWords).includes(words[0])
     ? byRanges
     : {...byWords, results: distinctRows([byWords.results[0], byRanges.results[0], ...byWords.results])};
