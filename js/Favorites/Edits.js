@@ -1,3 +1,4 @@
+import {distinctRows} from '../codes/CodeRows.js';
 import {deleteFavorite, insertFavorite, updateNote} from './FavoriteQueries.js';
 import {fitNote} from './NoteText.js';
 import {createUndoOffer} from './UndoOffer.js';
@@ -15,6 +16,8 @@ export function createEdits({stars, show, showThenDo, now, newId, timers, onFail
   const dueSaves = new Map();
   const removed = new Map();
   const failures = new Map();
+  // Each star or Undo that is shown, and still on its way to the database.
+  const keeping = new Map();
 
   const favoriteOf = (code) => stars.storedOf(code) ?? removed.get(code) ?? null;
 
@@ -50,6 +53,7 @@ export function createEdits({stars, show, showThenDo, now, newId, timers, onFail
     const intent = stars.intend(code, true);
     cancelSave(code);
     offer.withdraw(code);
+    keeping.set(intent, row);
 
     async function store(tx) {
       const fresh = {...row, place: null, id: newId(), note: '', createdAt: time, updatedAt: time};
@@ -83,6 +87,7 @@ export function createEdits({stars, show, showThenDo, now, newId, timers, onFail
           onFailure({action, row, error});
         }
       }
+      keeping.delete(intent);
     });
   }
 
@@ -141,7 +146,7 @@ export function createEdits({stars, show, showThenDo, now, newId, timers, onFail
       drafts.delete(code);
       failures.delete(code);
     } else {
-      drafts.set(code, {row, text: fitted.text});
+      drafts.set(code, {text: fitted.text});
       // After a failure the box says so, and a message at every pause would only cover it.
       const timer = timers.setTimeout(() => saveNote(code, {quietly: failures.has(code)}), AUTOSAVE_MS);
       dueSaves.set(code, {row: favoriteOf(code) ?? row, timer});
@@ -153,9 +158,20 @@ export function createEdits({stars, show, showThenDo, now, newId, timers, onFail
     return fitted;
   }
 
-  function restoreNote(draft) {
-    drafts.set(draft.row.code, draft);
-    keep(draft.row, 'note');
+  function unsaved() {
+    return distinctRows([...keeping.values(), ...[...dueSaves.values()].map(({row}) => row)])
+      .filter(({code}) => stars.isStarred(code) || dueSaves.has(code))
+      .map((row) => ({row, text: drafts.get(row.code)?.text, favorite: favoriteOf(row.code)}));
+  }
+
+  function restore({row, text, favorite}) {
+    if (text !== undefined) {
+      drafts.set(row.code, {text});
+    }
+    if (favorite) {
+      removed.set(row.code, favorite);
+    }
+    keep(row, text === undefined ? 'star' : 'note');
   }
 
   return {
@@ -178,8 +194,8 @@ export function createEdits({stars, show, showThenDo, now, newId, timers, onFail
     saveNote,
     /** Stores every waiting note, and tries each failed note or Undo again. */
     saveAll: () => Promise.all([...dueSaves.keys()].map((code) => saveNote(code))),
-    /** What would be lost if the app ended now, as plain data for `restoreNotes`. */
-    unsavedNotes: () => [...drafts.values()].filter(({row}) => stars.isStarred(row.code) || dueSaves.has(row.code)),
-    restoreNotes: (notes) => notes.forEach(restoreNote),
+    /** What would be lost if the app ended now, as plain data for `restore`. */
+    unsaved,
+    restore: (edits) => edits.forEach(restore),
   };
 }

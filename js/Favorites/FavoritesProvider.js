@@ -2,7 +2,7 @@ import {useEffect, useState} from 'react';
 import {AppState} from 'react-native';
 import {useServices} from '../controls/Services.js';
 import {favoritesWording} from '../controls/wording/FavoritesWording.js';
-import {carryUnsavedNotes} from '../platform/UnsavedNotes';
+import {carryUnsaved} from '../platform/Unsaved';
 import {createShortlist} from './Shortlist.js';
 import {ShortlistContext} from './UseShortlist.js';
 
@@ -12,7 +12,7 @@ export function FavoritesProvider({children}) {
   const [shortlist] = useState(() => createShortlist({db, changes, now, newId, timers: globalThis, onFailure}));
 
   useEffect(() => shortlist.start(), [shortlist]);
-  useEffect(() => carryUnsavedNotes(shortlist), [shortlist]);
+  useEffect(() => carryUnsaved(shortlist), [shortlist]);
 
   // On the way out the app may be killed, and on the way back the user may have freed some space.
   useEffect(() => {

@@ -1,6 +1,7 @@
 import {datasetOf, SECOND_RELEASE} from '../../js/__test__/favorites/support/Releases.js';
+import {MANIFEST_PATH} from '../../js/datasets/refresh/Protocol.js';
 import {expectListed, expectNote, expectStar, openFavorites, OUTDATED, swipe, writeNote} from './support/Favorites.js';
-import {openApp} from './support/OpenApp.js';
+import {drive, openApp} from './support/OpenApp.js';
 import {rowsRedrawn} from './support/Redraws.js';
 import {realServer, startUpdate} from './support/Updates.js';
 
@@ -104,4 +105,31 @@ test('a downloaded update marks the favorites that it removes, and unmarks those
   await app.shows('code-U99', /^U99\s+Back again$/);
   await app.shows('code-E119', 'Diabetes, uncomplicated');
   await app.shows('favorites-attention', '1 code needs attention');
+});
+
+test('a star and an Undo outlast a reload that comes before they are stored', async () => {
+  const app = await openFavorites([{code: 'I10', note: 'kept'}, {code: 'J449'}]);
+  await app.tap('back');
+  await app.search('E119');
+  await app.id('star-E119').waitFor();
+  await app.tap('open-favorites');
+  const otherTab = drive(await app.context.newPage());
+  await otherTab.page.goto(app.url);
+  await otherTab.tap('open-favorites');
+  await app.tap('remove-I10');
+  await expectListed(otherTab, ['J449']);
+  // While a page of the same origin has the lock, no write can end.
+  await otherTab.page.goto(new URL(MANIFEST_PATH, app.url).href);
+  await otherTab.page.evaluate(
+    () => new Promise((held) => navigator.locks.request('medical-coding-study', () => new Promise(() => held()))),
+  );
+  await app.tap('undo-action');
+  await app.tap('back');
+  await app.tap('star-E119');
+  await app.page.reload();
+  await otherTab.page.close();
+
+  await app.tap('open-favorites');
+  await expectListed(app, ['E119', 'J449', 'I10']);
+  await app.shows('note-I10', 'kept');
 });

@@ -1,2 +1,2 @@
 // A phone leaves an app time to save as it goes to the background.
-export const carryUnsavedNotes = () => {};
+export const carryUnsaved = () => {};
