@@ -1,10 +1,10 @@
 import {Pressable, StyleSheet, View} from 'react-native';
 import {AppText} from '../controls/AppText.js';
 import {Icon} from '../controls/Icon.js';
+import {InCodeFont} from '../controls/InCodeFont.js';
 import {pressOnKey} from '../controls/PressOnKey.js';
 import {pressedLook, space, TOUCH_TARGET} from '../controls/Theme.js';
 import {usePush} from '../controls/UsePush.js';
-import {InCodeFont} from './InCodeFont.js';
 import {routeOfLevel} from './LevelRoute.js';
 
 /** The way up, from the code's block to its parent, within reach above the notes. */

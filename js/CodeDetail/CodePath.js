@@ -1,8 +1,8 @@
 import {AppText} from '../controls/AppText.js';
+import {InCodeFont} from '../controls/InCodeFont.js';
 import {ListRow} from '../controls/ListRow.js';
 import {usePush} from '../controls/UsePush.js';
 import {codeDetailWording as wording} from '../controls/wording/CodeDetailWording.js';
-import {InCodeFont} from './InCodeFont.js';
 import {routeOfLevel} from './LevelRoute.js';
 import {Rows, Section} from './Section.js';
 

@@ -5,13 +5,13 @@ import {readCodeRange} from '../codes/CodeRange.js';
 import {dotted} from '../codes/CodeText.js';
 import {AppText} from '../controls/AppText.js';
 import {EmptyState} from '../controls/EmptyState.js';
+import {InCodeFont} from '../controls/InCodeFont.js';
 import {Loaded} from '../controls/Loaded.js';
 import {Page} from '../controls/Page.js';
 import {scrollContent, space} from '../controls/Theme.js';
 import {useStored} from '../controls/UseStored.js';
 import {codeDetailWording as wording} from '../controls/wording/CodeDetailWording.js';
 import {LinkedCodeRow} from './CodeList.js';
-import {InCodeFont} from './InCodeFont.js';
 
 async function readBillable(db, code) {
   const rows = await billableDescendants(db, code);

@@ -1,15 +1,12 @@
-import {StyleSheet, Text, View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import {splitAtCodes} from '../codes/CodeMentions.js';
 import {AppText} from '../controls/AppText.js';
-import {codeFonts, colors, radii, space} from '../controls/Theme.js';
+import {InCodeFont} from '../controls/InCodeFont.js';
+import {colors, radii, space} from '../controls/Theme.js';
 
 /** `text` with its codes in the font for codes. They are not links, which would give the answer away. */
 export function WithCodes({text}) {
-  return splitAtCodes(text).map((part, index) => (
-    <Text key={index} style={part.code && styles.code}>
-      {part.text}
-    </Text>
-  ));
+  return splitAtCodes(text).map((part, index) => (part.code ? <InCodeFont key={index} text={part.text} /> : part.text));
 }
 
 export function QuestionText({question: {scenario, stem}}) {
@@ -30,6 +27,5 @@ export function QuestionText({question: {scenario, stem}}) {
 }
 
 const styles = StyleSheet.create({
-  code: {fontFamily: codeFonts.bold, fontWeight: 'normal'},
   scenario: {padding: space.m, borderRadius: radii.card, backgroundColor: colors.sectionFill},
 });

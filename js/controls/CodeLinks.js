@@ -1,7 +1,8 @@
-import {StyleSheet, Text} from 'react-native';
+import {StyleSheet} from 'react-native';
 import {splitAtCodes} from '../codes/CodeMentions.js';
+import {InCodeFont} from './InCodeFont.js';
 import {pressOnKey} from './PressOnKey.js';
-import {codeFonts, colors} from './Theme.js';
+import {colors} from './Theme.js';
 import {usePush} from './UsePush.js';
 
 /** `text`, with each code and range as a link. Goes inside an AppText. */
@@ -11,13 +12,13 @@ export function CodeLinks({text}) {
 
   return splitAtCodes(text).map((part, index) =>
     part.code ? (
-      <Text
+      <InCodeFont
         key={index}
         testID={`link-${part.code}`}
+        text={part.text}
         style={styles.link}
-        {...pressOnKey({role: 'link', onPress: () => open(part)})}>
-        {part.text}
-      </Text>
+        {...pressOnKey({role: 'link', onPress: () => open(part)})}
+      />
     ) : (
       part.text
     ),
@@ -25,5 +26,5 @@ export function CodeLinks({text}) {
 }
 
 const styles = StyleSheet.create({
-  link: {color: colors.accent, fontFamily: codeFonts.bold, fontWeight: 'normal', textDecorationLine: 'underline'},
+  link: {color: colors.accent, textDecorationLine: 'underline'},
 });

@@ -1,3 +1,5 @@
+import {giveWay} from '../GiveWay.js';
+
 /* eslint-disable no-bitwise */
 /* global TextEncoder */
 const BLOCK_BYTES = 64;
@@ -92,7 +94,7 @@ export async function sha256OfText(text, onProgress = () => {}) {
     absorb(state, wholeBlocks.subarray(at, at + SLICE_BYTES));
     if (Date.now() - resumedAt >= MS_BETWEEN_PAUSES) {
       onProgress(at / bytes.length);
-      await new Promise((resolve) => setTimeout(resolve, 0));
+      await giveWay();
       resumedAt = Date.now();
     }
   }
