@@ -1,7 +1,7 @@
-import {giveWay} from '../GiveWay.js';
-
 /* eslint-disable no-bitwise */
 /* global TextEncoder */
+import {giveWay} from '../GiveWay.js';
+
 const BLOCK_BYTES = 64;
 const SLICE_BYTES = 128 * BLOCK_BYTES;
 const MS_BETWEEN_PAUSES = 24;
