@@ -2,7 +2,7 @@ import {NavigationContainer} from '@react-navigation/native';
 import {createStackNavigator} from '@react-navigation/stack';
 import {CodeDetailScreen} from '../CodeDetail/CodeDetailScreen.js';
 import {CodeRangeScreen} from '../CodeDetail/CodeRangeScreen.js';
-import {useTapShield} from '../controls/TapShield.js';
+import {useShieldOnChange} from '../controls/TapShield.js';
 import {colors} from '../controls/Theme.js';
 import {FavoritesScreen} from '../Favorites/FavoritesScreen.js';
 import {QuizScreen} from '../Practice/QuizScreen.js';
@@ -18,12 +18,19 @@ const Stack = createStackNavigator();
 // Without the flex, a card in the browser grows instead of scrolling.
 const SCREEN_OPTIONS = {headerShown: false, cardStyle: {flex: 1, backgroundColor: colors.page}};
 
+// The shield is drawn together with the new screen. The container's onStateChange comes too late for a waiting tap.
+function ShieldedStack({state, children}) {
+  useShieldOnChange(state);
+  return children;
+}
+
+const layOutStack = ({state, children}) => <ShieldedStack state={state}>{children}</ShieldedStack>;
 const layOutScreen = ({children}) => <KeptFocus>{children}</KeptFocus>;
 
 export function Routes() {
   return (
-    <NavigationContainer documentTitle={{enabled: false}} onStateChange={useTapShield()}>
-      <Stack.Navigator screenOptions={SCREEN_OPTIONS} screenLayout={layOutScreen}>
+    <NavigationContainer documentTitle={{enabled: false}}>
+      <Stack.Navigator screenOptions={SCREEN_OPTIONS} layout={layOutStack} screenLayout={layOutScreen}>
         <Stack.Screen name="home" component={HomeScreen} />
         <Stack.Screen name="codeDetail" component={CodeDetailScreen} />
         <Stack.Screen name="codeRange" component={CodeRangeScreen} />

@@ -4,7 +4,8 @@ import {openApp} from './support/OpenApp.js';
 
 const titleOf = (app) => app.page.locator('h1').filter({visible: true}).innerText();
 
-test('a double tap opens one screen, and closes one', async () => {
+// On a slow phone the second tap is already waiting when the first has been drawn.
+test.each([0, 120])('taps %i ms apart open one screen, and close one', async (gap) => {
   const app = await openApp();
   await app.search('E11');
   await app.tap('code-E11');
@@ -14,7 +15,7 @@ test('a double tap opens one screen, and closes one', async () => {
     ['back', 'Search'],
     ['open-favorites', 'Favorites'],
   ]) {
-    await doubleTap(app.id(testID));
+    await doubleTap(app.id(testID), gap);
     expect(await titleOf(app)).toBe(title);
   }
 });
