@@ -20,5 +20,8 @@ export async function selectCodeRows(reader, clause, params) {
   }));
 }
 
-/** Each code once, in the place where it first comes. */
-export const distinctRows = (rows) => [...new Map(rows.map((row) => [row.code, row])).values()];
+/** The first row of each code. */
+export function distinctRows(rows) {
+  const seen = new Set();
+  return rows.filter(({code}) => !seen.has(code) && seen.add(code));
+}

@@ -114,7 +114,7 @@ function withQuotedFirst(results, text) {
  * Searches by code or by words. Resolves to:
  * - `results`: CodeRows, best first, each with the inclusion term that it was found by (`includes`) or null
  * - `capped`: whether more than RESULT_LIMIT matched
- * - `corrections`: {typed, searched} for each misspelt word, and `omitted`: the words that the first result lacks
+ * - `corrections`: {typed, searched} for whatever was respelt or reworded, and `omitted`: what the first result lacks
  * - `unknownCode`: null, or {typed, nearest} for a code that does not exist. Words beside it can still have results
  * - `tooLong`: whether the text was refused, and `terms`: what `highlight` needs
  */

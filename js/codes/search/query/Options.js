@@ -37,17 +37,11 @@ const isScrapOfPhrase = ({from, to}, phrases, words) =>
 
 /** Each way to read the words `from` up to `to`, as {from, to, terms, trust}: as typed, joined, or by the lexicon. */
 export function optionsOf({words, vocabulary, phrases, usages, terms}) {
-  const asTyped = words.flatMap((word, from) =>
-    usages[from]
-      ? readingsOfWord(word, usages[from], {vocabulary, terms, isLast: !usages.slice(from + 1).some(Boolean)}).map(
-          (each) => ({
-            ...each,
-            from,
-            to: from + 1,
-          }),
-        )
-      : [],
-  );
+  const asTyped = words.flatMap((word, from) => {
+    const isLast = !usages.slice(from + 1).some(Boolean);
+    const readings = usages[from] ? readingsOfWord(word, usages[from], {vocabulary, terms, isLast}) : [];
+    return readings.map((each) => ({...each, from, to: from + 1}));
+  });
   const asOneWord = words.flatMap(({joined}, index) =>
     vocabulary.has(joined) && usages[index] && usages[index - 1]
       ? [{terms: [terms.forWord(joined, usages[index - 1])], trust: 1, from: index - 1, to: index + 1}]

@@ -1,5 +1,5 @@
 import {placeholders} from '../../../storage/Rows.js';
-import {selectCodeRows} from '../../CodeRows.js';
+import {distinctRows, selectCodeRows} from '../../CodeRows.js';
 import {wordsOf} from '../text/Phrases.js';
 
 // Ties further down are many, and their order tells little.
@@ -31,10 +31,7 @@ export function listCodes(answers, {within, limit}) {
     .filter(({code, isNamed}) => isNamed && code.startsWith(within))
     .map(({code}) => ({code, score: null, alias: null}));
 
-  const seen = new Set();
-  return [...listed.slice(0, CODES_BEFORE_NAMED), ...named, ...listed, ...later]
-    .filter(({code}) => !seen.has(code) && seen.add(code))
-    .slice(0, limit);
+  return distinctRows([...listed.slice(0, CODES_BEFORE_NAMED), ...named, ...listed, ...later]).slice(0, limit);
 }
 
 const aliasKey = ({code, ordinal}) => `${code} ${ordinal}`;

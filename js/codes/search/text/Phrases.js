@@ -113,7 +113,7 @@ export function rolesOf(words) {
   });
 }
 
-/** What a number counts ("stage" for the 2 of "stage 1 or 2"), whose a history is, or what is subsequent. Else "". */
+/** What a number counts ("stage" for the 2 of "stage 1 or 2"), or the sense of a word such as "history". Else "". */
 export function scaleOf(words, index) {
   if (words[index].word === 'history') {
     return words.some(({word}) => word === 'family' || word === 'fam') ? 'family' : 'own';
