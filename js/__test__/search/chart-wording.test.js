@@ -39,6 +39,12 @@ findsFirst('the condition is the last to be left out', {
   'keloid earlobe': 'L91.0',
   'T2DM without complications, on metformin': 'E11.9',
   'diabetes on insulin': 'E11.9',
+  'dm on insulin': 'E11.9',
+  'type 1 diabetes on insulin': 'E10.9',
+  'type 1 dm on insulin': 'E10.9',
+  'gestational diabetes on insulin': 'O24.414',
+  'ckd on dialysis': 'N18.6',
+  'never smoker with lung cancer': 'C34.90',
   'asthma on steroids': 'J45.909',
   'brain mets s/p radiation': 'C79.31',
 });

@@ -33,6 +33,8 @@ export const WEIGHT = {
   // A word after "without", and one after "with" or "due to", which is not the main condition.
   absent: 0.6,
   added: 0.7,
+  // The most for a word after "on": "diabetes on insulin" is no gestational diabetes, though only that title has both.
+  treatment: 4,
   // An abbreviation of many words must not drown the word beside it. "History" has this much, as it changes the chapter.
   most: 16,
 };

@@ -1,4 +1,4 @@
-const CUE = String.raw`(?:r/o|(?:to )?rule[- ]out|denies|denying|neg(?:ative)? for|no (?:evidence|signs?|history|hx) of|never smok\w*)`;
+const CUE = String.raw`(?:r/o|(?:to )?rule[- ]out|denies|denying|neg(?:ative)? for|no (?:evidence|signs?|history|hx) of)`;
 
 const ASIDES = [
   // "r/o MI, chest pain" ends at its comma, while "cough, denies fever, chills" runs to the end of its sentence.
@@ -6,6 +6,7 @@ const ASIDES = [
   new RegExp(String.raw`\b${CUE}\b.*?(?=[;)]|\. | but |$)`, 'gi'),
   // The codes for observation say "suspected ... ruled out" themselves.
   /(?:^|[,;])(?![^,;]*(?:suspected|observation))[^,;]+ (?:ruled[- ]out|denied)\b/gi,
+  /\bnever smok\w*/gi,
   // The 2 of "x 2 days" is no type or stage.
   /\b(?:x|for) ?\d+ ?(?:d|days?|wks?|weeks?|mos?|months?|yrs?|years?)\b/gi,
 ];

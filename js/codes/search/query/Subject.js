@@ -16,7 +16,8 @@ const isRemark = ({terms}) => terms.some(({word}) => REMARK_WORDS.has(word));
 
 /**
  * Finds what a query is about: "diverticulitis" in "diverticulitis of sigmoid colon, on antibiotics". Those slots get a
- * `stake`, which a code loses by leaving them out. Marks each detail that `isSite`, `isRemark` or trailing `isContext`.
+ * `stake`, which a code loses by leaving them out. Marks each detail that `isSite`, `isRemark` or trailing `isContext`,
+ * which after "on" `isTreatment`.
  */
 export function markSubject(details, words) {
   details.forEach((slot) => Object.assign(slot, {isSite: isSiteSlot(slot), isRemark: isRemark(slot)}));
@@ -26,6 +27,10 @@ export function markSubject(details, words) {
       place > telling[0]?.place && (CONTEXT_STARTS.has(word) || CLAUSE_END.test(gap) || isMeasure(words, place)),
   );
   details.forEach((slot) => (slot.isContext = contextStart >= 0 && slot.place >= contextStart));
+  details.forEach((slot) => (slot.isTreatment = slot.isContext && !slot.isSite && words[slot.place - 1].word === 'on'));
+  details
+    .filter(({isTreatment}) => isTreatment)
+    .forEach((slot) => (slot.weight = Math.min(slot.weight, WEIGHT.treatment)));
 
   // The "s/p" of "brain mets s/p radiation" does not make the subject a thing of the past.
   details

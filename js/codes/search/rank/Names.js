@@ -7,9 +7,13 @@ import {matchOf, together} from './PhraseMatch.js';
  * its ancestors say (`context`). An alias is an inclusion term: the code's own, or an ancestor's with the words that
  * the code's title adds. So "frozen shoulder" on a heading is "frozen shoulder, left" on its child.
  */
-export function createNameMatcher(matchPhrase, queryTerms) {
+export function createNameMatcher(matchPhrase, query) {
   // Most inclusion terms have no typed word, and need not be read.
-  const anyRoot = new RegExp(queryTerms.map(({root}) => root).join('|'));
+  const anyRoot = new RegExp(query.terms.map(({root}) => root).join('|'));
+  // "On insulin" must not pick the family whose heading includes "defects in insulin action".
+  const treatments = query.details.filter(({isTreatment}) => isTreatment).flatMap(({terms}) => terms);
+  const isHeading = ({billable, sevenths}) => !billable && !sevenths;
+  const isMisleading = (entry, phrase) => isHeading(entry) && treatments.some(({word}) => phrase.includes(word));
   const distinct = remembered(distinctHits);
   const against = remembered((hits) => matchOf(hitsAgainst(hits)));
 
@@ -17,7 +21,7 @@ export function createNameMatcher(matchPhrase, queryTerms) {
     const layers = entry.layers.map(matchPhrase);
     const title = together(layers);
     const terms = entry.aliases
-      .filter(({phrase}) => anyRoot.test(phrase))
+      .filter(({phrase}) => anyRoot.test(phrase) && !isMisleading(entry, phrase))
       .map(({label, phrase}) => ({code: entry.code, ordinal: label, match: matchPhrase(phrase)}))
       .filter(({match}) => match.explained > 0);
     const inherited = entry.parent ? ownWords(entry.parent).context : '';

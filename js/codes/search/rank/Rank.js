@@ -46,7 +46,7 @@ function withHeadingScore(own, heading) {
 export function createRanker(query, within) {
   const matchPhrase = createPhraseMatcher(query);
   const isInUnaskedSetting = createSettingTest(query.terms);
-  const namesOf = createNameMatcher(matchPhrase, query.terms);
+  const namesOf = createNameMatcher(matchPhrase, query);
   const coverageOf = createCoverage(query);
 
   const rankSevenths = remembered((sevenths) =>
