@@ -9,10 +9,10 @@ import {createChanges} from '../storage/Changes.js';
 import {createDatabase} from '../storage/Database.js';
 import {ensureDeviceProfile} from '../storage/DeviceProfile.js';
 import {migrate} from '../storage/Migrate.js';
-import {createMirror} from '../storage/Mirror.js';
+import {createSmallSettings} from '../storage/SmallSettings.js';
 import {discardStaging} from '../storage/Staging.js';
 
-async function prepareData({db, mirror, now, newId, notify}, withBundledFile) {
+async function prepareData({db, smallSettings, now, newId, notify}, withBundledFile) {
   await migrate(db);
   // What a killed update left is harmless until there is room to drop it.
   await discardStaging(db).catch(() => {});
@@ -25,8 +25,8 @@ async function prepareData({db, mirror, now, newId, notify}, withBundledFile) {
     notify(withCause(commonWording.bundledDataNotInstalled, error));
   }
   const profile = await ensureDeviceProfile(db, {now, newId});
-  mirror.installId(profile.installId);
-  mirror.lastUpdateCheck(profile.lastUpdateCheck);
+  smallSettings.installId(profile.installId);
+  smallSettings.lastUpdateCheck(profile.lastUpdateCheck);
 }
 
 /** Opens and readies the database, and resolves to what `useServices` hands out. */
@@ -37,7 +37,7 @@ export async function startServices(notify) {
     db,
     notify,
     changes: createChanges(),
-    mirror: createMirror(AsyncStorage),
+    smallSettings: createSmallSettings(AsyncStorage),
     now: () => Date.now(),
     random: () => Math.random(),
     newId: () => uuid.v4(),

@@ -4,6 +4,7 @@ export const ServicesContext = createContext(null);
 
 /**
  * What screens are given, so that none reaches for a global:
- * `db`, `mirror`, `now()`, `random()`, `newId()`, `changes` (see Changes.js) and `notify(text)`, which shows a message.
+ * `db`, `smallSettings`, `now()`, `random()`, `newId()`, `changes` (see Changes.js) and `notify(text)`, which shows
+ * a message.
  */
 export const useServices = () => useContext(ServicesContext);

@@ -1,7 +1,7 @@
 import {isStoredCode} from '../codes/CodeText.js';
 import {NOTE_KINDS} from '../codes/NoteKinds.js';
 import {createLineage, PARENT_TITLE} from './CodesRecords.js';
-import {giveWay} from './GiveWay.js';
+import {yieldToEventLoop} from './YieldToEventLoop.js';
 import {absent, checkFields, filledList, listOf, rule, text} from './Shape.js';
 
 const RECORDS_PER_TURN = 4000;
@@ -84,7 +84,7 @@ export async function validateCodes(dataset) {
     }
     seen.add(code);
     if (seen.size % RECORDS_PER_TURN === 0) {
-      await giveWay();
+      await yieldToEventLoop();
     }
   }
   if (blocksToCome.length > 0) {

@@ -15,8 +15,8 @@ async function stillOpenAt(tx, stored, time) {
   return null;
 }
 
-function announceOpenAttempt({mirror, changes}, id) {
-  mirror.resumeAttemptId(id);
+function announceOpenAttempt({smallSettings, changes}, id) {
+  smallSettings.resumeAttemptId(id);
   changes.announce('progress');
 }
 
@@ -79,7 +79,7 @@ export const keepTime = (services) => withOpenAttempt(services, () => {});
 /** At launch: the attempt that the last run left in progress, expired if it has run out since, or null. */
 export async function recoverAttempt(services) {
   const left = await readOpenAttempt(services.db);
-  services.mirror.resumeAttemptId(left?.id ?? null);
+  services.smallSettings.resumeAttemptId(left?.id ?? null);
   if (!left) {
     return null;
   }

@@ -40,7 +40,7 @@ describe('a check', () => {
     const updater = await offered([unknown, codes, {...lessons, version: '2027.9.0'}, {...questions, version: '999'}]);
     expect(updater.getState()).toMatchObject({outcome: 'found', offer: [entryFor(codes)], hasBanner: false});
     expect(await lastCheck()).toBe(START);
-    expect(device.mirror.lastUpdateCheck).toHaveBeenCalledWith(START);
+    expect(device.smallSettings.lastUpdateCheck).toHaveBeenCalledWith(START);
   });
 
   test('says when nothing is newer', async () => {

@@ -1,6 +1,6 @@
 /* eslint-disable no-bitwise */
 /* global TextEncoder */
-import {giveWay} from '../GiveWay.js';
+import {yieldToEventLoop} from '../YieldToEventLoop.js';
 
 const BLOCK_BYTES = 64;
 const SLICE_BYTES = 128 * BLOCK_BYTES;
@@ -94,7 +94,7 @@ export async function sha256OfText(text, onProgress = () => {}) {
     absorb(state, wholeBlocks.subarray(at, at + SLICE_BYTES));
     if (Date.now() - resumedAt >= MS_BETWEEN_PAUSES) {
       onProgress(at / bytes.length);
-      await giveWay();
+      await yieldToEventLoop();
       resumedAt = Date.now();
     }
   }

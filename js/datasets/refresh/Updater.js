@@ -11,7 +11,7 @@ import {newerEntries, readManifest} from './Manifest.js';
  * - `outcome` of what the user last asked for: null, upToDate, found, updated, cancelled, or failed with `error`;
  * - `hasBanner`: whether the offer is news from the automatic check.
  */
-export function createUpdater(api, {db, mirror, changes, now}) {
+export function createUpdater(api, {db, smallSettings, changes, now}) {
   let state = {stage: 'idle', percent: 0, offer: [], outcome: null, error: null, hasBanner: false};
   let cancellation = null;
 
@@ -28,7 +28,7 @@ export function createUpdater(api, {db, mirror, changes, now}) {
     const offer = await stillNewer(readManifest(await api.getManifest()));
     const time = now();
     await saveLastUpdateCheck(db, time);
-    mirror.lastUpdateCheck(time);
+    smallSettings.lastUpdateCheck(time);
     changes.announce('lastUpdateCheck');
     return offer;
   }

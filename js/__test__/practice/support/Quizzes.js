@@ -26,7 +26,7 @@ export function servicesOver(db) {
     random: seededRandom(2027),
     newId: randomUUID,
     changes: createChanges(),
-    mirror: {resumeAttemptId: (id) => (services.pointer = id)},
+    smallSettings: {resumeAttemptId: (id) => (services.pointer = id)},
   };
   return services;
 }

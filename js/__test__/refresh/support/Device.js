@@ -65,7 +65,7 @@ export async function openDevice(file) {
   const device = {
     db: await openTestDatabase(copyOf(file)),
     changes: createChanges(),
-    mirror: {lastUpdateCheck: jest.fn()},
+    smallSettings: {lastUpdateCheck: jest.fn()},
     time: START,
     now: () => device.time,
     launch: (api) => createUpdater(api, device),

@@ -1,2 +1,0 @@
-/** Awaited between slices of long work, so that taps and searches get their turn. */
-export const giveWay = () => new Promise((resolve) => setTimeout(resolve, 0));
