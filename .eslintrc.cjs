@@ -4,7 +4,7 @@ const LAYERS = [
   ['codes'],
   ['datasets'],
   ['controls'],
-  ['Favorites', 'Practice'],
+  ['Browse', 'Favorites', 'Practice'],
   ['Search', 'Study', 'CodeDetail'],
   ['Progress', 'Settings'],
   ['Shell'],

@@ -1,10 +1,11 @@
 import {NavigationContainer} from '@react-navigation/native';
 import {createStackNavigator} from '@react-navigation/stack';
+import {browseScreens} from '../Browse/Screens.js';
 import {CodeDetailScreen} from '../CodeDetail/CodeDetailScreen.js';
 import {CodeRangeScreen} from '../CodeDetail/CodeRangeScreen.js';
 import {useShieldOnChange} from '../controls/TapShield.js';
 import {colors} from '../controls/Theme.js';
-import {FavoritesScreen} from '../Favorites/FavoritesScreen.js';
+import {favoritesScreens} from '../Favorites/Screens.js';
 import {QuizScreen} from '../Practice/QuizScreen.js';
 import {ResultScreen} from '../Practice/ResultScreen.js';
 import {SectionPickerScreen} from '../Practice/SectionPickerScreen.js';
@@ -34,7 +35,9 @@ export function Routes() {
         <Stack.Screen name="home" component={HomeScreen} />
         <Stack.Screen name="codeDetail" component={CodeDetailScreen} />
         <Stack.Screen name="codeRange" component={CodeRangeScreen} />
-        <Stack.Screen name="favorites" component={FavoritesScreen} />
+        {Object.entries({...browseScreens, ...favoritesScreens}).map(([name, component]) => (
+          <Stack.Screen key={name} name={name} component={component} />
+        ))}
         <Stack.Screen name="lesson" component={LessonScreen} />
         <Stack.Screen name="sectionPicker" component={SectionPickerScreen} />
         <Stack.Screen name="quiz" component={QuizScreen} />

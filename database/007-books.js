@@ -1,0 +1,23 @@
+export const books = [
+  // One line of the Alphabetic Index or of one of its tables. Ids follow the printed order, book after book:
+  // 1 diseases, 2 external causes, 3 neoplasms, 4 drugs. An entry's subterms are the ids after its own, up to last_id.
+  // title has its nonessential modifiers in place, in parentheses. code and manifestation are undotted codes that
+  // exist, though not always billable ones; cells is a table row's six, parted by commas, with nothing for an empty one.
+  // see and see_also are as printed. Their ids are the entries meant, and their columns (0 to 5) the table cells meant.
+  `CREATE TABLE index_entry (
+    id INTEGER PRIMARY KEY,
+    book INTEGER NOT NULL,
+    parent_id INTEGER,
+    last_id INTEGER NOT NULL,
+    title TEXT NOT NULL,
+    code TEXT,
+    manifestation TEXT,
+    cells TEXT,
+    see TEXT,
+    see_id INTEGER,
+    see_column INTEGER,
+    see_also TEXT,
+    see_also_id INTEGER,
+    see_also_column INTEGER
+  )`,
+];

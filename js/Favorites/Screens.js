@@ -1,0 +1,3 @@
+import {FavoritesScreen} from './FavoritesScreen.js';
+
+export const favoritesScreens = {favorites: FavoritesScreen};
