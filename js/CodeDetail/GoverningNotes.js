@@ -1,9 +1,9 @@
 import {StyleSheet} from 'react-native';
 import {AppText} from '../controls/AppText.js';
+import {Fold} from '../controls/Fold.js';
 import {InCodeFont} from '../controls/InCodeFont.js';
 import {colors, space} from '../controls/Theme.js';
 import {codeDetailWording as wording} from '../controls/wording/CodeDetailWording.js';
-import {Fold} from './Fold.js';
 import {NoteCard} from './NoteCard.js';
 import {groupNotes} from './NoteGroups.js';
 import {Section} from './Section.js';

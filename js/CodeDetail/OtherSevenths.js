@@ -1,7 +1,7 @@
+import {Fold} from '../controls/Fold.js';
 import {Heading} from '../controls/Heading.js';
 import {codeDetailWording as wording} from '../controls/wording/CodeDetailWording.js';
 import {CodeList} from './CodeList.js';
-import {Fold} from './Fold.js';
 
 // An open fracture's fifteen would push the notes far down the page.
 const MOST_UNFOLDED = 2;

@@ -1,8 +1,8 @@
 import {useState} from 'react';
 import {Pressable, StyleSheet, View} from 'react-native';
-import {AppText} from '../controls/AppText.js';
-import {Icon} from '../controls/Icon.js';
-import {pressedLook, space, TOUCH_TARGET} from '../controls/Theme.js';
+import {AppText} from './AppText.js';
+import {Icon} from './Icon.js';
+import {pressedLook, space, TOUCH_TARGET} from './Theme.js';
 
 /** `header` shows and hides `children`. While they are hidden, `summary` says what they are. */
 export function Fold({header, summary, startsOpen, children, style, testID}) {
