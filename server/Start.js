@@ -1,6 +1,5 @@
 import {MANIFEST_PATH} from '../js/datasets/refresh/Protocol.js';
-import {runCommand} from '../scripts/support/Command.js';
-import {interrupted} from '../scripts/support/Interrupt.js';
+import {interrupted, runCommand} from '../scripts/support/Command.js';
 import {startServer} from './Server.js';
 import {readSettings} from './Settings.js';
 

@@ -2,7 +2,7 @@ import {randomUUID} from 'node:crypto';
 import fs from 'node:fs';
 import path from 'node:path';
 import {afterAll, jest} from '@jest/globals';
-import {boundOn} from '../../js/__test__/phone/support/BindingHabits.js';
+import {boundOn} from '../support/BindingHabits.js';
 import {EXECUTED_FOLDER, OLD_ADDON} from './OldPaths.js';
 
 const NODE_PLATFORM = '../../js/platform/index.node.js';

@@ -1,7 +1,7 @@
 import path from 'node:path';
+import PROJECT_ROOT from './ProjectRoot.cjs';
 
-// npm runs every script from the project's root.
-export const inProject = (...parts) => path.resolve(...parts);
+export const inProject = (...parts) => path.resolve(PROJECT_ROOT, ...parts);
 
 export const BUNDLED_DATABASE = inProject('build/database/bundled.sqlite');
 export const BUNDLED_CONTENTS = inProject('build/bundled.json');

@@ -2,11 +2,10 @@ import {once} from 'node:events';
 import net from 'node:net';
 import webpack from 'webpack';
 import WebpackDevServer from 'webpack-dev-server';
+import {interrupted, runCommand} from '../scripts/support/Command.js';
 import {startServer} from '../server/Server.js';
 import {readSettings} from '../server/Settings.js';
-import configure from '../web/webpack.config.js';
-import {runCommand} from './support/Command.js';
-import {interrupted} from './support/Interrupt.js';
+import configure from './webpack.config.js';
 
 const LOOPBACK = '127.0.0.1';
 
