@@ -1,2 +1,18 @@
-/** Awaited between slices of long work, so that taps and searches get their turn. */
-export const yieldToEventLoop = () => new Promise((resolve) => setTimeout(resolve, 0));
+/* global MessageChannel, requestIdleCallback */
+
+function afterMessage(resume) {
+  const {port1, port2} = new MessageChannel();
+  port1.onmessage = () => {
+    port1.close();
+    resume();
+  };
+  port2.postMessage(null);
+}
+
+/**
+ * Awaited between slices of long work, so that taps and searches get their turn. It uses no timer: Android stops them
+ * while the screen is locked, and a browser slows them in a hidden tab. React Native has no MessageChannel, but its
+ * idle callback is a plain task of the JavaScript thread, which does not wait for a frame.
+ */
+export const yieldToEventLoop = () =>
+  new Promise((resume) => (typeof MessageChannel === 'undefined' ? requestIdleCallback(resume) : afterMessage(resume)));
