@@ -1,6 +1,6 @@
 import {DataTypes, Sequelize, Transaction} from 'sequelize';
 import {KIND_NAMES} from '../js/datasets/Kinds.js';
-import {isNewerVersion} from '../js/datasets/Version.js';
+import {compareVersions} from '../js/datasets/Version.js';
 
 const required = (type, options) => ({type, allowNull: false, ...options});
 
@@ -47,7 +47,7 @@ export async function openCatalog(databaseUrl) {
     sequelize.transaction(async (transaction) => {
       for (const release of releases) {
         const latest = await latestOf(release.kind, transaction);
-        if (isNewerVersion(release.version, latest?.version)) {
+        if (!latest || compareVersions(release.version, latest.version) > 0) {
           await Release.create({...release, sequence: (latest?.sequence ?? 0) + 1}, {transaction});
         } else {
           onNotNewer(release, latest);

@@ -5,14 +5,15 @@ import {Panel} from '../controls/Panel.js';
 import {colors, space} from '../controls/Theme.js';
 import {useStored} from '../controls/UseStored.js';
 import {settingsWording} from '../controls/wording/SettingsWording.js';
-import {listInstalledData} from '../datasets/refresh/InstalledData.js';
+import {readInstalled} from '../datasets/Install.js';
+import {KIND_NAMES} from '../datasets/Kinds.js';
 
 function DatasetRow({meta}) {
   return (
     <View testID={`dataset-${meta.kind}`} accessible style={styles.row}>
       <AppText bold>{settingsWording.kindTitle(meta.kind)}</AppText>
       <AppText>{settingsWording.installed(meta)}</AppText>
-      {meta.validFrom ? (
+      {meta.kind === 'codes' ? (
         <AppText variant="small" tone="secondary">
           {settingsWording.validDates(meta)}
         </AppText>
@@ -22,10 +23,12 @@ function DatasetRow({meta}) {
 }
 
 export function DatasetsPanel() {
-  const stored = useStored(listInstalledData, ['datasets']);
+  const stored = useStored(readInstalled, ['datasets']);
   return (
     <Panel title={settingsWording.datasets}>
-      <Loaded stored={stored}>{(metas) => metas.map((meta) => <DatasetRow key={meta.kind} meta={meta} />)}</Loaded>
+      <Loaded stored={stored}>
+        {(metas) => KIND_NAMES.map((kind) => metas[kind] && <DatasetRow key={kind} meta={metas[kind]} />)}
+      </Loaded>
     </Panel>
   );
 }

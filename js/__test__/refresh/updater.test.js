@@ -1,5 +1,5 @@
 import {searchCodes} from '../../codes/search/SearchCodes.js';
-import {listInstalledData} from '../../datasets/refresh/InstalledData.js';
+import {readInstalled} from '../../datasets/Install.js';
 import {readDeviceProfile} from '../../storage/DeviceProfile.js';
 import {isStorageFull} from '../../storage/StorageErrors.js';
 import {starWithNote, fingerprints, openDevice, START, usedDatabaseFile} from './support/Device.js';
@@ -19,7 +19,8 @@ beforeEach(async () => {
   device = await openDevice(file);
 });
 
-const versions = async () => (await listInstalledData(device.db)).map(({version}) => version);
+const installed = async () => Object.values(await readInstalled(device.db));
+const versions = async () => (await installed()).map(({version}) => version);
 const lastCheck = async () => (await readDeviceProfile(device.db)).lastUpdateCheck;
 
 async function offered(datasets, conditions) {
@@ -106,7 +107,7 @@ describe('an update', () => {
     device.changes.subscribe(['datasets'], onDatasets);
 
     expect(await Promise.all([updater.install(), updater.install(), updater.check()])).toEqual(['updated', null, null]);
-    expect(await listInstalledData(device.db)).toMatchObject(
+    expect(await installed()).toMatchObject(
       NEWER.map(entryFor).map(({kind, version, recordCount, checksum}) => ({kind, version, recordCount, checksum})),
     );
     expect(onDatasets).toHaveBeenCalledTimes(1);

@@ -57,6 +57,17 @@ export const settingsWording = {
   installed: ({kind, version, recordCount}) => `Version ${version} · ${counted(recordCount, KINDS[kind].noun)}`,
   validDates: ({validFrom, validTo}) => `Valid ${moment(validFrom).format('ll')} to ${moment(validTo).format('ll')}`,
 
+  releaseWarnings: {
+    expired: ({validTo}) => ({
+      title: 'This code set has expired',
+      text: `It was valid until ${moment(validTo).format('LL')}. For later dates of service, check for updates in Settings.`,
+    }),
+    notBegun: ({validFrom}) => ({
+      title: 'This code set is not in force yet',
+      text: `Use it only for dates of service from ${moment(validFrom).format('LL')}.`,
+    }),
+  },
+
   about: 'About',
   aboutParagraphs: [
     'Your saved codes, notes and progress stay on this device.',

@@ -1,8 +1,8 @@
 import {saveLastUpdateCheck} from '../../storage/DeviceProfile.js';
-import {readInstalled} from '../Install.js';
+import {findReplacements} from '../Install.js';
 import {applyUpdate} from './ApplyUpdate.js';
 import {claimAutomaticCheck} from './AutomaticCheck.js';
-import {newerEntries, readManifest} from './Manifest.js';
+import {readManifest} from './Manifest.js';
 
 /**
  * Runs checks and updates, one at a time, whichever screen is open. It announces 'updates' as `getState()` changes:
@@ -22,7 +22,7 @@ export function createUpdater(api, {db, smallSettings, changes, now}) {
     }
   }
 
-  const stillNewer = async (entries) => newerEntries(entries, await readInstalled(db));
+  const stillNewer = (entries) => findReplacements(db, entries, now());
 
   async function findOffer() {
     const offer = await stillNewer(readManifest(await api.getManifest()));
