@@ -4,6 +4,7 @@ export const books = [
   // title has its nonessential modifiers in place, in parentheses. code and manifestation are undotted codes that
   // exist, though not always billable ones; cells is a table row's six, parted by commas, with nothing for an empty one.
   // see and see_also are as printed. Their ids are the entries meant, and their columns (0 to 5) the table cells meant.
+  // printed is set where the Tabular List overruled the published entry: the dotted codes that it replaced.
   `CREATE TABLE index_entry (
     id INTEGER PRIMARY KEY,
     book INTEGER NOT NULL,
@@ -18,6 +19,7 @@ export const books = [
     see_column INTEGER,
     see_also TEXT,
     see_also_id INTEGER,
-    see_also_column INTEGER
+    see_also_column INTEGER,
+    printed TEXT
   )`,
 ];

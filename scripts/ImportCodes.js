@@ -1,21 +1,34 @@
 import {parseArgs} from 'node:util';
-import {importRelease} from './import/ImportRelease.js';
 import {runCommand} from './support/Command.js';
 
-const REQUIRED = ['order', 'tabular', 'version', 'valid-from', 'valid-to'];
+const REQUIRED = ['order', 'tabular', 'index', 'version', 'valid-from', 'valid-to'];
 const USAGE = `Usage: npm run import-codes -- OPTIONS
   --order FILE       icd10cm-order-YEAR.txt, or the zip that holds it
   --tabular FILE     icd10cm-tabular-YEAR.xml, or the zip that holds it
+  --index ZIP        the zip of the Alphabetic Index and its tables, in XML
   --version VERSION  2027.0 for October's release of FY2027, 2027.1 for April's
   --valid-from DATE  the release's first day, such as 2026-10-01
   --valid-to DATE    its last day, such as 2027-09-30
-  --out FILE         where to write (default: json/codes.json)`;
+  --out FILE         where to write (default: json/codes.json)
+  --unresolved       also list the Index's references that lead nowhere`;
+
+async function loadImporter() {
+  try {
+    return await import('./import/ImportRelease.js');
+  } catch (error) {
+    const [, name] = /^Cannot find package '(.+?)'/.exec(error.message) ?? [];
+    throw name
+      ? new Error(`The importer needs ${name}, which the server-only install leaves out. Run "npm ci" first`)
+      : error;
+  }
+}
 
 runCommand(async () => {
   const {values} = parseArgs({
     options: {
       ...Object.fromEntries(REQUIRED.map((name) => [name, {type: 'string'}])),
       out: {type: 'string', default: 'json/codes.json'},
+      unresolved: {type: 'boolean'},
       help: {type: 'boolean'},
     },
   });
@@ -27,11 +40,14 @@ runCommand(async () => {
   if (missing.length > 0) {
     throw new Error(`Missing --${missing.join(', --')}\n${USAGE}`);
   }
-  const {version, records} = await importRelease({
+  const {importRelease} = await loadImporter();
+  const {dataset, report, unresolved} = await importRelease({
     ...values,
     validFrom: values['valid-from'],
     validTo: values['valid-to'],
   });
+  const {version, records} = dataset;
   const billable = records.filter(([, isBillable]) => isBillable).length;
   console.log(`Wrote ${values.out}: version ${version}, ${records.length} codes, ${billable} billable`);
+  console.log([...report, ...(values.unresolved ? unresolved : [])].join('\n'));
 });

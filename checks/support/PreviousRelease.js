@@ -4,6 +4,7 @@ import {inProject, inReferenceData} from '../../scripts/support/Paths.js';
 export const officialFiles = (year) => ({
   order: inReferenceData('icd10cm', `icd10cm-code-descriptions-${year}.zip`),
   tabular: inReferenceData('icd10cm', `icd10cm-tabular-${year}.zip`),
+  index: inReferenceData('icd10cm', `icd10cm-index-${year}.zip`),
 });
 
 /** Runs `npm run import-codes` with the named options. A refusal throws, with the importer's message. */

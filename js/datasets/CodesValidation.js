@@ -1,5 +1,6 @@
 import {isStoredCode} from '../codes/CodeText.js';
 import {NOTE_KINDS} from '../codes/NoteKinds.js';
+import {validateIndex} from './CodesIndex.js';
 import {createLineage, PARENT_TITLE} from './CodesRecords.js';
 import {yieldToEventLoop} from './YieldToEventLoop.js';
 import {absent, checkFields, filledList, listOf, rule, text} from './Shape.js';
@@ -90,4 +91,5 @@ export async function validateCodes(dataset) {
   if (blocksToCome.length > 0) {
     throw new Error(`Group ${blocksToCome[0].name}: firstCode must be a code that follows the previous block's`);
   }
+  await validateIndex(dataset, seen);
 }

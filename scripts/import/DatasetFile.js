@@ -16,10 +16,16 @@ export function encodeLists(groups, entries) {
   return {sevenths, groups: groups.map(({notes, ...group}) => ({...group, notes: unlessEmpty(notes)})), records};
 }
 
-/** JSON with each item of a list on its own line, so that a new release makes a readable diff. */
-export function serializeDataset(dataset) {
-  const serialize = (value) =>
-    Array.isArray(value) ? `[\n${value.map((item) => JSON.stringify(item)).join(',\n')}\n]` : JSON.stringify(value);
-  const fields = Object.entries(dataset).map(([name, value]) => `"${name}":${serialize(value)}`);
-  return `{\n${fields.join(',\n')}\n}\n`;
+function serialize(value) {
+  if (Array.isArray(value)) {
+    return `[\n${value.map((item) => JSON.stringify(item)).join(',\n')}\n]`;
+  }
+  if (typeof value !== 'object') {
+    return JSON.stringify(value);
+  }
+  const fields = Object.entries(value).map(([name, field]) => `"${name}":${serialize(field)}`);
+  return `{\n${fields.join(',\n')}\n}`;
 }
+
+/** JSON with each item of a list on its own line, so that a new release makes a readable diff. */
+export const serializeDataset = (dataset) => `${serialize(dataset)}\n`;

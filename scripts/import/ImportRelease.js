@@ -4,6 +4,7 @@ import {calendarDate} from '../../js/datasets/CodesValidation.js';
 import {validateDataset} from '../../js/datasets/Kinds.js';
 import {writeWhole} from '../support/DatabaseFile.js';
 import {encodeLists, serializeDataset} from './DatasetFile.js';
+import {importIndex} from './index/ImportIndex.js';
 import {matchFiles} from './MatchFiles.js';
 import {orderFormat} from './OrderFile.js';
 import {readReleaseFile} from './ReleaseFile.js';
@@ -34,16 +35,20 @@ function checkFiscalYear({version, validFrom, validTo}, year) {
   }
 }
 
-/** Turns a release's two files into the codes dataset at `out`, and resolves to it. A refusal writes nothing. */
-export async function importRelease({order, tabular, version, validFrom, validTo, out}) {
+/**
+ * Turns a release's files into the codes dataset at `out`. Resolves to the `dataset`, and the lines of a `report` on
+ * what was corrected or left unresolved. A refusal writes nothing.
+ */
+export async function importRelease({order, tabular, index, version, validFrom, validTo, out}) {
   const labels = {version, validFrom, validTo};
   checkLabels(labels);
   const orderRows = await readReleaseFile(order, orderFormat);
   const {year, groups, codes} = await readReleaseFile(tabular, tabularFormat);
   const entries = matchFiles(orderRows, codes);
   checkFiscalYear(labels, year);
-  const dataset = {kind: 'codes', format: codesKind.format, ...labels, ...encodeLists(groups, entries)};
+  const books = await importIndex(index, {year, codes: entries});
+  const dataset = {kind: 'codes', format: codesKind.format, ...labels, ...encodeLists(groups, entries), ...books.lists};
   await validateDataset(dataset);
   await writeWhole(out, (draft) => fs.writeFile(draft, serializeDataset(dataset)));
-  return dataset;
+  return {dataset, report: books.report, unresolved: books.unresolved};
 }

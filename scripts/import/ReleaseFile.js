@@ -4,6 +4,9 @@ import {unzipSync} from 'fflate';
 
 // The official files are under 25 MB.
 const MAX_MEGABYTES = 100;
+const ZIP_SIGNATURE = 'PK';
+// What a server sends in place of a file: an HTML page, or a storage service's <Error>.
+const WEB_PAGE = /<(!doctype html|html|head|body|error)>|<(!doctype html|html|body)\s/i;
 
 function refuseOversize(bytes) {
   if (bytes > MAX_MEGABYTES * 1e6) {
@@ -16,13 +19,14 @@ function unzip(bytes, filter) {
     return Object.values(unzipSync(bytes, {filter}));
   } catch (error) {
     // Only fflate's own errors have a code.
-    throw 'code' in error ? new Error('it is truncated, or is not a zip archive', {cause: error}) : error;
+    throw 'code' in error ? new Error('the zip archive is truncated or damaged', {cause: error}) : error;
   }
 }
 
 function extract(bytes, {namePattern, usualName}) {
   const found = unzip(bytes, ({name, originalSize}) => {
-    const wanted = namePattern.test(path.posix.basename(name));
+    // Some Windows tools part folders with backslashes, and win32 reads both kinds.
+    const wanted = namePattern.test(path.win32.basename(name));
     if (wanted) {
       refuseOversize(originalSize);
     }
@@ -42,12 +46,30 @@ function decode(bytes) {
   }
 }
 
+async function readBytes(file, format) {
+  const stats = await fs.stat(file);
+  if (stats.isDirectory()) {
+    throw new Error(`it is a folder. Name ${format.zipOnly ? 'the published zip' : `the file, ${format.usualName}`}`);
+  }
+  refuseOversize(stats.size);
+  const bytes = await fs.readFile(file);
+  const opening = bytes.toString('latin1', 0, 1000);
+  if (opening.startsWith(ZIP_SIGNATURE)) {
+    return extract(bytes, format);
+  }
+  if (WEB_PAGE.test(opening)) {
+    throw new Error('it is a web page, probably the error page of a failed download. Download the file again');
+  }
+  if (format.zipOnly || /\.zip$/i.test(file)) {
+    throw new Error(bytes.length > 0 ? 'it is not a zip archive' : 'it is empty');
+  }
+  return bytes;
+}
+
 /** Parses one of a release's files, bare or inside its official zip. Each error names the file and its role. */
 export async function readReleaseFile(file, format) {
   try {
-    refuseOversize((await fs.stat(file)).size);
-    const bytes = await fs.readFile(file);
-    const text = decode(/\.zip$/i.test(file) ? extract(bytes, format) : bytes).trim();
+    const text = decode(await readBytes(file, format)).trim();
     if (text === '') {
       throw new Error('it is empty');
     }

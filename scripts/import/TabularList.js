@@ -1,8 +1,6 @@
 import {undotted} from '../../js/codes/CodeText.js';
 import {notesOf} from './TabularNotes.js';
-import {childrenNamed, parseXml, textOf} from './XmlTree.js';
-
-const ROOT = 'ICD10CM.tabular';
+import {childrenNamed, parseReleaseXml, textOf} from './XmlTree.js';
 
 function* codesUnder(element, inheritedMeanings) {
   for (const diag of childrenNamed(element, 'diag')) {
@@ -37,21 +35,11 @@ function* groupsOf(chapter) {
 
 /** The Tabular List's XML → its fiscal year, its chapters and blocks, and its codes, all in printed order. */
 function parseTabularList(text) {
-  if (!text.startsWith('<')) {
-    throw new Error('it is not XML');
-  }
-  const root = parseXml(text);
-  if (root.name !== ROOT) {
-    throw new Error(`its root element is <${root.name}>, not <${ROOT}>`);
-  }
-  const year = textOf(root, 'version');
-  if (!/^\d{4}$/.test(year)) {
-    throw new Error('its <version> does not give a year');
-  }
+  const {root, year} = parseReleaseXml(text, 'ICD10CM.tabular');
   const chapters = childrenNamed(root, 'chapter');
   const sections = chapters.flatMap((chapter) => childrenNamed(chapter, 'section'));
   return {
-    year: Number(year),
+    year,
     groups: chapters.flatMap((chapter) => [...groupsOf(chapter)]),
     codes: sections.flatMap((section) => [...codesUnder(section, new Map())]),
   };
