@@ -24,6 +24,7 @@ describe('the codes that a text mentions', () => {
     ['(T36-T50 with fifth or sixth character 5)', ['T36-T50']],
     ['(E08-E13 with .51-.52)', ['E08-E13']],
     ['(F10.- -F19.-), (I70.2--I70.7-), (P28.3- - P28.4-)', ['F10-F19', 'I702-I707', 'P283-P284']],
+    ['(F11.-F17.-)', ['F11-F17']],
     ['classifiable to S06.0- to S06.8-code to', ['S060-S068']],
     ['Vitamin B12 deficiency (E53.8), LGMD R22, E. coli O157:H7, H1N1, HLA-B27', ['E538']],
   ])('in %j are %j', (text, links) => expect(linksIn(text)).toEqual(links));
@@ -51,6 +52,7 @@ describe('a range', () => {
     ['I702-I707', 'I702 I703 I704 I705 I706 I707'],
     ['G310-G3183', 'G310 G311 G312 G3180 G3181 G3182 G3183'],
     ['E118-E131', 'E118 E119 E11A E130 E131'],
+    ['Y930-Y93A', 'Y930 Y931 Y932 Y933 Y934 Y935 Y936 Y937 Y93A'],
     ['T10-T13', ''],
     ['E13-E08', ''],
     ['Z9A-Z9B', ''],

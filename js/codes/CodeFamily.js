@@ -1,10 +1,9 @@
-import {placeholders} from '../storage/Rows.js';
-import {selectCodeRows} from './CodeRows.js';
+import {readCodeRows, selectCodeRows} from './CodeRows.js';
 import {isStoredCode} from './CodeText.js';
 
 const PREFIX_LENGTHS = [3, 4, 5, 6, 7];
 // Enough for the sixteen 7th characters of an open fracture.
-const MOST_OFFERED = 20;
+export const MOST_OFFERED = 20;
 
 // "~" sorts after every character of a code. The "+" keeps SQLite on the index of codes.
 const selectBelow = (reader, code, {where, params = [], limit = -1}) =>
@@ -15,13 +14,15 @@ const selectBelow = (reader, code, {where, params = [], limit = -1}) =>
     limit,
   ]);
 
+/** Each start of `code` that could be a code, from its category down to itself. */
+export const prefixesOf = (code) =>
+  PREFIX_LENGTHS.filter((length) => length <= code.length).map((length) => code.slice(0, length));
+
 /** The prefixes of `code` that exist, from its category down to itself. */
-export const lineageOf = (reader, code) =>
-  selectCodeRows(
-    reader,
-    `WHERE c.code IN (${placeholders(PREFIX_LENGTHS.length)}) ORDER BY c.code`,
-    PREFIX_LENGTHS.map((length) => code.slice(0, length)),
-  );
+export async function lineageOf(reader, code) {
+  const rows = await readCodeRows(reader, prefixesOf(code));
+  return prefixesOf(code).flatMap((prefix) => rows.get(prefix) ?? []);
+}
 
 export const childrenOf = (reader, {code, position}) =>
   selectBelow(reader, code, {where: 'c.parent_position = CAST(? AS INTEGER)', params: [position]});

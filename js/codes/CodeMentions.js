@@ -2,7 +2,7 @@ import {undotted} from './CodeText.js';
 
 const CODE = '(?:[A-Z]\\d[0-9A-Z]|QA\\d)(?:\\.[0-9A-Z]{1,4})?';
 const MORE_CHARACTERS = '(?:\\.?-)?';
-const UP_TO = '(?: ?[-–] ?| to )';
+const UP_TO = '(?: ?[-–] ?|\\.-| to )';
 const MENTION = new RegExp(`\\b(${CODE})(?:${MORE_CHARACTERS}${UP_TO}(${CODE}))?\\b(?:\\.?-(?!\\w))?`, 'g');
 // What follows these is a name that only looks like a code: vitamin B12, LGMD R22.
 const BEFORE_A_NAME = /(?:vitamin|LGMD|parvovirus|HLA|coenzyme|hemoglobin)[ -]$/i;

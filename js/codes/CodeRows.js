@@ -1,3 +1,4 @@
+import {inChunks, MAX_VARIABLES, placeholders} from '../storage/Rows.js';
 import {dotted} from './CodeText.js';
 
 const SELECT_ROWS = `
@@ -18,6 +19,16 @@ export async function selectCodeRows(reader, clause, params) {
     seventh: row.seventh ?? null,
     billable: Boolean(row.billable),
   }));
+}
+
+/** A Map from each of `codes` that exists to its row. */
+export async function readCodeRows(reader, codes) {
+  const found = new Map();
+  for (const chunk of inChunks(new Set(codes), MAX_VARIABLES)) {
+    const rows = await selectCodeRows(reader, `WHERE c.code IN (${placeholders(chunk.length)})`, chunk);
+    rows.forEach((row) => found.set(row.code, row));
+  }
+  return found;
 }
 
 /** The first row of each code. */

@@ -1,0 +1,16 @@
+// Soft hyphens, zero-width and direction marks, and the signs after a brand, which NFKC would spell out as "TM".
+const UNSEEN = /[\u00ad\u180e\u200b-\u200f\u202a-\u202e\u2060-\u2069\ufeff®™]|\ufe0f/g;
+const APOSTROPHES = /[´`ʼ‘’‚‛′]/g;
+const QUOTES = /[“”„‟″«»]/g;
+const DASHES = /[\u2010-\u2015\u2043\u2212]/g;
+const LINE_ENDS = /\r\n?|[\v\f\u0085\u2028\u2029]/g;
+
+/** Pasted text as a plain keyboard would have typed it. Every kind of line end becomes "\n". */
+export const cleanText = (text) =>
+  text
+    .replace(UNSEEN, '')
+    .replace(APOSTROPHES, "'")
+    .replace(QUOTES, '"')
+    .normalize('NFKC')
+    .replace(DASHES, '-')
+    .replace(LINE_ENDS, '\n');
