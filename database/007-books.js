@@ -22,4 +22,17 @@ export const books = [
     see_also_column INTEGER,
     printed TEXT
   )`,
+  // What a release did to a code on its first day: added, merged, retitled, split or deleted. But for added, billable and
+  // old_title are those before. A split or deleted code has successors, parted by commas, which are not retired
+  // themselves. official is 0 while any step to them lacks a published Conversion Table.
+  `CREATE TABLE code_change (
+    code TEXT NOT NULL,
+    date TEXT NOT NULL,
+    change TEXT NOT NULL,
+    billable INTEGER NOT NULL,
+    old_title TEXT,
+    successors TEXT,
+    official INTEGER,
+    PRIMARY KEY (code, date, change)
+  ) WITHOUT ROWID`,
 ];

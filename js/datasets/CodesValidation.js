@@ -1,5 +1,6 @@
 import {isStoredCode} from '../codes/CodeText.js';
 import {NOTE_KINDS} from '../codes/NoteKinds.js';
+import {validateHistory} from './CodesHistory.js';
 import {validateIndex} from './CodesIndex.js';
 import {createLineage, PARENT_TITLE} from './CodesRecords.js';
 import {yieldToEventLoop} from './YieldToEventLoop.js';
@@ -91,5 +92,6 @@ export async function validateCodes(dataset) {
   if (blocksToCome.length > 0) {
     throw new Error(`Group ${blocksToCome[0].name}: firstCode must be a code that follows the previous block's`);
   }
+  validateHistory(dataset, calendarDate);
   await validateIndex(dataset, seen);
 }

@@ -4,6 +4,7 @@ import {calendarDate} from '../../js/datasets/CodesValidation.js';
 import {validateDataset} from '../../js/datasets/Kinds.js';
 import {writeWhole} from '../support/DatabaseFile.js';
 import {encodeLists, serializeDataset} from './DatasetFile.js';
+import {importHistory} from './history/ImportHistory.js';
 import {importIndex} from './index/ImportIndex.js';
 import {matchFiles} from './MatchFiles.js';
 import {orderFormat} from './OrderFile.js';
@@ -39,7 +40,7 @@ function checkFiscalYear({version, validFrom, validTo}, year) {
  * Turns a release's files into the codes dataset at `out`. Resolves to the `dataset`, and the lines of a `report` on
  * what was corrected or left unresolved. A refusal writes nothing.
  */
-export async function importRelease({order, tabular, index, version, validFrom, validTo, out}) {
+export async function importRelease({order, tabular, index, version, validFrom, validTo, out, ...historyFiles}) {
   const labels = {version, validFrom, validTo};
   checkLabels(labels);
   const orderRows = await readReleaseFile(order, orderFormat);
@@ -47,8 +48,10 @@ export async function importRelease({order, tabular, index, version, validFrom, 
   const entries = matchFiles(orderRows, codes);
   checkFiscalYear(labels, year);
   const books = await importIndex(index, {year, codes: entries});
-  const dataset = {kind: 'codes', format: codesKind.format, ...labels, ...encodeLists(groups, entries), ...books.lists};
+  const {history, report} = await importHistory(historyFiles, {...labels, codes: entries});
+  const lists = {...encodeLists(groups, entries), ...books.lists, history};
+  const dataset = {kind: 'codes', format: codesKind.format, ...labels, ...lists};
   await validateDataset(dataset);
   await writeWhole(out, (draft) => fs.writeFile(draft, serializeDataset(dataset)));
-  return {dataset, report: books.report, unresolved: books.unresolved};
+  return {dataset, report: [...books.report, ...report], unresolved: books.unresolved};
 }

@@ -38,9 +38,9 @@ function extract(bytes, {namePattern, usualName}) {
   return found[0];
 }
 
-function decode(bytes) {
+function decode(bytes, {isAsciiEnough}) {
   try {
-    return new TextDecoder('utf-8', {fatal: true}).decode(bytes);
+    return new TextDecoder('utf-8', {fatal: !isAsciiEnough}).decode(bytes);
   } catch (error) {
     throw new Error('it is not UTF-8 text', {cause: error});
   }
@@ -69,11 +69,11 @@ async function readBytes(file, format) {
 /** Parses one of a release's files, bare or inside its official zip. Each error names the file and its role. */
 export async function readReleaseFile(file, format) {
   try {
-    const text = decode(await readBytes(file, format)).trim();
+    const text = decode(await readBytes(file, format), format).trim();
     if (text === '') {
       throw new Error('it is empty');
     }
-    return format.parse(text);
+    return await format.parse(text);
   } catch (error) {
     const cause = error.code === 'ENOENT' ? 'there is no such file' : error.message;
     throw new Error(`Cannot read ${file} as the ${format.role}: ${cause}`, {cause: error});
