@@ -1,71 +1,64 @@
-import {DataTypes, Sequelize, Transaction} from 'sequelize';
-import {KIND_NAMES} from '../js/datasets/Kinds.js';
 import {compareVersions} from '../js/datasets/Version.js';
+import {checkPlace, dayEverywhere, manifestOf} from './Schedule.js';
+import {openTables} from './Tables.js';
 
-const required = (type, options) => ({type, allowNull: false, ...options});
+const LISTED = ['id', 'kind', 'version', 'recordCount', 'checksum', 'sizeBytes'];
 
-const defineRelease = (sequelize) =>
-  sequelize.define(
-    'release',
-    {
-      // Of two publishers who both saw the same latest release, only one can take the next number.
-      kind: required(DataTypes.STRING, {unique: 'place'}),
-      sequence: required(DataTypes.INTEGER, {unique: 'place'}),
-      version: required(DataTypes.STRING),
-      recordCount: required(DataTypes.INTEGER),
-      checksum: required(DataTypes.STRING, {unique: true}),
-      sizeBytes: required(DataTypes.INTEGER),
-      bodyBytes: required(DataTypes.INTEGER),
-      compressed: required(DataTypes.BLOB('long')),
-    },
-    {underscored: true, updatedAt: false},
-  );
+/** Opens the published releases, which are all the state that the server has. `create` allows a new database. */
+export async function openCatalog(databaseUrl, {create = false, now = Date.now} = {}) {
+  const {sequelize, Release, Listing} = await openTables(databaseUrl, {create});
+  const today = () => dayEverywhere(now());
 
-function connect(databaseUrl) {
-  const options = {logging: false, transactionType: Transaction.TYPES.IMMEDIATE};
-  // Sequelize's own reading of the address would turn a space in the path into %20.
-  const [, storage] = databaseUrl.match(/^sqlite:(?:\/\/)?(.+)/) ?? [];
-  return storage ? new Sequelize({...options, dialect: 'sqlite', storage}) : new Sequelize(databaseUrl, options);
-}
-
-/** Opens the published releases, which are all the state that the server has. */
-export async function openCatalog(databaseUrl) {
-  const sequelize = connect(databaseUrl);
-  const Release = defineRelease(sequelize);
-  await sequelize.sync();
-
-  const latestOf = (kind, transaction) =>
-    Release.findOne({
-      attributes: ['kind', 'sequence', 'version', 'recordCount', 'checksum', 'sizeBytes'],
-      where: {kind},
-      order: [['sequence', 'DESC']],
+  async function list(transaction) {
+    const rows = await Release.findAll({
+      attributes: LISTED,
+      include: Listing,
+      order: ['id'],
       raw: true,
+      nest: true,
       transaction,
     });
+    return rows.map(({listing, ...release}) => ({...release, ...listing}));
+  }
 
-  const addAll = (releases, onNotNewer) =>
-    sequelize.transaction(async (transaction) => {
-      for (const release of releases) {
-        const latest = await latestOf(release.kind, transaction);
-        if (!latest || compareVersions(release.version, latest.version) > 0) {
-          await Release.create({...release, sequence: (latest?.sequence ?? 0) + 1}, {transaction});
-        } else {
-          onNotNewer(release, latest);
-        }
-      }
-    });
+  // A crowd of requests shares one query.
+  let query = null;
+  const sharedList = () => (query ??= list().finally(() => (query = null)));
+
+  async function add(release, transaction) {
+    const published = await list(transaction);
+    checkPlace(release, published, today());
+    const sequence = published.filter(({kind}) => kind === release.kind).length + 1;
+    const {validFrom, validTo} = release;
+    await Release.create({...release, sequence, listing: {validFrom, validTo}}, {include: Listing, transaction});
+  }
 
   return {
-    /** The newest release of each kind, without its body. */
-    latest: async () => (await Promise.all(KIND_NAMES.map((kind) => latestOf(kind)))).filter(Boolean),
-    /** The whole release, or null. */
+    today,
+    /** Every release, withdrawn or not, without its body. */
+    list: sharedList,
+    manifest: async () => manifestOf(await sharedList(), today()),
+    /** The release with its body, or null. */
     find: (checksum) => Release.findOne({where: {checksum}, raw: true}),
-    /** Publishes all of them, or none. */
+
+    /** Stores all of them, or none. It minds only the order of versions: Review.js judges what they hold. */
     publish: (releases) =>
-      addAll(releases, ({kind, version}, latest) => {
-        throw new Error(`Version ${version} of the ${kind} is not newer than the published ${latest.version}`);
+      sequelize.transaction(async (transaction) => {
+        for (const release of releases) {
+          await add(release, transaction);
+        }
       }),
-    publishThoseNewer: (releases) => addAll(releases, () => {}),
+
+    async withdraw(kind, version) {
+      const releases = (await list()).filter((release) => release.kind === kind);
+      const release = releases.find((other) => compareVersions(other.version, version) === 0);
+      if (!release) {
+        const versions = releases.map((other) => other.version).join(', ') || 'none';
+        throw new Error(`Version ${version} of the ${kind} was never published. Published: ${versions}`);
+      }
+      await Listing.update({withdrawnAt: now()}, {where: {releaseId: release.id, withdrawnAt: null}});
+    },
+
     close: () => sequelize.close(),
   };
 }

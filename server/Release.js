@@ -26,6 +26,7 @@ export async function packRelease(dataset) {
   return {
     kind: dataset.kind,
     version: dataset.version,
+    ...(dataset.kind === 'codes' && {validFrom: dataset.validFrom, validTo: dataset.validTo}),
     recordCount: dataset.records.length,
     checksum: createHash('sha256').update(body).digest('hex'),
     sizeBytes: compressed.length,
@@ -42,3 +43,5 @@ export async function packReleaseFile(file) {
     throw new Error(`${file}: ${error.message}`, {cause: error});
   }
 }
+
+export const unpackRelease = ({compressed}) => JSON.parse(zlib.gunzipSync(compressed));

@@ -1,34 +1,21 @@
 import zlib from 'node:zlib';
 import Fastify from 'fastify';
 import {LENGTH_HEADER, MANIFEST_PATH} from '../js/datasets/refresh/Protocol.js';
+import {urlOf} from './Schedule.js';
 
 const IDLE_CONNECTION_MS = 60000;
-
-const urlOf = ({kind, version, checksum}) => `/datasets/${kind}/${version}/${checksum}`;
-
-function manifestEntry(release) {
-  const {kind, version, recordCount, checksum, sizeBytes} = release;
-  return {kind, version, recordCount, checksum, sizeBytes, url: urlOf(release)};
-}
 
 const acceptsGzip = (header = '') => /\bgzip\b(?!\s*;\s*q=0(\.0*)?\s*(,|$))/i.test(header);
 
 // A release never changes, so every download of it can be sent from one buffer.
 function shareReleases(catalog) {
   const loads = new Map();
-  return async (checksum) => {
+  return (checksum) => {
     if (!loads.has(checksum)) {
       loads.set(checksum, catalog.find(checksum));
+      loads.get(checksum).catch(() => loads.delete(checksum));
     }
-    let release;
-    try {
-      release = await loads.get(checksum);
-      return release;
-    } finally {
-      if (!release) {
-        loads.delete(checksum);
-      }
-    }
+    return loads.get(checksum);
   };
 }
 
@@ -69,16 +56,21 @@ export function createRoutes(catalog, {logger = {level: 'warn'}} = {}) {
   });
 
   app.get('/health', async () => {
-    await catalog.latest();
+    await catalog.list();
     return {status: 'ok'};
   });
 
-  app.get(MANIFEST_PATH, async () => (await catalog.latest()).map(manifestEntry));
+  app.get(MANIFEST_PATH, () => catalog.manifest());
 
   app.get('/datasets/:kind/:version/:checksum(^[0-9a-f]{64}$)', async (request, reply) => {
-    const release = await findRelease(request.params.checksum);
-    const isPublished = release && urlOf(release) === urlOf(request.params);
-    return isPublished ? sendRelease(release, request, reply) : reply.callNotFound();
+    const listed = (await catalog.list()).find((release) => urlOf(release) === urlOf(request.params));
+    if (!listed) {
+      return reply.callNotFound();
+    }
+    if (listed.withdrawnAt) {
+      return reply.code(410).send({error: 'This release was withdrawn'});
+    }
+    return sendRelease(await findRelease(listed.checksum), request, reply);
   });
 
   return app;

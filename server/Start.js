@@ -7,6 +7,9 @@ runCommand(async () => {
   const server = await startServer(readSettings(process.env));
   const stop = interrupted();
   console.log(`Serving datasets at ${server.url}${MANIFEST_PATH}`);
+  server.seeded.forEach(({kind, version}) =>
+    console.log(`The database had no ${kind}: published ${version} from json/`),
+  );
   await stop;
   await server.close();
 });

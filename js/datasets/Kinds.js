@@ -9,6 +9,18 @@ export const kinds = {codes: codesKind, lessons: lessonsKind, questions: questio
 
 export const KIND_NAMES = Object.keys(kinds);
 
+/** A dataset's lists, by name, such as "records" or "index.drugs". */
+export function listsIn(dataset, prefix = '', lists = {}) {
+  for (const [field, value] of Object.entries(dataset)) {
+    if (Array.isArray(value)) {
+      lists[prefix + field] = value;
+    } else if (value && typeof value === 'object') {
+      listsIn(value, `${prefix}${field}.`, lists);
+    }
+  }
+  return lists;
+}
+
 /** The one check of a dataset file, for the build, the server and the app. Rejects with the cause. */
 export async function validateDataset(dataset) {
   checkFields('The dataset', dataset, {

@@ -15,7 +15,7 @@ let app;
 let origin;
 
 beforeEach(async () => {
-  catalog = await openCatalog(`sqlite:${scratchFile('server data.sqlite')}`);
+  catalog = await openCatalog(`sqlite:${scratchFile('server data.sqlite')}`, {create: true});
   await catalog.publish([await packRelease(lessons)]);
   app = createRoutes(catalog, {logger: false}).addHook('onClose', () => catalog.close());
   origin = await app.listen({host: '127.0.0.1', port: 0});
@@ -49,6 +49,8 @@ test('the manifest describes exactly what its url sends', async () => {
     checksum: sha256(body),
     sizeBytes: bytes.length,
     url: entry.url,
+    withdrawn: [],
+    upcoming: [],
   });
   expect(headers).toMatchObject({
     'content-type': 'application/json; charset=utf-8',
@@ -92,6 +94,13 @@ test('a url asked for before it is published is not remembered as missing', asyn
   expect((await get("/datasets/lessons/2028/'%00")).statusCode).toBe(404);
 });
 
+test('a withdrawn release is gone at once, even one that has been downloaded', async () => {
+  const {url} = await firstEntry();
+  await get(url);
+  await catalog.withdraw('lessons', '2027.9');
+  expect(await get(url)).toMatchObject({statusCode: 410, headers: {'cache-control': 'no-store'}});
+});
+
 test('simultaneous downloads read the body from the database once', async () => {
   const {url} = await firstEntry();
   const find = jest.spyOn(catalog, 'find');
@@ -105,6 +114,6 @@ test('no route writes', () => {
 
 test("the health route follows the database, and keeps the database's message to itself", async () => {
   expect((await get('/health')).json()).toEqual({status: 'ok'});
-  jest.spyOn(catalog, 'latest').mockRejectedValue(new Error('cannot open /srv/private'));
+  jest.spyOn(catalog, 'list').mockRejectedValue(new Error('cannot open /srv/private'));
   expect(await get('/health')).toMatchObject({statusCode: 500, body: '{"error":"Internal Server Error"}'});
 });

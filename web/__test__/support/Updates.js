@@ -1,19 +1,10 @@
 import http from 'node:http';
-import {scratchFile} from '../../../js/__test__/support/TestDatabase.js';
-import {packRelease} from '../../../server/Release.js';
-import {startServer} from '../../../server/Server.js';
+import {startRealServer} from '../../../js/__test__/refresh/support/RealServer.js';
 
 export const FAILED = 'Update failed, your data is unchanged';
 
-const servers = [];
-
-afterEach(() => Promise.all(servers.splice(0).map((server) => server.close())));
-
-/** Starts the real server, with the bundled datasets and then `datasets` published. Gives openApp's `intercept`. */
-export async function realServer(...datasets) {
-  const server = await startServer({host: '127.0.0.1', port: 0, databaseUrl: `sqlite:${scratchFile('server.sqlite')}`});
-  servers.push(server);
-  await server.catalog.publish(await Promise.all(datasets.map(packRelease)));
+/** The `intercept` for openApp that passes requests for datasets on to `server`. */
+export function proxyTo(server) {
   return ({url, headers}, response) => {
     const isForServer = url.startsWith('/datasets/');
     if (isForServer) {
@@ -22,6 +13,15 @@ export async function realServer(...datasets) {
     }
     return isForServer;
   };
+}
+
+/** Starts the real server, with the bundled datasets and then `datasets`, unchecked. Gives openApp's `intercept`. */
+export async function realServer(...datasets) {
+  const server = await startRealServer({seedFolder: 'json'});
+  // Whichever release is bundled has begun by then.
+  server.clock.time = Date.parse('2100-01-01');
+  await server.publishUnchecked(datasets);
+  return proxyTo(server);
 }
 
 /** From Settings. */

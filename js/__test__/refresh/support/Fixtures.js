@@ -5,12 +5,13 @@ import {KIND_NAMES} from '../../../datasets/Kinds.js';
 
 export const bundledDataset = (kind) => JSON.parse(fs.readFileSync(inProject('json', `${kind}.json`), 'utf8'));
 
-/** The first `count` records of a bundled dataset, as another version. */
+/** The first `count` records of a bundled dataset, as another version, without the Index and the history. */
 export function firstRecords(kind, version, count) {
   const dataset = bundledDataset(kind);
   const records = dataset.records.slice(0, count);
   const groups = dataset.groups?.filter(({firstCode}) => !firstCode || records.some(([code]) => code === firstCode));
-  return {...dataset, version, records, groups};
+  const {format, origin, topics, validFrom, validTo, sevenths} = dataset;
+  return {kind, format, version, origin, topics, validFrom, validTo, sevenths, groups, records};
 }
 
 /** A small dataset of each kind. */
