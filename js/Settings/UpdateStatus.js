@@ -6,7 +6,14 @@ import {useSpoken} from '../controls/UseSpoken.js';
 import {commonWording} from '../controls/wording/CommonWording.js';
 import {settingsWording} from '../controls/wording/SettingsWording.js';
 
-const TONES = {upToDate: 'done', updated: 'done', cancelled: 'secondary', failed: 'error'};
+const TONES = {
+  upToDate: 'done',
+  updated: 'done',
+  cancelled: 'secondary',
+  changed: 'secondary',
+  failed: 'error',
+  checkFailed: 'error',
+};
 
 export function UpdateOutcome({outcome, error}) {
   const title = settingsWording.outcomes[outcome];

@@ -7,6 +7,7 @@ import {Panel} from '../controls/Panel.js';
 import {PillButton} from '../controls/PillButton.js';
 import {useServices} from '../controls/Services.js';
 import {useStored} from '../controls/UseStored.js';
+import {commonWording} from '../controls/wording/CommonWording.js';
 import {settingsWording} from '../controls/wording/SettingsWording.js';
 import {readDeviceProfile} from '../storage/DeviceProfile.js';
 import {useUpdates} from './UpdatesProvider.js';
@@ -15,7 +16,7 @@ import {UpdateOutcome, UpdateProgress} from './UpdateStatus.js';
 function UpdateActions() {
   const navigation = useNavigation();
   const {notify} = useServices();
-  const {updater, isOffline, stage, percent, offer, outcome, error} = useUpdates();
+  const {updater, isOffline, stage, percent, offer, upcoming, withdrawn, outcome, error} = useUpdates();
   const [isAsking, setAsking] = useState(false);
   const isChecking = stage === 'checking';
   const hasOffer = offer.length > 0;
@@ -47,6 +48,14 @@ function UpdateActions() {
           text={settingsWording.offlineHint}
         />
       ) : null}
+      {withdrawn.length > 0 ? (
+        <Callout
+          testID="update-withdrawn"
+          tone="warning"
+          title={settingsWording.withdrawn}
+          text={settingsWording.withdrawnList(withdrawn)}
+        />
+      ) : null}
       {hasOffer ? (
         <>
           <Callout testID="update-offer" title={settingsWording.available} text={settingsWording.offer(offer)} />
@@ -58,6 +67,7 @@ function UpdateActions() {
           />
         </>
       ) : null}
+      {upcoming ? <Callout testID="update-upcoming" text={settingsWording.upcoming(upcoming)} /> : null}
       <PillButton
         testID="check-updates"
         label={isChecking ? settingsWording.stages.checking : settingsWording.check}
@@ -66,7 +76,10 @@ function UpdateActions() {
         disabled={isOffline || isChecking}
         onPress={check}
       />
-      {isAsking ? (
+      {isChecking ? (
+        <PillButton testID="cancel-check" label={commonWording.cancel} outlined onPress={updater.cancel} />
+      ) : null}
+      {isAsking && hasOffer ? (
         <ConfirmDialog
           testID="update-dialog"
           title={settingsWording.confirmTitle}

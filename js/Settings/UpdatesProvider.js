@@ -1,5 +1,6 @@
 import {createContext, useCallback, useContext, useEffect, useMemo, useRef, useSyncExternalStore} from 'react';
 import {useServices} from '../controls/Services.js';
+import {useToday} from '../controls/UseToday.js';
 import {createDatasetApi} from '../datasets/refresh/DatasetApi.js';
 import {createUpdater} from '../datasets/refresh/Updater.js';
 import {anonymousHeaders} from '../platform/AnonymousHeaders';
@@ -11,12 +12,21 @@ const UpdatesContext = createContext(null);
 export function UpdatesProvider({children}) {
   const services = useServices();
   const isOnline = useOnline();
+  const today = useToday();
   const hasLaunched = useRef(false);
   const updater = useMemo(() => {
     // Each bundler puts the build's setting here.
     const address = process.env.DATASET_SERVER_URL;
     return address ? createUpdater(createDatasetApi(address, {headers: anonymousHeaders}), services) : null;
   }, [services]);
+
+  // What is on offer depends on the day, and on what another browser tab has installed.
+  useEffect(() => {
+    if (updater) {
+      updater.recall();
+      return services.changes.subscribe(['datasets'], updater.recall);
+    }
+  }, [services, today, updater]);
 
   useEffect(() => {
     if (isOnline !== null && !hasLaunched.current) {

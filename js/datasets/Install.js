@@ -59,9 +59,9 @@ export const replaceKind = (db, meta, options) => replaceKinds(db, [meta], optio
 
 /**
  * Validates and installs parsed dataset files, each {dataset, checksum}: all of them, or none.
- * `onStep(rows)` follows each step, and cancels by throwing.
+ * `onStep(rows)` follows each step, and cancels by throwing. Nothing is swapped in unless the promise `verified` resolves.
  */
-export async function installDatasets(db, files, {now, onStep}) {
+export async function installDatasets(db, files, {now, onStep, verified}) {
   const metas = [];
   for (const {dataset, checksum} of files) {
     await validateDataset(dataset);
@@ -72,6 +72,7 @@ export async function installDatasets(db, files, {now, onStep}) {
     for (const {dataset} of files) {
       await kinds[dataset.kind].fill(dataset, staging);
     }
+    await verified;
   }
   await replaceKinds(db, metas, {fill, now, onStep});
 }

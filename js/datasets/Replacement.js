@@ -14,6 +14,11 @@ export function releaseStatus(release, day) {
   return day > release.validTo ? 'expired' : 'inForce';
 }
 
+const entryFor = (kind, manifest) => manifest.find((entry) => entry.kind === kind);
+
+export const isWithdrawn = ({kind, version}, manifest) =>
+  Boolean(entryFor(kind, manifest)?.withdrawn?.some((other) => compareVersions(other, version) === 0));
+
 /**
  * The one rule for what may replace installed data, by download or by app update. Of the `offered` releases, each
  * {kind, version, validFrom}, it returns the newest of each kind that may be installed `today`, codes first.
@@ -22,27 +27,23 @@ export function releaseStatus(release, day) {
  * - A version never goes down, unless the `manifest` names the installed one as withdrawn.
  */
 export function chooseReplacements(offered, {installed, manifest, today}) {
-  const listed = (kind) => manifest.find((entry) => entry.kind === kind);
-  const isWithdrawn = ({kind, version}) =>
-    Boolean(listed(kind)?.withdrawn?.some((other) => compareVersions(other, version) === 0));
-
   function supersedes({version}, held) {
     // An app's own copy can be years older than the release that the server offers in place of the withdrawn one.
-    return isWithdrawn(held)
-      ? compareVersions(version, listed(held.kind).version) >= 0
+    return isWithdrawn(held, manifest)
+      ? compareVersions(version, entryFor(held.kind, manifest).version) >= 0
       : compareVersions(version, held.version) > 0;
   }
 
   function choose(kind, isDue) {
     const held = installed[kind];
     const mayReplace = (release) =>
-      !held || (!isWithdrawn(release) && supersedes(release, held) && isDue(release, held));
+      !held || (!isWithdrawn(release, manifest) && supersedes(release, held) && isDue(release, held));
     return newestOf(offered.filter((release) => release.kind === kind && mayReplace(release)));
   }
 
   const codes = choose(
     'codes',
-    (release, held) => hasBegun(release, today) || (!isWithdrawn(held) && hasBegun(release, held.validFrom)),
+    (release, held) => hasBegun(release, today) || (!isWithdrawn(held, manifest) && hasBegun(release, held.validFrom)),
   );
   const codesBegin = (codes ?? installed.codes)?.validFrom ?? today;
   const contentKinds = [...new Set(offered.map(({kind}) => kind))].filter((kind) => kind !== 'codes');

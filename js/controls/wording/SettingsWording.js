@@ -13,7 +13,11 @@ function sizeOf(offer) {
   return kilobytes < 1000 ? `${kilobytes} KB` : `${(kilobytes / 1000).toFixed(1)} MB`;
 }
 
-const listed = (offer) => offer.map(({kind, version}) => `${KINDS[kind].title} ${version}`).join('\n');
+const named = ({kind, version}) => `${KINDS[kind].title} ${version}`;
+const dates = ({validFrom, validTo}) => `${moment(validFrom).format('ll')} to ${moment(validTo).format('ll')}`;
+const withDates = (entry) =>
+  entry.validFrom && entry.validTo ? `${named(entry)}, valid ${dates(entry)}` : named(entry);
+const listed = (offer) => offer.map(withDates).join('\n');
 
 export const settingsWording = {
   updates: 'Updates',
@@ -26,6 +30,10 @@ export const settingsWording = {
 
   available: 'Update available',
   offer: listed,
+  upcoming: (codes) =>
+    `${named(codes)} can be installed from their first day, ${moment(codes.validFrom).format('ll')}.`,
+  withdrawn: 'Withdrawn by the publisher',
+  withdrawnList: (metas) => `${metas.map(named).join(' and ')} on this device should be replaced.`,
   view: 'View',
   bannerLabel: 'Update available. View it in Settings',
   dismissBanner: 'Dismiss update notice',
@@ -47,6 +55,8 @@ export const settingsWording = {
   carriesOn: 'You can keep using the app meanwhile.',
   outcomes: {
     upToDate: 'Everything is up to date',
+    checkFailed: 'Could not check for updates',
+    changed: 'That update is no longer offered, and nothing was downloaded',
     updated: 'Update installed',
     cancelled: 'Update cancelled, your data is unchanged',
     failed: 'Update failed, your data is unchanged',
@@ -55,7 +65,7 @@ export const settingsWording = {
   datasets: 'Installed data',
   kindTitle: (kind) => KINDS[kind].title,
   installed: ({kind, version, recordCount}) => `Version ${version} · ${counted(recordCount, KINDS[kind].noun)}`,
-  validDates: ({validFrom, validTo}) => `Valid ${moment(validFrom).format('ll')} to ${moment(validTo).format('ll')}`,
+  validDates: (release) => `Valid ${dates(release)}`,
 
   releaseWarnings: {
     expired: ({validTo}) => ({

@@ -1,17 +1,39 @@
 import {installDatasets} from '../Install.js';
+import {listsIn} from '../Kinds.js';
+import {yieldToEventLoop} from '../YieldToEventLoop.js';
 import {totalOf} from './Manifest.js';
-import {MAX_DATASET_BYTES, tooLarge} from './Protocol.js';
+import {MAX_DATASET_BYTES, tooLarge, wrongBody} from './Protocol.js';
 import {sha256OfText} from './Sha256.js';
 
 // Each stage's stretch of the progress bar.
-const STAGES = {downloading: [0, 0.3], verifying: [0.3, 0.5], installing: [0.5, 1]};
-// With its notes and the search index, the code set writes about this many rows for each record.
-const ROWS_PER_RECORD = 2.3;
+const STAGES = {downloading: [0, 0.3], verifying: [0.3, 0.35], installing: [0.35, 1]};
 
-async function verified(entry, text, onProgress) {
-  if ((await sha256OfText(text, onProgress)) !== entry.checksum.toLowerCase()) {
-    throw new Error(`The download of the ${entry.kind} is damaged: its checksum is wrong.`);
+function stopIfCancelled(signal) {
+  if (signal?.aborted) {
+    throw new Error('The update was cancelled.');
   }
+}
+
+async function downloadAll(entries, {api, signal, skipCaches, report}) {
+  const texts = [];
+  for (const {url, sizeBytes} of entries) {
+    const bytesDone = totalOf(entries.slice(0, texts.length), 'sizeBytes');
+    const onProgress = (share) =>
+      report('downloading', (bytesDone + share * sizeBytes) / (totalOf(entries, 'sizeBytes') || 1));
+    onProgress(0);
+    texts.push(await api.download(url, {signal, onProgress, skipCaches}));
+  }
+  return texts;
+}
+
+const verifyChecksum = ({kind, checksum}, text, signal) =>
+  sha256OfText(text, () => stopIfCancelled(signal)).then((found) => {
+    if (found !== checksum.toLowerCase()) {
+      throw wrongBody(`The download of the ${kind} is damaged: its checksum is wrong.`);
+    }
+  });
+
+function parseAsAnnounced(entry, text) {
   const dataset = JSON.parse(text);
   if (dataset?.kind !== entry.kind || dataset.version !== entry.version) {
     throw new Error(`The download is not version ${entry.version} of the ${entry.kind}.`);
@@ -22,31 +44,41 @@ async function verified(entry, text, onProgress) {
   return {dataset, checksum: entry.checksum};
 }
 
-async function fetchVerified(entries, {api, signal, report}) {
-  async function forEachEntry(stage, work) {
-    const results = [];
-    for (const entry of entries) {
-      const bytesDone = totalOf(entries.slice(0, results.length), 'sizeBytes');
-      const onProgress = (share) =>
-        report(stage, (bytesDone + share * entry.sizeBytes) / (totalOf(entries, 'sizeBytes') || 1));
-      onProgress(0);
-      results.push(await work(entry, onProgress));
-    }
-    return results;
-  }
-
-  const texts = await forEachEntry('downloading', ({url}, onProgress) => api.download(url, {signal, onProgress}));
-  return forEachEntry('verifying', (entry, onProgress) =>
-    verified(entry, texts.shift(), (share) => {
-      stopIfCancelled(signal);
-      onProgress(share);
-    }),
+/** How many rows the search index takes is known only once it is built, so the bar slows as it nears its end. */
+function createRowMeter(files) {
+  const items = totalOf(
+    files.flatMap(({dataset}) => Object.values(listsIn(dataset))),
+    'length',
   );
+  let written = 0;
+  return (rows) => 1 - Math.exp(-(written += rows) / items);
 }
 
-function stopIfCancelled(signal) {
-  if (signal?.aborted) {
-    throw new Error('The update was cancelled.');
+async function downloadAndInstall(entries, options) {
+  const {db, now, signal, report} = options;
+  const texts = await downloadAll(entries, options);
+  report('verifying', 0);
+  await yieldToEventLoop();
+
+  // Hashing takes seconds without a JIT, so it runs while SQLite fills the staging tables. The swap waits for it.
+  const verified = Promise.all(entries.map((entry, index) => verifyChecksum(entry, texts[index], signal)));
+  let damage = null;
+  verified.catch((error) => (damage = error));
+  try {
+    const files = entries.map((entry) => parseAsAnnounced(entry, texts.shift()));
+    const shareAfter = createRowMeter(files);
+    const onStep = (rows) => {
+      stopIfCancelled(signal);
+      if (damage) {
+        throw damage;
+      }
+      report('installing', shareAfter(rows));
+    };
+    await installDatasets(db, files, {now, onStep, verified});
+  } catch (error) {
+    // If the body is damaged, that is the cause of whatever else was wrong with it.
+    await verified;
+    throw error;
   }
 }
 
@@ -54,23 +86,22 @@ function stopIfCancelled(signal) {
  * Downloads, verifies and installs the manifest's `entries`. If it rejects, no dataset has changed.
  * `onProgress({stage, share})` gives the share of the whole update.
  */
-export async function applyUpdate(entries, {api, db, now, signal, onProgress = () => {}}) {
+export async function applyUpdate(entries, {onProgress = () => {}, ...options}) {
   if (entries.some(({sizeBytes}) => sizeBytes > MAX_DATASET_BYTES)) {
     throw tooLarge('The download', MAX_DATASET_BYTES);
   }
   function report(stage, share) {
     const [from, to] = STAGES[stage];
-    onProgress({stage, share: from + (to - from) * Math.min(1, share)});
+    onProgress({stage, share: from + (to - from) * share});
   }
 
-  const downloads = await fetchVerified(entries, {api, signal, report});
-  let rowsWritten = 0;
-  await installDatasets(db, downloads, {
-    now,
-    onStep(rows) {
-      stopIfCancelled(signal);
-      rowsWritten += rows;
-      report('installing', rowsWritten / (ROWS_PER_RECORD * totalOf(entries, 'recordCount')));
-    },
-  });
+  try {
+    await downloadAndInstall(entries, {...options, report});
+  } catch (error) {
+    if (!error.isWrongBody) {
+      throw error;
+    }
+    // A body is cached as immutable, so the device or a proxy would hand out the same wrong one for a year.
+    await downloadAndInstall(entries, {...options, report, skipCaches: true});
+  }
 }

@@ -38,8 +38,8 @@ export function readManifest(manifest) {
   return entries;
 }
 
-/** Every release that the manifest lists: those in force, and those that wait for their first day. */
-export const releasesIn = (manifest) => manifest.flatMap((entry) => [entry, ...(entry.upcoming ?? [])]);
+/** The releases that wait for their first day, or for their code set. */
+export const upcomingIn = (manifest) => manifest.flatMap((entry) => entry.upcoming ?? []);
 
 /** The manifest of the last check, from which a launch knows what is on offer and what is withdrawn. */
 export const readSavedManifest = async (reader) => JSON.parse(await readSetting(reader, SAVED_MANIFEST)) ?? [];

@@ -3,8 +3,7 @@
 import {yieldToEventLoop} from '../YieldToEventLoop.js';
 
 const BLOCK_BYTES = 64;
-const SLICE_BYTES = 128 * BLOCK_BYTES;
-const MS_BETWEEN_PAUSES = 24;
+const SLICE_BYTES = 16 * BLOCK_BYTES;
 
 function firstPrimes(count) {
   const primes = [];
@@ -21,11 +20,21 @@ const fractionBits = (root) => ((root % 1) * 2 ** 32) | 0;
 const INITIAL_STATE = firstPrimes(8).map(Math.sqrt).map(fractionBits);
 const ROUND_CONSTANTS = firstPrimes(64).map(Math.cbrt).map(fractionBits);
 
-// Rotations are written out, because without a JIT a call costs more than the rotation.
-function absorb(state, bytes) {
+// Without a JIT a call costs more than a rotation, so each function of the standard is written out: the right shifts
+// of its rotations nested in one term, and the left shifts in the other. Unrolling and lookup tables measured no faster.
+function absorb(state, words, bytes) {
   const constants = ROUND_CONSTANTS;
-  const words = constants.map(() => 0);
   for (let at = 0; at < bytes.length;) {
+    for (let round = 0; round < 16; round++, at += 4) {
+      words[round] = (bytes[at] << 24) | (bytes[at + 1] << 16) | (bytes[at + 2] << 8) | bytes[at + 3];
+    }
+    for (let round = 16; round < 64; round++) {
+      const x = words[round - 15];
+      const y = words[round - 2];
+      const mixedX = ((x ^ ((x ^ (x >>> 11)) >>> 4)) >>> 3) ^ ((x ^ (x << 11)) << 14);
+      const mixedY = ((y ^ ((y ^ (y >>> 2)) >>> 7)) >>> 10) ^ ((y ^ (y << 2)) << 13);
+      words[round] = (words[round - 16] + mixedX + words[round - 7] + mixedY) | 0;
+    }
     let a = state[0];
     let b = state[1];
     let c = state[2];
@@ -35,21 +44,9 @@ function absorb(state, bytes) {
     let g = state[6];
     let h = state[7];
     for (let round = 0; round < 64; round++) {
-      let word;
-      if (round < 16) {
-        word = (bytes[at] << 24) | (bytes[at + 1] << 16) | (bytes[at + 2] << 8) | bytes[at + 3];
-        at += 4;
-      } else {
-        const x = words[round - 15];
-        const y = words[round - 2];
-        const mixedX = ((x >>> 7) | (x << 25)) ^ ((x >>> 18) | (x << 14)) ^ (x >>> 3);
-        const mixedY = ((y >>> 17) | (y << 15)) ^ ((y >>> 19) | (y << 13)) ^ (y >>> 10);
-        word = (words[round - 16] + mixedX + words[round - 7] + mixedY) | 0;
-      }
-      words[round] = word;
-      const mixedE = ((e >>> 6) | (e << 26)) ^ ((e >>> 11) | (e << 21)) ^ ((e >>> 25) | (e << 7));
-      const mixedA = ((a >>> 2) | (a << 30)) ^ ((a >>> 13) | (a << 19)) ^ ((a >>> 22) | (a << 10));
-      const sum = h + mixedE + (g ^ (e & (f ^ g))) + constants[round] + word;
+      const mixedE = ((e ^ ((e ^ (e >>> 14)) >>> 5)) >>> 6) ^ ((e ^ ((e ^ (e << 5)) << 14)) << 7);
+      const mixedA = ((a ^ ((a ^ (a >>> 9)) >>> 11)) >>> 2) ^ ((a ^ ((a ^ (a << 11)) << 9)) << 10);
+      const sum = h + mixedE + (g ^ (e & (f ^ g))) + constants[round] + words[round];
       const majority = (a & b) | (c & (a | b));
       h = g;
       g = f;
@@ -82,22 +79,24 @@ function padded(rest, totalBytes) {
 }
 
 /**
- * Resolves to the SHA-256, in hex, of the text as UTF-8. A phone has no hash of its own, so this pauses often for
- * the screen's sake. `onProgress(share)` precedes each pause, and cancels by throwing.
+ * Resolves to the SHA-256, in hex, of the text as UTF-8. A phone has no hash of its own, so this pauses every
+ * millisecond, and can fill the gaps in other work. `onPause()` cancels by throwing.
  */
-export async function sha256OfText(text, onProgress = () => {}) {
-  const bytes = new TextEncoder().encode(text);
+export const sha256OfText = (text, onPause = () => {}) => sha256OfBytes(new TextEncoder().encode(text), onPause);
+
+async function sha256OfBytes(bytes, onPause) {
   const state = Int32Array.from(INITIAL_STATE);
+  const words = ROUND_CONSTANTS.map(() => 0);
   const wholeBlocks = bytes.subarray(0, bytes.length - (bytes.length % BLOCK_BYTES));
   let resumedAt = Date.now();
   for (let at = 0; at < wholeBlocks.length; at += SLICE_BYTES) {
-    absorb(state, wholeBlocks.subarray(at, at + SLICE_BYTES));
-    if (Date.now() - resumedAt >= MS_BETWEEN_PAUSES) {
-      onProgress(at / bytes.length);
+    absorb(state, words, wholeBlocks.subarray(at, at + SLICE_BYTES));
+    if (Date.now() !== resumedAt) {
+      onPause();
       await yieldToEventLoop();
       resumedAt = Date.now();
     }
   }
-  absorb(state, padded(bytes.subarray(wholeBlocks.length), bytes.length));
+  absorb(state, words, padded(bytes.subarray(wholeBlocks.length), bytes.length));
   return Array.from(state, (word) => (word >>> 0).toString(16).padStart(8, '0')).join('');
 }

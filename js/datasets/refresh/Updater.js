@@ -1,19 +1,30 @@
 import {saveLastUpdateCheck} from '../../storage/DeviceProfile.js';
-import {findReplacements} from '../Install.js';
 import {applyUpdate} from './ApplyUpdate.js';
 import {claimAutomaticCheck} from './AutomaticCheck.js';
-import {readManifest} from './Manifest.js';
+import {readManifest, readSavedManifest, saveManifest} from './Manifest.js';
+import {isDismissed, keyOf, readOffer, saveDismissal} from './Offer.js';
 
 /**
  * Runs checks and updates, one at a time, whichever screen is open. It announces 'updates' as `getState()` changes:
  * - `stage`: idle, checking, downloading, verifying, installing or cancelling, with `percent` done;
- * - `offer`: the manifest's entries that are newer than what is installed;
- * - `outcome` of what the user last asked for: null, upToDate, found, updated, cancelled, or failed with `error`;
- * - `hasBanner`: whether the offer is news from the automatic check.
+ * - `offer`, `upcoming` and `withdrawn`: see readOffer;
+ * - `outcome` of what the user last asked for, or null. Of a check: upToDate, found or checkFailed. Of an update:
+ *   updated, changed (the server no longer offers it), cancelled or failed. A failure has its `error`;
+ * - `hasBanner`: whether the offer is news that the user did not ask for.
  */
 export function createUpdater(api, {db, smallSettings, changes, now}) {
-  let state = {stage: 'idle', percent: 0, offer: [], outcome: null, error: null, hasBanner: false};
+  let state = {
+    stage: 'idle',
+    percent: 0,
+    offer: [],
+    upcoming: null,
+    withdrawn: [],
+    outcome: null,
+    error: null,
+    hasBanner: false,
+  };
   let cancellation = null;
+  let userRequests = 0;
 
   function set(change) {
     if (Object.keys(change).some((key) => change[key] !== state[key])) {
@@ -22,79 +33,107 @@ export function createUpdater(api, {db, smallSettings, changes, now}) {
     }
   }
 
-  const stillNewer = (entries) => findReplacements(db, entries, now());
+  const knownOffer = () => db.read(async (reader) => readOffer(reader, await readSavedManifest(reader), now()));
 
-  async function findOffer() {
-    const offer = await stillNewer(readManifest(await api.getManifest()));
+  async function fetchOffer(signal) {
+    await saveManifest(db, readManifest(await api.getManifest({signal})));
+    return knownOffer();
+  }
+
+  async function checkNow(signal) {
+    const found = await fetchOffer(signal);
     const time = now();
     await saveLastUpdateCheck(db, time);
     smallSettings.lastUpdateCheck(time);
     changes.announce('lastUpdateCheck');
-    return offer;
+    return found;
   }
 
-  async function whenIdle(stage, work) {
+  async function installOffer(signal) {
+    const agreed = state.offer.map(({checksum}) => checksum);
+    // The offer may be days old, and withdrawn since. Another browser tab may also have taken it already.
+    const wasTaken = (await knownOffer()).offer.length === 0;
+    const {offer, upcoming, withdrawn} = await fetchOffer(signal);
+    if (offer.length === 0 ? !wasTaken : offer.some(({checksum}) => !agreed.includes(checksum))) {
+      return {offer, upcoming, withdrawn, outcome: 'changed'};
+    }
+    if (offer.length > 0) {
+      const onProgress = ({stage, share}) => signal.aborted || set({stage, percent: Math.floor(100 * share)});
+      await applyUpdate(offer, {api, db, now, signal, onProgress});
+    }
+    changes.announce('datasets');
+    const left = withdrawn.filter(({kind}) => !offer.some((entry) => entry.kind === kind));
+    return {offer: [], upcoming, withdrawn: left, outcome: 'updated'};
+  }
+
+  /** Runs what the user asked for, and resolves to its outcome, or to null if the updater is busy. */
+  async function onRequest(stage, work, {ifFailed, ifCancelled}) {
     if (state.stage !== 'idle') {
       return null;
     }
+    userRequests++;
+    cancellation = new AbortController();
+    const {signal} = cancellation;
     set({stage, percent: 0, outcome: null, error: null, hasBanner: false});
-    const ending = await work().catch((error) => ({outcome: 'failed', error}));
+    const ending = await work(signal).catch((error) =>
+      signal.aborted ? {outcome: ifCancelled} : {outcome: ifFailed, error},
+    );
+    cancellation = null;
     set({stage: 'idle', ...ending});
     return ending.outcome;
   }
 
-  async function installOffer() {
-    cancellation = new AbortController();
-    const {signal} = cancellation;
-    const onProgress = ({stage, share}) => signal.aborted || set({stage, percent: Math.floor(100 * share)});
-    try {
-      // Another browser tab may have taken the offer already.
-      const entries = await stillNewer(state.offer);
-      if (entries.length > 0) {
-        await applyUpdate(entries, {api, db, now, signal, onProgress});
-      }
-    } catch (error) {
-      return signal.aborted ? {outcome: 'cancelled'} : {outcome: 'failed', error};
-    } finally {
-      cancellation = null;
+  /** Says nothing of a failure, since the user did not ask. If they have asked meanwhile, theirs is the later answer. */
+  async function unasked(work) {
+    const before = userRequests;
+    const news = state.stage === 'idle' && (await work().catch(() => null));
+    if (news && userRequests === before) {
+      set(news);
     }
-    changes.announce('datasets');
-    return {outcome: 'updated', offer: []};
   }
 
   return {
     getState: () => state,
 
-    /** Says nothing of a failure, since the user did not ask. */
-    async checkAutomatically() {
-      const before = state;
-      const offer = await claimAutomaticCheck(db, now())
-        .then((isDue) => (isDue ? findOffer() : []))
-        .catch(() => []);
-      // If the user has checked meanwhile, theirs is the later answer.
-      if (offer.length > 0 && state === before) {
-        set({offer, hasBanner: true});
-      }
-    },
-
-    /** This and `install` resolve to the outcome, or to null if the updater is busy. */
-    check: () =>
-      whenIdle('checking', async () => {
-        const offer = await findOffer();
-        return {offer, outcome: offer.length === 0 ? 'upToDate' : 'found'};
+    /** Works out the offer again from the last check, without the network. */
+    recall: () =>
+      unasked(async () => {
+        const known = await knownOffer();
+        const isNews = known.offer.length > 0 && !(await isDismissed(db, known.offer));
+        return keyOf(known.offer) === keyOf(state.offer) ? known : {...known, hasBanner: isNews, outcome: null};
       }),
 
-    install: () => whenIdle('downloading', installOffer),
+    checkAutomatically: () =>
+      unasked(async () => {
+        const found = (await claimAutomaticCheck(db, now())) && (await checkNow());
+        return found && {...found, hasBanner: found.offer.length > 0};
+      }),
+
+    check() {
+      async function check(signal) {
+        const found = await checkNow(signal);
+        return {...found, outcome: found.offer.length === 0 ? 'upToDate' : 'found'};
+      }
+      return onRequest('checking', check, {ifFailed: 'checkFailed', ifCancelled: null});
+    },
+
+    install: () => onRequest('downloading', installOffer, {ifFailed: 'failed', ifCancelled: 'cancelled'}),
 
     /** Once the new data has been swapped in it is too late, and the outcome is still "updated". */
     cancel() {
       if (cancellation) {
-        set({stage: 'cancelling'});
+        // A check has nothing to undo, and ends at once.
+        set({stage: state.stage === 'checking' ? 'checking' : 'cancelling'});
         cancellation.abort();
       }
     },
 
-    dismissBanner: () => set({hasBanner: false}),
+    dismissBanner() {
+      set({hasBanner: false});
+      // At worst the banner is back at the next launch.
+      return saveDismissal(db, state.offer).catch(() => {});
+    },
+
     forgetOutcome: () => set({outcome: null, error: null}),
   };
 }

@@ -39,6 +39,7 @@ export const FAULTS = [
   ],
   ['a sign-in page with status 200', {send: (response) => response.end(SIGN_IN_PAGE)}, 'sign in'],
   ['a wrong checksum', {send: (response, body) => response.end(body.replace('Cholera', 'Chalera'))}, 'checksum'],
+  ['damage that breaks the JSON', {send: (response, body) => response.end(body.replace('[', ' '))}, 'checksum'],
   ['a wrong count', {entry: {recordCount: 7}}, 'the 7 records announced'],
   ['a duplicate code', {change: ({records}) => ({records: [records[0], ...records]})}, 'A00: code must be unique'],
 ];

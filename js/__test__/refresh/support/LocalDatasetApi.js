@@ -22,8 +22,8 @@ export function createLocalDatasetApi(datasets, conditions = {}) {
   return {
     conditions,
     calls,
-    async getManifest() {
-      await answer('manifest');
+    async getManifest({signal} = {}) {
+      await answer('manifest', signal);
       return datasets.map(entryFor);
     },
     async download(url, {signal, onProgress} = {}) {
