@@ -177,6 +177,23 @@ describe('a code that does not exist', () => {
   });
 });
 
+describe('a retired code', () => {
+  test.each([
+    ['M54.5', 'M54.5 M54.50 M54.51 M54.59', 'successors', 'M54.50 M54.51 M54.59'],
+    ['T81.4XXA', '', 'successors', 'T81.40XA T81.41XA T81.42XA T81.43XA T81.44XA T81.49XA'],
+    ['S06.0X2A', '', 'family', 'S06.0X0A S06.0X1A S06.0XAA S06.0X9A'],
+  ])('%s lists %j, beside its %s', async (text, results, offeredAs, offered) => {
+    expect([await listed(text), await problemsIn(text)]).toEqual([results, [[text, 'retired', offeredAs, offered]]]);
+  });
+
+  test('comes with its history, in a list as alone', async () => {
+    expect((await lookUp('R05, E11.99, E11')).problems).toMatchObject([
+      {typed: 'R05', history: {retired: {oldTitle: 'Cough', lastBillableDay: '2021-09-30'}}},
+      {typed: 'E11.99', kind: 'unknown'},
+    ]);
+  });
+});
+
 test.each([
   ['401.9', '', ''],
   ['780.61', '', ''],

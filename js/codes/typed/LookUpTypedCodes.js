@@ -1,4 +1,7 @@
+import {nearestFamily} from '../CodeFamily.js';
+import {readCodeHistory} from '../CodeHistory.js';
 import {distinctRows, readCodeRows} from '../CodeRows.js';
+import {isStoredCode} from '../CodeText.js';
 import {asOneCode, findTypedCodes} from './FindTypedCodes.js';
 import {listFamily, listRange, whole} from './Listings.js';
 import {blockAround, guessesFor, lookalikesOf} from './Offers.js';
@@ -12,6 +15,14 @@ async function problemWith(reader, {kind, code}, rows) {
     return rows.length > 0
       ? null
       : {kind: 'unknown', history: null, offered: await blockAround(reader, code), offeredAs: 'block'};
+  }
+  const isBillable = rows[0]?.code === code && rows[0].billable;
+  const history = isBillable || !isStoredCode(code) ? null : await readCodeHistory(reader, code);
+  if (history?.retired) {
+    const {successors} = history.retired;
+    return successors.length > 0
+      ? {kind: 'retired', history, offered: successors, offeredAs: 'successors'}
+      : {kind: 'retired', history, offered: await nearestFamily(reader, code), offeredAs: 'family'};
   }
   return rows.length > 0 ? null : {kind: 'unknown', history: null, ...(await guessesFor(reader, code))};
 }
