@@ -54,11 +54,13 @@ test.each([
   const before = await lasting();
 
   await update(device);
-  const [codes, marks] = [await device.listed(), await device.shortlist.readMarks()];
+  const [codes, marks] = [await device.listed(), await device.marks()];
   const favorite = device.shortlist.favoriteOf;
-  expect([codes, marks]).toEqual([[...SAVED].reverse(), {missing: 2, split: 2}]);
+  expect([codes, marks]).toEqual([
+    [...SAVED].reverse(),
+    {I420: 'split', L03312: 'retitled', M722: 'split', S23420A: 'missing', T528X1A: 'missing'},
+  ]);
   expect(await lasting()).toEqual(before);
-  expect(SAVED.map((code) => favorite(code).mark)).toEqual([null, 'split', null, 'split', 'missing', 'missing']);
   expect(SAVED.filter((code) => favorite(code).longDesc !== old[code].longDesc)).toEqual(['L03312']);
   expect(favorite('L03312').longDesc).toBe((await readCodeDetail(device.db, 'L03312')).longDesc);
   expect(favorite('S23420A').longDesc).toBe('Sprain of sternoclavicular (joint) (ligament), initial encounter');
@@ -80,8 +82,8 @@ test('every code that FY2027 removes is marked, and still sorts between its FY20
   }
   await device.sortBy('code');
   await updateApp(device);
-  const marks = await device.shortlist.readMarks();
+  const marks = await device.marks();
   expect(await device.listed()).toEqual(withNeighbours);
-  expect(marks.missing).toBe(all.filter(isRemoved).length);
-  expect(marks.missing).toBeGreaterThan(10);
+  expect(all.filter((code) => marks[code] === 'missing')).toEqual(all.filter(isRemoved));
+  expect(all.filter(isRemoved).length).toBeGreaterThan(10);
 });

@@ -9,7 +9,11 @@ import {Startup} from './Shell/Startup.js';
 
 export function App() {
   const [notice, setNotice] = useState(null);
-  const notify = useCallback((text) => setNotice({text}), []);
+  const notify = useCallback((text) => {
+    const shown = {text};
+    setNotice(shown);
+    return () => setNotice((current) => (current === shown ? null : current));
+  }, []);
   const dismissNotice = useCallback(() => setNotice(null), []);
 
   return (

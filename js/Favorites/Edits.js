@@ -1,201 +1,179 @@
-import {distinctRows} from '../codes/CodeRows.js';
-import {deleteFavorite, insertFavorite, updateNote} from './FavoriteQueries.js';
+import {deleteFavorite, insertFavorite, newFavorite, updateNote} from './FavoriteQueries.js';
 import {fitNote} from './NoteText.js';
-import {createUndoOffer} from './UndoOffer.js';
 
 export const AUTOSAVE_MS = 600;
 
 /**
- * Starring, writing, removing and undoing. A `row` is a CodeRow or a favorite.
- * `show(code)` redraws a code, and `showThenDo(code, work)` does so before and after `work` has had its turn.
+ * Starring, writing and removing, laid over what is `stored`. A `row` is a CodeRow or a favorite.
+ * A code has one record for as long as anything about it is unsaved or can be undone:
+ *   row      what to save, if there is no favorite to bring back
+ *   text     the note as typed
+ *   timer    the save that waits for a pause in typing
+ *   write    {isStarred}, the latest write that is on its way to the database
+ *   removed  the deleted favorite, which starring or Undo brings back
+ *   error    why the text or the removed favorite could not be stored
  */
-export function createEdits({stars, show, showThenDo, now, newId, timers, onFailure}) {
-  const offer = createUndoOffer({timers, onExpired: forget});
-  // By code: text that is not stored yet, the save that is still owed, deleted favorites, and why a save failed.
-  const drafts = new Map();
-  const dueSaves = new Map();
-  const removed = new Map();
-  const failures = new Map();
-  // Each star or Undo that is shown, and still on its way to the database.
-  const keeping = new Map();
+export function createEdits({stored, offer, tell, now, newId, timers}) {
+  const records = new Map();
 
-  const favoriteOf = (code) => stars.storedOf(code) ?? removed.get(code) ?? null;
-
-  function noteOf(code) {
-    const isRead = stars.storedOf(code) !== undefined;
-    return drafts.get(code)?.text ?? favoriteOf(code)?.note ?? (isRead ? '' : undefined);
-  }
+  const recordOf = (code) => records.get(code) ?? {};
+  const isStarred = (code) => recordOf(code).write?.isStarred ?? stored.has(code);
+  const favoriteOf = (code) => stored.favoriteOf(code) ?? recordOf(code).removed ?? null;
+  const noteOf = (code) => recordOf(code).text ?? favoriteOf(code)?.note ?? (stored.isOpened(code) ? '' : undefined);
+  const hasNote = (code) => Boolean(noteOf(code) ?? stored.hasUnreadNote(code));
+  const isDue = ({timer, error, write}) => Boolean(timer || (error && !write));
 
   function noteStateOf(code) {
-    if (failures.has(code)) {
+    const {error, text} = recordOf(code);
+    if (error) {
       return 'failed';
     }
-    if (!stars.isStarred(code) && !dueSaves.has(code)) {
+    if (!isStarred(code)) {
       return noteOf(code) ? 'removed' : 'none';
     }
-    return drafts.has(code) || !stars.storedOf(code) ? 'saving' : 'saved';
+    return text === undefined && stored.favoriteOf(code) ? 'saved' : 'saving';
   }
 
-  function cancelSave(code) {
-    timers.clearTimeout(dueSaves.get(code)?.timer);
-    dueSaves.delete(code);
+  // The code's record, as the latest touched and with no save waiting: whoever takes it decides when the next one is.
+  function take(row) {
+    const record = records.get(row.code) ?? {row: favoriteOf(row.code) ?? row};
+    records.delete(row.code);
+    records.set(row.code, record);
+    timers.clearTimeout(record.timer);
+    record.timer = undefined;
+    return record;
   }
 
-  const saveLater = (row) => dueSaves.has(row.code) || dueSaves.set(row.code, {row});
+  function dropSettled() {
+    records.forEach(({timer, write, error}, code) => {
+      if (!timer && !write && !error && !offer.removalOf(code)) {
+        records.delete(code);
+      }
+    });
+  }
 
-  // Text typed since `draft` is a newer draft, and stays.
-  const dropDraft = (code, draft) => drafts.get(code) === draft && drafts.delete(code);
+  const offerUndo = (row) =>
+    offer.add({action: 'remove', code: row.code, row, hasNote: hasNote(row.code), undo: () => store(row, 'undo')});
 
   // Starring, Undo and saving a note are one write: the code is saved as it last was, with its latest text.
-  function keep(row, action, {quietly = false} = {}) {
-    const {code} = row;
-    const [draft, time] = [drafts.get(code), now()];
-    const intent = stars.intend(code, true);
-    cancelSave(code);
-    offer.withdraw(code);
-    keeping.set(intent, row);
-
-    async function store(tx) {
-      const fresh = {...row, place: null, id: newId(), note: '', createdAt: time, updatedAt: time};
-      await insertFavorite(tx, removed.get(code) ?? fresh);
-      if (draft) {
-        await updateNote(tx, code, draft.text, time);
+  function keeping(record) {
+    const {row, text} = record;
+    const time = now();
+    return async (tx) => {
+      await insertFavorite(tx, record.removed ?? newFavorite(row, newId(), time));
+      if (text !== undefined) {
+        await updateNote(tx, row.code, text, time);
       }
-    }
-
-    function holdOn(error) {
-      failures.set(code, error);
-      if (!intent.isOvertaken) {
-        saveLater(row);
-        if (removed.has(code)) {
-          offer.add(row);
-        }
-      }
-    }
-
-    return showThenDo(code, async () => {
-      try {
-        await intent.write(store);
-        removed.delete(code);
-        failures.delete(code);
-        dropDraft(code, draft);
-      } catch (error) {
-        if (drafts.has(code) || removed.has(code)) {
-          holdOn(error);
-        }
-        if (!quietly) {
-          onFailure({action, row, error});
-        }
-      }
-      keeping.delete(intent);
-    });
+    };
   }
 
-  function remove(row) {
-    const {code} = row;
-    saveNote(code);
-    failures.delete(code);
-    const intent = stars.intend(code, false);
-    offer.add(row);
-
-    function stayStarred(error) {
-      if (!intent.isOvertaken) {
-        offer.withdraw(code);
-        if (failures.has(code)) {
-          saveLater(row);
-        }
-      }
-      onFailure({action: 'remove', row, error});
+  // The star goes back to what is stored, and whatever that would lose stays. Returns whether the user must be told.
+  function fallBack(record, error) {
+    const {row, text, removed, write} = record;
+    const isStored = stored.has(row.code);
+    if (!write.isStarred && !isStored) {
+      return false;
     }
-
-    return showThenDo(code, async () => {
-      try {
-        const favorite = await intent.write((tx) => deleteFavorite(tx, code));
-        if (favorite) {
-          removed.set(code, favorite);
-        }
-      } catch (error) {
-        // Else the star before this failed too, and there was nothing to delete.
-        if (stars.isStored(code)) {
-          return stayStarred(error);
-        }
-      }
-      failures.delete(code);
-    });
+    offer.withdraw(offer.removalOf(row.code));
+    record.error = text !== undefined || removed ? error : undefined;
+    if (removed) {
+      offerUndo(row);
+    }
+    return Boolean(record.error) || write.isStarred !== isStored;
   }
 
-  function forget(code) {
-    const draft = drafts.get(code);
-    showThenDo(code, () => {
-      if (!dueSaves.has(code) && !failures.has(code)) {
-        removed.delete(code);
-        dropDraft(code, draft);
+  async function store(row, action, {quietly = false} = {}) {
+    const {code} = row;
+    const record = take(row);
+    const write = {isStarred: action !== 'remove'};
+    record.write = write;
+    offer.withdraw(offer.removalOf(code));
+    if (!write.isStarred) {
+      record.error = undefined;
+      offerUndo(row);
+    }
+    tell.shown();
+
+    const work = write.isStarred ? keeping(record) : async (tx) => (await deleteFavorite(tx, code)) ?? record.removed;
+    try {
+      record.removed = await stored.write(work, code);
+      record.error = undefined;
+      tell.stored({row});
+    } catch (error) {
+      // A later write carries all that this one did, so only the latest can fail.
+      if (record.write === write && fallBack(record, error) && !quietly) {
+        tell.failed({action, row, error});
       }
-    });
+    }
+    if (record.write === write) {
+      record.write = undefined;
+      dropSettled();
+    }
+    tell.shown();
   }
 
   function saveNote(code, options) {
-    return dueSaves.has(code) && keep(dueSaves.get(code).row, drafts.has(code) ? 'note' : 'undo', options);
+    const record = recordOf(code);
+    return isDue(record) && store(record.row, record.text === undefined ? 'undo' : 'note', options);
   }
 
-  function editNote(row, edited) {
+  function editNote(row, edited, selection) {
     const {code} = row;
-    const fitted = fitNote(noteOf(code), edited);
-    cancelSave(code);
-    if (fitted.text === '' && !stars.isStarred(code) && !favoriteOf(code) && !offer.has(code)) {
-      drafts.delete(code);
-      failures.delete(code);
+    const fitted = fitNote(noteOf(code), edited, selection);
+    const record = take(row);
+    record.text = fitted.text;
+    if (fitted.text === '' && !isStarred(code) && !favoriteOf(code) && !offer.removalOf(code)) {
+      records.delete(code);
+    } else if (!isStarred(code) && !record.error) {
+      store(row, 'note');
     } else {
-      drafts.set(code, {text: fitted.text});
       // After a failure the box says so, and a message at every pause would only cover it.
-      const timer = timers.setTimeout(() => saveNote(code, {quietly: failures.has(code)}), AUTOSAVE_MS);
-      dueSaves.set(code, {row: favoriteOf(code) ?? row, timer});
-      if (!stars.isStarred(code) && !failures.has(code)) {
-        saveNote(code);
-      }
+      record.timer = timers.setTimeout(() => saveNote(code, {quietly: Boolean(record.error)}), AUTOSAVE_MS);
     }
-    show(code);
+    tell.shown();
     return fitted;
   }
 
-  function unsaved() {
-    return distinctRows([...keeping.values(), ...[...dueSaves.values()].map(({row}) => row)])
-      .filter(({code}) => stars.isStarred(code) || dueSaves.has(code))
-      .map((row) => ({row, text: drafts.get(row.code)?.text, favorite: favoriteOf(row.code)}));
+  function count() {
+    let total = stored.count();
+    if (total !== undefined) {
+      records.forEach((_, code) => (total += Number(isStarred(code)) - Number(stored.has(code))));
+    }
+    return total;
   }
 
   function restore({row, text, favorite}) {
-    if (text !== undefined) {
-      drafts.set(row.code, {text});
-    }
-    if (favorite) {
-      removed.set(row.code, favorite);
-    }
-    keep(row, text === undefined ? 'star' : 'note');
+    Object.assign(take(row), text !== undefined && {text}, favorite && {removed: favorite});
+    store(row, text === undefined ? 'star' : 'note');
   }
 
   return {
+    isStarred,
+    /** Undefined until the codes have been read. */
+    count,
     /** The favorite, also while its removal can be undone; else null. */
     favoriteOf,
     /** Undefined until the code has been opened, and until then it must not be edited. */
     noteOf,
+    hasNote,
     /** 'none', 'saving', 'saved', 'failed', or 'removed' while Undo can still bring the note back. */
     noteStateOf,
-    failureOf: (code) => failures.get(code),
-    undoable: offer.rows,
+    failureOf: (code) => recordOf(code).error,
+    anyFailure: () => [...records.values()].find(({error}) => error)?.error,
 
-    toggle: (row) => (stars.isStarred(row.code) ? remove(row) : keep(row, 'star')),
-    remove: (row) => stars.isStarred(row.code) && remove(row),
-    /** Puts back the latest removal. */
-    undo: () => offer.rows().length > 0 && keep(offer.rows()[0], 'undo'),
-    endUndoOffer: offer.expire,
-    /** Returns what `fitNote` made of the text. */
+    toggle: (row) => store(row, isStarred(row.code) ? 'remove' : 'star'),
+    remove: (row) => isStarred(row.code) && store(row, 'remove'),
+    /** Takes and returns what `fitNote` does. */
     editNote,
     saveNote,
     /** Stores every waiting note, and tries each failed note or Undo again. */
-    saveAll: () => Promise.all([...dueSaves.keys()].map((code) => saveNote(code))),
+    saveAll: () => Promise.all([...records.keys()].map((code) => saveNote(code))),
+    dropSettled,
     /** What would be lost if the app ended now, as plain data for `restore`. */
-    unsaved,
+    unsaved: () =>
+      [...records.values()]
+        .filter((record) => isDue(record) || record.write?.isStarred)
+        .map(({row, text}) => ({row, text, favorite: favoriteOf(row.code)})),
     restore: (edits) => edits.forEach(restore),
   };
 }

@@ -1,10 +1,7 @@
 import {useFocusEffect} from '@react-navigation/native';
 import {useCallback} from 'react';
-import {StyleSheet, View} from 'react-native';
-import {Heading} from '../controls/Heading.js';
+import {View} from 'react-native';
 import {Loaded} from '../controls/Loaded.js';
-import {space} from '../controls/Theme.js';
-import {favoritesWording} from '../controls/wording/FavoritesWording.js';
 import {NoteBox} from './NoteBox.js';
 import {useCanBeSaved, useOpened, useShortlist} from './UseShortlist.js';
 
@@ -18,11 +15,6 @@ export function FavoriteNote({code: row}) {
   useFocusEffect(useCallback(() => () => shortlist.saveNote(code), [shortlist, code]));
 
   return canBeSaved ? (
-    <View testID="favorite-note" style={styles.note}>
-      <Heading>{favoritesWording.note}</Heading>
-      {opened.error ? <Loaded stored={opened} /> : <NoteBox key={code} row={row} />}
-    </View>
+    <View testID="favorite-note">{opened.error ? <Loaded stored={opened} /> : <NoteBox key={code} row={row} />}</View>
   ) : null;
 }
-
-const styles = StyleSheet.create({note: {gap: space.s}});

@@ -1,74 +1,108 @@
 import {selectCodeRows} from '../codes/CodeRows.js';
 import {dotted} from '../codes/CodeText.js';
-import {readInstalled} from '../datasets/Install.js';
-import {inChunks, placeholders} from '../storage/Rows.js';
-import {readSetting, writeSetting} from '../storage/Setting.js';
+import {inChunks, insertRows, placeholders} from '../storage/Rows.js';
 
-const DESCRIBED_VERSION = 'favoritesDescribedVersion';
-const CODES_PER_READ = 500;
+const CODES_PER_STATEMENT = 500;
+const COLUMNS = 'place id code was_billable created_at updated_at short_desc long_desc seventh note'.split(' ');
 
-const SELECT_STORED = `
-  SELECT place, id, code, note, created_at AS createdAt, updated_at AS updatedAt, was_billable AS wasBillable,
-    short_desc AS shortDesc, long_desc AS longDesc, seventh
-  FROM favorite`;
+export const WITH_CURRENT = 'favorite f LEFT JOIN code c ON c.code = f.code';
+// A favorite keeps the title that its user last accepted, so every mark is found by comparing, and none is stored.
+export const MARK = `CASE WHEN c.code IS NULL THEN 'missing' WHEN f.was_billable AND NOT c.billable THEN 'split'
+  WHEN f.long_desc NOT IN ('', c.long_desc) THEN 'retitled' END`;
 
-/** Each saved one of `codes` as it is `stored`, beside its `current` CodeRow if the dataset has one. */
-async function readPairs(reader, codes) {
-  const pairs = [];
-  for (const chunk of inChunks(codes, CODES_PER_READ)) {
-    const among = `IN (${placeholders(chunk.length)})`;
-    const rows = await reader.query(`${SELECT_STORED} WHERE code ${among}`, chunk);
-    const inDataset = rows.length > 0 ? await selectCodeRows(reader, `WHERE c.code ${among}`, chunk) : [];
-    const byCode = new Map(inDataset.map((row) => [row.code, row]));
-    pairs.push(...rows.map((stored) => ({stored, current: byCode.get(stored.code)})));
+/** Joins the rows of `query(among, params)` for any number of `codes`, where `among` is an IN clause. */
+export async function queryAmong(codes, query) {
+  const rows = [];
+  for (const chunk of inChunks(codes, CODES_PER_STATEMENT)) {
+    rows.push(...(await query(`IN (${placeholders(chunk.length)})`, chunk)));
   }
-  return pairs;
+  return rows;
 }
 
-function markOf({stored, current}) {
-  if (!current) {
-    return 'missing';
-  }
-  return stored.wasBillable && !current.billable ? 'split' : null;
-}
+export const codesOf = (rows) => rows.map(({code}) => code);
+export const byCode = (rows) => new Map(rows.map((row) => [row.code, row]));
+
+/** The CodeRow of each of `codes` that the dataset has, by code. */
+export const readCurrentRows = async (reader, codes) =>
+  byCode(await queryAmong(codes, (among, params) => selectCodeRows(reader, `WHERE c.code ${among}`, params)));
 
 /**
- * The saved ones of `codes`. A favorite is its stored row under the code's CodeRow, with a `mark`:
- * 'missing' from the dataset, 'split' since it was saved as billable, or null.
+ * The saved ones of `codes`. A favorite is its stored row under the code's CodeRow. It has the descriptions that it
+ * was `savedAs`, and a `mark`: 'missing' from the dataset, 'split' since it was billable, 'retitled', or null.
  */
 export async function readFavorites(reader, codes) {
-  const pairs = await readPairs(reader, codes);
-  return pairs.map((pair) => ({
-    ...pair.stored,
-    displayCode: dotted(pair.stored.code),
-    ...pair.current,
-    mark: markOf(pair),
-  }));
+  const rows = await queryAmong(codes, (among, params) =>
+    reader.query(
+      `SELECT f.place, f.id, f.code, f.note, f.created_at AS createdAt, f.updated_at AS updatedAt,
+         f.was_billable AS wasBillable, f.short_desc AS shortDesc, f.long_desc AS longDesc, f.seventh, ${MARK} AS mark
+       FROM ${WITH_CURRENT} WHERE f.code ${among}`,
+      params,
+    ),
+  );
+  const current = await readCurrentRows(reader, codesOf(rows));
+  return rows.map(({shortDesc, longDesc, seventh, ...row}) => {
+    const savedAs = {shortDesc, longDesc, seventh};
+    return {...row, displayCode: dotted(row.code), savedAs, ...savedAs, ...current.get(row.code)};
+  });
 }
 
-/** Every saved code. They come as one value, because each row that crosses to JavaScript has a cost on a phone. */
+/** Lists of codes come as one value, because each row that crosses to JavaScript has a cost on a phone. */
+export const splitCodes = (list) => (list ? list.split(',') : []);
+
+/** Every saved code: those that are `noted`, and the `plain` ones. */
 export async function readSavedCodes(reader) {
-  const [{codes}] = await reader.query('SELECT group_concat(code) AS codes FROM favorite');
-  return codes ? codes.split(',') : [];
+  const [{plain, noted}] = await reader.query(
+    `SELECT group_concat(CASE WHEN note = '' THEN code END) AS plain,
+       group_concat(CASE WHEN note <> '' THEN code END) AS noted
+     FROM favorite`,
+  );
+  return {plain: splitCodes(plain), noted: splitCodes(noted)};
 }
+
+/** The favorite that starring a CodeRow at `time` makes. */
+export const newFavorite = (row, id, time) => ({...row, place: null, id, note: '', createdAt: time, updatedAt: time});
+
+function storedValues(favorite, current = favorite) {
+  const {place = null, id, code, note, createdAt, updatedAt} = favorite;
+  const {shortDesc = '', longDesc = '', seventh = null} = favorite.savedAs ?? current;
+  const wasBillable = (favorite.wasBillable ?? current.billable) ? 1 : 0;
+  return [place, id, code, wasBillable, createdAt, updatedAt, shortDesc, longDesc, seventh, note];
+}
+
+/** Stores favorites whose codes and places are free. Those with no place become the newest, in this order. */
+export const insertFavorites = (tx, favorites) =>
+  insertRows(
+    tx,
+    'favorite',
+    COLUMNS,
+    favorites.map((favorite) => storedValues(favorite)),
+  );
+
+/** Frees the `count` places below `place` by moving all older favorites down, so that their order stays. */
+export const makeRoomBelow = (tx, place, count) =>
+  tx.query('UPDATE favorite SET place = place - ? WHERE place < ?', [count, place]);
+
+export const deleteFavorites = (tx, codes) =>
+  queryAmong(codes, (among, params) => tx.query(`DELETE FROM favorite WHERE code ${among}`, params));
 
 /** Stores a new favorite, or one that was removed. A code that is already saved gives way only to gain a note. */
 export async function insertFavorite(tx, favorite) {
-  const {place = null, id, code, note, createdAt, updatedAt} = favorite;
-  const [existing] = await tx.query('SELECT note FROM favorite WHERE code = ?', [code]);
+  const {code, note, place = null} = favorite;
+  const inTheWay = await tx.query('SELECT code, note FROM favorite WHERE code = ? OR place = ?', [code, place]);
+  const existing = inTheWay.find((row) => row.code === code);
   if (existing && (existing.note || !note)) {
     return;
   }
+  if (existing) {
+    await deleteFavorites(tx, [code]);
+  }
+  // Replace, in another browser tab, can have given away the place of a removed favorite.
+  if (inTheWay.some((row) => row !== existing)) {
+    await makeRoomBelow(tx, place + 1, 1);
+  }
   // The dataset may have been replaced since the screen read its row.
-  const [current = favorite] = await selectCodeRows(tx, 'WHERE c.code = ?', [code]);
-  const {shortDesc = '', longDesc = '', seventh = null} = current;
-  const wasBillable = (favorite.wasBillable ?? current.billable) ? 1 : 0;
-  await tx.query(
-    `INSERT OR REPLACE INTO favorite
-       (place, id, code, was_billable, created_at, updated_at, short_desc, long_desc, seventh, note)
-     VALUES (${placeholders(10)})`,
-    [place, id, code, wasBillable, createdAt, updatedAt, shortDesc, longDesc, seventh, note],
-  );
+  const current = await readCurrentRows(tx, [code]);
+  await insertRows(tx, 'favorite', COLUMNS, [storedValues(favorite, current.get(code))]);
 }
 
 export const updateNote = (tx, code, note, time) =>
@@ -77,27 +111,15 @@ export const updateNote = (tx, code, note, time) =>
 /** Resolves to the favorite that it deleted, if there was one. */
 export async function deleteFavorite(tx, code) {
   const [favorite] = await readFavorites(tx, [code]);
-  await tx.query('DELETE FROM favorite WHERE code = ?', [code]);
+  await deleteFavorites(tx, [code]);
   return favorite;
 }
 
-/** Once for each version of the codes, copies its descriptions, in case the next version drops them. */
-export async function rememberDescriptions(db) {
-  const installedVersion = async (reader) => (await readInstalled(reader)).codes?.version ?? null;
-  if ((await installedVersion(db)) === (await readSetting(db, DESCRIBED_VERSION))) {
-    return;
-  }
-  await db.transaction(async (tx) => {
-    for (const {stored, current} of await readPairs(tx, await readSavedCodes(tx))) {
-      if (current && ['shortDesc', 'longDesc', 'seventh'].some((field) => current[field] !== stored[field])) {
-        await tx.query('UPDATE favorite SET short_desc = ?, long_desc = ?, seventh = ? WHERE code = ?', [
-          current.shortDesc,
-          current.longDesc,
-          current.seventh,
-          current.code,
-        ]);
-      }
-    }
-    await writeSetting(tx, DESCRIBED_VERSION, await installedVersion(tx));
-  });
-}
+/** Takes the 'retitled' mark from a favorite, for as long as it has the descriptions of `row`. */
+export const acceptTitle = (tx, {code, shortDesc, longDesc, seventh}) =>
+  tx.query('UPDATE favorite SET short_desc = ?, long_desc = ?, seventh = ? WHERE code = ?', [
+    shortDesc,
+    longDesc,
+    seventh,
+    code,
+  ]);

@@ -1,19 +1,36 @@
 import {AppText} from '../controls/AppText.js';
 import {Callout} from '../controls/Callout.js';
-import {favoritesWording} from '../controls/wording/FavoritesWording.js';
-import {useOpened, useShortlist, useWatched} from './UseShortlist.js';
+import {PillButton} from '../controls/PillButton.js';
+import {useTapShield} from '../controls/TapShield.js';
+import {usePush} from '../controls/UsePush.js';
+import {attentionWording as wording} from '../controls/wording/AttentionWording.js';
+import {useFavorite, useOpened, useShortlist} from './UseShortlist.js';
 
-/** What an update has done to a saved code, if anything. `code` is undotted. */
+/** What an update has done to a saved code, if anything, and the way to settle it. `code` is undotted. */
 export function FavoriteStatus({code}) {
+  const shortlist = useShortlist();
+  const push = usePush();
+  const shield = useTapShield();
   useOpened(code);
-  const favorite = useWatched(code, useShortlist().favoriteOf);
+  const favorite = useFavorite(code);
   if (!favorite?.mark) {
     return null;
   }
-  const {label, tone, advice} = favoritesWording.marks[favorite.mark];
+
+  function acceptTitle() {
+    shield();
+    shortlist.acceptTitle(favorite);
+  }
+
+  const {label, tone, advice} = wording.marks[favorite.mark];
   return (
     <Callout testID="favorite-status" tone={tone} title={label} text={advice}>
-      {favorite.mark === 'missing' ? <AppText bold>{favorite.longDesc}</AppText> : null}
+      {favorite.mark === 'split' ? null : <AppText bold>{(favorite.savedAs ?? favorite).longDesc}</AppText>}
+      {favorite.mark === 'retitled' ? (
+        <PillButton testID="accept-title" label={wording.acceptTitle} outlined onPress={acceptTitle} />
+      ) : (
+        <PillButton testID="open-replace" label={wording.openReplace} onPress={() => push('replaceFavorite', {code})} />
+      )}
     </Callout>
   );
 }

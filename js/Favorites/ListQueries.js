@@ -1,4 +1,5 @@
 import {readSetting, writeSetting} from '../storage/Setting.js';
+import {MARK, queryAmong, splitCodes, WITH_CURRENT} from './FavoriteQueries.js';
 
 const SORT_SETTING = 'favoritesSort';
 
@@ -25,19 +26,51 @@ export async function readSort(reader) {
 
 export const writeSort = (tx, sort) => writeSetting(tx, SORT_SETTING, sort);
 
-/** The first `limit` saved codes, in the order of `sort`. */
-export async function readSortedCodes(reader, sort, limit) {
-  const rows = await reader.query(`SELECT f.code FROM favorite f ORDER BY ${ORDERS[sort]} LIMIT CAST(? AS INTEGER)`, [
-    limit,
-  ]);
-  return rows.map(({code}) => code);
+/** The saved codes in the order of `sort`: all of them, or the first `limit`. */
+export async function readSortedCodes(reader, sort, limit = -1) {
+  const [{codes}] = await reader.query(
+    `SELECT group_concat(code) AS codes
+     FROM (SELECT f.code AS code FROM favorite f ORDER BY ${ORDERS[sort]} LIMIT CAST(? AS INTEGER))`,
+    [limit],
+  );
+  return splitCodes(codes);
 }
 
-/** How many favorites have each mark: {missing, split}. */
-export async function countMarks(reader) {
-  const [counts] = await reader.query(
-    `SELECT COUNT(*) - COUNT(c.code) AS missing, COUNT(CASE WHEN f.was_billable AND NOT c.billable THEN 1 END) AS split
-     FROM favorite f LEFT JOIN code c ON c.code = f.code`,
+/** The {code, mark} of each favorite that needs attention. */
+export const readMarks = (reader) =>
+  reader.query(`SELECT f.code, ${MARK} AS mark FROM ${WITH_CURRENT} WHERE mark IS NOT NULL`);
+
+/** The {code, longDesc, note, createdAt} of every favorite, newest first. */
+export const readWholeList = (reader) =>
+  reader.query(
+    `SELECT f.code, COALESCE(c.long_desc, f.long_desc) AS longDesc, f.note, f.created_at AS createdAt
+     FROM ${WITH_CURRENT} ORDER BY ${ORDERS.date}`,
   );
-  return counts;
+
+const categoryOf = (code) => code.slice(0, 3);
+
+/** Of `codes` in Tabular order, those that open a chapter, each with that chapter's title. */
+export async function readChapterStarts(reader, codes) {
+  // By category, since that outlasts a missing code.
+  const rows = await queryAmong([...new Set(codes.map(categoryOf))], (among, params) =>
+    reader.query(
+      `WITH RECURSIVE above(category, id) AS (
+         SELECT code, block_id FROM code WHERE code ${among}
+         UNION ALL SELECT category, g.parent_id FROM above JOIN code_group g ON g.id = above.id
+       )
+       SELECT category, g.title FROM above JOIN code_group g ON g.id = above.id WHERE g.parent_id IS NULL`,
+      params,
+    ),
+  );
+  const titles = new Map(rows.map(({category, title}) => [category, title]));
+  const starts = new Map();
+  let chapter;
+  for (const code of codes) {
+    const title = titles.get(categoryOf(code)) ?? chapter;
+    if (title !== chapter) {
+      starts.set(code, title);
+      chapter = title;
+    }
+  }
+  return starts;
 }

@@ -23,9 +23,8 @@ function charactersOf(text, most = Infinity) {
 
 export const countCharacters = (text) => charactersOf(text).length;
 
-// The characters that follow the place where `note` was edited.
-function untouchedEnd(note, edited) {
-  const characters = charactersOf(note);
+// The least run of a note's `characters`, from `first` up to `last`, that `edited` can have replaced.
+function replacedRun(characters, edited) {
   let [first, start] = [0, 0];
   while (first < characters.length && edited.startsWith(characters[first], start)) {
     start += characters[first++].length;
@@ -34,17 +33,44 @@ function untouchedEnd(note, edited) {
   while (last > first && edited.endsWith(characters[last - 1], end)) {
     end -= characters[--last].length;
   }
-  return characters.slice(last);
+  return {first, last};
+}
+
+// The characters that follow the edit. Comparing the texts cannot tell them from a paste that ends as the note did,
+// and the selection can. But a selection is stale after a drop, so an insertion elsewhere overrules it.
+function charactersAfterEdit(note, edited, selection) {
+  const characters = charactersOf(note);
+  const {first, last} = replacedRun(characters, edited);
+  const isAtSelection =
+    selection &&
+    selection.end <= note.length &&
+    edited.endsWith(note.slice(selection.end)) &&
+    (first < last || edited.startsWith(note.slice(0, selection.start)));
+  return isAtSelection ? charactersOf(note.slice(selection.end)) : characters.slice(last);
 }
 
 /**
- * What `note` becomes when it is changed to `edited`: {text, isShortened}.
- * Past the limit it is the added text that is cut, never what the note already said after it.
+ * What `note` becomes when it is changed to `edited`: {text, isShortened}. `selection`, if known, is the {start, end}
+ * from before the change. Past the limit it is the added text's end that is cut, never what the note said after it,
+ * and `cursor` is the place of the cut.
  */
-export function fitNote(note, edited) {
-  if (charactersOf(edited, NOTE_LIMIT + 1).length <= NOTE_LIMIT) {
+export function fitNote(note, edited, selection) {
+  if (edited.length <= NOTE_LIMIT || charactersOf(edited, NOTE_LIMIT + 1).length <= NOTE_LIMIT) {
     return {text: storable(edited), isShortened: false};
   }
-  const end = untouchedEnd(note, edited);
-  return {text: storable([...charactersOf(edited, NOTE_LIMIT - end.length), ...end].join('')), isShortened: true};
+  const after = charactersAfterEdit(note, edited, selection);
+  const before = charactersOf(edited, NOTE_LIMIT - after.length).join('');
+  return {text: storable(before + after.join('')), isShortened: true, cursor: before.length};
+}
+
+const asLines = (text) => `\n${text.trim().replace(/\r\n?/g, '\n')}\n`;
+const holds = (note, other) => other.trim() === '' || asLines(note).includes(asLines(other));
+
+/** One note that says all that both do, or null if that would not fit. */
+export function joinNotes(note, added) {
+  if (holds(note, added)) {
+    return note;
+  }
+  const {text, isShortened} = fitNote('', holds(added, note) ? added : `${note}\n${added}`);
+  return isShortened ? null : text;
 }

@@ -4,12 +4,11 @@ import {Icon} from '../controls/Icon.js';
 import {Tile} from '../controls/Tile.js';
 import {withThousands} from '../controls/wording/CommonWording.js';
 import {favoritesWording} from '../controls/wording/FavoritesWording.js';
-import {OVERVIEW} from './Shortlist.js';
 import {useShortlist, useWatched} from './UseShortlist.js';
 
 export function SavedCodesCard() {
   const navigation = useNavigation();
-  const count = useWatched(OVERVIEW, useShortlist().count);
+  const count = useWatched(useShortlist().count);
   const trailing = (
     <>
       <AppText testID="saved-codes-count" variant="code" tone="accent">

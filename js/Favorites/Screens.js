@@ -1,3 +1,4 @@
-import {FavoritesScreen} from './FavoritesScreen.js';
+import {ReplaceScreen} from './attention/ReplaceScreen.js';
+import {FavoritesScreen} from './list/FavoritesScreen.js';
 
-export const favoritesScreens = {favorites: FavoritesScreen};
+export const favoritesScreens = {favorites: FavoritesScreen, replaceFavorite: ReplaceScreen};

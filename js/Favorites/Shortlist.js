@@ -1,108 +1,155 @@
-import {createChanges} from '../storage/Changes.js';
-import {createQueue} from '../storage/Queue.js';
+import {applyBatch, undoBatch} from './Batch.js';
 import {createEdits} from './Edits.js';
-import {rememberDescriptions} from './FavoriteQueries.js';
-import {countMarks, readSort, readSortedCodes, SORTS, writeSort} from './ListQueries.js';
-import {createStars} from './Stars.js';
+import {acceptTitle} from './FavoriteQueries.js';
+import {createListing} from './list/Listing.js';
+import {readChapterStarts, readSort, SORTS, writeSort} from './ListQueries.js';
+import {createStoredFavorites} from './StoredFavorites.js';
+import {createUndoOffer} from './UndoOffer.js';
 
-/** The topic of what belongs to no single code: the count, the sort and the Undo offer. */
-export const OVERVIEW = 'overview';
+/** Whoever reads the stored list follows these. */
+export const LIST_TOPICS = ['favorites', 'datasets'];
+const SHOWN_TOPIC = 'favoritesShown';
 
 /**
  * The favorites, for screens and tests alike. Each action shows at once, and is stored in the order that it was taken.
- * `onFailure({action, row, error})` hears of whatever could not be done, and `changes` announces 'favorites' when
- * the stored list has gained or lost a code.
+ * `onFailure({action, row, error})` hears of whatever could not be done. The function that it returns is called if
+ * that is done after all.
  */
 export function createShortlist({db, changes, now, newId, timers, onFailure}) {
-  // The database's own queue orders statements. This one also orders what is remembered of their outcomes.
-  const inTurn = createQueue();
-  const watchers = createChanges();
-  const stars = createStars(db);
-  const {endUndoOffer, ...edits} = createEdits({stars, show, showThenDo, now, newId, timers, onFailure});
+  let complaint = null;
   let storedSort = SORTS[0];
   let unstoredChoice = null;
-  let markCounts = null;
+
+  const subjectOf = ({action, row}) => row?.code ?? action;
+  const tell = {
+    shown: () => changes.announce(SHOWN_TOPIC),
+    failed: (step) => (complaint = {subject: subjectOf(step), withdraw: onFailure(step)}),
+    done: (step) => complaint?.subject === subjectOf(step) && complaint.withdraw(),
+    stored(step) {
+      tell.done(step);
+      changes.announce('favorites');
+    },
+  };
+
+  const stored = createStoredFavorites(db);
+  const offer = createUndoOffer({timers, onExpired});
+  const {dropSettled, anyFailure, ...edits} = createEdits({stored, offer, tell, now, newId, timers});
+  const listing = createListing(db, (code) => {
+    const favorite = edits.favoriteOf(code);
+    return favorite && {longDesc: favorite.longDesc, note: edits.noteOf(code)};
+  });
 
   const chosenSort = () => unstoredChoice?.sort ?? storedSort;
+  const open = async (codes) => (await stored.open(codes)) && tell.shown();
 
-  function show(code) {
-    watchers.announce(code);
-    watchers.announce(OVERVIEW);
+  function onExpired() {
+    dropSettled();
+    tell.shown();
   }
 
-  function showThenDo(code, work) {
-    show(code);
-    return inTurn(async () => {
-      const wasStored = stars.isStored(code);
+  async function attempt(step, work) {
+    try {
       await work();
-      show(code);
-      if (wasStored !== stars.isStored(code)) {
-        markCounts = null;
-        changes.announce('favorites');
+      tell.done(step);
+      return true;
+    } catch (error) {
+      tell.failed({...step, error});
+      return false;
+    } finally {
+      tell.shown();
+    }
+  }
+
+  const reload = () =>
+    attempt({action: 'load'}, async () => {
+      listing.forget();
+      [storedSort] = await Promise.all([readSort(db), stored.reload()]);
+    });
+
+  const storeChoice = (choice) =>
+    attempt({action: 'sort'}, async () => {
+      await db.transaction((tx) => writeSort(tx, choice.sort));
+      storedSort = choice.sort;
+      unstoredChoice = unstoredChoice === choice ? null : unstoredChoice;
+    });
+
+  // A batch works on stored notes, so it goes after those that are waiting, and fails if one of them does.
+  async function writeBatch(work) {
+    edits.saveAll();
+    const result = await stored.write((tx) => (anyFailure() ? Promise.reject(anyFailure()) : work(tx)));
+    listing.forget();
+    changes.announce('favorites');
+    return result;
+  }
+
+  async function takeBack(step) {
+    offer.withdraw(step);
+    tell.shown();
+    await attempt({action: 'undoBatch'}, async () => {
+      const isUndone = await writeBatch((tx) => undoBatch(tx, step.batch)).catch((error) => {
+        offer.add(step);
+        throw error;
+      });
+      if (!isUndone) {
+        tell.failed({action: 'undoEdited'});
       }
     });
   }
 
-  async function readStored() {
-    markCounts = null;
-    await stars.reload();
-    storedSort = await readSort(db);
-    watchers.announceAll();
-  }
-
-  async function storeChoice(choice) {
-    try {
-      await db.transaction((tx) => writeSort(tx, choice.sort));
-      storedSort = choice.sort;
-      unstoredChoice = unstoredChoice === choice ? null : unstoredChoice;
-    } catch (error) {
-      onFailure({action: 'sort', error});
-    }
-  }
-
-  function reload() {
-    inTurn(readStored).catch((error) => onFailure({action: 'load', error}));
-    // Nothing shown depends on it until the next update, and each launch tries again.
-    inTurn(() => rememberDescriptions(db)).catch(() => {});
-  }
-
   return {
     ...edits,
-    isStarred: stars.isStarred,
-    count: stars.count,
     sort: chosenSort,
 
-    /** `topic` is a code, or OVERVIEW. */
-    watch: (topic, listener) => watchers.subscribe([topic], listener),
+    /** Calls `listener` whenever anything that the shortlist shows may have changed. */
+    watch: (listener) => changes.subscribe([SHOWN_TOPIC], listener),
 
     /** Reads the code's favorite and note. */
-    open: (code) => inTurn(async () => (await stars.load([code])).forEach(show)),
+    open: (code) => open([code]),
 
-    /** Resolves to the chosen `sort` and the first `limit` of its `codes`, each of them opened. */
-    readList: (limit) =>
-      inTurn(async () => {
-        if (stars.count() === undefined) {
-          await readStored();
-        }
-        const sort = chosenSort();
-        const codes = await readSortedCodes(db, sort, limit);
-        (await stars.load(codes)).forEach(watchers.announce);
-        return {sort, codes};
-      }),
-
-    /** Resolves to how many favorites have each mark. It looks up every one, so the rows do not wait for it. */
-    readMarks: () => inTurn(async () => (markCounts ??= await countMarks(db))),
+    /** Resolves to what Listing's `find` does, with each code opened and, if they are by code, their `chapters`. */
+    async readList({sort = chosenSort(), ...view}) {
+      const {codes, found} = await listing.find({sort, ...view});
+      await open(codes);
+      return {codes, found, chapters: await readChapterStarts(db, sort === 'code' ? codes : [])};
+    },
+    prepareFilter: listing.prepare,
 
     chooseSort(sort) {
       const choice = {sort};
       unstoredChoice = choice;
-      watchers.announce(OVERVIEW);
+      tell.shown();
       // The list reads its new order first, and does not wait for the disk.
-      timers.setTimeout(() => inTurn(() => storeChoice(choice)), 0);
+      timers.setTimeout(() => storeChoice(choice), 0);
     },
 
-    /** Resolves once everything asked for so far is done. */
-    settled: () => inTurn(() => {}),
+    acceptTitle: (row) =>
+      attempt({action: 'title', row}, async () => {
+        await stored.write((tx) => acceptTitle(tx, row), row.code);
+        changes.announce('favorites');
+      }),
+
+    /**
+     * Stores the batch that `plan(tx, {time, newId})` resolves to, in one transaction, and offers Undo for it.
+     * `action` is 'replace' or 'import'. Resolves to whether it was stored.
+     */
+    storeBatch: (action, plan) =>
+      attempt({action}, async () => {
+        // Replace renumbers the places to which earlier steps would return.
+        offer.expire();
+        const time = now();
+        const batch = await writeBatch(async (tx) => {
+          const planned = await plan(tx, {time, newId});
+          await applyBatch(tx, planned, time);
+          return planned;
+        });
+        const step = {action, batch, undo: () => takeBack(step)};
+        offer.add(step);
+      }),
+
+    /** UndoOffer's steps: a removal has its `row` and `hasNote`, and the others their `batch`. */
+    undoable: offer.steps,
+    /** Takes back the latest step. */
+    undo: () => offer.steps()[0]?.undo(),
 
     /** Follows the database, through updates and other browser tabs' writes, until the returned function is called. */
     start() {
@@ -111,7 +158,7 @@ export function createShortlist({db, changes, now, newId, timers, onFailure}) {
       return () => {
         unsubscribe();
         edits.saveAll();
-        endUndoOffer();
+        offer.expire();
       };
     },
   };

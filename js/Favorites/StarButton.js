@@ -1,11 +1,14 @@
+import {StyleSheet, View} from 'react-native';
+import {Icon} from '../controls/Icon.js';
 import {IconButton} from '../controls/IconButton.js';
 import {favoritesWording} from '../controls/wording/FavoritesWording.js';
 import {useCanBeSaved, useShortlist, useWatched} from './UseShortlist.js';
 
-/** `code` is a CodeRow, or only {code, displayCode} if the dataset lacks it. */
+/** `code` is a CodeRow, or only {code, displayCode} if the dataset lacks it. A small page by the star means a note. */
 export function StarButton({code: row, onStarred}) {
   const shortlist = useShortlist();
-  const isStarred = useWatched(row.code, shortlist.isStarred);
+  const isStarred = useWatched(shortlist.isStarred, row.code);
+  const hasNote = useWatched(shortlist.hasNote, row.code) && isStarred;
   const canBeSaved = useCanBeSaved(row);
 
   function toggle() {
@@ -16,14 +19,23 @@ export function StarButton({code: row, onStarred}) {
   }
 
   return canBeSaved ? (
-    <IconButton
-      testID={`star-${row.code}`}
-      role="checkbox"
-      aria-checked={isStarred}
-      icon="star"
-      filled={isStarred}
-      label={favoritesWording.star(row)}
-      onPress={toggle}
-    />
+    <View>
+      <IconButton
+        testID={`star-${row.code}`}
+        role="checkbox"
+        aria-checked={isStarred}
+        icon="star"
+        filled={isStarred}
+        label={favoritesWording.star(row, hasNote)}
+        onPress={toggle}
+      />
+      {hasNote ? (
+        <View testID={`has-note-${row.code}`} style={styles.noteSign}>
+          <Icon name="note" size={18} />
+        </View>
+      ) : null}
+    </View>
   ) : null;
 }
+
+const styles = StyleSheet.create({noteSign: {position: 'absolute', right: 0, top: 0, pointerEvents: 'none'}});

@@ -1,27 +1,26 @@
 import {MessageBar} from '../controls/MessageBar.js';
 import {useTapShield} from '../controls/TapShield.js';
 import {favoritesWording} from '../controls/wording/FavoritesWording.js';
-import {OVERVIEW} from './Shortlist.js';
 import {useShortlist, useWatched} from './UseShortlist.js';
 
 export function UndoBar() {
   const shortlist = useShortlist();
-  const rows = useWatched(OVERVIEW, shortlist.undoable);
+  const steps = useWatched(shortlist.undoable);
   const shield = useTapShield();
 
   function undo() {
     // The last Undo uncovers whatever is beneath the bar.
-    if (rows.length === 1) {
+    if (steps.length === 1) {
       shield();
     }
     shortlist.undo();
   }
 
-  return rows.length > 0 ? (
+  return steps.length > 0 ? (
     <MessageBar
       testID="undo"
-      text={favoritesWording.removed(rows)}
-      spoken={favoritesWording.undoOffer(rows)}
+      text={favoritesWording.undoable(steps)}
+      spoken={favoritesWording.undoOffer(steps)}
       actionLabel={favoritesWording.undo}
       onAction={undo}
     />

@@ -1,33 +1,33 @@
-const UNDO_MS = 5000;
+// What Replace or an import did takes longer to look over.
+const UNDO_MS = {remove: 5000, replace: 15000, import: 15000};
 
-/** The removed rows that can be put back. Each change restarts the time, so that a whole run of removals can be undone. */
+/**
+ * The steps that can be taken back, each {action, undo()}; a removal also has its `code`.
+ * Each change restarts the time, so that a whole run of removals can be undone.
+ */
 export function createUndoOffer({timers, onExpired}) {
-  let rows = [];
+  let steps = [];
   let timer;
 
-  const has = (code) => rows.some((row) => row.code === code);
-  const without = (code) => rows.filter((row) => row.code !== code);
-
   function replace(next) {
-    rows = next;
+    steps = next;
     timers.clearTimeout(timer);
-    if (rows.length > 0) {
-      timer = timers.setTimeout(expire, UNDO_MS);
+    if (steps.length > 0) {
+      timer = timers.setTimeout(expire, UNDO_MS[steps[0].action]);
     }
   }
 
   function expire() {
-    const expired = rows;
     replace([]);
-    expired.forEach(({code}) => onExpired(code));
+    onExpired();
   }
 
   return {
-    has,
-    expire,
     /** The latest first. */
-    rows: () => rows,
-    add: (row) => replace([row, ...without(row.code)]),
-    withdraw: (code) => has(code) && replace(without(code)),
+    steps: () => steps,
+    removalOf: (code) => steps.find((step) => step.code === code),
+    add: (step) => replace([step, ...steps]),
+    withdraw: (step) => step && replace(steps.filter((other) => other !== step)),
+    expire,
   };
 }

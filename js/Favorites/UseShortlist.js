@@ -5,11 +5,13 @@ export const ShortlistContext = createContext(null);
 
 export const useShortlist = () => useContext(ShortlistContext);
 
-/** `read(topic)`, where `read` is one of the shortlist's. It redraws its caller only when that value changes. */
-export function useWatched(topic, read) {
-  const shortlist = useShortlist();
-  const subscribe = useCallback((listener) => shortlist.watch(topic, listener), [shortlist, topic]);
-  return useSyncExternalStore(subscribe, () => read(topic));
+/** `read(code)`, where `read` asks the shortlist. It redraws its caller only when that value changes. */
+export const useWatched = (read, code) => useSyncExternalStore(useShortlist().watch, () => read(code));
+
+/** The code's favorite for as long as its star shows, once it has been opened; else null. */
+export function useFavorite(code) {
+  const {isStarred, favoriteOf} = useShortlist();
+  return useWatched(() => (isStarred(code) ? favoriteOf(code) : null));
 }
 
 /** Has the shortlist read the code's favorite. Returns `useStored`'s {error, reload}. */
@@ -19,7 +21,7 @@ export function useOpened(code) {
 }
 
 /** False for a code that is not in the dataset, unless it is saved or has just been removed. */
-export function useCanBeSaved(row) {
+export function useCanBeSaved({code, longDesc}) {
   const {isStarred, favoriteOf} = useShortlist();
-  return useWatched(row.code, (code) => Boolean(row.longDesc || isStarred(code) || favoriteOf(code)));
+  return useWatched(() => Boolean(longDesc || isStarred(code) || favoriteOf(code)));
 }

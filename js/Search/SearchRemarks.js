@@ -5,13 +5,15 @@ import {CodeLinks} from '../controls/CodeLinks.js';
 import {Heading} from '../controls/Heading.js';
 import {space} from '../controls/Theme.js';
 import {searchWording} from '../controls/wording/SearchWording.js';
+import {SavedMatches} from '../Favorites/SavedMatches.js';
 
 /** Says wherever the results are not for exactly what was typed. */
-export function SearchRemarks({answer: {corrections, omitted, unknownCode, results}}) {
+export function SearchRemarks({answer: {query, corrections, omitted, unknownCode, results}}) {
   const hasResults = results.length > 0;
   const nearest = unknownCode?.nearest.map((row) => row.displayCode) ?? [];
   return (
     <View style={styles.remarks}>
+      <SavedMatches query={query} />
       {hasResults && corrections.length > 0 ? (
         <Callout testID="search-corrected" text={searchWording.corrected(corrections)} />
       ) : null}

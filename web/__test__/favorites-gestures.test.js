@@ -72,7 +72,7 @@ test('a swipe, a long press and the Remove button each remove one row, and all t
   await app.shows('undo', 'E11.9 removed');
 
   const finger = await touchDown(app.id('code-I10'));
-  await app.shows('undo', 'I10 removed (1 more to undo)');
+  await app.shows('undo', 'I10 removed with its note (1 more to undo)');
   // The next row has moved up under the finger, and must not take its lifting for a tap.
   await finger.lift();
   await app.page.waitForTimeout(300);
@@ -80,7 +80,11 @@ test('a swipe, a long press and the Remove button each remove one row, and all t
 
   await app.page.getByRole('button', {name: 'Remove J44.9'}).press('Enter');
   await app.shows('favorites-empty', 'No saved codes yet — star a code in Search');
-  for (const offer of ['J44.9 removed (2 more to undo)', 'I10 removed (1 more to undo)', 'E11.9 removed']) {
+  for (const offer of [
+    'J44.9 removed (2 more to undo)',
+    'I10 removed with its note (1 more to undo)',
+    'E11.9 removed',
+  ]) {
     await app.page.getByRole('alert').filter({hasText: offer}).getByRole('button', {name: 'Undo'}).tap();
   }
   await expectNothingHappened(app);

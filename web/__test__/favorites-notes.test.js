@@ -7,7 +7,7 @@ const FULL = 'This device is out of storage';
 test('a note stars its code, saves itself, and comes back as typed', async () => {
   const app = await openApp();
   await openCode(app, 'E119');
-  await app.shows('note-counter', '0 of 500');
+  expect((await app.id('favorite-note').boundingBox()).height).toBeLessThan(56);
   await app.id('note-box').pressSequentially('A1c');
   await expectStar(app, 'E119', true);
   await app.shows('note-counter', '3 of 500');

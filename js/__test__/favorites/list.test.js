@@ -1,10 +1,11 @@
-import {isRemovingSwipe} from '../../Favorites/SwipeRules.js';
+import {isRemovingSwipe} from '../../Favorites/list/SwipeRules.js';
 import {openSmallDevice} from './support/Device.js';
 import {FIRST_RELEASE, SECOND_RELEASE, THIRD_RELEASE} from './support/Releases.js';
 
 const TABULAR_ORDER = Object.keys(FIRST_RELEASE);
 const SAVED_ORDER = [...TABULAR_ORDER].sort();
 const NEWEST_FIRST = [...SAVED_ORDER].reverse();
+const SECOND_MARKS = {C50: 'missing', E118: 'missing', E119: 'retitled', I420: 'split', V00: 'missing'};
 
 let device;
 
@@ -15,7 +16,6 @@ beforeEach(async () => {
   }
 });
 
-const marks = () => device.shortlist.readMarks();
 const favoriteOf = (code) => device.open(code).then(() => device.shortlist.favoriteOf(code));
 
 test('the newest is first, though a note is edited or the clock is set back', async () => {
@@ -32,7 +32,7 @@ test('by code is Tabular order, and the choice outlasts a restart', async () => 
   expect(device.shortlist.sort()).toBe('code');
   await device.restart();
   expect([device.shortlist.sort(), await device.listed()]).toEqual(['code', TABULAR_ORDER]);
-  expect((await device.shortlist.readList(2)).codes).toEqual(['C43', 'C4A']);
+  expect(await device.listed({limit: 2})).toEqual(['C43', 'C4A']);
 });
 
 test('a sort that cannot be stored is reported, and still applies', async () => {
@@ -45,27 +45,36 @@ test('a sort that cannot be stored is reported, and still applies', async () => 
 test('an update marks what it removed or split, even if nothing more can be written', async () => {
   device.refusesWrite = () => true;
   await device.update(SECOND_RELEASE);
-  expect(await marks()).toEqual({missing: 3, split: 1});
+  expect(await device.marks()).toEqual(SECOND_MARKS);
   expect(await favoriteOf('C50')).toMatchObject({mark: 'missing', note: 'about C50', shortDesc: 'Breast cancer'});
   expect(await favoriteOf('I420')).toMatchObject({mark: 'split'});
   expect(await favoriteOf('I42')).toMatchObject({mark: null, billable: false});
-  expect(await favoriteOf('E119')).toMatchObject({mark: null, longDesc: 'Diabetes, uncomplicated'});
+  expect(await favoriteOf('E119')).toMatchObject({
+    mark: 'retitled',
+    longDesc: SECOND_RELEASE.E119,
+    savedAs: {longDesc: FIRST_RELEASE.E119},
+  });
 });
 
 test('the marks go when the codes return', async () => {
   await device.update(SECOND_RELEASE);
-  expect(await marks()).toEqual({missing: 3, split: 1});
+  expect(await device.marks()).toEqual(SECOND_MARKS);
   await device.update(FIRST_RELEASE);
-  expect(await marks()).toEqual({missing: 0, split: 0});
+  expect(await device.marks()).toEqual({});
   expect(await favoriteOf('C50')).toMatchObject({mark: null, note: 'about C50'});
 });
 
-test('the last known description is the latest, also when updates arrive before the shortlist starts', async () => {
-  for (const release of [SECOND_RELEASE, THIRD_RELEASE]) {
-    await device.install(release);
-    await device.restart();
-  }
-  expect(await favoriteOf('E119')).toMatchObject({mark: 'missing', longDesc: 'Diabetes, uncomplicated'});
+test('a new title is marked until it is accepted, and is then the one that outlasts its code', async () => {
+  await device.install(SECOND_RELEASE);
+  await device.restart();
+  device.shortlist.remove(await device.save('E119', 'edited'));
+  await device.shortlist.undo();
+  expect(await device.marks()).toEqual(SECOND_MARKS);
+
+  await device.shortlist.acceptTitle(await favoriteOf('E119'));
+  expect(await favoriteOf('E119')).toMatchObject({mark: null, note: 'edited'});
+  await device.update(THIRD_RELEASE);
+  expect(await favoriteOf('E119')).toMatchObject({mark: 'missing', longDesc: SECOND_RELEASE.E119});
 });
 
 test('missing codes keep their place in both orders', async () => {
@@ -82,10 +91,10 @@ test('a missing code can be edited, removed and put back', async () => {
   const row = await device.save('C50', 'use C50.9');
   const before = await device.stored();
   await device.shortlist.toggle(row);
-  expect(await marks()).toEqual({missing: 2, split: 1});
+  expect(await device.marks()).toEqual({...SECOND_MARKS, C50: undefined});
   device.shortlist.undo();
   expect(await device.stored()).toEqual(before);
-  expect(await marks()).toEqual({missing: 3, split: 1});
+  expect(await device.marks()).toEqual(SECOND_MARKS);
   expect(await favoriteOf('C50')).toMatchObject({note: 'use C50.9', longDesc: 'Breast cancer'});
 });
 

@@ -1,26 +1,29 @@
 import fc from 'fast-check';
+import {planReplacement} from '../../Favorites/attention/Replacement.js';
 import {openSmallDevice} from './support/Device.js';
 import {createModel} from './support/Model.js';
 import {FIRST_RELEASE, SECOND_RELEASE, THIRD_RELEASE} from './support/Releases.js';
 
-const CODES = ['E11', 'E118', 'E119', 'I420'];
-const [RUNS, STEPS_PER_RUN] = [30, 400];
+const CODES = ['C44', 'E11', 'E118', 'E119', 'I420', 'I4200'];
+const [RUNS, STEPS_PER_RUN] = [34, 400];
 
 jest.setTimeout(300000);
 
 const step = (weight, name, fields = {}) => ({weight, arbitrary: fc.record({name: fc.constant(name), ...fields})});
-const anyRelease = fc.constantFrom(FIRST_RELEASE, FIRST_RELEASE, SECOND_RELEASE, THIRD_RELEASE);
+const anyRelease = fc.constantFrom(FIRST_RELEASE, FIRST_RELEASE, SECOND_RELEASE, SECOND_RELEASE, THIRD_RELEASE);
 const anyNote = fc.oneof(fc.constant(''), fc.string({unit: 'grapheme', maxLength: 8}), fc.string());
+const anyCode = fc.constantFrom(...CODES);
 // A hurried step is followed by the next before its write has ended.
-const onCode = {code: fc.constantFrom(...CODES), isHurried: fc.boolean()};
+const onCode = {code: anyCode, isHurried: fc.boolean()};
 
 const anyStep = fc.oneof(
   step(8, 'toggle', onCode),
   step(8, 'type', {...onCode, text: anyNote}),
-  step(4, 'remove', onCode),
+  step(6, 'remove', onCode),
   step(2, 'leave', onCode),
-  step(5, 'undo', {isHurried: fc.boolean()}),
-  step(5, 'pass', {ms: fc.constantFrom(1, 599, 600, 2500, 4999, 5000)}),
+  step(7, 'undo', {isHurried: fc.boolean()}),
+  step(4, 'replace', {code: anyCode, chosen: fc.subarray(CODES)}),
+  step(5, 'pass', {ms: fc.constantFrom(1, 599, 600, 2500, 4999, 5000, 14999)}),
   step(1, 'background'),
   step(1, 'restart'),
   step(1, 'update', {release: anyRelease, isAtLaunch: fc.boolean()}),
@@ -34,6 +37,7 @@ const ACTIONS = {
   leave: ({shortlist}, {row}) => shortlist.saveNote(row.code),
   undo: ({shortlist}) => shortlist.undo(),
   background: ({shortlist}) => shortlist.saveAll(),
+  replace: ({shortlist}, {row, chosen}) => shortlist.storeBatch('replace', planReplacement(row.code, chosen)),
 };
 
 const EVENTS = {
@@ -49,7 +53,7 @@ const EVENTS = {
     EVENTS.disk(device, model, {isFull: false});
     await device.shortlist.saveAll();
     model.background();
-    model.update(release);
+    model.release = release;
     await (isAtLaunch ? device.install(release).then(() => EVENTS.restart(device, model)) : device.update(release));
   },
   disk(device, model, {isFull}) {
@@ -58,15 +62,28 @@ const EVENTS = {
   },
 };
 
+// The step as the screens would allow it, or null.
+function allowed(model, {code, chosen, entries, ...details}) {
+  const record = model.records[code];
+  const successors = chosen?.filter((each) => each !== code && each in model.release);
+  const isPossible = chosen ? record.saved && successors.length > 0 : !record || model.isReachable(record);
+  return isPossible
+    ? {...details, code, chosen: successors, entries: entries?.filter((entry) => entry.code in model.release)}
+    : null;
+}
+
 const openAll = async (device) =>
   new Map(await Promise.all(CODES.map(async (code) => [code, await device.open(code)])));
+
+const nameOf = ({action, code}) => code ?? action;
 
 async function expectAgreement(device, model) {
   const stored = await device.stored();
   const {shortlist} = device;
-  const expected = [...model.saved.values()].sort((a, b) => a.identity.place - b.identity.place);
+  const [expected, records] = [model.list(), Object.values(model.records)];
+  const codesWhere = (holds) => records.filter(holds).map(({code}) => code);
   // The model learns each id when it is first stored, and from then on insists on it.
-  expected.forEach(({identity}, index) => (identity.id ??= stored[index]?.id));
+  expected.forEach(({place}, index) => (place.id ??= stored[index]?.id));
 
   expect({
     stored: stored.map((row) => [row.code, row.id, row.note, row.created_at, row.updated_at, row.long_desc]),
@@ -74,39 +91,40 @@ async function expectAgreement(device, model) {
     shown: CODES.map((code) => [shortlist.isStarred(code), shortlist.noteOf(code)]),
     saidSaved: CODES.filter((code) => shortlist.noteStateOf(code) === 'saved'),
     saidFailed: CODES.filter((code) => shortlist.noteStateOf(code) === 'failed'),
-    offer: shortlist.undoable().map(({code}) => code),
+    offer: shortlist.undoable().map(nameOf),
     count: shortlist.count(),
   }).toEqual({
-    stored: expected.map((it) => [it.code, it.identity.id, it.note, it.createdAt, it.updatedAt, it.description]),
-    marks: expected.map(({code}) => model.markOf(code)),
-    shown: CODES.map((code) => [model.saved.has(code), model.noteOf(code)]),
-    saidSaved: CODES.filter((code) => model.saved.has(code) && !model.typed.has(code)),
-    saidFailed: CODES.filter((code) => model.failed.has(code)),
-    offer: model.offer,
-    count: model.saved.size,
+    stored: expected.map((it) => [it.code, it.place.id, it.note, it.createdAt, it.updatedAt, it.title]),
+    marks: expected.map(model.markOf),
+    shown: records.map((record) => [Boolean(record.saved), model.noteOf(record)]),
+    saidSaved: codesWhere(({saved, text}) => saved && text === undefined),
+    saidFailed: codesWhere(({hasFailed}) => hasFailed),
+    offer: model.offer.map(nameOf),
+    count: expected.length,
   });
 }
 
 test('over 10,000 random steps, the screen, the database and a simple model agree', async () => {
-  let stepsTaken = 0;
+  const taken = [];
   async function agreeThroughout(steps) {
     const device = await openSmallDevice();
-    const model = createModel(device.clock.now());
+    const model = createModel(CODES, device.clock.now());
     let rows = await openAll(device);
-    for (const {name, isHurried, code, ...details} of steps) {
-      if (code && !model.isReachable(code)) {
-        continue;
-      }
-      stepsTaken++;
+    for (const wanted of steps) {
+      const {name, isHurried, code, ...details} = allowed(model, wanted) ?? {};
+      const undoneBatch = name === 'undo' && !model.offer[0]?.code && model.offer[0]?.action;
       if (name in ACTIONS) {
         ACTIONS[name](device, {row: rows.get(code), ...details});
-        model[name](code, details.text);
-      } else {
+        model[name](model.records[code], details);
+      } else if (name in EVENTS) {
         await expectAgreement(device, model);
         await EVENTS[name](device, model, details);
         rows = ['restart', 'update'].includes(name) ? await openAll(device) : rows;
+      } else {
+        continue;
       }
-      if (!isHurried || model.isFull) {
+      taken.push(undoneBatch ? `undo ${undoneBatch}` : name);
+      if (!isHurried || model.isFull || undoneBatch) {
         await expectAgreement(device, model);
       }
     }
@@ -114,7 +132,10 @@ test('over 10,000 random steps, the screen, the database and a simple model agre
   }
   const anySteps = fc.array(anyStep, {minLength: STEPS_PER_RUN, maxLength: STEPS_PER_RUN});
   await fc.assert(fc.asyncProperty(anySteps, agreeThroughout), {seed: 5, numRuns: RUNS, endOnFailure: true});
-  expect(stepsTaken).toBeGreaterThan(10000);
+  expect(taken.length).toBeGreaterThan(10000);
+  for (const kind of ['replace', 'undo replace']) {
+    expect(taken.filter((name) => name === kind).length).toBeGreaterThan(100);
+  }
 });
 
 test('whichever writes fail in a flurry of actions, the screen tells the truth and the last text can be kept', async () => {

@@ -104,3 +104,13 @@ test('a save that keeps failing is reported once while typing goes on, and again
   await shortlist.saveNote('E119');
   expect(device.failures).toHaveLength(2);
 });
+
+test('the message that a note is not saved goes when it is, and not when another code is', async () => {
+  device.refusesWrite = () => true;
+  await device.save('E119', 'second');
+  device.refusesWrite = () => false;
+  await device.save('I420');
+  expect(device.notice).toMatch('The note on E11.9 is not saved yet');
+  await shortlist.saveNote('E119');
+  expect([device.notice, shown()]).toEqual([null, ['second', 'saved']]);
+});

@@ -50,7 +50,7 @@ test.each([
   await act(async () => fireEvent(row, eventName, event));
   await screen.findByTestId('favorites-empty');
   expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith(
-    'E11.9 removed. Undo is at the bottom of the screen.',
+    'E11.9 removed with its note. Undo is at the bottom of the screen.',
   );
   await tap('undo-action');
   expect(await screen.findByTestId('note-E119')).toHaveTextContent('check A1c');

@@ -7,53 +7,68 @@ const FAILURES = {
   remove: (code) => `${code} could not be removed.`,
   undo: (code) => `${code} could not be put back.`,
   note: (code) => `The note on ${code} is not saved yet.`,
+  title: (code) => `The mark on ${code} could not be cleared.`,
+  replace: () => 'Nothing was replaced.',
+  import: () => 'Nothing was imported.',
+  undoBatch: () => 'That could not be undone.',
+  undoEdited: () => 'That was not undone, since a note that you have written after it would be lost.',
 };
 
 const SORTED = {date: 'newest first', code: 'in Tabular order'};
 
-const removed = ([latest, ...earlier]) =>
-  `${latest.displayCode} removed${earlier.length > 0 ? ` (${earlier.length} more to undo)` : ''}`;
+const STEPS = {
+  remove: ({row, hasNote}) => `${row.displayCode} removed${hasNote ? ' with its note' : ''}`,
+  replace({batch: {added, renoted, removed}}) {
+    const successors = [...added, ...renoted.map(({favorite}) => favorite)];
+    const named = successors.length === 1 ? successors[0].displayCode : counted(successors.length, 'code');
+    return `${removed[0].displayCode} replaced with ${named}`;
+  },
+  import: ({batch: {added, renoted}}) =>
+    [
+      added.length > 0 && `${counted(added.length, 'code')} imported`,
+      renoted.length > 0 && `${counted(renoted.length, 'note')} added to`,
+    ]
+      .filter(Boolean)
+      .join(', '),
+};
+
+const undoable = ([latest, ...earlier]) =>
+  STEPS[latest.action](latest) + (earlier.length > 0 ? ` (${earlier.length} more to undo)` : '');
 
 export const favoritesWording = {
   savedCodes: 'Saved codes',
   empty: 'No saved codes yet — star a code in Search',
   goToSearch: 'Go to Search',
-  summary: (count, sort) => `${counted(count, 'saved code')}, ${SORTED[sort]}`,
+  summary: ({count, found, sort}) =>
+    `${found === undefined ? '' : `${withThousands(found)} of `}${counted(count, 'saved code')}, ${SORTED[sort]}`,
   sort: 'Sort',
   sorts: {date: 'By date saved', code: 'By code'},
 
-  star: ({displayCode}) => `Favorite ${displayCode}`,
+  filterLabel: 'Filter by code, description or note',
+  filterPlaceholder: 'Code, words or note',
+  clearFilter: 'Clear the filter',
+  noMatch: 'No saved codes match',
+  noMatchHint: 'Try fewer words, or the start of a code.',
+  savedMatches: (count) => `${counted(count, 'saved code')} ${count === 1 ? 'matches' : 'match'}`,
+  allMatches: (count) => `See all ${withThousands(count)} in Favorites`,
+
+  star: ({displayCode}, hasNote) => `Favorite ${displayCode}${hasNote ? ', with your note' : ''}`,
   remove: 'Remove',
   removeCode: ({displayCode}) => `Remove ${displayCode}`,
   removalHint: 'To remove a code, swipe it left or press and hold.',
-  removed,
+  undoable,
   undo: 'Undo',
-  undoOffer: (rows) => `${removed(rows)}. Undo is at the bottom of the screen.`,
+  undoOffer: (steps) => `${undoable(steps)}. Undo is at the bottom of the screen.`,
 
   note: 'Your note',
   noteOn: ({displayCode}) => `Your note on ${displayCode}`,
-  notePlaceholder: 'Add a note to keep in Favorites',
+  notePlaceholder: 'Add your note',
   noteStates: {saving: 'Saving…', saved: 'Saved', failed: 'Not saved', removed: 'Undo to keep this note'},
   counter: (length, limit) => `${length} of ${limit}`,
   shortened: (limit) => `A note holds ${limit} characters. What did not fit was left out.`,
 
-  marks: {
-    missing: {
-      label: 'Code no longer in dataset',
-      tone: 'error',
-      advice: 'An update removed this code. Its last known description:',
-    },
-    split: {
-      label: 'No longer billable',
-      tone: 'warning',
-      advice: 'It was billable when you saved it, and has since been split. Report one of its more specific codes.',
-    },
+  failure({action, row, error}) {
+    const failure = FAILURES[action](row?.displayCode);
+    return error ? withCause(failure, error) : failure;
   },
-  needAttention: (count) => `${counted(count, 'code')} ${count === 1 ? 'needs' : 'need'} attention`,
-  markCounts: ({missing, split}) =>
-    [missing && `${withThousands(missing)} no longer in dataset`, split && `${withThousands(split)} no longer billable`]
-      .filter(Boolean)
-      .join(', '),
-
-  failure: ({action, row, error}) => withCause(FAILURES[action](row?.displayCode), error),
 };

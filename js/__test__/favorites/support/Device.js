@@ -1,7 +1,9 @@
 import crypto from 'node:crypto';
 import {selectCodeRows} from '../../../codes/CodeRows.js';
 import {dotted} from '../../../codes/CodeText.js';
+import {favoritesWording} from '../../../controls/wording/FavoritesWording.js';
 import {installDataset} from '../../../datasets/Install.js';
+import {readMarks} from '../../../Favorites/ListQueries.js';
 import {createShortlist} from '../../../Favorites/Shortlist.js';
 import {createChanges} from '../../../storage/Changes.js';
 import {migrate} from '../../../storage/Migrate.js';
@@ -11,7 +13,7 @@ import {datasetOf, FIRST_RELEASE} from './Releases.js';
 
 /** The shortlist on a SQLite file, as the app runs it. While `refusesWrite()` holds, its transactions fail at their end. */
 export async function openDevice(file) {
-  const clock = createClock(() => device.shortlist.settled());
+  const clock = createClock(() => device.settled());
   let installs = 0;
 
   async function launch() {
@@ -34,20 +36,28 @@ export async function openDevice(file) {
       now: clock.now,
       newId: () => crypto.randomUUID(),
       timers: clock,
-      onFailure: (failure) => device.failures.push(failure),
+      onFailure(failure) {
+        device.failures.push(failure);
+        device.notice = favoritesWording.failure(failure);
+        return () => (device.notice = null);
+      },
     });
     device.stop = device.shortlist.start();
-    await device.shortlist.settled();
+    await device.settled();
   }
 
   const device = {
     clock,
     failures: [],
+    notice: null,
     refusesWrite: () => false,
+
+    /** Resolves once everything asked for so far is done. */
+    settled: () => device.db.query('SELECT 1'),
 
     /** Kills the app, which gets no chance to save, and launches it again. */
     async restart() {
-      await device.shortlist.settled();
+      await device.settled();
       clock.clearAll();
       await device.db.close();
       await launch();
@@ -60,7 +70,7 @@ export async function openDevice(file) {
     async update(release) {
       await device.install(release);
       device.changes.announce('datasets');
-      await device.shortlist.settled();
+      await device.settled();
     },
 
     /** Opens the code as Code Detail does, and resolves to the row that it passes on. */
@@ -79,7 +89,7 @@ export async function openDevice(file) {
         device.shortlist.toggle(row);
       }
       device.shortlist.saveNote(code);
-      await device.shortlist.settled();
+      await device.settled();
       return row;
     },
 
@@ -88,11 +98,14 @@ export async function openDevice(file) {
       return clock.pass(0);
     },
 
-    listed: async () => (await device.shortlist.readList(10000)).codes,
+    listed: async (view) => (await device.shortlist.readList({limit: 10000, ...view})).codes,
+
+    /** The mark of each favorite that has one, by code. */
+    marks: async () => Object.fromEntries((await readMarks(device.db)).map(({code, mark}) => [code, mark])),
 
     /** The table's rows, oldest first, once every write has ended. */
     async stored() {
-      await device.shortlist.settled();
+      await device.settled();
       return device.db.query('SELECT * FROM favorite ORDER BY place');
     },
   };

@@ -1,122 +1,170 @@
 import {AUTOSAVE_MS} from '../../../Favorites/Edits.js';
 import {FIRST_RELEASE, isBillableIn} from './Releases.js';
 
-const UNDO_MS = 5000;
+const UNDO_MS = {remove: 5000, replace: 15000, import: 15000};
 
-/** The shortlist as its manual describes it, with no database and nothing in flight. */
-export function createModel(startTime) {
-  const model = {time: startTime, release: FIRST_RELEASE, isFull: false, saved: new Map()};
-  let places = 0;
-  let offerEnds;
+const holds = (note, other) => !other.trim() || `\n${note.trim()}\n`.includes(`\n${other.trim()}\n`);
 
-  function setOffer(codes) {
-    model.offer = codes;
-    offerEnds = codes.length > 0 ? model.time + UNDO_MS : Infinity;
+function joined(note, added) {
+  if (holds(note, added)) {
+    return note;
+  }
+  return holds(added, note) ? added : `${note}\n${added}`;
+}
+
+/**
+ * The shortlist as its manual describes it, with no database and nothing in flight. Each of `codes` has one record:
+ * its `saved` or `removed` favorite, its unsaved `text`, when that is `due`, and whether saving `hasFailed`.
+ */
+export function createModel(codes, startTime) {
+  const records = Object.fromEntries(codes.map((code) => [code, {code}]));
+  // Least recently touched first, which is the order in which they are saved.
+  const all = Object.values(records);
+  const touch = (record) => all.push(...all.splice(all.indexOf(record), 1));
+  const model = {time: startTime, release: FIRST_RELEASE, isFull: false, records, offer: []};
+  // Every favorite that there has been, oldest first. The test gives each its id.
+  const places = [];
+  let offerEnds = Infinity;
+
+  function setOffer(steps) {
+    model.offer = steps;
+    offerEnds = steps.length > 0 ? model.time + UNDO_MS[steps[0].action] : Infinity;
   }
 
-  const redescribed = (favorite) => ({...favorite, description: model.release[favorite.code] ?? favorite.description});
+  const settle = (record) => Object.assign(record, {text: undefined, removed: null, due: Infinity, hasFailed: false});
+  const withNote = (favorite, note) => (note === favorite.note ? favorite : {...favorite, note, updatedAt: model.time});
+  const offerUndo = (record) =>
+    setOffer([{action: 'remove', code: record.code, undo: () => save(record)}, ...model.offer]);
 
-  function store(code) {
-    const {time, release, saved, removed, typed} = model;
-    const wasBillable = isBillableIn(release, code);
-    const fresh = {code, note: '', createdAt: time, updatedAt: time, wasBillable, identity: {place: ++places}};
-    const favorite = saved.get(code) ?? redescribed(removed.get(code) ?? fresh);
-    const note = typed.get(code) ?? favorite.note;
-    saved.set(code, note === favorite.note ? favorite : {...favorite, note, updatedAt: time});
-    [typed, removed, model.failed].forEach((held) => held.delete(code));
+  function fresh(code, index = places.length) {
+    const {time, release} = model;
+    places.splice(index, 0, {});
+    const [title, wasBillable] = [release[code], isBillableIn(release, code)];
+    return {code, place: places[index], title, wasBillable, note: '', createdAt: time, updatedAt: time};
   }
 
-  function save(code) {
-    model.due.delete(code);
-    if (model.offer.includes(code)) {
-      setOffer(model.offer.filter((other) => other !== code));
+  function save(record) {
+    const {code, saved, removed, text} = record;
+    touch(record);
+    record.due = Infinity;
+    if (model.offer.some((step) => step.code === code)) {
+      setOffer(model.offer.filter((step) => step.code !== code));
     }
-    if (!model.isFull) {
-      store(code);
-    } else if (model.typed.has(code) || model.removed.has(code)) {
-      model.failed.add(code);
-      model.due.set(code, Infinity);
-      if (model.removed.has(code)) {
-        setOffer([code, ...model.offer]);
-      }
+    if (model.isFull) {
+      record.hasFailed = text !== undefined || Boolean(removed);
+      return removed && offerUndo(record);
     }
+    const favorite = saved ?? removed ?? fresh(code);
+    settle(record).saved = withNote(favorite, text ?? favorite.note);
   }
 
   function expire() {
-    for (const code of model.offer.filter((each) => !model.failed.has(each))) {
-      model.removed.delete(code);
-    }
+    all.filter(({removed, hasFailed}) => removed && !hasFailed).forEach(settle);
     setOffer([]);
   }
 
-  Object.assign(model, {
-    noteOf: (code) => model.typed.get(code) ?? (model.saved.get(code) ?? model.removed.get(code))?.note ?? '',
-    isReachable: (code) => code in model.release || model.saved.has(code) || model.removed.has(code),
-    leave: (code) => model.due.has(code) && save(code),
-    background: () => [...model.due.keys()].forEach(save),
-    undo: () => model.offer.length > 0 && save(model.offer[0]),
+  function takeBack(step, changes) {
+    setOffer(model.offer.slice(1));
+    model.background();
+    if (model.isFull) {
+      setOffer([step, ...model.offer]);
+    } else if (changes.every(({record: {saved}, after}) => !saved || saved.note === (after?.note ?? ''))) {
+      // A replaced code that has been starred again gives way only to get its note back.
+      changes.forEach(
+        ({record, before, after}) => (record.saved = after || before.note ? before : (record.saved ?? before)),
+      );
+    }
+  }
 
-    markOf(code) {
+  // `plan()` gives each changed code with what it becomes.
+  function batch(action, plan) {
+    expire();
+    model.background();
+    if (!model.isFull) {
+      const changes = plan().map(([code, after]) => ({record: records[code], before: records[code].saved, after}));
+      changes.forEach(({record, after}) => (record.saved = after));
+      const step = {action, undo: () => takeBack(step, changes)};
+      setOffer([step]);
+    }
+  }
+
+  const gaining = ({saved}, note) => saved && withNote(saved, joined(saved.note, note));
+
+  all.forEach(settle);
+  return Object.assign(model, {
+    /** Oldest first. */
+    list: () => places.flatMap((place) => all.find(({saved}) => saved?.place === place)?.saved ?? []),
+    noteOf: ({text, saved, removed}) => text ?? (saved ?? removed)?.note ?? '',
+    isReachable: ({code, saved, removed}) => code in model.release || Boolean(saved ?? removed),
+
+    markOf({code, wasBillable, title}) {
       if (!(code in model.release)) {
         return 'missing';
       }
-      return model.saved.get(code).wasBillable && !isBillableIn(model.release, code) ? 'split' : null;
-    },
-
-    remove(code) {
-      if (model.saved.has(code)) {
-        model.leave(code);
-        if (model.isFull) {
-          setOffer(model.offer);
-        } else {
-          model.removed.set(code, model.saved.get(code));
-          model.saved.delete(code);
-          setOffer([code, ...model.offer]);
-        }
+      if (wasBillable && !isBillableIn(model.release, code)) {
+        return 'split';
       }
+      return title === model.release[code] ? null : 'retitled';
     },
 
-    toggle: (code) => (model.saved.has(code) ? model.remove(code) : save(code)),
+    leave: (record) => (record.hasFailed || record.due < Infinity) && save(record),
+    background: () => [...all].forEach(model.leave),
+    undo: () => model.offer[0]?.undo(),
+    toggle: (record) => (record.saved ? model.remove(record) : save(record)),
 
-    type(code, text) {
-      model.due.delete(code);
-      if (text === '' && !model.saved.has(code) && !model.removed.has(code)) {
-        [model.typed, model.failed].forEach((held) => held.delete(code));
+    remove(record) {
+      if (!record.saved) {
         return;
       }
-      model.typed.set(code, text);
-      model.due.set(code, model.time + AUTOSAVE_MS);
-      if (!model.saved.has(code) && !model.failed.has(code)) {
-        save(code);
+      touch(record);
+      if (model.isFull) {
+        Object.assign(record, {due: Infinity, hasFailed: record.text !== undefined});
+        setOffer(model.offer);
+      } else {
+        offerUndo(Object.assign(record, {due: Infinity, hasFailed: false, removed: record.saved, saved: null}));
       }
     },
+
+    type(record, {text}) {
+      if (text === '' && !record.saved && !record.removed) {
+        return settle(record);
+      }
+      touch(record);
+      Object.assign(record, {text, due: model.time + AUTOSAVE_MS});
+      return !record.saved && !record.hasFailed && save(record);
+    },
+
+    replace: (record, {chosen}) =>
+      batch('replace', () => {
+        const {code, note, createdAt, place} = record.saved;
+        const index = places.indexOf(place);
+        const successor = (each) => gaining(records[each], note) ?? {...fresh(each, index), note, createdAt};
+        return [[code, null], ...chosen.map((each) => [each, successor(each)])];
+      }),
+
+    import: (_, {entries}) =>
+      batch('import', () =>
+        [...entries].reverse().map(({code, note}) => [code, gaining(records[code], note) ?? {...fresh(code), note}]),
+      ),
 
     pass(ms) {
       const end = model.time + ms;
       for (;;) {
-        const [[code, dueAt]] = [...model.due, [null, Infinity]].sort(([, a], [, b]) => a - b);
-        model.time = Math.min(dueAt, offerEnds, end);
+        const [next] = [...all].sort((a, b) => a.due - b.due || 0);
+        model.time = Math.min(next.due, offerEnds, end);
         if (model.time === offerEnds) {
           expire();
-        } else if (model.time === dueAt) {
-          save(code);
+        } else if (model.time === next.due) {
+          save(next);
         } else {
           return;
         }
       }
     },
 
-    update(release) {
-      model.release = release;
-      model.saved.forEach((favorite, code) => model.saved.set(code, redescribed(favorite)));
-    },
-
     restart() {
-      Object.assign(model, {typed: new Map(), due: new Map(), removed: new Map(), failed: new Set()});
+      all.forEach(settle);
       setOffer([]);
     },
   });
-
-  model.restart();
-  return model;
 }

@@ -3,8 +3,8 @@ import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import {Gesture, GestureDetector} from 'react-native-gesture-handler';
 import Animated, {useAnimatedStyle, useSharedValue, withSpring, withTiming} from 'react-native-reanimated';
 import {scheduleOnRN} from 'react-native-worklets';
-import {Icon} from '../controls/Icon.js';
-import {colors, space} from '../controls/Theme.js';
+import {Icon} from '../../controls/Icon.js';
+import {colors, space} from '../../controls/Theme.js';
 import {isRemovingSwipe, TAP_SLOP} from './SwipeRules.js';
 
 const SLIDE_AWAY = {duration: 120};

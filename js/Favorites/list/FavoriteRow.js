@@ -1,26 +1,29 @@
 import {useNavigation} from '@react-navigation/native';
 import {memo, useCallback} from 'react';
-import {Badge} from '../controls/Badge.js';
-import {CodeRow} from '../controls/CodeRow.js';
-import {IconButton} from '../controls/IconButton.js';
-import {useTapShield} from '../controls/TapShield.js';
-import {favoritesWording} from '../controls/wording/FavoritesWording.js';
-import {ignoreLift} from '../platform/LiftedFinger';
-import {NotePreview} from './NotePreview.js';
+import {Keyboard} from 'react-native';
+import {IconButton} from '../../controls/IconButton.js';
+import {useTapShield} from '../../controls/TapShield.js';
+import {favoritesWording} from '../../controls/wording/FavoritesWording.js';
+import {ignoreLift} from '../../platform/LiftedFinger';
+import {useFavorite, useShortlist} from '../UseShortlist.js';
+import {SavedCodeRow} from './SavedCodeRow.js';
 import {SwipeToRemove} from './SwipeToRemove.js';
 import {useDragGuard} from './UseDragGuard.js';
-import {useShortlist, useWatched} from './UseShortlist.js';
 
 const ACTIONS = [{name: 'remove', label: favoritesWording.remove}];
 
-function SavedRow({favorite}) {
+function RemovableRow({favorite}) {
   const {code} = favorite;
   const navigation = useNavigation();
   const shortlist = useShortlist();
   const {handlers, unlessDragging} = useDragGuard();
   const shield = useTapShield();
   const remove = useCallback(() => shortlist.remove(favorite), [shortlist, favorite]);
-  const mark = favoritesWording.marks[favorite.mark];
+
+  function open() {
+    Keyboard.dismiss();
+    navigation.navigate('codeDetail', {code});
+  }
 
   function removeTapped() {
     // The next row's button moves up under the finger.
@@ -46,23 +49,20 @@ function SavedRow({favorite}) {
 
   return (
     <SwipeToRemove testID={`favorite-${code}`} onRemove={remove} {...handlers}>
-      <CodeRow
-        row={mark ? {...favorite, billable: undefined} : favorite}
+      <SavedCodeRow
+        favorite={favorite}
         accessory={star}
         accessibilityActions={ACTIONS}
         onAccessibilityAction={({nativeEvent}) => nativeEvent.actionName === 'remove' && remove()}
         onLongPress={removeHeld}
-        onPress={unlessDragging(() => navigation.navigate('codeDetail', {code}))}>
-        {mark ? <Badge testID={`mark-${code}`} icon="warning" tone={mark.tone} label={mark.label} /> : null}
-        <NotePreview code={code} />
-      </CodeRow>
+        onPress={unlessDragging(open)}
+      />
     </SwipeToRemove>
   );
 }
 
 /** Leaves the list as soon as its star does, without the list being redrawn. */
 export const FavoriteRow = memo(function FavoriteRow({code}) {
-  const {isStarred, favoriteOf} = useShortlist();
-  const favorite = useWatched(code, () => (isStarred(code) ? favoriteOf(code) : null));
-  return favorite ? <SavedRow favorite={favorite} /> : null;
+  const favorite = useFavorite(code);
+  return favorite ? <RemovableRow favorite={favorite} /> : null;
 });

@@ -1,0 +1,46 @@
+import {byCode, codesOf} from '../FavoriteQueries.js';
+import {readMarks, readSortedCodes, readWholeList} from '../ListQueries.js';
+import {createFilter} from './Filter.js';
+
+/** Finds saved codes. `openedOf(code)` gives the {longDesc, note} of a favorite that is already in memory. */
+export function createListing(db, openedOf) {
+  // Read once, at the first filter. A favorite that changes later is opened by that, so its own text is used.
+  let texts = null;
+
+  function readTexts() {
+    texts ??= readWholeList(db).then(byCode, (error) => {
+      texts = null;
+      throw error;
+    });
+    return texts;
+  }
+
+  async function keepMatching(codes, typed) {
+    const [unopened, matches] = await Promise.all([readTexts(), db.read((reader) => createFilter(reader, typed))]);
+    return codes.filter((code) => {
+      const {longDesc = '', note = ''} = openedOf(code) ?? unopened.get(code) ?? {};
+      return matches(code, `${longDesc}\n${note}`);
+    });
+  }
+
+  async function keepMarked(codes) {
+    const marked = new Set(codesOf(await readMarks(db)));
+    return codes.filter((code) => marked.has(code));
+  }
+
+  return {
+    /** Resolves to the first `limit` `codes`, and with `typed` or `onlyMarked` to how many were `found` in all. */
+    async find({sort, limit, typed = '', onlyMarked = false}) {
+      if (!typed && !onlyMarked) {
+        return {codes: await readSortedCodes(db, sort, limit)};
+      }
+      const all = await readSortedCodes(db, sort);
+      const candidates = onlyMarked ? await keepMarked(all) : all;
+      const codes = typed && candidates.length > 0 ? await keepMatching(candidates, typed) : candidates;
+      return {codes: codes.slice(0, limit), found: codes.length};
+    },
+    /** Reads ahead what the first filter needs. If it fails, so will that, and say why. */
+    prepare: () => readTexts().catch(() => {}),
+    forget: () => (texts = null),
+  };
+}

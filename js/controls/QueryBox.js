@@ -1,0 +1,75 @@
+import {useRef, useState} from 'react';
+import {StyleSheet, TextInput, View} from 'react-native';
+import {Icon} from './Icon.js';
+import {IconButton} from './IconButton.js';
+import {codeFonts, colors, OUTLINE_WIDTH, radii, space, textSize, TOUCH_TARGET} from './Theme.js';
+
+/** A box to search or filter in. Its testIDs are `name`-box and `name`-clear; other props go to its TextInput. */
+export function QueryBox({name, label, clearLabel, text, onSubmit, onClear, onFocus, style, ...props}) {
+  const input = useRef(null);
+  const [isFocused, setIsFocused] = useState(false);
+
+  function clear() {
+    onClear();
+    input.current.focus();
+  }
+
+  function focus() {
+    setIsFocused(true);
+    onFocus?.();
+  }
+
+  return (
+    <View style={[styles.box, isFocused && styles.focused, style]}>
+      <View style={styles.icon}>
+        <Icon name="search" />
+      </View>
+      <TextInput
+        ref={input}
+        testID={`${name}-box`}
+        role="searchbox"
+        aria-label={label}
+        placeholderTextColor={colors.secondary}
+        value={text}
+        autoCorrect={false}
+        spellCheck={false}
+        autoCapitalize="none"
+        autoComplete="off"
+        enterKeyHint="search"
+        // Android's landscape editor would cover the results.
+        disableFullscreenUI
+        style={styles.input}
+        onSubmitEditing={onSubmit}
+        onFocus={focus}
+        onBlur={() => setIsFocused(false)}
+        {...props}
+      />
+      {text ? <IconButton testID={`${name}-clear`} icon="close" label={clearLabel} onPress={clear} /> : null}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  box: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    borderRadius: radii.pill,
+    borderWidth: OUTLINE_WIDTH,
+    borderColor: colors.inputOutline,
+  },
+  focused: {borderColor: colors.accent, outlineWidth: 1, outlineStyle: 'solid', outlineColor: colors.accent},
+  icon: {position: 'absolute', left: space.m, pointerEvents: 'none'},
+  input: {
+    flex: 1,
+    minWidth: 0,
+    minHeight: TOUCH_TARGET,
+    paddingLeft: TOUCH_TARGET - space.xs,
+    color: colors.text,
+    fontFamily: codeFonts.regular,
+    // A line height would push one-line text off centre on iOS.
+    fontSize: textSize(18).fontSize,
+    // The box around it shows the focus.
+    outlineWidth: 0,
+    outlineStyle: 'solid',
+  },
+});
