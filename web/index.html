@@ -6,6 +6,8 @@
       name="viewport"
       content="width=device-width, initial-scale=1, viewport-fit=cover, interactive-widget=resizes-content" />
     <meta name="color-scheme" content="only light" />
+    <!-- The address names the code that is open, which no request should pass on. -->
+    <meta name="referrer" content="no-referrer" />
     <title>Medical Coding Study</title>
     <link rel="icon" href="<%= require('../assets/icon.svg') %>" />
     <style>

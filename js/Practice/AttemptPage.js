@@ -7,11 +7,15 @@ import {useStored} from '../controls/UseStored.js';
 import {practiceWording} from '../controls/wording/PracticeWording.js';
 import {readAttempt} from './store/AttemptRows.js';
 
+/** What `useStored` gives for an attempt and its questions. */
+export function useAttempt(id) {
+  const load = useCallback((db) => readAttempt(db, id), [id]);
+  return useStored(load, ['progress', 'answers']);
+}
+
 /** A page that shows `children(attempt)` for the route's `attemptId`. `titleFor(attempt)` is also asked while it loads. */
 export function AttemptPage({titleFor, children, ...props}) {
-  const {attemptId} = useRoute().params;
-  const load = useCallback((db) => readAttempt(db, attemptId), [attemptId]);
-  const stored = useStored(load, ['progress', 'answers']);
+  const stored = useAttempt(useRoute().params.attemptId);
   return (
     <Page title={titleFor(stored.data)} {...props}>
       <Loaded stored={stored}>

@@ -1,15 +1,19 @@
+import {StyleSheet, View} from 'react-native';
 import {AppText} from '../controls/AppText.js';
+import {CodeLinks} from '../controls/CodeLinks.js';
 import {Heading} from '../controls/Heading.js';
 import {PageScroll} from '../controls/PageScroll.js';
 import {Panel} from '../controls/Panel.js';
+import {colors, space} from '../controls/Theme.js';
 import {practiceWording} from '../controls/wording/PracticeWording.js';
 import {resultWording} from '../controls/wording/QuizWording.js';
 import {scoreWording} from '../controls/wording/ScoreWording.js';
+import {AnswerAndKey} from './AnswerAndKey.js';
 import {AttemptPage} from './AttemptPage.js';
 import {MainAction} from './MainAction.js';
+import {QuestionText} from './QuestionText.js';
 import {isScored, scoresByTopic} from './rules/Scoring.js';
 import {ScoreBars} from './ScoreBars.js';
-import {WrongAnswer} from './WrongAnswer.js';
 
 function Summary({attempt}) {
   const note = resultWording.notes[attempt.status];
@@ -30,6 +34,21 @@ function Summary({attempt}) {
         {practiceWording.statuses[attempt.status]} · {scoreWording.when(attempt)}
       </AppText>
     </Panel>
+  );
+}
+
+function WrongAnswer({question, number}) {
+  return (
+    <View testID="wrong-answer" style={styles.wrong}>
+      <AppText role="heading" aria-level={3} variant="small" tone="secondary">
+        {resultWording.question(number, question.topicName)}
+      </AppText>
+      <QuestionText question={question} />
+      <AnswerAndKey question={question} />
+      <AppText>
+        <CodeLinks text={question.rationale} />
+      </AppText>
+    </View>
   );
 }
 
@@ -62,3 +81,7 @@ export function ResultScreen({navigation}) {
     </AttemptPage>
   );
 }
+
+const styles = StyleSheet.create({
+  wrong: {gap: space.m, paddingTop: space.l, borderTopWidth: StyleSheet.hairlineWidth, borderColor: colors.divider},
+});

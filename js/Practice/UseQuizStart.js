@@ -2,6 +2,7 @@ import {useNavigation} from '@react-navigation/native';
 import {useState} from 'react';
 import {ConfirmDialog} from '../controls/ConfirmDialog.js';
 import {practiceWording} from '../controls/wording/PracticeWording.js';
+import {timeLeftMs} from './rules/Timing.js';
 import {startAttempt} from './store/Attempts.js';
 import {useSave} from './UseSave.js';
 
@@ -35,7 +36,7 @@ export function useQuizStart({inPlace = false} = {}) {
     <ConfirmDialog
       testID="replace-dialog"
       title={practiceWording.replace.title}
-      message={practiceWording.replace.message(waiting.blockedBy)}
+      message={practiceWording.replace.message(waiting.blockedBy, timeLeftMs(waiting.blockedBy))}
       confirmLabel={practiceWording.replace.confirm}
       destructive
       onConfirm={() => start(waiting.plan, {abandoning: waiting.blockedBy.id})}

@@ -3,15 +3,19 @@ import {AppState} from 'react-native';
 import {useServices} from '../controls/Services.js';
 import {withCause} from '../controls/wording/CommonWording.js';
 import {practiceWording} from '../controls/wording/PracticeWording.js';
-import {advancedTo, timeLeftMs} from './rules/Timing.js';
+import {advancedTo, isTimed, timeLeftMs} from './rules/Timing.js';
 import {keepTime} from './store/Attempts.js';
 
-/** Runs a timed attempt's clock, which submits the attempt at zero. Returns the milliseconds left. */
+/** Runs a timed attempt's clock, which submits the attempt at zero. Returns the milliseconds left, or Infinity. */
 export function useTimeLeft(attempt, tickMs) {
   const services = useServices();
   const [seen, setSeen] = useState(() => advancedTo(attempt, services.now()));
+  const isRunning = isTimed(attempt) && attempt.status === 'in_progress';
 
   useEffect(() => {
+    if (!isRunning) {
+      return;
+    }
     let hasWarned = false;
     // Stored before it is shown, so that no restart can bring back time that the user saw go.
     async function tick() {
@@ -32,7 +36,7 @@ export function useTimeLeft(attempt, tickMs) {
       clearInterval(timer);
       subscription.remove();
     };
-  }, [services, tickMs]);
+  }, [services, tickMs, isRunning]);
 
   return timeLeftMs(seen);
 }

@@ -1,9 +1,10 @@
 import {SCORED_STATUSES, scorePct} from '../Practice/rules/Scoring.js';
+import {ATTEMPT_FIELDS} from '../Practice/store/AttemptRows.js';
 import {readLessons} from '../Study/Lessons.js';
-import {readHistoryPage} from './History.js';
-import {RECENT_ATTEMPTS, weakestTopics} from './WeakTopics.js';
 
 const CHARTED_SCORES = 20;
+const HISTORY_PAGE = 30;
+const WEAK = {recentAttempts: 10, fewestAnswers: 5, belowPct: 70, mostShown: 3};
 
 const SCORED = `FROM quiz_attempt WHERE status IN (${SCORED_STATUSES.map((status) => `'${status}'`).join()})`;
 const latestScored = (count) => `SELECT number, id, score_pct ${SCORED} ORDER BY number DESC LIMIT ${count}`;
@@ -21,12 +22,30 @@ const SELECT_SECTIONS = `
   ORDER BY (SELECT MIN(rowid) FROM question WHERE question.topic_section = section_score.topic_section)`;
 
 // Beside MAX, SQLite takes the name from the latest attempt, which matters once an update has renamed the topic.
+// A topic that an update removed has nothing left to drill.
 const SELECT_RECENT_TOPICS = `
   SELECT topic_id AS id, topic_name AS name, MAX(number) AS latest, SUM(is_correct) AS correct, COUNT(*) AS total
-  FROM (${latestScored(RECENT_ATTEMPTS)}) recent CROSS JOIN attempt_answer ON attempt_id = recent.id
+  FROM (${latestScored(WEAK.recentAttempts)}) recent CROSS JOIN attempt_answer ON attempt_id = recent.id
+  WHERE topic_id IN (SELECT topic_id FROM question)
   GROUP BY topic_id`;
 
 const asScore = ({id, name, correct, total}) => ({id, name, correct, total, scorePct: scorePct(correct, total)});
+
+/** The weakest of `topics`, lowest first. Each has `correct` out of the `total` answers given to it. */
+export const weakestTopics = (topics) =>
+  topics
+    .filter(({correct, total}) => total >= WEAK.fewestAnswers && 100 * correct < WEAK.belowPct * total)
+    .sort((a, b) => a.correct * b.total - b.correct * a.total || b.total - a.total)
+    .slice(0, WEAK.mostShown);
+
+/** Ended attempts, newest first: the first page, or the one that follows the attempt `after`. */
+export const readHistoryPage = (reader, after) =>
+  reader.query(
+    `SELECT ${ATTEMPT_FIELDS} FROM quiz_attempt
+     WHERE status <> 'in_progress' ${after ? 'AND number < CAST(? AS INTEGER)' : ''}
+     ORDER BY number DESC LIMIT ${HISTORY_PAGE}`,
+    after ? [after.number] : [],
+  );
 
 /** All that Progress shows when it opens. Only scored attempts enter an average, the chart or a weak topic. */
 export const readFigures = (db) =>

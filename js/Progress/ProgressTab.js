@@ -10,10 +10,9 @@ import {progressWording} from '../controls/wording/ProgressWording.js';
 import {SavedCodesCard} from '../Favorites/SavedCodesCard.js';
 import {ScoreBars} from '../Practice/ScoreBars.js';
 import {readFigures} from './Figures.js';
-import {HistoryRow} from './HistoryRow.js';
+import {HistoryRow, useHistory} from './History.js';
 import {ScoreChart} from './ScoreChart.js';
 import {Totals} from './Totals.js';
-import {useHistory} from './UseHistory.js';
 import {WeakTopicsCard} from './WeakTopicsCard.js';
 
 function FirstQuizInvitation() {
@@ -23,7 +22,7 @@ function FirstQuizInvitation() {
       <PillButton
         testID="go-to-practice"
         label={progressWording.goToPractice}
-        onPress={() => navigation.popTo('home', {tab: 'practice'})}
+        onPress={() => navigation.navigate('practice')}
       />
     </EmptyState>
   );

@@ -2,7 +2,7 @@ import {Component} from 'react';
 import {commonWording} from '../controls/wording/CommonWording.js';
 import {CrashCard} from './CrashCard.js';
 
-// React catches a failed render only in a class.
+// React catches a failed render only in a class. It shows `fallback`, or else the crash card.
 export class CrashGuard extends Component {
   state = {crash: null};
 
@@ -15,6 +15,7 @@ export class CrashGuard extends Component {
     if (!crash) {
       return this.props.children;
     }
-    return <CrashCard title={commonWording.crashed} error={crash.error} onRetry={() => this.setState({crash: null})} />;
+    const retry = () => this.setState({crash: null});
+    return this.props.fallback ?? <CrashCard title={commonWording.crashed} error={crash.error} onRetry={retry} />;
   }
 }

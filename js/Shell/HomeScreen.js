@@ -1,15 +1,14 @@
-import {useIsFocused} from '@react-navigation/native';
+import {createNavigatorFactory, TabRouter, useNavigationBuilder} from '@react-navigation/native';
 import {useState} from 'react';
 import {Keyboard, StyleSheet, View} from 'react-native';
 import {Header} from '../controls/Header.js';
 import {IconButton} from '../controls/IconButton.js';
 import {MenuButton} from '../controls/MenuButton.js';
-import {useBackButton} from '../controls/UseBackButton.js';
 import {useKeyboardOpen} from '../controls/UseKeyboardOpen.js';
 import {commonWording} from '../controls/wording/CommonWording.js';
 import {concealedStyle} from '../platform';
 import {PracticeTab} from '../Practice/PracticeTab.js';
-import {ResumeOffer} from '../Practice/ResumeOffer.js';
+import {ResumeOffer} from '../Practice/UnfinishedQuiz.js';
 import {ProgressTab} from '../Progress/ProgressTab.js';
 import {SearchTab} from '../Search/SearchTab.js';
 import {UpdateBanner} from '../Settings/UpdateBanner.js';
@@ -17,30 +16,14 @@ import {StudyTab} from '../Study/StudyTab.js';
 import {TabBar} from './TabBar.js';
 
 // Elements made once, so that changing tab redraws none of them.
-const TABS = [
+export const TABS = [
   {name: 'search', icon: 'search', content: <SearchTab />},
   {name: 'study', icon: 'book', content: <StudyTab />},
   {name: 'practice', icon: 'quiz', content: <PracticeTab />},
   {name: 'progress', icon: 'chart', content: <ProgressTab />},
 ];
-const FIRST_TAB = TABS[0].name;
 
-/** The four tabs. The route's `tab` parameter is the current one, so any screen can lead to a tab. */
-export function HomeScreen({navigation, route}) {
-  const current = route.params?.tab ?? FIRST_TAB;
-  const isKeyboardOpen = useKeyboardOpen();
-  const [visited, setVisited] = useState([current]);
-  if (!visited.includes(current)) {
-    setVisited([...visited, current]);
-  }
-
-  useBackButton(useIsFocused() && current !== FIRST_TAB, () => selectTab(FIRST_TAB));
-
-  function selectTab(tab) {
-    Keyboard.dismiss();
-    navigation.setParams({tab});
-  }
-
+function TabHeader({current, navigation}) {
   const favorites = (
     <IconButton
       testID="open-favorites"
@@ -53,33 +36,71 @@ export function HomeScreen({navigation, route}) {
   const menuItems = [
     {label: commonWording.settings, testID: 'open-settings', onSelect: () => navigation.navigate('settings')},
   ];
-
   return (
+    <Header
+      title={commonWording.tabs[current]}
+      left={current === 'search' ? favorites : null}
+      right={<MenuButton testID="gear" icon="gear" label={commonWording.menu} items={menuItems} />}
+    />
+  );
+}
+
+// React Navigation's router holds the current tab, so that Android's and the browser's Back both lead to the first.
+function TabNavigator({children}) {
+  const {state, descriptors, navigation, render} = useNavigationBuilder(TabRouter, {children});
+  const current = state.routes[state.index].name;
+  const isKeyboardOpen = useKeyboardOpen();
+  const [visited, setVisited] = useState([current]);
+  if (!visited.includes(current)) {
+    setVisited([...visited, current]);
+  }
+
+  function selectTab(tab) {
+    Keyboard.dismiss();
+    navigation.navigate(tab);
+  }
+
+  return render(
     <View style={styles.fill}>
       <View role="main" style={styles.fill}>
-        <Header
-          title={commonWording.tabs[current]}
-          left={current === 'search' ? favorites : null}
-          right={<MenuButton testID="gear" icon="gear" label={commonWording.menu} items={menuItems} />}
-        />
+        <TabHeader current={current} navigation={navigation} />
         <UpdateBanner />
         <View style={styles.fill}>
-          {TABS.filter(({name}) => visited.includes(name)).map(({name, content}) => (
-            <View
-              key={name}
-              testID={`${name}-tab`}
-              // Else a phone flattens the tab in front, and moves its native views to another parent at each change.
-              collapsable={false}
-              aria-hidden={name !== current}
-              style={[StyleSheet.absoluteFill, name !== current && styles.concealed]}>
-              {content}
-            </View>
-          ))}
+          {state.routes
+            .filter(({name}) => visited.includes(name))
+            .map(({name, key}) => (
+              <View
+                key={name}
+                testID={`${name}-tab`}
+                // Else a phone flattens the tab in front, and moves its native views to another parent at each change.
+                collapsable={false}
+                aria-hidden={name !== current}
+                style={[StyleSheet.absoluteFill, name !== current && styles.concealed]}>
+                {descriptors[key].render()}
+              </View>
+            ))}
         </View>
       </View>
       {isKeyboardOpen ? null : <TabBar tabs={TABS} current={current} onSelect={selectTab} />}
+    </View>,
+  );
+}
+
+const Tabs = createNavigatorFactory(TabNavigator)();
+
+/** The four tabs. Any screen can lead to one, as with `navigation.popTo('home', {screen: 'search'})`. */
+export function HomeScreen() {
+  return (
+    <>
+      <Tabs.Navigator>
+        {TABS.map(({name, content}) => (
+          <Tabs.Screen key={name} name={name}>
+            {() => content}
+          </Tabs.Screen>
+        ))}
+      </Tabs.Navigator>
       <ResumeOffer />
-    </View>
+    </>
   );
 }
 

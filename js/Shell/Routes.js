@@ -3,18 +3,49 @@ import {createStackNavigator} from '@react-navigation/stack';
 import {browseScreens} from '../Browse/Screens.js';
 import {CodeDetailScreen} from '../CodeDetail/CodeDetailScreen.js';
 import {CodeRangeScreen} from '../CodeDetail/CodeRangeScreen.js';
+import {Page} from '../controls/Page.js';
 import {useShieldOnChange} from '../controls/TapShield.js';
 import {colors} from '../controls/Theme.js';
+import {commonWording} from '../controls/wording/CommonWording.js';
 import {favoritesScreens} from '../Favorites/Screens.js';
+import {pagePath} from '../platform/PagePath';
+import {ExamStartScreen} from '../Practice/ExamStartScreen.js';
 import {QuizScreen} from '../Practice/QuizScreen.js';
 import {ResultScreen} from '../Practice/ResultScreen.js';
 import {SectionPickerScreen} from '../Practice/SectionPickerScreen.js';
+import {SearchTab} from '../Search/SearchTab.js';
 import {SettingsScreen} from '../Settings/SettingsScreen.js';
 import {LessonScreen} from '../Study/LessonScreen.js';
-import {HomeScreen} from './HomeScreen.js';
-import {KeptFocus} from './KeptFocus.js';
+import {createLinking} from './Addresses.js';
+import {HomeScreen, TABS} from './HomeScreen.js';
+import {ScreenLayout} from './ScreenLayout.js';
+
+function QuizSearchScreen() {
+  return (
+    <Page testID="quiz-search-screen" title={commonWording.tabs.search}>
+      <SearchTab />
+    </Page>
+  );
+}
+
+// Every screen that can lie above the tabs.
+const SCREENS = {
+  codeDetail: CodeDetailScreen,
+  codeRange: CodeRangeScreen,
+  ...browseScreens,
+  ...favoritesScreens,
+  lesson: LessonScreen,
+  sectionPicker: SectionPickerScreen,
+  examStart: ExamStartScreen,
+  quiz: QuizScreen,
+  quizSearch: QuizSearchScreen,
+  result: ResultScreen,
+  settings: SettingsScreen,
+};
 
 const Stack = createStackNavigator();
+
+const linking = createLinking({pagePath, screens: Object.keys(SCREENS), tabs: TABS.map(({name}) => name)});
 
 // Without the flex, a card in the browser grows instead of scrolling.
 const SCREEN_OPTIONS = {headerShown: false, cardStyle: {flex: 1, backgroundColor: colors.page}};
@@ -26,23 +57,16 @@ function ShieldedStack({state, children}) {
 }
 
 const layOutStack = ({state, children}) => <ShieldedStack state={state}>{children}</ShieldedStack>;
-const layOutScreen = ({children}) => <KeptFocus>{children}</KeptFocus>;
+const layOutScreen = ({route, children}) => <ScreenLayout route={route}>{children}</ScreenLayout>;
 
 export function Routes() {
   return (
-    <NavigationContainer documentTitle={{enabled: false}}>
+    <NavigationContainer linking={linking} documentTitle={{enabled: false}}>
       <Stack.Navigator screenOptions={SCREEN_OPTIONS} layout={layOutStack} screenLayout={layOutScreen}>
         <Stack.Screen name="home" component={HomeScreen} />
-        <Stack.Screen name="codeDetail" component={CodeDetailScreen} />
-        <Stack.Screen name="codeRange" component={CodeRangeScreen} />
-        {Object.entries({...browseScreens, ...favoritesScreens}).map(([name, component]) => (
+        {Object.entries(SCREENS).map(([name, component]) => (
           <Stack.Screen key={name} name={name} component={component} />
         ))}
-        <Stack.Screen name="lesson" component={LessonScreen} />
-        <Stack.Screen name="sectionPicker" component={SectionPickerScreen} />
-        <Stack.Screen name="quiz" component={QuizScreen} />
-        <Stack.Screen name="result" component={ResultScreen} />
-        <Stack.Screen name="settings" component={SettingsScreen} />
       </Stack.Navigator>
     </NavigationContainer>
   );

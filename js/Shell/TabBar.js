@@ -5,12 +5,13 @@ import {Icon} from '../controls/Icon.js';
 import {pressOnKey} from '../controls/PressOnKey.js';
 import {colors, column, pressedLook, radii, space, TAB_BAR_HEIGHT} from '../controls/Theme.js';
 import {commonWording} from '../controls/wording/CommonWording.js';
+import {tabListProps} from '../platform/Roles';
 
 export function TabBar({tabs, current, onSelect}) {
   const {bottom} = useSafeAreaInsets();
   return (
     <View role="navigation" style={[styles.bar, {paddingBottom: bottom}]}>
-      <View role="tablist" style={styles.tabs}>
+      <View testID="tabs" {...tabListProps} style={styles.tabs}>
         {tabs.map(({name, icon}) => {
           const isCurrent = name === current;
           return (

@@ -5,16 +5,18 @@ import {Loaded} from '../controls/Loaded.js';
 import {Page} from '../controls/Page.js';
 import {PageScroll} from '../controls/PageScroll.js';
 import {PillButton} from '../controls/PillButton.js';
+import {useShieldOnChange} from '../controls/TapShield.js';
 import {useStored} from '../controls/UseStored.js';
 import {studyWording} from '../controls/wording/StudyWording.js';
 import {useQuizStart} from '../Practice/UseQuizStart.js';
 import {useSave} from '../Practice/UseSave.js';
-import {markLessonRead, readLesson} from './Lessons.js';
+import {readLesson, setLessonRead} from './Lessons.js';
 import {LessonText} from './LessonText.js';
 
 function Lesson({lesson}) {
   const save = useSave(studyWording.notMarked);
   const {start, dialog} = useQuizStart();
+  useShieldOnChange(lesson.isRead);
   return (
     <>
       <PageScroll testID="lesson-text">
@@ -24,10 +26,9 @@ function Lesson({lesson}) {
         <LessonText markdown={lesson.body} />
         <PillButton
           testID="mark-read"
-          label={lesson.isRead ? studyWording.markedAsRead : studyWording.markAsRead}
+          label={lesson.isRead ? studyWording.markAsUnread : studyWording.markAsRead}
           outlined
-          disabled={lesson.isRead}
-          onPress={() => save((services) => markLessonRead(services, lesson.id))}
+          onPress={() => save((services) => setLessonRead(services, lesson.id, !lesson.isRead))}
         />
         <PillButton
           testID="practice-topic"

@@ -16,9 +16,11 @@ export async function readLesson(reader, id) {
   return row ? asLesson(row) : null;
 }
 
-export async function markLessonRead({db, now, changes}, id) {
+export async function setLessonRead({db, now, changes}, id, isRead) {
   await db.transaction((tx) =>
-    tx.query('INSERT OR IGNORE INTO lesson_progress (lesson_id, read_at) VALUES (?, ?)', [id, now()]),
+    isRead
+      ? tx.query('INSERT OR IGNORE INTO lesson_progress (lesson_id, read_at) VALUES (?, ?)', [id, now()])
+      : tx.query('DELETE FROM lesson_progress WHERE lesson_id = ?', [id]),
   );
   changes.announce('progress');
 }

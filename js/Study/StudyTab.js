@@ -8,8 +8,8 @@ import {Loaded} from '../controls/Loaded.js';
 import {colors, scrollContent, space} from '../controls/Theme.js';
 import {useStored} from '../controls/UseStored.js';
 import {studyWording} from '../controls/wording/StudyWording.js';
-import {ContentNote} from '../Practice/ContentNote.js';
-import {groupedBy} from '../Practice/rules/Groups.js';
+import {ContentNote} from '../Practice/PracticeTab.js';
+import {groupedBy} from '../Practice/rules/Scoring.js';
 import {readLessons} from './Lessons.js';
 
 function Section({lessons}) {

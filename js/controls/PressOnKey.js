@@ -1,9 +1,12 @@
+import {spokenRole} from '../platform/Roles';
+
 // The key that a browser's user expects of each role, where react-native-web does not answer it.
 const UNANSWERED_KEYS = {tab: ' ', radio: ' ', checkbox: ' ', menuitem: ' ', link: 'Enter'};
 
-/** A control's props, with an onKeyDown if its role needs one. */
+/** A control's props, with its role as the host's screen reader knows it, and an onKeyDown if that role needs one. */
 export function pressOnKey(props) {
-  const key = UNANSWERED_KEYS[props.role];
+  const role = spokenRole(props.role);
+  const key = UNANSWERED_KEYS[role];
 
   function onKeyDown(event) {
     if (event.key === key) {
@@ -14,5 +17,5 @@ export function pressOnKey(props) {
     }
   }
 
-  return key && !props.disabled ? {...props, onKeyDown} : props;
+  return {...props, ...(role && {role}), ...(key && !props.disabled && {onKeyDown})};
 }

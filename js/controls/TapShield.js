@@ -2,16 +2,22 @@ import {createContext, useContext, useEffect, useLayoutEffect, useState} from 'r
 import {StyleSheet, View} from 'react-native';
 
 const DOUBLE_TAP_MS = 350;
+const SLOW_DOUBLE_TAP_MS = 700;
 // How far a double tap's second touch may land from its first.
 const REACH = 32;
 
 const ActionsContext = createContext(null);
 const SpotContext = createContext(null);
 
-function createActions(setSpot) {
+function createActions(setCover) {
   let lastTouch = null;
+  const raiseFor = (ms) => () => {
+    const spot = lastTouch;
+    setCover((cover) => (cover?.spot === spot && cover.ms >= ms ? cover : spot && {spot, ms}));
+  };
   return {
-    raise: () => setSpot(lastTouch),
+    raise: raiseFor(DOUBLE_TAP_MS),
+    raiseLonger: raiseFor(SLOW_DOUBLE_TAP_MS),
     noteTouch({nativeEvent: {pageX, pageY}}) {
       lastTouch = {left: pageX - REACH, top: pageY - REACH};
       return false;
@@ -33,19 +39,19 @@ export function ShieldedWindow({children}) {
 
 /** Keeps a double tap from pressing what its first half put under the finger. */
 export function TapShield({children}) {
-  const [spot, setSpot] = useState(null);
-  const [actions] = useState(() => createActions(setSpot));
+  const [cover, setCover] = useState(null);
+  const [actions] = useState(() => createActions(setCover));
 
   useEffect(() => {
-    if (spot) {
-      const timer = setTimeout(() => setSpot(null), DOUBLE_TAP_MS);
+    if (cover) {
+      const timer = setTimeout(() => setCover(null), cover.ms);
       return () => clearTimeout(timer);
     }
-  }, [spot]);
+  }, [cover]);
 
   return (
     <ActionsContext value={actions}>
-      <SpotContext value={spot}>
+      <SpotContext value={cover?.spot}>
         <ShieldedWindow>{children}</ShieldedWindow>
       </SpotContext>
     </ActionsContext>
@@ -55,9 +61,10 @@ export function TapShield({children}) {
 /** Returns `shield()`, after which the place of the last touch ignores touches for a moment. */
 export const useTapShield = () => useContext(ActionsContext).raise;
 
-/** Shields as the caller appears, as it goes, and as `step` changes. */
-export function useShieldOnChange(step) {
-  const shield = useTapShield();
+/** Shields as the caller appears, as it goes, and as `step` changes; for `longer` where a step cannot be taken back. */
+export function useShieldOnChange(step, {longer = false} = {}) {
+  const actions = useContext(ActionsContext);
+  const shield = longer ? actions.raiseLonger : actions.raise;
   useLayoutEffect(() => {
     shield();
     return shield;

@@ -2,17 +2,29 @@ import {Pressable, StyleSheet, View} from 'react-native';
 import {pressOnKey} from './PressOnKey.js';
 import {colors, OUTLINE_WIDTH, pressedLook, radii, space, TOUCH_TARGET} from './Theme.js';
 
-/** A choice, or a card that leads somewhere. With `role` radio or checkbox, `chosen` is its state. */
+/**
+ * A choice, or a card that leads somewhere. With `role` radio or checkbox, `chosen` is its state.
+ * Without `onPress` it is no control, and can hold links.
+ */
 export function Tile({role = 'button', chosen, leading, trailing, children, style, ...props}) {
-  return (
+  const content = (
+    <>
+      {leading}
+      <View style={styles.body}>{children}</View>
+      {trailing}
+    </>
+  );
+  return props.onPress ? (
     <Pressable
       aria-checked={chosen}
       style={({pressed}) => [styles.tile, chosen && styles.chosen, pressed && pressedLook, style]}
       {...pressOnKey({...props, role})}>
-      {leading}
-      <View style={styles.body}>{children}</View>
-      {trailing}
+      {content}
     </Pressable>
+  ) : (
+    <View style={[styles.tile, style]} {...props}>
+      {content}
+    </View>
   );
 }
 

@@ -1,17 +1,7 @@
 import {MINUTE, START} from '../../js/__test__/practice/support/Quizzes.js';
 import {MODES} from '../../js/Practice/rules/Modes.js';
-import {touchDown} from './support/Finger.js';
 import {asLearner, bank, topics} from './support/Learner.js';
 import {eventually, openApp, openOffline} from './support/OpenApp.js';
-
-async function dragBelowNext(app, place) {
-  await app.gone('tap-shield');
-  const {height} = await app.id(`sequence-row-${place + 1}`).boundingBox();
-  const finger = await touchDown(app.id(`drag-${place}`));
-  await finger.move(0, height);
-  await finger.hold(200);
-  await finger.lift();
-}
 
 /** A quiz so small that it draws all of its questions, of which one topic's number goes into six. */
 function quizThatAddsUpToSix() {
@@ -59,7 +49,7 @@ test('Acceptance 6: with 2 of 3 codes dragged into the right order, the question
   const [first, second, third] = (await learner.question()).right;
   await learner.arrange([third, first, second]);
 
-  await dragBelowNext(app, 0);
+  await learner.dragBelowNext(0);
   await eventually(async () => expect(await learner.listed()).toEqual([first, third, second]));
   await app.tap('submit');
   await app.shows('feedback', /^Incorrect/);
@@ -68,7 +58,7 @@ test('Acceptance 6: with 2 of 3 codes dragged into the right order, the question
   await app.tap('next');
   const [top, next, ...rest] = (await learner.question()).right;
   await learner.arrange([next, top, ...rest]);
-  await dragBelowNext(app, 0);
+  await learner.dragBelowNext(0);
   await app.tap('submit');
   await app.shows('feedback', /^Correct/);
   expect(app.complaints).toEqual([]);

@@ -25,7 +25,7 @@ test('a lesson links its codes, keeps its tick, and starts a drill on its topic'
   await app.id(/^code-(detail|range)-screen$/).waitFor();
   await app.tap('back');
   await app.tap('mark-read');
-  await app.shows('mark-read', 'Marked as read');
+  await app.shows('mark-read', 'Mark as unread');
 
   await app.tap('practice-topic');
   await app.shows('quiz-place', 'Question 1 of 10');

@@ -1,5 +1,4 @@
-import {groupedBy} from './Groups.js';
-import {isRightChoice} from './Scoring.js';
+import {groupedBy, isRightChoice} from './Scoring.js';
 
 const sum = (numbers) => numbers.reduce((total, number) => total + number, 0);
 

@@ -1,5 +1,3 @@
-import {groupedBy} from './Groups.js';
-
 /** A percentage, to one decimal. */
 export const scorePct = (correct, total) => (total === 0 ? 0 : Math.round((1000 * correct) / total) / 10);
 
@@ -12,6 +10,12 @@ export const isRightChoice = (question, choice) => JSON.stringify(choice) === JS
 export function scoreOf(questions) {
   const correct = questions.filter(({answer}) => answer?.isCorrect).length;
   return {correct, total: questions.length, scorePct: scorePct(correct, questions.length)};
+}
+
+/** Lists of the items that share a value of `field`, in order of first appearance. */
+export function groupedBy(items, field) {
+  const values = new Set(items.map((item) => item[field]));
+  return [...values].map((value) => items.filter((item) => item[field] === value));
 }
 
 const scoresBy = (idField, nameField) => (questions) =>

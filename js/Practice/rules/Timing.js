@@ -1,14 +1,18 @@
 import moment from 'moment';
 
+/** How often the clock is read while no countdown is on the screen. */
+export const SLOW_TICK_MS = 10000;
+
 /**
- * Adds the wall-clock time since the attempt was last seen. A clock that was set back adds nothing, and the count
- * goes on from its new reading.
+ * The attempt as of `time`: it has used the wall-clock time since its start. While a clock that was set back gives
+ * less than that was, the count goes on tick by tick, and leaves out jumps, which may be the clock's correction.
  */
-export const advancedTo = (attempt, time) => ({
-  ...attempt,
-  elapsedMs: attempt.elapsedMs + Math.max(0, moment(time).diff(attempt.seenAt)),
-  seenAt: time,
-});
+export function advancedTo(attempt, time) {
+  const step = moment(time).diff(attempt.seenAt);
+  const isTick = step > 0 && step < 2 * SLOW_TICK_MS;
+  const elapsedMs = Math.max(moment(time).diff(attempt.startedAt), attempt.elapsedMs + (isTick ? step : 0));
+  return {...attempt, elapsedMs, seenAt: time};
+}
 
 export const isTimed = ({timeLimitSec}) => timeLimitSec !== null;
 

@@ -1,5 +1,6 @@
 import {StyleSheet, View} from 'react-native';
 import {AppText} from '../../controls/AppText.js';
+import {CodeLinks} from '../../controls/CodeLinks.js';
 import {Icon} from '../../controls/Icon.js';
 import {colors, fillFor, space} from '../../controls/Theme.js';
 import {Tile} from '../../controls/Tile.js';
@@ -23,9 +24,11 @@ function markFor({answer, correctIndex}, index, choice) {
   return MARKS.open;
 }
 
+/** Options to choose from. Once the question has its answer they are marked, and their codes are links. */
 export function ChoiceOptions({question, choice, onChoose}) {
+  const isOpen = !question.answer;
   return (
-    <View role="radiogroup" aria-label={quizWording.options} style={styles.options}>
+    <View role={isOpen ? 'radiogroup' : 'group'} aria-label={quizWording.options} style={styles.options}>
       {question.options.map((option, index) => {
         const {icon, tone, filled, verdict} = markFor(question, index, choice);
         return (
@@ -34,13 +37,10 @@ export function ChoiceOptions({question, choice, onChoose}) {
             testID={`option-${index}`}
             role="radio"
             chosen={index === choice}
-            disabled={Boolean(question.answer)}
             leading={<Icon name={icon} tone={tone} filled={filled} />}
             style={verdict && [fillFor(tone), {borderColor: colors[tone]}]}
-            onPress={() => onChoose(index)}>
-            <AppText testID="option-text">
-              <WithCodes text={option} />
-            </AppText>
+            onPress={isOpen ? () => onChoose(index) : undefined}>
+            <AppText testID="option-text">{isOpen ? <WithCodes text={option} /> : <CodeLinks text={option} />}</AppText>
             {verdict ? (
               <AppText variant="small" tone={tone} bold>
                 {verdict}

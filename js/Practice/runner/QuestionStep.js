@@ -1,25 +1,47 @@
 import {useRef, useState} from 'react';
+import {StyleSheet, View} from 'react-native';
+import {AppText} from '../../controls/AppText.js';
+import {Callout} from '../../controls/Callout.js';
+import {CodeLinks} from '../../controls/CodeLinks.js';
 import {PageScroll} from '../../controls/PageScroll.js';
 import {useShieldOnChange} from '../../controls/TapShield.js';
 import {space} from '../../controls/Theme.js';
+import {useSpoken} from '../../controls/UseSpoken.js';
 import {quizWording} from '../../controls/wording/QuizWording.js';
 import {AnswerAndKey} from '../AnswerAndKey.js';
 import {MainAction} from '../MainAction.js';
 import {QuestionText} from '../QuestionText.js';
 import {listedOrder} from '../rules/Sampling.js';
 import {ChoiceOptions} from './ChoiceOptions.js';
-import {Feedback} from './Feedback.js';
 import {SequenceOptions} from './SequenceOptions.js';
+
+// A sequence's orders follow the verdict: above it, their labels would be the part that is scrolled away.
+function Feedback({question, onLayout}) {
+  const {isCorrect} = question.answer;
+  const verdict = isCorrect ? quizWording.correct : quizWording.incorrect;
+  useSpoken(verdict);
+
+  return (
+    <View style={styles.feedback} onLayout={onLayout}>
+      <Callout testID="feedback" role="alert" tone={isCorrect ? 'done' : 'error'} title={verdict}>
+        <AppText>
+          <CodeLinks text={question.rationale} />
+        </AppText>
+      </Callout>
+      {question.kind === 'sequence' ? <AnswerAndKey question={question} /> : null}
+    </View>
+  );
+}
 
 /** One question: its options until it has an answer, and then the feedback. */
 export function QuestionStep({question, isLast, onSubmit, onNext}) {
   const {answer} = question;
-  const isSequence = question.kind === 'sequence';
   const scroll = useRef(null);
   const visibleHeight = useRef(0);
-  const [draft, setDraft] = useState(isSequence ? listedOrder(question) : null);
-  const [isSettling, setIsSettling] = useState(false);
-  useShieldOnChange(Boolean(answer));
+  // Null until an option is chosen or moved, so that no stray tap on Submit can answer a question.
+  const [draft, setDraft] = useState(null);
+  const [isDragging, setIsDragging] = useState(false);
+  useShieldOnChange(Boolean(answer), {longer: true});
 
   // No further than shows all of the feedback, so that the marked options stay in sight.
   function bringIntoView({nativeEvent: {layout}}) {
@@ -28,13 +50,12 @@ export function QuestionStep({question, isLast, onSubmit, onNext}) {
   }
 
   function options() {
-    if (!isSequence) {
+    if (question.kind !== 'sequence') {
       return <ChoiceOptions question={question} choice={answer?.choice ?? draft} onChoose={setDraft} />;
     }
-    return answer ? (
-      <AnswerAndKey question={question} />
-    ) : (
-      <SequenceOptions options={question.options} order={draft} onReorder={setDraft} onSettling={setIsSettling} />
+    const order = draft ?? listedOrder(question);
+    return answer ? null : (
+      <SequenceOptions options={question.options} order={order} onReorder={setDraft} onDragging={setIsDragging} />
     );
   }
 
@@ -54,10 +75,12 @@ export function QuestionStep({question, isLast, onSubmit, onNext}) {
         <MainAction
           testID="submit"
           label={quizWording.submit}
-          disabled={draft === null || isSettling}
+          disabled={draft === null || isDragging}
           onPress={() => onSubmit(draft)}
         />
       )}
     </>
   );
 }
+
+const styles = StyleSheet.create({feedback: {gap: space.l}});

@@ -1,45 +1,59 @@
 import {CommonActions, useIsFocused, useNavigation, usePreventRemove} from '@react-navigation/native';
 import {useEffect, useRef, useState} from 'react';
 import {ConfirmDialog} from '../../controls/ConfirmDialog.js';
+import {useServices} from '../../controls/Services.js';
+import {withCause} from '../../controls/wording/CommonWording.js';
 import {quizWording} from '../../controls/wording/QuizWording.js';
+import {isScored} from '../rules/Scoring.js';
 import {abandonAttempt} from '../store/Attempts.js';
-import {useSave} from '../UseSave.js';
 
 const {quit: wording} = quizWording;
 
-/** Leads from a quiz that is over to its result, and asks before Quit, the back button or the back swipe ends one. */
-export function QuizExit({attempt, isOver}) {
+/**
+ * Every way out of a quiz. Quit and each system's Back ask before they end one, and lead to the result of one that
+ * has its score, as running out of questions or time does.
+ */
+export function QuizExit({attempt, isOver, onSkipFeedback}) {
+  const services = useServices();
   const navigation = useNavigation();
+  // Another browser tab or the timer can end the quiz beneath a code's page, which would be the one to close.
   const isFocused = useIsFocused();
-  const save = useSave(wording.failed);
-  const [isAsking, setIsAsking] = useState(false);
+  const [quitting, setQuitting] = useState(null);
   const wayOut = useRef(CommonActions.goBack());
   const isAbandoned = attempt.status === 'abandoned';
-  const hasResult = isOver && !isAbandoned;
+  const hasResult = isOver && isScored(attempt);
+  const isLeaving = quitting === 'unsaved' || (isAbandoned && (isFocused || quitting === 'confirmed'));
 
-  usePreventRemove(attempt.status === 'in_progress', ({data}) => {
-    wayOut.current = data.action;
-    setIsAsking(true);
+  usePreventRemove(!isAbandoned && !hasResult && !isLeaving, ({data}) => {
+    if (isScored(attempt)) {
+      onSkipFeedback();
+    } else {
+      wayOut.current = data.action;
+      setQuitting('asking');
+    }
   });
 
   useEffect(() => {
-    // Another browser tab can end the quiz beneath a code's page, which would be the one to close.
-    if (!isFocused) {
-      return;
-    }
-    if (isAbandoned) {
+    if (isLeaving) {
       navigation.dispatch(wayOut.current);
-    } else if (hasResult) {
+    }
+  }, [navigation, isLeaving]);
+
+  useEffect(() => {
+    if (hasResult && isFocused) {
       navigation.replace('result', {attemptId: attempt.id});
     }
-  }, [navigation, isFocused, attempt.id, isAbandoned, hasResult]);
+  }, [navigation, hasResult, isFocused, attempt.id]);
 
   function quit() {
-    setIsAsking(false);
-    save((services) => abandonAttempt(services, attempt.id));
+    setQuitting('confirmed');
+    abandonAttempt(services, attempt.id).catch((error) => {
+      services.notify(withCause(wording.failed, error));
+      setQuitting('unsaved');
+    });
   }
 
-  return isAsking && !isOver ? (
+  return quitting === 'asking' && !isOver ? (
     <ConfirmDialog
       testID="quit-dialog"
       title={wording.title}
@@ -48,7 +62,7 @@ export function QuizExit({attempt, isOver}) {
       cancelLabel={wording.cancel}
       destructive
       onConfirm={quit}
-      onCancel={() => setIsAsking(false)}
+      onCancel={() => setQuitting(null)}
     />
   ) : null;
 }

@@ -1,5 +1,7 @@
+import {useEffect, useRef, useState} from 'react';
 import {AccessibilityInfo, Pressable, StyleSheet, View} from 'react-native';
 import DraggableFlatList from 'react-native-draggable-flatlist';
+import {State} from 'react-native-gesture-handler';
 import {AppText} from '../../controls/AppText.js';
 import {Icon} from '../../controls/Icon.js';
 import {IconButton} from '../../controls/IconButton.js';
@@ -13,7 +15,10 @@ const {sequence: wording} = quizWording;
 // Only the column of handles starts a drag, so that the rest of each row scrolls the page.
 const HANDLE_COLUMN = {right: 0, width: TOUCH_TARGET + OUTLINE_WIDTH};
 
-function SequenceRow({text, place, count, isDragged, onDrag, onMove}) {
+// On a phone a press ends as the pan takes the touch over, a moment before the pan reports that it has.
+const HANDOVER_MS = 100;
+
+function SequenceRow({text, place, count, isDragged, onGrip, onGripEnd, onMove}) {
   const arrow = (direction, to) => (
     <IconButton
       testID={`move-${direction}-${place}`}
@@ -34,7 +39,13 @@ function SequenceRow({text, place, count, isDragged, onDrag, onMove}) {
         </AppText>
         {arrow('up', place - 1)}
         {arrow('down', place + 1)}
-        <Pressable testID={`drag-${place}`} aria-hidden tabIndex={-1} onPressIn={onDrag} {...dragHandleProps}>
+        <Pressable
+          testID={`drag-${place}`}
+          aria-hidden
+          tabIndex={-1}
+          onPressIn={onGrip}
+          onPressOut={onGripEnd}
+          {...dragHandleProps}>
           <View style={styles.handle}>
             <Icon name="grip" />
           </View>
@@ -44,44 +55,86 @@ function SequenceRow({text, place, count, isDragged, onDrag, onMove}) {
   );
 }
 
-/** Options to put in order, by handle or by arrows. `onSettling(true)` lasts from a drop until its order is known. */
-export function SequenceOptions({options, order, onReorder, onSettling}) {
-  function move(option, to) {
-    const others = order.filter((each) => each !== option);
-    onReorder([...others.slice(0, to), option, ...others.slice(to)]);
-    AccessibilityInfo.announceForAccessibility(wording.moved(options[option], to));
+/** A list that is good for one drag, which always ends in `onDrop(from, to)`. */
+function DragList({options, order, onMove, onDragBegin, onDrop}) {
+  const values = useRef(null);
+  const handover = useRef(null);
+  useEffect(() => () => clearTimeout(handover.current), []);
+
+  function grip(drag) {
+    // The library keeps the distance of a pan that held no row, and would move this one by it.
+    values.current.touchTranslate.set(0);
+    drag();
   }
 
-  function drop({data}) {
-    onReorder(data);
-    onSettling(false);
+  // The library misses the end of a touch that was brief, or that the page's scrolling took from it.
+  function dropUnlessPanned(place) {
+    const isPanned = () => values.current.panGestureState.get() === State.ACTIVE;
+    clearTimeout(handover.current);
+    handover.current = setTimeout(() => isPanned() || onDrop(place, place), HANDOVER_MS);
   }
 
-  const renderItem = ({item: option, drag, isActive}) => (
-    <SequenceRow
-      text={options[option]}
-      place={order.indexOf(option)}
-      count={order.length}
-      isDragged={isActive}
-      onDrag={drag}
-      onMove={(to) => move(option, to)}
+  function renderItem({item: option, drag, isActive}) {
+    const place = order.indexOf(option);
+    return (
+      <SequenceRow
+        text={options[option]}
+        place={place}
+        count={order.length}
+        isDragged={isActive}
+        onGrip={() => grip(drag)}
+        onGripEnd={() => dropUnlessPanned(place)}
+        onMove={(to) => onMove(place, to)}
+      />
+    );
+  }
+
+  return (
+    <DraggableFlatList
+      data={order}
+      keyExtractor={String}
+      renderItem={renderItem}
+      activationDistance={5}
+      dragHitSlop={HANDLE_COLUMN}
+      onAnimValInit={(animatedValues) => (values.current = animatedValues)}
+      onDragBegin={onDragBegin}
+      onRelease={(from) => onDrop(from, values.current.spacerIndexAnim.get())}
+      {...dragListProps}
     />
   );
+}
+
+/** Options to put in order, by handle or by arrows. `onDragging` tells whether a row is held. */
+export function SequenceOptions({options, order, onReorder, onDragging}) {
+  // Each drop draws a new list from `order`, so no offset outlives its drag, to flicker or to show another order.
+  const [drops, setDrops] = useState(0);
+
+  function move(from, to) {
+    const others = order.filter((_, place) => place !== from);
+    onReorder([...others.slice(0, to), order[from], ...others.slice(to)]);
+    AccessibilityInfo.announceForAccessibility(wording.moved(options[order[from]], to));
+  }
+
+  function drop(from, to) {
+    if (from !== to) {
+      move(from, to);
+    }
+    setDrops((count) => count + 1);
+    onDragging(false);
+  }
 
   return (
     <View style={styles.sequence}>
       <AppText variant="small" tone="secondary">
         {wording.hint}
       </AppText>
-      <DraggableFlatList
-        data={order}
-        keyExtractor={String}
-        renderItem={renderItem}
-        activationDistance={5}
-        dragHitSlop={HANDLE_COLUMN}
-        onRelease={() => onSettling(true)}
-        onDragEnd={drop}
-        {...dragListProps}
+      <DragList
+        key={drops}
+        options={options}
+        order={order}
+        onMove={move}
+        onDragBegin={() => onDragging(true)}
+        onDrop={drop}
       />
     </View>
   );

@@ -1,9 +1,9 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import {act, fireEvent, screen} from '@testing-library/react-native';
-import {AppState, Platform} from 'react-native';
+import {AppState, Keyboard, Platform} from 'react-native';
 import {PanGestureHandler, State} from 'react-native-gesture-handler';
 import {MINUTE} from '../practice/support/Quizzes.js';
-import {launchApp, pressBackButton, tap} from './support/LaunchApp.js';
+import {launchApp, pressBackButton, tap, typeInto} from './support/LaunchApp.js';
 
 afterEach(() => Date.now.mockRestore?.());
 
@@ -18,13 +18,22 @@ const goBackAsTheSystemDoes = Platform.OS === 'android' ? pressBackButton : swip
 async function returnFromBackground(minutesLater) {
   const offset = minutesLater * MINUTE;
   jest.spyOn(Date, 'now').mockImplementation(() => new Date().getTime() + offset);
-  const [, listener] = AppState.addEventListener.mock.calls.findLast(([event]) => event === 'change');
-  await act(() => listener('active'));
+  const {calls, results} = AppState.addEventListener.mock;
+  const isListening = ([event], index) => event === 'change' && results[index].value.remove.mock.calls.length === 0;
+  await act(() => Promise.all(calls.filter(isListening).map(([, listener]) => listener('active'))));
+}
+
+async function startQuiz(mode) {
+  for (const control of ['tab-practice', `mode-${mode}`, 'start-quiz']) {
+    await tap(control);
+  }
+  await screen.findByTestId('quiz-place');
 }
 
 test("Android's back button and the iOS back swipe ask the same question as Quit", async () => {
   await launchApp();
-  for (const control of ['tab-practice', 'mode-quick', 'start-quiz', 'option-0', 'submit', 'next']) {
+  await startQuiz('quick');
+  for (const control of ['option-0', 'submit', 'next']) {
     await tap(control);
   }
   await goBackAsTheSystemDoes();
@@ -40,9 +49,8 @@ test("Android's back button and the iOS back swipe ask the same question as Quit
 
 test('a sequence is reordered without dragging, and its answer survives the app being killed', async () => {
   const {relaunch} = await launchApp();
-  for (const control of ['tab-practice', 'mode-sequencing', 'start-quiz']) {
-    await tap(control);
-  }
+  await startQuiz('sequencing');
+  expect(screen.getByTestId('submit')).toBeDisabled();
   const {accessibilityLabel} = (await screen.findByTestId('move-down-0')).props;
   await tap('move-down-0');
   expect(screen.getByTestId('move-down-1')).toHaveAccessibleName(accessibilityLabel);
@@ -56,21 +64,65 @@ test('a sequence is reordered without dragging, and its answer survives the app 
 
 test('the mock timer catches up on return from the background, and submits an exam that ran out', async () => {
   await launchApp();
-  await tap('tab-practice');
-  await tap('mode-mock');
+  await startQuiz('mock');
   await screen.findByText(/^89:/);
-  await returnFromBackground(40);
-  expect(screen.getByTestId('timer')).toHaveTextContent(/^49:/);
+  // The second visit to the background sets the clock back an hour, and the third corrects it.
+  for (const minutesLater of [40, -20, 40]) {
+    await returnFromBackground(minutesLater);
+    expect(screen.getByTestId('timer')).toHaveTextContent(/^49:/);
+  }
   await returnFromBackground(91);
   expect(await screen.findByTestId('result-status')).toHaveTextContent(/^Expired .* 1 h 30 min$/);
 });
 
-test('a lesson is shown and marked as read', async () => {
+test('an exam that was put off says so when it has run out in the background', async () => {
+  const {relaunch} = await launchApp();
+  await startQuiz('mock');
+  await relaunch();
+  await screen.findByTestId('resume-dialog');
+  await returnFromBackground(40);
+  expect(screen.getByTestId('resume-dialog')).toHaveTextContent(/50 minutes left/);
+  await tap('resume-dialog-cancel');
+  await returnFromBackground(91);
+  await tap('expired-dialog-confirm');
+  expect(await screen.findByTestId('result-status')).toHaveTextContent(/^Expired/);
+});
+
+test("a search from a quiz puts the keyboard away, and the system's Back returns to the same choice", async () => {
+  await launchApp();
+  await startQuiz('quick');
+  await tap('option-2');
+  await tap('look-up');
+  await typeInto('search-box', 'e11.9');
+  const dismiss = jest.spyOn(Keyboard, 'dismiss').mockClear();
+  await act(async () => fireEvent(screen.getByTestId('search-box'), 'submitEditing'));
+  expect(dismiss).toHaveBeenCalled();
+  await screen.findByTestId('code-E119');
+  await goBackAsTheSystemDoes();
+  expect(await screen.findByTestId('option-2')).toBeChecked();
+  expect(screen.queryAllByTestId('quit-dialog').length).toBe(0);
+});
+
+test("the system's Back leads from the last feedback to the Result", async () => {
+  await launchApp();
+  await startQuiz('case');
+  for (let number = 1; number <= 5; number++) {
+    await tap('option-0');
+    await tap('submit');
+    await (number < 5 ? tap('next') : screen.findByTestId('feedback'));
+  }
+  await goBackAsTheSystemDoes();
+  expect(await screen.findByTestId('result-status')).toHaveTextContent(/^Completed/);
+});
+
+test('a lesson is shown, marked as read, and marked as unread again', async () => {
   await launchApp();
   await tap('tab-study');
   const [unread] = await screen.findAllByLabelText(/, not read$/);
   await tap(unread.props.testID);
   expect(await screen.findByRole('heading', {name: 'Worked example'})).toBeOnTheScreen();
   await tap('mark-read');
-  expect(await screen.findByText('Marked as read')).toBeOnTheScreen();
+  await screen.findByText('Mark as unread');
+  await tap('mark-read');
+  expect(await screen.findByText('Mark as read')).toBeOnTheScreen();
 });

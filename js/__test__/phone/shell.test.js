@@ -22,6 +22,16 @@ test('a menu takes the screen reader to its first item', async () => {
   expect([view.props.testID, event]).toEqual(['open-settings', 'focus']);
 });
 
+test("the tabs and a menu's items have roles that the system's screen reader announces", async () => {
+  await launchApp();
+  await tap('gear');
+  await screen.findByTestId('open-settings');
+  const roles = ['tabs', 'tab-search', 'open-settings']
+    .map((testID) => screen.getByTestId(testID).props)
+    .map(({role, accessibilityRole}) => role ?? accessibilityRole);
+  expect(roles).toEqual(Platform.OS === 'ios' ? ['tabbar', 'button', 'button'] : ['tablist', 'tab', 'menuitem']);
+});
+
 test('a screen reader can find the spinner', () => {
   render(<Loaded stored={{}} />);
   expect(screen.getByRole('progressbar', {name: 'Loading'})).toBeOnTheScreen();

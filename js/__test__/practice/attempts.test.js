@@ -150,13 +150,13 @@ describe('the mock exam', () => {
     expect(services.pointer).not.toBe(exam.attemptId);
   });
 
-  test('keeps running down from what was last seen when the clock is set back, across launches', async () => {
+  test('gains no time from a clock set back, and loses none as it is corrected, across launches', async () => {
     await play(services, MOCK);
     services.time += 30 * MINUTE;
     await keepTime(services);
     services.time -= 500 * MINUTE;
     expect(timeLeftMs(await recoverAttempt(services))).toBe(60 * MINUTE);
-    services.time += 59 * MINUTE;
+    services.time = START + 89 * MINUTE;
     expect(timeLeftMs(await recoverAttempt(services))).toBe(MINUTE);
     services.time += MINUTE;
     expect(await recoverAttempt(services)).toMatchObject(EXPIRED);

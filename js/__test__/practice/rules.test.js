@@ -153,6 +153,13 @@ describe('timing', () => {
     });
   });
 
+  test('however far a clock is set back, and in however many steps it is corrected, no time is lost', () => {
+    always(fc.array(fc.nat(600)), (minutesSlow) => {
+      const clock = [...minutesSlow, 0].map((slow, second) => START + 10 * MINUTE + second * 1000 - slow * MINUTE);
+      expect(timeLeftMs(clock.reduce(advancedTo, exam))).toBe(80 * MINUTE - minutesSlow.length * 1000);
+    });
+  });
+
   test.each([
     [90 * MINUTE, '90:00', '1 h 30 min'],
     [65000, '1:05', '1 min 5 s'],

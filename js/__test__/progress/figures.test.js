@@ -1,7 +1,5 @@
 import {abandonAttempt, keepTime} from '../../Practice/store/Attempts.js';
-import {readFigures} from '../../Progress/Figures.js';
-import {readHistoryPage} from '../../Progress/History.js';
-import {weakestTopics} from '../../Progress/WeakTopics.js';
+import {readFigures, readHistoryPage, weakestTopics} from '../../Progress/Figures.js';
 import {freshServices, installUpdate, lessons, questions} from '../practice/support/Content.js';
 import {addHistory} from '../practice/support/LongHistory.js';
 import {MINUTE, play} from '../practice/support/Quizzes.js';
@@ -92,6 +90,13 @@ test('a topic that an update renamed stays one topic, under its new name', async
   expect((await figures()).weakTopics).toEqual([
     {id: first.id, name: 'A new name', correct: 7, total: 20, scorePct: 35},
   ]);
+});
+
+test('a topic that an update removed is no longer weak', async () => {
+  await drill(first, 2);
+  await drill(last, 3);
+  await installUpdate(services, {...questions, records: questions.records.filter(({topicId}) => topicId !== first.id)});
+  expect((await figures()).weakTopics).toMatchObject([{id: last.id}]);
 });
 
 test("History's pages hold each attempt once, newest first", async () => {

@@ -1,6 +1,6 @@
 import {resetProgress} from '../../Practice/store/Attempts.js';
 import {readFigures} from '../../Progress/Figures.js';
-import {markLessonRead, readLesson, readLessons} from '../../Study/Lessons.js';
+import {readLesson, readLessons, setLessonRead} from '../../Study/Lessons.js';
 import {freshServices, installUpdate, lessons} from '../practice/support/Content.js';
 import {MINUTE, START} from '../practice/support/Quizzes.js';
 
@@ -9,17 +9,25 @@ const [first, second] = inOrder;
 
 test('a lesson is marked as read once, and the others stay unread', async () => {
   const services = await freshServices();
-  await markLessonRead(services, second.id);
+  await setLessonRead(services, second.id, true);
   services.time += MINUTE;
-  await markLessonRead(services, second.id);
+  await setLessonRead(services, second.id, true);
   expect(await readLessons(services.db)).toMatchObject(inOrder.map(({id}) => ({id, isRead: id === second.id})));
   expect(await services.db.query('SELECT read_at FROM lesson_progress')).toEqual([{read_at: START}]);
 });
 
+test('a lesson is marked as unread again, and the others stay read', async () => {
+  const services = await freshServices();
+  await setLessonRead(services, first.id, true);
+  await setLessonRead(services, second.id, true);
+  await setLessonRead(services, first.id, false);
+  expect((await readLessons(services.db)).filter(({isRead}) => isRead)).toMatchObject([{id: second.id}]);
+});
+
 test('ticks survive a reset and an update, and a removed lesson is no longer counted', async () => {
   const services = await freshServices();
-  await markLessonRead(services, first.id);
-  await markLessonRead(services, second.id);
+  await setLessonRead(services, first.id, true);
+  await setLessonRead(services, second.id, true);
   await resetProgress(services);
   await installUpdate(services, {...lessons, records: inOrder.slice(1)});
   expect(await readLesson(services.db, first.id)).toBeNull();

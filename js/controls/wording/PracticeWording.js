@@ -15,8 +15,12 @@ const questions = (count) => counted(count, 'question');
 
 const nameOf = ({mode, topicName}) => (topicName ? `${modes[mode]}: ${topicName}` : modes[mode]);
 
-const standing = (attempt) =>
-  `${nameOf(attempt)}, ${scoreWording.answered(attempt)}.${attempt.timeLimitSec ? ' Its timer is still running.' : ''}`;
+function standing(attempt, timeLeftMs) {
+  const timer = attempt.timeLimitSec ? ` Its timer is running, with ${quizWording.timeLeft(timeLeftMs)}.` : '';
+  return `${nameOf(attempt)}, ${scoreWording.answered(attempt)}.${timer}`;
+}
+
+const examLength = ({count, timeLimitSec}) => `${questions(count)} in ${timeLimitSec / 60} minutes`;
 
 export const practiceWording = {
   contentNote: 'Lessons and questions are model-written and have not been reviewed by a certified coder.',
@@ -26,7 +30,7 @@ export const practiceWording = {
     sequencing: ({count}) => `${questions(count)} on reporting order`,
     guidelines: ({count}) => `${questions(count)} on the official rules`,
     case: ({count}) => `${counted(count, 'case')} to read and code`,
-    mock: ({count, timeLimitSec}) => `${questions(count)} in ${timeLimitSec / 60} minutes, with feedback at the end`,
+    mock: (mode) => `${examLength(mode)}, with feedback at the end`,
   },
   statuses: {in_progress: 'In progress', completed: 'Completed', abandoned: 'Abandoned', expired: 'Expired'},
   nameOf,
@@ -38,9 +42,19 @@ export const practiceWording = {
     start: (count) => `Start ${questions(count)}`,
     nothingChosen: 'Choose a section',
   },
+  exam: {
+    length: examLength,
+    rules: [
+      'The timer cannot be paused, and runs on if you leave the app.',
+      'At zero the exam is scored, with unanswered questions as wrong, and counts toward your averages.',
+      'You can look codes up as you go. Feedback comes at the end.',
+    ],
+    start: 'Start exam',
+  },
   replace: {
     title: 'Start a new quiz?',
-    message: (attempt) => `You have one to resume in Practice: ${standing(attempt)} Starting another abandons it.`,
+    message: (attempt, timeLeftMs) =>
+      `You have one to resume in Practice: ${standing(attempt, timeLeftMs)} Starting another abandons it.`,
     confirm: 'Abandon and start',
   },
   resume: {title: 'Resume your quiz?', message: standing, confirm: 'Resume'},
@@ -50,7 +64,10 @@ export const practiceWording = {
     confirm: quizWording.seeResult,
   },
   notNow: 'Not now',
-  deleted: {title: 'This attempt was deleted', hint: 'Progress has been reset. Start a new quiz in Practice.'},
+  deleted: {
+    title: 'This attempt is not on this device',
+    hint: 'Progress may have been reset. Start a new quiz in Practice.',
+  },
   noQuestions: 'The installed data has no questions for this quiz.',
   notStarted: 'The quiz could not be started.',
   notResumed: 'Your unfinished quiz could not be opened.',

@@ -16,9 +16,10 @@ export const quizWording = {
   progress: 'Questions answered',
   countdown,
   timeLeft: (milliseconds) => `${counted(Math.ceil(moment.duration(milliseconds).asMinutes()), 'minute')} left`,
+  lookUp: 'Look up a code',
   options: 'Answers',
   sequence: {
-    hint: 'Drag a code by its handle, or use the arrows.',
+    hint: 'The codes start out of order. Drag them by their handles, or use the arrows.',
     places,
     move: (option, direction) => `Move ${direction}: ${option}`,
     moved: (option, place) => `Now ${places[place]}: ${option}`,
@@ -36,7 +37,7 @@ export const quizWording = {
     message: 'It will be saved as abandoned, and will not count toward your averages.',
     confirm: 'Quit',
     cancel: 'Keep going',
-    failed: 'The quiz could not be ended.',
+    failed: 'The quiz could not be ended, so it is waiting in Practice.',
   },
 };
 

@@ -3,12 +3,12 @@ const FRAME_MS = 16;
 
 const wait = (ms) => new Promise((resolve) => setTimeout(resolve, ms));
 
-/** Puts a finger on the middle of `locator`, by real touch events. It can then `move(dx, dy)`, `hold(ms)` and `lift()`. */
-export async function touchDown(locator) {
+/** Puts a finger `below` the middle of `locator`, by real touch events. It can `move(dx, dy)`, `hold(ms)`, `lift()`. */
+export async function touchDown(locator, {below = 0} = {}) {
   const page = locator.page();
   await locator.scrollIntoViewIfNeeded();
   const box = await locator.boundingBox();
-  const point = {x: box.x + box.width / 2, y: box.y + box.height / 2};
+  const point = {x: box.x + box.width / 2, y: box.y + box.height / 2 + below};
   const session = await page.context().newCDPSession(page);
   const send = (type, touchPoints) => session.send('Input.dispatchTouchEvent', {type, touchPoints});
 

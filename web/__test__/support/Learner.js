@@ -1,4 +1,5 @@
 import questionsFile from '../../../json/questions.json';
+import {touchDown} from './Finger.js';
 import {eventually} from './OpenApp.js';
 
 export const {records: bank, topics} = questionsFile;
@@ -30,13 +31,26 @@ export function asLearner(app) {
     }
   }
 
-  // A sequence never starts in the right order, so leaving it alone answers it wrongly.
+  async function dragBelowNext(row) {
+    await app.gone('tap-shield');
+    const {height} = await app.id(`sequence-row-${row + 1}`).boundingBox();
+    const finger = await touchDown(app.id(`drag-${row}`));
+    await finger.move(0, height);
+    await finger.hold(200);
+    await finger.lift();
+  }
+
   async function choose(rightly) {
     const {kind, right} = await question();
     if (kind !== 'sequence') {
       await app.tap(`option-${(await listed()).findIndex((text) => (text === right[0]) === rightly)}`);
     } else if (rightly) {
       await arrange(right);
+    } else {
+      // A sequence never starts in the right order, so a code that is moved and put back answers it wrongly.
+      const [first, second] = await listed();
+      await arrange([second]);
+      await arrange([first]);
     }
   }
 
@@ -59,9 +73,7 @@ export function asLearner(app) {
     for (const section of sections) {
       await app.tap(`section-${section}`);
     }
-    if (mode !== 'mock') {
-      await app.tap('start-quiz');
-    }
+    await app.tap('start-quiz');
     await app.shows('quiz-place', 'Question 1 of');
   }
 
@@ -86,5 +98,5 @@ export function asLearner(app) {
     await app.gone('quiz-screen');
   }
 
-  return {listed, question, place, arrange, choose, answer, start, finish, takeQuiz, quit};
+  return {listed, question, place, arrange, dragBelowNext, choose, answer, start, finish, takeQuiz, quit};
 }

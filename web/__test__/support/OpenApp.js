@@ -50,7 +50,8 @@ export function drive(page) {
     /** Waits until the element's text holds the string, or matches the pattern. */
     shows: (testID, expected) => eventually(async () => expect(await id(testID).innerText()).toMatch(expected)),
     gone: (testID) => id(testID).waitFor({state: 'hidden'}),
-    reload: () => page.reload().then(ready),
+    /** Loads the app again at Search. `page.reload()` would stay at the current address. */
+    reload: () => page.goto(page.url().split('?')[0]).then(ready),
     search: (query) => id('search-box').fill(query),
     async openSettings() {
       await id('gear').tap();

@@ -1,0 +1,2 @@
+// A phone's screens have no addresses.
+export const pagePath = null;
