@@ -1,49 +1,25 @@
 import {spawnSync} from 'node:child_process';
 import fs from 'node:fs';
 import fc from 'fast-check';
-import {strToU8, zipSync} from 'fflate';
-import {openEmpty, scratchFile} from '../../js/__test__/support/TestDatabase.js';
+import {scratchFile} from '../../js/__test__/support/TestDatabase.js';
 import {readCodeDetail} from '../../js/codes/CodeDetail.js';
 import {selectCodeRows} from '../../js/codes/CodeRows.js';
-import {installDataset} from '../../js/datasets/Install.js';
-import {importRelease} from '../import/ImportRelease.js';
 import {parseOrderFile} from '../import/OrderFile.js';
+import {
+  expectRefusal,
+  importedText,
+  installedFrom,
+  optionsWith,
+  saved,
+  withIndex,
+  withOrder,
+  withTabular,
+  zipOf,
+} from './support/Importing.js';
+import {indexFiles} from './support/SmallIndex.js';
 import {ORDER_ROWS, ORDER_TEXT, orderText, TABULAR_XML} from './support/SmallRelease.js';
 
 const SEED = 2027;
-
-function saved(name, contents) {
-  const file = scratchFile(name);
-  fs.writeFileSync(file, contents);
-  return file;
-}
-
-const zipOf = (files) =>
-  zipSync(Object.fromEntries(Object.entries(files).map(([name, text]) => [name, strToU8(text)])));
-const withOrder = (contents, name = 'order.txt') => ({order: saved(name, contents)});
-const withTabular = (contents, name = 'tabular.xml') => ({tabular: saved(name, contents)});
-
-const optionsWith = (changes) => ({
-  ...withOrder(ORDER_TEXT),
-  ...withTabular(TABULAR_XML),
-  version: '2027.0',
-  validFrom: '2026-10-01',
-  validTo: '2027-09-30',
-  out: saved('codes.json', 'the last release'),
-  ...changes,
-});
-
-async function importedText(changes) {
-  const options = optionsWith(changes);
-  await importRelease(options);
-  return fs.readFileSync(options.out, 'utf8');
-}
-
-async function expectRefusal(changes, cause) {
-  const options = optionsWith(changes);
-  await expect(importRelease(options)).rejects.toThrow(cause);
-  expect(fs.readFileSync(options.out, 'utf8')).toBe('the last release');
-}
 
 describe('an imported release, once installed', () => {
   let db;
@@ -51,8 +27,7 @@ describe('an imported release, once installed', () => {
   const notesOn = async (code) => (await detailOf(code)).notes.map(({kind, from, text}) => [from, kind, text]);
 
   beforeAll(async () => {
-    db = await openEmpty();
-    await installDataset(db, JSON.parse(await importedText()), {checksum: 'any', now: () => 0});
+    db = await installedFrom();
   });
 
   test("has the order file's rows in its order, and no 7th character that only the Tabular List allows", async () => {
@@ -101,10 +76,22 @@ describe('the same file is written', () => {
     'release/icd10cm-order-2027.txt': ORDER_TEXT,
     '__MACOSX/release/._icd10cm-order-2027.txt': 'attributes',
   });
+  const aprilName = (name) => `XML\\${name.replace(/_(\w+)_2027/, '-$1-April-1-2027-XML')}`;
+  const aprilIndex = {
+    ...Object.fromEntries(Object.entries(indexFiles()).map(([name, xml]) => [aprilName(name), xml])),
+    'icd10cm_index.xsd': 'schema',
+    'icd10cm-tabular-2027.xml': TABULAR_XML,
+  };
 
   test.each([
     ['the order file in its zip', withOrder(officialZip, 'order.zip')],
     ['the Tabular List in its zip', withTabular(zipOf({'icd10cm_tabular_2027.xml': TABULAR_XML}), 'Tabular.ZIP')],
+    [
+      'a zip with backslash paths',
+      withOrder(zipOf({'Code Descriptions\\icd10cm-order-2027.txt': ORDER_TEXT}), 'a.zip'),
+    ],
+    ['a zip without its ending', withOrder(officialZip, 'download')],
+    ["an Index with April's file names, beside other files", {index: saved('april.zip', zipOf(aprilIndex))}],
     ['an order file with LF and no last line end', withOrder(ORDER_TEXT.replaceAll('\r', '').trimEnd())],
     ['an order file with a BOM and trailing space', withOrder(`\uFEFF${ORDER_TEXT.replaceAll('\r', ' \r')}\r\n`)],
     ['a Tabular List with a BOM and CRLF', withTabular(`\uFEFF${TABULAR_XML.replaceAll('\n', '\r\n')}`)],
@@ -117,6 +104,16 @@ describe('the same file is written', () => {
 describe('nothing is written, and the cause is named', () => {
   test.each([
     ['a missing file', {order: 'no-such-file.txt'}, /no-such-file.txt as the order file: there is no such file/],
+    ['a folder', {order: 'scripts'}, /it is a folder. Name the file, icd10cm-order-YEAR.txt/],
+    ['an error page saved as a zip', withOrder('<!DOCTYPE html><title>Not found</title>', 'a.zip'), /a web page/],
+    ['an error page saved as text', withOrder('\n<html lang="en"><body>Forbidden'), /a web page/],
+    ["a storage service's error", withTabular('<?xml version="1.0"?>\n<Error><Code>AccessDenied'), /a web page/],
+    ['text named as a zip', withOrder('Access denied', 'a.zip'), /it is not a zip archive/],
+    ['one book of the Index, unzipped', {index: saved('index.xml', '<ICD10CM.index/>')}, /not a zip archive/],
+    ['a zip without the Index', {index: saved('a.zip', zipOf({'a.pdf': ''}))}, /named like icd10cm-index-YEAR.xml/],
+    ["another year's Index", withIndex({}, 2026), /different releases: the Index to Diseases is for FY2026/],
+    ['an empty book', withIndex({drug: []}), /Drug Table: it has no main terms/],
+    ['a new part of an entry', withIndex({index: ['Burn <table>1</table>']}), /"Burn" has <table>/],
     ['an empty file', withTabular(''), /Tabular List: it is empty/],
     [
       'an order file cut at a line end',
@@ -179,17 +176,39 @@ test('any rows come back from the columns of an order file', () => {
 describe('the command', () => {
   const run = (...flags) => spawnSync(process.execPath, ['scripts/ImportCodes.js', ...flags], {encoding: 'utf8'});
 
-  test('writes one record to a line, and says what it wrote', () => {
-    const {order, tabular, out} = optionsWith();
-    const release = ['--version', '2027.1', '--valid-from', '2027-04-01', '--valid-to', '2027-09-30'];
-    const {status, stdout} = run('--order', order, '--tabular', tabular, '--out', out, ...release);
-    expect([status, stdout]).toEqual([0, `Wrote ${out}: version 2027.1, 12 codes, 9 billable\n`]);
+  test('writes one record to a line, and says what it wrote', async () => {
+    const {order, tabular, index, out} = optionsWith();
+    const previous = saved('previous.json', await importedText());
+    const release = [
+      '--previous',
+      previous,
+      '--version',
+      '2027.1',
+      '--valid-from',
+      '2027-04-01',
+      '--valid-to',
+      '2027-09-30',
+    ];
+    const {status, stdout} = run('--order', order, '--tabular', tabular, '--index', index, '--out', out, ...release);
+    expect([status, stdout.split('\n')[0]]).toEqual([0, `Wrote ${out}: version 2027.1, 12 codes, 9 billable`]);
+    expect(stdout).toContain('Index: 4 entries, 0 references, 0 left unresolved\nHistory: 0 changes');
     expect(fs.readFileSync(out, 'utf8').split('\n')).toContain('["S529",0,"~, unspecified"],');
   });
 
   test('names the options that are missing', () => {
     const {status, stderr} = run('--order', 'a.txt', '--tabular', 'b.xml', '--version', '2027.0');
     expect(status).toBe(1);
-    expect(stderr).toMatch(/^Missing --valid-from, --valid-to\nUsage/);
+    expect(stderr).toMatch(/^Missing --index, --valid-from, --valid-to\nUsage/);
+  });
+
+  test('says what to install where only the server is', () => {
+    const cwd = scratchFile('server-only');
+    for (const part of ['package.json', 'scripts', 'js', 'json', 'database']) {
+      fs.cpSync(part, `${cwd}/${part}`, {recursive: true});
+    }
+    const flags = ['order', 'tabular', 'index', 'version', 'valid-from', 'valid-to'].map((name) => `--${name}=any`);
+    const {status, stderr} = spawnSync(process.execPath, ['scripts/ImportCodes.js', ...flags], {cwd, encoding: 'utf8'});
+    expect(status).toBe(1);
+    expect(stderr).toMatch(/^The importer needs \w+, .*Run "npm ci" first\n$/);
   });
 });

@@ -45,12 +45,14 @@ const CHAPTERS = [
   ),
 ];
 
-export const TABULAR_XML = `<?xml version="1.0" encoding="utf-8"?>
+const tabularXml = (chapters, year) => `<?xml version="1.0" encoding="utf-8"?>
 <ICD10CM.tabular>
-<version>2027</version>
-${CHAPTERS.join('\n')}
+<version>${year}</version>
+${chapters.join('\n')}
 </ICD10CM.tabular>
 `;
+
+export const TABULAR_XML = tabularXml(CHAPTERS, 2027);
 
 export const ORDER_ROWS = [
   ['C4A', 1, 'Merkel cell carcinoma'],
@@ -76,3 +78,14 @@ export const orderText = (rows) =>
     .join('');
 
 export const ORDER_TEXT = orderText(ORDER_ROWS);
+
+/** The texts of a release's two files, from `{code: title}` in Tabular order. A title may be `[title, inclusion term]`. */
+export function releaseOf(titles, year = 2027) {
+  const codes = Object.keys(titles).map((code) => code.replace('.', ''));
+  const wordings = Object.values(titles).map((title) => [title].flat());
+  const diags = codes.map((code, at) => diag(code, wordings[at][0], notes('inclusionTerm', ...wordings[at].slice(1))));
+  return {
+    order: orderText(codes.map((code, at) => [code, Number(!codes[at + 1]?.startsWith(code)), wordings[at][0]])),
+    tabular: tabularXml([chapter(1, 'All', section('A00-Z99', 'All', ...diags))], year),
+  };
+}
