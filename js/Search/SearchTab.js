@@ -1,5 +1,6 @@
 import {useCallback} from 'react';
 import {Keyboard, View} from 'react-native';
+import {BrowseTiles} from '../Browse/BrowseTiles.js';
 import {EmptyState} from '../controls/EmptyState.js';
 import {Loaded} from '../controls/Loaded.js';
 import {PageScroll} from '../controls/PageScroll.js';
@@ -15,6 +16,7 @@ import {useCodeSearch} from './UseCodeSearch.js';
 const welcome = (
   <PageScroll>
     <EmptyState testID="search-welcome" icon="search" title={searchWording.welcome} hint={searchWording.welcomeHint} />
+    <BrowseTiles />
   </PageScroll>
 );
 

@@ -1,10 +1,11 @@
 // Where the Index and the Tabular List disagree, the Tabular List decides.
 import {dotted, undotted} from '../../../js/codes/CodeText.js';
 import {DRUGS, NEOPLASMS} from '../../../js/codes/index/Books.js';
+import {essentialText} from '../../../js/codes/index/Titles.js';
 import {groupByKeys} from '../GroupByKeys.js';
 import {pathOf, withSubterms} from './IndexFile.js';
 import {withDescendants} from './TabularFacts.js';
-import {essentialText, nameKey, stem, wordsOf} from './TermWords.js';
+import {nameKey, stem, wordsOf} from './TermWords.js';
 
 const INTENTS = [/accidental/, /self-harm/, /assault/, /undetermined/, /^Adverse effect/, /^Underdosing/];
 const BEHAVIORS = [

@@ -1,7 +1,8 @@
 // References seldom quote a path word for word. Each way of reading one has a cost, and the cheapest wins if it is alone.
+import {essentialText} from '../../../js/codes/index/Titles.js';
 import {groupByKeys} from '../GroupByKeys.js';
 import {withSubterms} from './IndexFile.js';
-import {essentialText, stem, wordsOf} from './TermWords.js';
+import {stem, wordsOf} from './TermWords.js';
 
 const COST = {
   otherForm: 1,

@@ -1,16 +1,8 @@
+import {essentialText, plainWords} from '../../../js/codes/index/Titles.js';
+
 const IGNORED = new Set(['nec', 'nos', 'of', 'the', 'and', 'or', 'to']);
-const MODIFIER = /\((?:[^()]|\([^()]*\))*\)|\[.*?\]/g;
 
-/** A title or reference without its nonessential modifiers and bracketed synonyms. */
-export const essentialText = (text) => text.replace(MODIFIER, '');
-
-export const wordsOf = (text) =>
-  text
-    .normalize('NFD')
-    .toLowerCase()
-    .replace(/\p{M}|'s?\b/gu, '')
-    .split(/[^a-z\d]+/)
-    .filter((word) => word && !IGNORED.has(word));
+export const wordsOf = (text) => plainWords(text).filter((word) => !IGNORED.has(word));
 
 /** Enough to join a plural or an adjective to its noun: arteries, artery; retinal, retina. */
 export const stem = (word) => word.replace(/ies$/, 'y').replace(/(?<=...)(als?|es|as?|e|(?<!s)s)$/, '');
