@@ -24,7 +24,7 @@ function EntryLink({entry: {id, book, path, label, column, isManifestation}}) {
     <ListRow testID="leading-entry" onPress={() => push('indexEntry', entryParams(id, column))}>
       <AppText>{path.join(wording.pathStep)}</AppText>
       <AppText variant="small" tone="secondary">
-        {`${where.join(', ')} · `}
+        {`${where.join(' · ')} · `}
         {isManifestation ? wording.manifestation('') : null}
         <InCodeFont text={label} />
       </AppText>

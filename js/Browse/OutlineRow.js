@@ -12,7 +12,7 @@ import {TableCells} from './TableCells.js';
 
 const ARROW_SIZE = 16;
 const ARROW_ROOM = ARROW_SIZE + space.xs;
-const LEAST_TITLE_WIDTH_IN_EMS = 8;
+const LEAST_TITLE_WIDTH_IN_EMS = 7;
 
 // Paths run ten deep, so the steps narrow to leave room for the words.
 const indentOf = (depth) => space.s + ARROW_ROOM + 6 * (depth + Math.min(depth, 4));
@@ -66,12 +66,23 @@ export const OutlineRow = memo(function Row({row, isUnfolded, isMarked, markedCo
             <Title row={row} />
           </Pressable>
         ) : (
-          <View style={titleStyle}>
+          // A larger target for the code beside it, which is the link that a keyboard or screen reader finds.
+          <Pressable
+            accessible={false}
+            tabIndex={-1}
+            style={({pressed}) => [titleStyle, pressed && row.code && pressedLook]}
+            onPress={() => row.code && openCode(row.code.code)}>
             <Title row={row} />
-          </View>
+          </Pressable>
         )}
-        {row.code ? codeLink(row.code, row.code.label) : null}
-        {row.manifestation ? codeLink(row.manifestation, `[${row.manifestation.label}]`, wording.manifestation) : null}
+        {row.code ? (
+          <View style={styles.codes}>
+            {codeLink(row.code, row.code.label)}
+            {row.manifestation
+              ? codeLink(row.manifestation, `[${row.manifestation.label}]`, wording.manifestation)
+              : null}
+          </View>
+        ) : null}
         {row.references.map((reference) => (
           <Reference key={reference.kind} reference={reference} />
         ))}
@@ -95,6 +106,7 @@ const styles = StyleSheet.create({
   toggle: {gap: space.xs, marginLeft: -ARROW_ROOM},
   words: {flex: 1, paddingVertical: space.s},
   modifier: {color: colors.secondary, fontWeight: 'normal'},
+  codes: {maxWidth: '100%', marginLeft: 'auto', flexDirection: 'row', flexWrap: 'wrap', columnGap: space.s},
   code: {fontFamily: codeFonts.bold, textAlign: 'right'},
   corrected: {paddingRight: space.l, paddingBottom: space.m},
 });

@@ -9,14 +9,14 @@ import {underlined} from './Link.js';
 export function PathBar({path, topLevel, onOpen}) {
   return (
     <View style={styles.bar}>
-      <AppText testID="browse-path" variant="small" style={styles.text}>
+      <AppText testID="browse-path" variant="tab" style={styles.text}>
         {path.length === 0 ? topLevel : null}
-        {path.map(({id, title}) => (
+        {path.map(({id, title}, place) => (
           <Text key={id}>
+            {place > 0 ? wording.pathStep : null}
             <Text style={[styles.step, underlined]} {...pressOnKey({role: 'link', onPress: () => onOpen(id)})}>
               {title}
             </Text>
-            {wording.pathStep}
           </Text>
         ))}
       </AppText>

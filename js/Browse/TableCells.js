@@ -44,7 +44,7 @@ const styles = StyleSheet.create({
   cell: {
     flexBasis: '30%',
     flexGrow: 1,
-    justifyContent: 'center',
+    justifyContent: 'flex-end',
     paddingVertical: space.xs,
     borderRadius: radii.tile,
     backgroundColor: colors.sectionFill,
