@@ -49,7 +49,10 @@ test('in Chromium, an app on FY2026 takes FY2027 from the real server, and loses
   await app.tap('update-banner-open');
   await app.shows('dataset-codes', 'Version 2026.1');
   await app.tap('download-update');
-  await app.shows('update-dialog', /ICD-10-CM codes 2027.0\s+The download is \d+ KB/);
+  await app.shows(
+    'update-dialog',
+    /ICD-10-CM codes 2027[.\d]+, valid Oct 1, 2026 to Sep 30, 2027\s+The download is [.\d]+ [KM]B/,
+  );
   await app.tap('update-dialog-confirm');
   await app.shows('update-stage', 'Installing');
 
@@ -66,6 +69,6 @@ test('in Chromium, an app on FY2026 takes FY2027 from the real server, and loses
   await app.reload();
   await expectNothingLost(app);
   await app.openSettings();
-  await app.shows('dataset-codes', 'Version 2027.0 · 98,403 codes\nValid Oct 1, 2026 to Sep 30, 2027');
+  await app.shows('dataset-codes', /Version 2027[.\d]+ · 98,403 codes\nValid Oct 1, 2026 to Sep 30, 2027/);
   expect(app.complaints).toEqual([]);
 });

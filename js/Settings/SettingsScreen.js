@@ -4,6 +4,7 @@ import {PageScroll} from '../controls/PageScroll.js';
 import {Panel} from '../controls/Panel.js';
 import {commonWording} from '../controls/wording/CommonWording.js';
 import {settingsWording} from '../controls/wording/SettingsWording.js';
+import {AttentionBanner} from '../Favorites/AttentionBanner.js';
 import {ResetProgress} from '../Practice/ResetProgress.js';
 import {DatasetsPanel} from './DatasetsPanel.js';
 import {UpdatesPanel} from './UpdatesPanel.js';
@@ -11,6 +12,7 @@ import {UpdatesPanel} from './UpdatesPanel.js';
 export function SettingsScreen() {
   return (
     <Page testID="settings-screen" title={commonWording.settings}>
+      <AttentionBanner />
       <PageScroll>
         <UpdatesPanel />
         <DatasetsPanel />

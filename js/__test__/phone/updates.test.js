@@ -1,10 +1,13 @@
 import {setTimeout as delay} from 'node:timers/promises';
-import {act, screen, waitFor} from '@testing-library/react-native';
+import {act, fireEvent, screen, waitFor} from '@testing-library/react-native';
 import {AppState} from 'react-native';
 import {codeSet, lessonSet, startRealServer} from '../refresh/support/RealServer.js';
 import {firstRecords} from '../refresh/support/Fixtures.js';
 import {launchApp, tap} from './support/LaunchApp.js';
 import {connectNetworking} from './support/NativeNetworking.js';
+
+// The server's Sequelize imports this, and under a phone's conditions would get its browser build.
+jest.mock('uuid', () => ({v4: require('node:crypto').randomUUID}));
 
 const PATIENCE_MS = 60000;
 let server;
@@ -30,7 +33,8 @@ const becomes = (state) =>
 
 async function download() {
   await tap('download-update');
-  await tap('update-dialog-confirm');
+  // A tap would wait for the whole update.
+  fireEvent.press(await screen.findByTestId('update-dialog-confirm'));
 }
 
 test("a damaged download that the phone's HTTP cache has kept blocks no retry, even after a restart", async () => {
