@@ -2,7 +2,7 @@ import {applyBatch, undoBatch} from './Batch.js';
 import {createEdits} from './Edits.js';
 import {acceptTitle} from './FavoriteQueries.js';
 import {createListing} from './list/Listing.js';
-import {readChapterStarts, readSort, SORTS, writeSort} from './ListQueries.js';
+import {readChapterStarts, readSort, readWholeList, SORTS, writeSort} from './ListQueries.js';
 import {createStoredFavorites} from './StoredFavorites.js';
 import {createUndoOffer} from './UndoOffer.js';
 
@@ -113,6 +113,9 @@ export function createShortlist({db, changes, now, newId, timers, onFailure}) {
       return {codes, found, chapters: await readChapterStarts(db, sort === 'code' ? codes : [])};
     },
     prepareFilter: listing.prepare,
+
+    /** Resolves to what `readWholeList` does, but with notes as typed, so that sharing rescues them from a full disk. */
+    readWhole: async () => (await readWholeList(db)).map((row) => ({...row, note: edits.noteOf(row.code) ?? row.note})),
 
     chooseSort(sort) {
       const choice = {sort};

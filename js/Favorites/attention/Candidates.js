@@ -1,13 +1,19 @@
 import {nearestFamily} from '../../codes/CodeFamily.js';
+import {readCodeHistory} from '../../codes/CodeHistory.js';
 import {distinctRows} from '../../codes/CodeRows.js';
 import {searchCodes} from '../../codes/search/SearchCodes.js';
 
 const GUESSES_BY_TITLE = 5;
 
-/** The billable codes that could replace a favorite: {rows, source}, where `source` says how far to trust them. */
-export async function readCandidates(db, {code, longDesc}) {
-  const {results} = await searchCodes(db, longDesc);
-  const near = await db.read((reader) => nearestFamily(reader, code));
-  const rows = distinctRows([...results.slice(0, GUESSES_BY_TITLE), ...near]).filter(({billable}) => billable);
-  return {rows, source: 'guessed'};
+const billable = (rows) => rows.filter((row) => row.billable);
+
+/** The billable `rows` that could replace a favorite, and their `source`: 'official', 'unofficial' or 'guessed'. */
+export async function readCandidates(db, {code, savedAs}) {
+  const {retired} = await db.read((reader) => readCodeHistory(reader, code));
+  if (retired?.successors.length > 0) {
+    return {rows: retired.successors, source: retired.isOfficial ? 'official' : 'unofficial'};
+  }
+  const byTitle = billable((await searchCodes(db, savedAs.longDesc)).results).slice(0, GUESSES_BY_TITLE);
+  const near = billable(await db.read((reader) => nearestFamily(reader, code)));
+  return {rows: distinctRows([...byTitle, ...near]), source: 'guessed'};
 }

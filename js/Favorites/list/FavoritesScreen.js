@@ -9,6 +9,7 @@ import {QueryBox} from '../../controls/QueryBox.js';
 import {column, space} from '../../controls/Theme.js';
 import {commonWording} from '../../controls/wording/CommonWording.js';
 import {favoritesWording as wording} from '../../controls/wording/FavoritesWording.js';
+import {importWording, shareWording} from '../../controls/wording/TransferWording.js';
 import {SORTS} from '../ListQueries.js';
 import {useShortlist, useWatched} from '../UseShortlist.js';
 import {FavoritesList} from './FavoritesList.js';
@@ -37,6 +38,12 @@ function NoFavorites({navigation}) {
           label={wording.goToSearch}
           onPress={() => navigation.popTo('home', {tab: 'search'})}
         />
+        <PillButton
+          testID="open-import"
+          label={importWording.title}
+          outlined
+          onPress={() => navigation.navigate('importFavorites')}
+        />
       </EmptyState>
     </PageScroll>
   );
@@ -45,6 +52,10 @@ function NoFavorites({navigation}) {
 function FilteredList({navigation, params}) {
   const shortlist = useShortlist();
   const {list, marks, text, setText, filterNow, toggleMarked, readMore} = useListView(params);
+  const transfers = [
+    {label: shareWording.title, testID: 'open-share', onSelect: () => navigation.navigate('shareFavorites')},
+    {label: importWording.title, testID: 'open-import', onSelect: () => navigation.navigate('importFavorites')},
+  ];
   return (
     <>
       <View style={styles.tools}>
@@ -61,6 +72,7 @@ function FilteredList({navigation, params}) {
           onSubmit={filterNow}
           onClear={() => setText('')}
         />
+        <MenuButton testID="favorites-menu" icon="more" label={wording.transferMenu} items={transfers} />
       </View>
       <Loaded stored={list}>
         {({view, found, codes, chapters}) => (

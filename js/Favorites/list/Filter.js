@@ -16,8 +16,19 @@ async function createCodeTest(reader, word) {
   return (code, text) => code.startsWith(start) || mention.test(text) || isSaid(text);
 }
 
-// Search reads no other script than Latin, and no emoji, but a note can hold them.
-const createLiteralTest = (word) => (_, text) => text.toLowerCase().includes(word.toLowerCase());
+// A note can hold what search does not read as written: a name such as O'Brien, another script, an emoji.
+function createLiteralTest(word) {
+  const escaped = word.replace(/[\\^$.*+?()[\]{}|]/g, '\\$&').replace(/['’]/g, "['’]");
+  const pattern = new RegExp(/^\w/.test(word) ? `\\b${escaped}` : escaped, 'i');
+  return (_, text) => pattern.test(text);
+}
+
+const allOf = (tests) => (code, text) => tests.every((test) => test(code, text));
+
+async function createWordsTest(reader, words) {
+  const [isSaid, isWritten] = [await createTextFilter(reader, words.join(' ')), allOf(words.map(createLiteralTest))];
+  return (code, text) => isSaid(text) || isWritten(code, text);
+}
 
 /** Resolves to `matches(code, text)`: whether every typed word is in a favorite's code, description or note. */
 export async function createFilter(reader, typed) {
@@ -26,12 +37,11 @@ export async function createFilter(reader, typed) {
   const plainWords = words.filter((word) => HAS_WORD.test(word) && !codeWords.includes(word));
   const otherWords = words.filter((word) => !HAS_WORD.test(word) && (words.length === 1 || !PUNCTUATION.test(word)));
 
-  const hasPlainWords = await createTextFilter(reader, plainWords.join(' '));
-  const tests = otherWords.map(createLiteralTest);
-  for (const word of new Set(codeWords)) {
-    tests.push(await createCodeTest(reader, word));
-  }
+  const matches = allOf([
+    ...(await Promise.all(codeWords.map((word) => createCodeTest(reader, word)))),
+    ...(plainWords.length > 0 ? [await createWordsTest(reader, plainWords)] : []),
+    ...otherWords.map(createLiteralTest),
+  ]);
   const letter = typed.trim().toUpperCase();
-  return (code, text) =>
-    code[0] === letter || (tests.every((test) => test(code, text)) && (plainWords.length === 0 || hasPlainWords(text)));
+  return (code, text) => code[0] === letter || matches(code, text);
 }

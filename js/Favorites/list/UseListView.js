@@ -1,21 +1,12 @@
-import {useCallback, useEffect, useMemo, useState} from 'react';
+import {useCallback, useMemo, useState} from 'react';
 import {useStored} from '../../controls/UseStored.js';
 import {readMarks} from '../ListQueries.js';
 import {LIST_TOPICS} from '../Shortlist.js';
+import {useAfterPause} from '../UseAfterPause.js';
 import {useShortlist, useWatched} from '../UseShortlist.js';
 
 const FIRST_ROWS = 20;
 const MORE_ROWS = 60;
-const TYPING_PAUSE_MS = 100;
-
-function useAfterPause(text) {
-  const [paused, setPaused] = useState(text);
-  useEffect(() => {
-    const timer = setTimeout(() => setPaused(text), TYPING_PAUSE_MS);
-    return () => clearTimeout(timer);
-  }, [text]);
-  return [paused, () => setPaused(text)];
-}
 
 /**
  * What the Favorites screen shows. It starts with this `filter` text, and with only the marked codes if `show` is

@@ -1,5 +1,7 @@
 import fc from 'fast-check';
 import {planReplacement} from '../../Favorites/attention/Replacement.js';
+import {textCell} from '../../Favorites/transfer/Csv.js';
+import {planImport} from '../../Favorites/transfer/ImportPlan.js';
 import {openSmallDevice} from './support/Device.js';
 import {createModel} from './support/Model.js';
 import {FIRST_RELEASE, SECOND_RELEASE, THIRD_RELEASE} from './support/Releases.js';
@@ -13,6 +15,10 @@ const step = (weight, name, fields = {}) => ({weight, arbitrary: fc.record({name
 const anyRelease = fc.constantFrom(FIRST_RELEASE, FIRST_RELEASE, SECOND_RELEASE, SECOND_RELEASE, THIRD_RELEASE);
 const anyNote = fc.oneof(fc.constant(''), fc.string({unit: 'grapheme', maxLength: 8}), fc.string());
 const anyCode = fc.constantFrom(...CODES);
+const anyEntries = fc.uniqueArray(fc.record({code: anyCode, note: anyNote}), {
+  selector: ({code}) => code,
+  maxLength: 3,
+});
 // A hurried step is followed by the next before its write has ended.
 const onCode = {code: anyCode, isHurried: fc.boolean()};
 
@@ -23,12 +29,15 @@ const anyStep = fc.oneof(
   step(2, 'leave', onCode),
   step(7, 'undo', {isHurried: fc.boolean()}),
   step(4, 'replace', {code: anyCode, chosen: fc.subarray(CODES)}),
+  step(2, 'import', {entries: anyEntries}),
   step(5, 'pass', {ms: fc.constantFrom(1, 599, 600, 2500, 4999, 5000, 14999)}),
   step(1, 'background'),
   step(1, 'restart'),
   step(1, 'update', {release: anyRelease, isAtLaunch: fc.boolean()}),
   step(3, 'disk', {isFull: fc.constantFrom(false, false, true)}),
 );
+
+const listOf = (entries) => ['Code,Note', ...entries.map(({code, note}) => `${code},${textCell(note)}`)].join('\n');
 
 const ACTIONS = {
   toggle: ({shortlist}, {row}) => shortlist.toggle(row),
@@ -38,6 +47,7 @@ const ACTIONS = {
   undo: ({shortlist}) => shortlist.undo(),
   background: ({shortlist}) => shortlist.saveAll(),
   replace: ({shortlist}, {row, chosen}) => shortlist.storeBatch('replace', planReplacement(row.code, chosen)),
+  import: ({shortlist}, {entries}) => shortlist.storeBatch('import', planImport(listOf(entries))),
 };
 
 const EVENTS = {
@@ -133,7 +143,7 @@ test('over 10,000 random steps, the screen, the database and a simple model agre
   const anySteps = fc.array(anyStep, {minLength: STEPS_PER_RUN, maxLength: STEPS_PER_RUN});
   await fc.assert(fc.asyncProperty(anySteps, agreeThroughout), {seed: 5, numRuns: RUNS, endOnFailure: true});
   expect(taken.length).toBeGreaterThan(10000);
-  for (const kind of ['replace', 'undo replace']) {
+  for (const kind of ['replace', 'import', 'undo replace', 'undo import']) {
     expect(taken.filter((name) => name === kind).length).toBeGreaterThan(100);
   }
 });

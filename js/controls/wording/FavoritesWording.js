@@ -24,12 +24,7 @@ const STEPS = {
     return `${removed[0].displayCode} replaced with ${named}`;
   },
   import: ({batch: {added, renoted}}) =>
-    [
-      added.length > 0 && `${counted(added.length, 'code')} imported`,
-      renoted.length > 0 && `${counted(renoted.length, 'note')} added to`,
-    ]
-      .filter(Boolean)
-      .join(', '),
+    `${added.length > 0 ? counted(added.length, 'code') : counted(renoted.length, 'note')} imported`,
 };
 
 const undoable = ([latest, ...earlier]) =>
@@ -41,6 +36,7 @@ export const favoritesWording = {
   goToSearch: 'Go to Search',
   summary: ({count, found, sort}) =>
     `${found === undefined ? '' : `${withThousands(found)} of `}${counted(count, 'saved code')}, ${SORTED[sort]}`,
+  transferMenu: 'Share or import',
   sort: 'Sort',
   sorts: {date: 'By date saved', code: 'By code'},
 

@@ -144,7 +144,10 @@ export function createModel(codes, startTime) {
 
     import: (_, {entries}) =>
       batch('import', () =>
-        [...entries].reverse().map(({code, note}) => [code, gaining(records[code], note) ?? {...fresh(code), note}]),
+        [...entries]
+          .reverse()
+          .map(({code, note}) => [code, gaining(records[code], note) ?? {...fresh(code), note}])
+          .filter(([code, after]) => after !== records[code].saved),
       ),
 
     pass(ms) {
