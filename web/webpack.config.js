@@ -16,7 +16,7 @@ export default async function configure({serverAddress = process.env.DATASET_SER
   return {
     mode,
     entry: {
-      database: inProject('js/platform/browser/EarlyStart.js'),
+      database: inProject('js/platform/browser/BrowserDriver.js'),
       main: {import: inProject('index.web.js'), dependOn: 'database'},
     },
     devtool: isDevelopment && 'cheap-module-source-map',

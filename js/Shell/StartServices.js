@@ -1,57 +1,114 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import uuid from 'react-native-uuid';
-import bundledContents from '../../build/bundled.json';
+import contents from '../../build/bundled.json';
+import {
+  areSearchTablesStale,
+  readSearchVersion,
+  rebuildSearchTables,
+  stampSearchTables,
+} from '../codes/SearchTables.js';
 import {commonWording, withCause} from '../controls/wording/CommonWording.js';
-import {adoptBundledData} from '../datasets/Bundled.js';
-import {readInstalled} from '../datasets/Install.js';
+import {storageWording} from '../controls/wording/StorageWording.js';
+import {adoptBundledData, reinstall} from '../datasets/Bundled.js';
 import {openAppDriver} from '../platform';
 import {createChanges} from '../storage/Changes.js';
 import {createDatabase} from '../storage/Database.js';
 import {ensureDeviceProfile} from '../storage/DeviceProfile.js';
-import {migrate} from '../storage/Migrate.js';
+import {migrate, readSchemaVersion} from '../storage/Migrate.js';
 import {createSmallSettings} from '../storage/SmallSettings.js';
 import {discardStaging} from '../storage/Staging.js';
 
-async function prepareData({db, smallSettings, now, newId, notify}, withBundledFile) {
-  await migrate(db);
-  // What a killed update left is harmless until there is room to drop it.
-  await discardStaging(db).catch(() => {});
-  try {
-    await adoptBundledData(db, {contents: bundledContents, withBundledFile, now});
-  } catch (error) {
-    if (!(await readInstalled(db)).codes) {
-      throw error;
-    }
-    notify(withCause(commonWording.bundledDataNotInstalled, error));
+const now = () => Date.now();
+
+// SQLite takes a file that was cut to nothing for a new database.
+async function refuseEmptyFile(reader) {
+  if ((await readSchemaVersion(reader)) === 0) {
+    throw new Error('file is not a database');
   }
-  const profile = await ensureDeviceProfile(db, {now, newId});
+}
+
+/** After an app update, takes its data and its search tables. Where it can, it leaves the app usable without them. */
+async function catchUpWithApp({db, notify}, {onBusy, onRepaired}) {
+  // What a killed update left is harmless until there is room to drop it. Only work that needs that room waits.
+  const tidying = discardStaging(db).catch(() => {});
+  try {
+    const onStart = () => Promise.all([onBusy(storageWording.installing), tidying]);
+    const report = await adoptBundledData(db, {contents, now, onStart});
+    if (report?.lostRelease || report?.damagedTables.length > 0) {
+      onRepaired(report);
+    }
+  } catch (error) {
+    notify(withCause(storageWording.bundledDataNotInstalled, error));
+  }
+
+  if ((await readSearchVersion(db)) !== contents.searchVersion) {
+    onBusy(storageWording.indexing);
+    try {
+      await rebuildSearchTables(db, contents.searchVersion);
+    } catch (error) {
+      // Unmarked, they would be searched.
+      if (!(await areSearchTablesStale(db))) {
+        throw error;
+      }
+      notify(withCause(storageWording.searchNotPrepared, error));
+    }
+  }
+}
+
+async function prepareData(services, listeners) {
+  const {db, smallSettings} = services;
+  await db.read(refuseEmptyFile);
+  await migrate(db);
+  await catchUpWithApp(services, listeners);
+  const profile = await ensureDeviceProfile(db, services);
   smallSettings.installId(profile.installId);
   smallSettings.lastUpdateCheck(profile.lastUpdateCheck);
 }
 
-/** Opens and readies the database, and resolves to what `useServices` hands out. */
-export async function startServices(notify) {
+/**
+ * Opens and readies the database, and resolves to what `useServices` hands out. Then or later, `onBusy(text)` tells
+ * of long work, and with null of its end; `onRepaired(report)` follows the repair of a damaged file.
+ */
+export async function startServices({notify, onBusy, onRepaired}) {
   const driver = await openAppDriver();
-  const db = createDatabase(driver);
+  const changes = createChanges();
+  const newId = () => uuid.v4();
+
+  async function repair(damaged) {
+    onBusy(storageWording.repairing);
+    try {
+      onRepaired(await reinstall(damaged, {contents, now}));
+    } catch (error) {
+      throw new Error(withCause(storageWording.notRepaired, error));
+    } finally {
+      onBusy(null);
+    }
+    // The profile may be among the losses. This waits its turn, after the work that met the damage.
+    ensureDeviceProfile(db, {now, newId}).then(changes.announceAll, () => {});
+  }
+
+  const db = createDatabase(driver, {repair, onTablesReplaced: stampSearchTables(contents.searchVersion)});
   const services = {
     db,
     notify,
-    changes: createChanges(),
+    changes,
     smallSettings: createSmallSettings(AsyncStorage),
-    now: () => Date.now(),
+    now,
     random: () => Math.random(),
-    newId: () => uuid.v4(),
+    newId,
   };
   try {
-    await prepareData(services, driver.withBundledFile);
+    await prepareData(services, {onBusy, onRepaired});
   } catch (error) {
     await db.close();
     throw error;
+  } finally {
+    onBusy(null);
   }
   // Beginning a transaction is what takes in another browser tab's writes.
   const takeInOutsideWrites = () => db.transaction(async () => {});
   driver.onOutsideWrite?.(() =>
-    takeInOutsideWrites().then(services.changes.announceAll, (error) => notify(commonWording.cause(error))),
+    takeInOutsideWrites().then(changes.announceAll, (error) => notify(commonWording.cause(error))),
   );
   return services;
 }

@@ -3,18 +3,35 @@ import {StyleSheet, View} from 'react-native';
 import {AppText} from '../controls/AppText.js';
 import {ServicesContext} from '../controls/Services.js';
 import {Spinner} from '../controls/Spinner.js';
-import {space} from '../controls/Theme.js';
+import {colors, space} from '../controls/Theme.js';
 import {commonWording} from '../controls/wording/CommonWording.js';
-import {CrashCard} from './CrashCard.js';
+import {concealedStyle} from '../platform';
+import {CrashCard, RepairCard} from './CrashCard.js';
 import {startServices} from './StartServices.js';
 
-/** Shows `children` once the database is ready. */
+function Waiting({text}) {
+  return (
+    <View testID="starting" role="main" style={styles.waiting}>
+      <AppText role="heading" variant="title" tone="accent" centered>
+        {commonWording.appName}
+      </AppText>
+      <Spinner />
+      <AppText aria-live="polite" tone="secondary" centered>
+        {text}
+      </AppText>
+    </View>
+  );
+}
+
+/** Shows `children` once the database is ready. During a repair they are covered, and keep their state. */
 export function Startup({notify, children}) {
   const [{services, error}, setOutcome] = useState({});
+  const [busyText, setBusyText] = useState(null);
+  const [report, setReport] = useState(null);
   const [round, setRound] = useState(0);
 
   useEffect(() => {
-    const starting = startServices(notify);
+    const starting = startServices({notify, onBusy: setBusyText, onRepaired: setReport});
     starting.then(
       (started) => setOutcome({services: started}),
       (failure) => setOutcome({error: failure}),
@@ -29,20 +46,32 @@ export function Startup({notify, children}) {
     setRound(round + 1);
   }
 
-  if (error) {
-    return <CrashCard title={commonWording.couldNotStart} error={error} onRetry={retry} />;
+  function chooseCover() {
+    if (report) {
+      return <RepairCard report={report} onDone={() => setReport(null)} />;
+    }
+    if (error) {
+      return <CrashCard title={commonWording.couldNotStart} error={error} onRetry={retry} />;
+    }
+    return busyText || !services ? <Waiting text={busyText} /> : null;
   }
-  if (!services) {
-    return (
-      <View testID="starting" role="main" style={styles.starting}>
-        <AppText role="heading" variant="title" tone="accent" centered>
-          {commonWording.appName}
-        </AppText>
-        <Spinner />
-      </View>
-    );
-  }
-  return <ServicesContext value={services}>{children}</ServicesContext>;
+
+  const cover = chooseCover();
+  return (
+    <View style={styles.fill}>
+      {services ? (
+        <View collapsable={false} aria-hidden={Boolean(cover)} style={[styles.fill, cover && styles.concealed]}>
+          <ServicesContext value={services}>{children}</ServicesContext>
+        </View>
+      ) : null}
+      {cover ? <View style={styles.cover}>{cover}</View> : null}
+    </View>
+  );
 }
 
-const styles = StyleSheet.create({starting: {flex: 1, justifyContent: 'center', gap: space.l}});
+const styles = StyleSheet.create({
+  fill: {flex: 1},
+  concealed: concealedStyle,
+  cover: {position: 'absolute', top: 0, right: 0, bottom: 0, left: 0, backgroundColor: colors.page},
+  waiting: {flex: 1, justifyContent: 'center', gap: space.l, padding: space.l},
+});

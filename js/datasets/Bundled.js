@@ -1,85 +1,103 @@
-import {readSetting, writeSetting} from '../storage/Setting.js';
-import {replaceTables} from '../storage/Staging.js';
-import {readInstalled, replaceKind} from './Install.js';
+import {SEARCH_TABLES} from '../codes/search/SearchIndex.js';
+import {readSearchVersion, rebuildSearchTables} from '../codes/SearchTables.js';
+import {withOldFile} from '../storage/OldFile.js';
+import {findReplacements, readInstalled} from './Install.js';
 import {kinds} from './Kinds.js';
-import {isNewerVersion} from './Version.js';
-
-const LEXICON_CHECKSUM = 'lexiconChecksum';
-const ROWS_PER_STEP = 5000;
-
-/** The lexicon belongs to the app, not to a release of the codes, so any change to it replaces the installed one. */
-export const replaceLexicon = (db, checksum, fill) =>
-  replaceTables(db, ['lexicon'], {fill, finish: (tx) => writeSetting(tx, LEXICON_CHECKSUM, checksum)});
+import {readSavedManifest} from './refresh/Manifest.js';
+import {chooseReplacements, localDay} from './Replacement.js';
+import {carryUserRows} from './UserRows.js';
 
 /** What a database holds, small enough to compile into the app and compare at each launch. */
-export async function describeContents(reader, schema = 'main') {
-  const installed = Object.values(await readInstalled(reader, schema));
+export async function describeContents(reader) {
+  const describe = ({kind, version, validFrom, recordCount, checksum}) => ({
+    kind,
+    version,
+    validFrom,
+    recordCount,
+    checksum,
+  });
   return {
-    datasets: installed.map(({kind, version, recordCount, checksum}) => ({kind, version, recordCount, checksum})),
-    lexiconChecksum: await readSetting(reader, LEXICON_CHECKSUM, schema),
+    datasets: Object.values(await readInstalled(reader)).map(describe),
+    searchVersion: await readSearchVersion(reader),
   };
 }
 
-// A full-text table keeps its index in ordinary tables named after it; copying those saves indexing again.
-async function storageSuffixes(db, table) {
-  const [{rootpage}] = await db.query('SELECT rootpage FROM bundled.sqlite_master WHERE name = ?', [table]);
-  if (rootpage) {
-    return [''];
+const canReadAll = async (old, tables) => (await Promise.all(tables.map(old.canRead))).every(Boolean);
+
+/** Puts the old file's release of a kind in place of the draft's, if all of it can be read. Resolves to whether it did. */
+async function carryRelease(draft, old, kind) {
+  const tables = kinds[kind].tables.filter((table) => !SEARCH_TABLES.includes(table));
+  if (!(await canReadAll(old, tables))) {
+    return false;
   }
-  const shadows = await db.query(
-    'SELECT name FROM bundled.sqlite_master WHERE name IN (?, ?, ?, ?, ?)',
-    ['content', 'segments', 'segdir', 'docsize', 'stat'].map((part) => `${table}_${part}`),
-  );
-  return shadows.map(({name}) => name.slice(table.length));
+  for (const table of tables) {
+    await draft.query(`DELETE FROM main.${table}`);
+    await old.copyTable(table);
+  }
+  await draft.query('DELETE FROM main.dataset_meta WHERE kind = ?', [kind]);
+  return old.copyTable('dataset_meta');
 }
 
-const copyFromBundled = (db, tables) => async (staging) => {
-  for (const table of tables) {
-    for (const suffix of await storageSuffixes(db, table)) {
-      const [from, to] = [`bundled.${table}${suffix}`, staging.twinOf(table) + suffix];
-      const [{total}] = await db.query(`SELECT COUNT(*) AS total FROM ${from}`);
-      for (let offset = 0; offset < total; offset += ROWS_PER_STEP) {
-        await staging.run(`INSERT INTO ${to} SELECT * FROM ${from} LIMIT ${ROWS_PER_STEP} OFFSET ${offset}`);
-      }
+/** Carries over each installed release that the bundled one may not replace. */
+async function carryReleases(draft, old, time) {
+  const isListed = await canReadAll(old, ['dataset_meta', 'code_release']);
+  const installed = isListed ? await readInstalled(draft, 'old') : {};
+  const bundled = Object.values(await readInstalled(draft));
+  const taken = chooseReplacements(bundled, {
+    installed,
+    manifest: await readSavedManifest(draft),
+    today: localDay(time),
+  });
+
+  const outcome = {carried: [], lostRelease: !isListed};
+  for (const release of bundled) {
+    const {kind, version} = release;
+    const isSame = version === installed[kind]?.version;
+    await draft.query('UPDATE main.dataset_meta SET installed_at = ? WHERE kind = ?', [
+      (isSame && installed[kind].installedAt) || time,
+      kind,
+    ]);
+    if (isSame || taken.includes(release)) {
+      continue;
+    }
+    if (await carryRelease(draft, old, kind)) {
+      outcome.carried.push(kind);
+    } else {
+      outcome.lostRelease = true;
     }
   }
-};
-
-function updatesIn(offered, held) {
-  const heldVersion = (kind) => held.datasets.find((meta) => meta.kind === kind)?.version;
-  return {
-    datasets: offered.datasets.filter(({kind, version}) => isNewerVersion(version, heldVersion(kind))),
-    lexicon: offered.lexiconChecksum !== held.lexiconChecksum,
-  };
-}
-
-async function copyUpdates(db, now) {
-  const offered = await describeContents(db, 'bundled');
-  const updates = updatesIn(offered, await describeContents(db));
-  for (const meta of updates.datasets) {
-    await replaceKind(db, meta, {fill: copyFromBundled(db, kinds[meta.kind].tables), now});
-  }
-  if (updates.lexicon) {
-    await replaceLexicon(db, offered.lexiconChecksum, copyFromBundled(db, ['lexicon']));
-  }
+  return outcome;
 }
 
 /**
- * After an app update, takes each kind that the bundled database holds in a newer version, and no user row.
- * `contents` is that file's describeContents, which spares an ordinary launch from opening it.
- * `withBundledFile(work)` lends a path to it that SQLite can attach.
+ * Moves into a fresh copy of the bundled file all that must outlast the stored one, which stays until that has
+ * succeeded. It serves an app update, which so needs no indexing, and a damaged file alike.
+ * `contents` is the bundled file's describeContents. Resolves to carryUserRows' report, with `lostRelease` if the
+ * bundled data may have taken the place of other data that could not be read.
  */
-export async function adoptBundledData(db, {contents, withBundledFile, now}) {
-  const expected = updatesIn(contents, await describeContents(db));
-  if (expected.datasets.length === 0 && !expected.lexicon) {
-    return;
-  }
-  await withBundledFile(async (path) => {
-    await db.query('ATTACH DATABASE ? AS bundled', [path]);
-    try {
-      await copyUpdates(db, now);
-    } finally {
-      await db.query('DETACH DATABASE bundled');
+export const reinstall = (db, {contents, now}) =>
+  db.replaceFile(async (draft, {path, unapplied}) => {
+    const {carried, ...report} = await withOldFile(draft, path, async (old) => ({
+      ...(await carryUserRows(draft, old, unapplied)),
+      ...(await carryReleases(draft, old, now())),
+    }));
+    if (carried.includes('codes') || (await readSearchVersion(draft)) !== contents.searchVersion) {
+      await rebuildSearchTables(draft, contents.searchVersion);
     }
+    return report;
   });
+
+/**
+ * Reinstalls if the bundled file has a release to take, or newer search tables for the installed codes, and first
+ * awaits `onStart()`. Otherwise it resolves to null, without opening that file.
+ */
+export async function adoptBundledData(db, {contents, now, onStart = () => {}}) {
+  const codesIn = ({datasets}) => datasets.find(({kind}) => kind === 'codes')?.version;
+  const held = await describeContents(db);
+  const bringsSearchTables = held.searchVersion !== contents.searchVersion && codesIn(held) === codesIn(contents);
+  if (!bringsSearchTables && (await findReplacements(db, contents.datasets, now())).length === 0) {
+    return null;
+  }
+  await onStart();
+  return reinstall(db, {contents, now});
 }

@@ -1,5 +1,5 @@
 // The browser. index.js gives the phone the same names.
-export {claimDriver as openAppDriver} from './browser/EarlyStart.js';
+export {openBrowserDriver as openAppDriver} from './browser/BrowserDriver.js';
 
 // Sizes are in pixels, which ignore the browser's text size unless they are scaled by it.
 export const textScale = parseFloat(getComputedStyle(document.documentElement).fontSize) / 16;

@@ -1,19 +1,37 @@
 import {createQueue} from './Queue.js';
+import {isDamage} from './StorageErrors.js';
 
 /**
- * Wraps a host's driver, {execute(sql, params), close()}, in one queue. There is a single connection, so a
- * statement that ran out of turn would join someone else's transaction and be rolled back with it.
+ * Wraps a host's driver (see docs/architecture.md) in one queue. There is a single connection, so a statement that ran
+ * out of turn would join someone else's transaction and be rolled back with it.
  * Work given to `read` or `transaction` must use the handle that it is passed: the database itself would wait forever.
+ *
+ * Work that meets a damaged file waits for `repair({replaceFile})`, and then runs once more.
+ * `onTablesReplaced(tx, tables)` is part of each swap that replaceTables makes.
  */
-export function createDatabase(driver) {
+export function createDatabase(driver, {repair, onTablesReplaced} = {}) {
   const handle = {query: (sql, params = []) => driver.execute(sql, params)};
-  const inTurn = createQueue();
+  const queue = createQueue();
+  const replaceFile = (fill) => driver.replaceFile((draft, old) => fill(createDatabase(draft), old));
 
-  async function allOrNothing(work) {
+  const inTurn = (work) =>
+    queue(async () => {
+      try {
+        return await work();
+      } catch (error) {
+        if (!repair || !isDamage(error)) {
+          throw error;
+        }
+        await repair({replaceFile});
+        return work();
+      }
+    });
+
+  async function allOrNothing(work, stagingStep) {
     await handle.query('BEGIN');
     try {
       const result = await work(handle);
-      await handle.query('COMMIT');
+      await driver.execute('COMMIT', [], stagingStep);
       return result;
     } catch (error) {
       // After a full disk SQLite has already rolled back, and says so; the first error is the one to report.
@@ -28,7 +46,14 @@ export function createDatabase(driver) {
     /** Several reads that must see the same data. */
     read: (work) => inTurn(() => work(handle)),
     /** The only way to write. */
-    transaction: (work) => inTurn(() => allOrNothing(work)),
-    close: () => inTurn(() => driver.close()),
+    transaction: (work, {stagingStep} = {}) => inTurn(() => allOrNothing(work, stagingStep)),
+    /** Puts a copy of the bundled file in the stored one's place, if `fill(copy, {path, unapplied})` succeeds. */
+    replaceFile: (fill) => queue(() => replaceFile(fill)),
+    close: () => queue(() => driver.close()),
+
+    // For Staging.js.
+    whileStaging: driver.whileStaging ?? ((work) => work()),
+    isInMemory: Boolean(driver.isInMemory),
+    onTablesReplaced,
   };
 }

@@ -18,11 +18,11 @@ export function* inChunks(items, size) {
 }
 
 /** Inserts rows, each an array in the order of `columns`, in as few statements as SQLite allows. */
-export async function insertRows(tx, table, columns, rows) {
+export async function insertRows(tx, table, columns, rows, verb = 'INSERT') {
   // iOS binds every number as a double, which a full-text table refuses as a docid.
   const oneRow = `(${columns.map((column) => (column === 'docid' ? 'CAST(? AS INTEGER)' : '?')).join(',')})`;
   for (const chunk of inChunks(rows, Math.floor(MAX_VARIABLES / columns.length))) {
     const values = Array(chunk.length).fill(oneRow).join(',');
-    await tx.query(`INSERT INTO ${table} (${columns.join(',')}) VALUES ${values}`, [].concat(...chunk));
+    await tx.query(`${verb} INTO ${table} (${columns.join(',')}) VALUES ${values}`, [].concat(...chunk));
   }
 }

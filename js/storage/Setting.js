@@ -1,5 +1,5 @@
-export async function readSetting(reader, name, schema = 'main') {
-  const [row] = await reader.query(`SELECT value FROM ${schema}.setting WHERE name = ?`, [name]);
+export async function readSetting(reader, name) {
+  const [row] = await reader.query('SELECT value FROM setting WHERE name = ?', [name]);
   return row?.value ?? null;
 }
 

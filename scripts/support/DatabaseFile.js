@@ -1,13 +1,18 @@
 import {createHash} from 'node:crypto';
 import fs from 'node:fs/promises';
 import path from 'node:path';
+import {build} from 'esbuild';
+import {migrations} from '../../database/index.js';
 import {fillLexicon} from '../../js/codes/search/Lexicon.js';
-import {describeContents, replaceLexicon} from '../../js/datasets/Bundled.js';
+import {SEARCH_TABLES} from '../../js/codes/search/SearchIndex.js';
+import {writeSearchVersion} from '../../js/codes/SearchTables.js';
+import {describeContents} from '../../js/datasets/Bundled.js';
 import {installDataset} from '../../js/datasets/Install.js';
 import {KIND_NAMES} from '../../js/datasets/Kinds.js';
 import {openDriver} from '../../js/platform/index.node.js';
 import {createDatabase} from '../../js/storage/Database.js';
 import {migrate} from '../../js/storage/Migrate.js';
+import {replaceTables} from '../../js/storage/Staging.js';
 import {inProject} from './Paths.js';
 
 export const sha256 = (bytes) => createHash('sha256').update(bytes).digest('hex');
@@ -37,6 +42,22 @@ async function withJsonFile(file, work) {
 }
 
 /**
+ * A hash of all that makes the search tables: their migrations, and the code and word lists that `entry` imports.
+ * Comments, layout and unused exports do not count.
+ */
+export async function deriveSearchVersion(entry = inProject('js/codes/search/SearchIndex.js')) {
+  const {outputFiles} = await build({
+    entryPoints: [entry],
+    bundle: true,
+    format: 'esm',
+    minifyWhitespace: true,
+    write: false,
+  });
+  const schema = migrations.flat().filter((sql) => SEARCH_TABLES.some((table) => sql.includes(table)));
+  return sha256(outputFiles[0].text + schema.join());
+}
+
+/**
  * Builds a complete database, with empty user tables, from json/. `sources` can name another file for any kind.
  * Resolves to its describeContents.
  */
@@ -54,9 +75,12 @@ export function buildDatabaseFile(file, sources = {}) {
           installDataset(db, dataset, {checksum, now: () => 0}),
         );
       }
-      await withJsonFile(sourceOf('lexicon'), (lexicon, checksum) =>
-        replaceLexicon(db, checksum, (staging) => fillLexicon(lexicon, staging)),
-      );
+      let searchVersion = await deriveSearchVersion();
+      await withJsonFile(sourceOf('lexicon'), (lexicon, checksum) => {
+        searchVersion = sha256(searchVersion + checksum);
+        return replaceTables(db, ['lexicon'], {fill: (staging) => fillLexicon(lexicon, staging), finish() {}});
+      });
+      await db.transaction((tx) => writeSearchVersion(tx, searchVersion));
       await db.query('VACUUM');
       return await describeContents(db);
     } finally {

@@ -115,28 +115,28 @@ describe('statements', () => {
 
 describe('the bundled file', () => {
   test("an app update brings newer data, keeps the user's rows and leaves no copy", async () => {
-    const driver = await phone.openDriver();
-    const db = createDatabase(driver);
+    const db = await open();
     await save(db, 'kept');
     await db.transaction(async (tx) => {
       await tx.query("UPDATE dataset_meta SET version = '0'");
       await tx.query("DELETE FROM code WHERE code GLOB 'E11*'");
     });
-    await adoptBundledData(db, {contents: bundled, withBundledFile: driver.withBundledFile, now: () => 1});
+    await adoptBundledData(db, {contents: bundled, now: () => 1});
     expect((await describeContents(db)).datasets).toEqual(bundled.datasets);
     expect([await countCodes(db), await saved(db)]).toEqual([BUNDLED_CODES, 'kept']);
     expect(databases()).toEqual(['app.sqlite']);
   });
 
   test('work that fails leaves no copy', async () => {
-    const {withBundledFile} = await phone.openDriver();
-    await expect(withBundledFile(() => Promise.reject(new Error('stopped')))).rejects.toThrow('stopped');
-    expect(databases()).toEqual(['app.sqlite']);
+    const db = await open();
+    await save(db, 'kept');
+    await expect(db.replaceFile(() => Promise.reject(new Error('stopped')))).rejects.toThrow('stopped');
+    expect([await saved(db), databases()]).toEqual(['kept', ['app.sqlite']]);
   });
 
   test('the copy that a killed run left is removed at the next launch', async () => {
     fs.writeFileSync(path.join(phone.dataFolder, 'bundled-copy.sqlite'), 'an older release');
-    await phone.openDriver();
+    await countCodes(await open());
     expect(databases()).toEqual(['app.sqlite']);
   });
 });

@@ -12,19 +12,20 @@ const failOnce = (method, message) =>
 const expectWorking = (driver) => expect(driver.execute('SELECT 1 AS one')).resolves.toEqual([{one: 1}]);
 
 test('a failed open keeps its cause', async () => {
-  const phone = createPhone({packageFolder: scratchFile('empty')});
-  await expect(phone.openDriver()).rejects.toThrow(/Could not open database.*bundled\.sqlite/);
+  const driver = await createPhone({packageFolder: scratchFile('empty')}).openDriver();
+  await expect(driver.execute('SELECT 1')).rejects.toThrow(/Could not open database.*bundled\.sqlite/);
 });
 
 test('a phone that is full at first launch is recognised, and a second try works', async () => {
-  const phone = createPhone();
+  const driver = await createPhone().openDriver();
   failOnce('open', 'Error importing pre-populated DB asset: No space left on device');
-  expect(await phone.openDriver().catch(isStorageFull)).toBe(true);
-  await expectWorking(await phone.openDriver());
+  expect(await driver.execute('SELECT 1').catch(isStorageFull)).toBe(true);
+  await expectWorking(driver);
 });
 
 test('a failure of the native call itself rejects, and the next statement runs', async () => {
   const driver = await createPhone().openDriver();
+  await expectWorking(driver);
   failOnce('backgroundExecuteSqlBatch', "couldn't add to queue");
   await expect(driver.execute('SELECT 1')).rejects.toThrow("couldn't add to queue");
   await expectWorking(driver);
@@ -38,6 +39,7 @@ test('a statement after closing rejects', async () => {
 
 test('a statement goes to the native module alone, and waits for no timer', async () => {
   const driver = await createPhone().openDriver();
+  await expectWorking(driver);
   const batches = jest.spyOn(NativeModules.SQLite, 'backgroundExecuteSqlBatch');
   const timers = jest.spyOn(global, 'setTimeout');
   await expectWorking(driver);

@@ -1,6 +1,4 @@
-import fs from 'node:fs';
-import {BUNDLED_DATABASE, inProject} from '../../../scripts/support/Paths.js';
-import {adoptBundledData, describeContents} from '../../datasets/Bundled.js';
+import {adoptBundledData, describeContents, reinstall} from '../../datasets/Bundled.js';
 import {readFavorites} from '../../Favorites/FavoriteQueries.js';
 import {readSort, readSortedCodes} from '../../Favorites/ListQueries.js';
 import {readAttempt, readOpenAttempt} from '../../Practice/store/AttemptRows.js';
@@ -9,34 +7,50 @@ import {readRecentSearches} from '../../Search/RecentSearches.js';
 import {readDeviceProfile} from '../../storage/DeviceProfile.js';
 import {migrate} from '../../storage/Migrate.js';
 import {openBundled, openEmpty, openTestDatabase} from '../support/TestDatabase.js';
+import {releasedFile, RELEASES} from './support/StoredFiles.js';
 
-// Each file is one release's schema, with the same user's rows as that release stored them. They never change.
-const FOLDER = inProject('js/__test__/storage/released');
 const SAVED_AT = Date.UTC(2027, 0, 4, 9);
 
+const app = {now: () => Date.UTC(2100, 0)};
+beforeAll(async () => {
+  app.contents = await describeContents(await openBundled());
+});
+
 async function openMigrated(name) {
-  const db = await openTestDatabase(':memory:');
-  for (const statement of fs.readFileSync(`${FOLDER}/${name}`, 'utf8').trim().split(';\n\n')) {
-    await db.query(statement);
-  }
+  const db = await openTestDatabase(await releasedFile(name));
   await migrate(db);
   return db;
 }
 
 async function schemaOf(db) {
   const rows = await db.query('SELECT sql FROM sqlite_master WHERE sql IS NOT NULL ORDER BY name');
-  return rows.map(({sql}) => sql.replace(/\s+/g, ' '));
+  return rows.map(({sql}) => sql.replace(/\s+/g, ' ').replace(/(?<=TABLE )['"](\w+)['"]/, '$1'));
 }
 
-describe.each(fs.readdirSync(FOLDER))('the file of %s', (name) => {
+describe.each(RELEASES)('the file of %s', (name) => {
   test('migrates to the schema of a fresh install', async () => {
     expect(await schemaOf(await openMigrated(name))).toEqual(await schemaOf(await openEmpty()));
   });
 
+  // A damaged file cannot be migrated. If a migration that rewrites user rows fails this, teach UserRows.js the same.
+  test('gives the same rows when it is reinstalled without being migrated', async () => {
+    const both = [await openMigrated(name), await openTestDatabase(await releasedFile(name))];
+    const [migrated, repaired] = await Promise.all(
+      both.map(async (db) => {
+        const {counts, damagedTables} = await reinstall(db, app);
+        return [
+          damagedTables,
+          await Promise.all(Object.keys(counts).map((table) => db.query(`SELECT * FROM ${table}`))),
+        ];
+      }),
+    );
+    expect(repaired).toEqual(migrated);
+  });
+
   test('opens with all that its user stored', async () => {
     const db = await openMigrated(name);
-    const contents = await describeContents(await openBundled());
-    await adoptBundledData(db, {contents, withBundledFile: (work) => work(BUNDLED_DATABASE), now: Date.now});
+    expect(await adoptBundledData(db, app)).toMatchObject({damagedTables: [], lostRelease: false});
+    expect(await describeContents(db)).toEqual(app.contents);
 
     expect(await readDeviceProfile(db)).toMatchObject({createdAt: SAVED_AT, lastUpdateCheck: SAVED_AT});
     expect(await readRecentSearches(db)).toEqual(['t2dm']);

@@ -1,7 +1,10 @@
 import fs from 'node:fs';
-import {openDatabaseFile} from '../../../scripts/support/DatabaseFile.js';
+import path from 'node:path';
 import {BUNDLED_DATABASE} from '../../../scripts/support/Paths.js';
 import {createScratch} from '../../../scripts/support/Scratch.js';
+import {createFileDriver} from '../../platform/FileDriver.js';
+import {openDriver} from '../../platform/index.node.js';
+import {createDatabase} from '../../storage/Database.js';
 import {migrate} from '../../storage/Migrate.js';
 
 const scratch = createScratch();
@@ -15,8 +18,17 @@ afterAll(async () => {
 
 export const scratchFile = scratch.file;
 
-export async function openTestDatabase(file, options) {
-  const db = await openDatabaseFile(file, options);
+/** `bundledFile` is the database in the app's package, which an app update or a repair starts from. */
+export async function openTestDatabase(file, {bundledFile = BUNDLED_DATABASE, ...options} = {}) {
+  const draft = `${file}.draft`;
+  const db = createDatabase(
+    createFileDriver(path.basename(file), {
+      connect: () => openDriver(file, options),
+      connectDraft: () => fs.promises.copyFile(bundledFile, draft).then(() => openDriver(draft)),
+      removeDraft: () => fs.promises.rm(draft, {force: true}),
+      keepDraft: () => fs.promises.rename(draft, file),
+    }),
+  );
   opened.push(db);
   await db.query('PRAGMA synchronous = OFF');
   return db;

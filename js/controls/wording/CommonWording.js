@@ -26,7 +26,7 @@ export const commonWording = {
   crashed: 'Something went wrong',
   couldNotStart: 'The app could not start',
   dataIsKept: 'Your saved codes, notes and progress have not been changed.',
-  bundledDataNotInstalled: 'The newer data in this version of the app could not be installed.',
+  badAddress: 'Its address may be incomplete. Go back to search.',
 };
 
 export const withCause = (failure, error) => `${failure} ${commonWording.cause(error)}`;

@@ -1,22 +1,28 @@
-// Another tab's dataset update writes hundreds of times; this tab need only hear of the last.
+// Another tab may write many times in a row; this tab need only hear of the last.
 const QUIET_AFTER_OUTSIDE_WRITE_MS = 150;
 
 /** SQLite in a worker, so that no statement blocks the page. */
-export async function openBrowserDriver() {
+function startDriver() {
   const worker = new Worker(new URL('./SqliteWorker.js', import.meta.url));
   const waiting = new Map();
   let lastId = 0;
+  let crash = null;
   let outsideWriteListener = () => {};
   let outsideWriteTimer;
 
   const call = (method, ...args) =>
     new Promise((resolve, reject) => {
+      if (crash) {
+        throw crash;
+      }
       waiting.set(++lastId, {resolve, reject});
       worker.postMessage({id: lastId, method, args});
     });
 
-  worker.onerror = (event) =>
-    waiting.forEach(({reject}) => reject(new Error(event.message ?? 'The database could not be loaded')));
+  worker.onerror = (event) => {
+    crash = new Error(event.message ?? 'The database could not be loaded');
+    waiting.forEach(({reject}) => reject(crash));
+  };
 
   worker.onmessage = ({data: {id, result, failure, outsideWrite}}) => {
     if (outsideWrite) {
@@ -30,22 +36,38 @@ export async function openBrowserDriver() {
     waiting.delete(id);
   };
 
-  await call('open').catch((error) => {
-    worker.terminate();
-    throw error;
-  });
-
   return {
-    execute: (sql, params) => call('execute', sql, params),
+    isInMemory: true,
+    execute: (sql, params, stagingStep) => call('execute', sql, params, stagingStep),
     close: async () => worker.terminate(),
     onOutsideWrite: (listener) => (outsideWriteListener = listener),
-    async withBundledFile(work) {
-      const path = await call('borrowBundled');
+
+    whileStaging: (work) =>
+      call('beginStaging')
+        .then(work)
+        .finally(() => call('endStaging')),
+
+    async replaceFile(fill) {
       try {
-        return await work(path);
+        const old = await call('openDraft');
+        const result = await fill(
+          {isInMemory: true, execute: (sql, params) => call('executeOnDraft', sql, params)},
+          old,
+        );
+        await call('keepDraft');
+        return result;
       } finally {
-        await call('returnBundled');
+        await call('closeDraft');
       }
     },
   };
+}
+
+// This file is an entry of its own, so the database opens while the browser is still parsing the app.
+const unclaimed = [startDriver()];
+
+export async function openBrowserDriver() {
+  // Unless it agrees to this, a browser that is short of space may clear the site's data, notes and all.
+  navigator.storage?.persist?.().catch(() => {});
+  return unclaimed.pop() ?? startDriver();
 }

@@ -1,30 +1,39 @@
 import initSqlJs from 'sql.js/dist/sql-wasm.js';
 import wasmUrl from 'sql.js/dist/sql-wasm.wasm';
 import bundledUrl from '../../../build/database/bundled.sqlite';
-import {openShelf} from './Shelf.js';
-import {createShelvedSqlite} from './ShelvedSqlite.js';
+import {openIndexedDbStore} from './IndexedDbStore.js';
+import {createPersistedSqlite} from './PersistedSqlite.js';
 import {createTabSession} from './TabSession.js';
 
-async function fetchBundled() {
-  // The shelf keeps it; a second copy in the HTTP cache would only slow the first launch.
+const engine = initSqlJs({locateFile: () => wasmUrl});
+// Awaited last, so that it compiles while the file is being read.
+const openBytes = async (bytes) => new (await engine).Database(bytes);
+
+async function openBundled() {
+  const notLoaded = (cause) => new Error(`The code set could not be loaded (${cause})`);
+  // IndexedDB keeps it; a second copy in the HTTP cache would only slow the first launch.
   const response = await fetch(bundledUrl, {cache: 'no-store'});
   if (!response.ok) {
-    throw new Error(`The code set could not be loaded (HTTP ${response.status})`);
+    throw notLoaded(`HTTP ${response.status}`);
   }
-  return new Uint8Array(await response.arrayBuffer());
+  const sqlite = await openBytes(new Uint8Array(await response.arrayBuffer()));
+  try {
+    sqlite.run('SELECT 1 FROM dataset_meta');
+    return sqlite;
+  } catch {
+    sqlite.close();
+    throw notLoaded('the network sent something else in its place');
+  }
 }
 
 async function startSession() {
   if (!navigator.locks) {
     throw new Error('The browser keeps data safely only for pages served over HTTPS or from localhost');
   }
-  const engine = initSqlJs({locateFile: () => wasmUrl});
-  // Awaited last, so that it compiles while the file is being read.
-  const openBytes = async (bytes) => new (await engine).Database(bytes);
   const otherTabs = new BroadcastChannel('medical-coding-study');
   otherTabs.onmessage = () => postMessage({outsideWrite: true});
-  return createTabSession(createShelvedSqlite(await openShelf(), {openBytes, fetchBundled}), {
-    openBundled: () => fetchBundled().then(openBytes),
+  return createTabSession(createPersistedSqlite(await openIndexedDbStore(), {openBytes, openBundled}), {
+    openBundled,
     onWritten: () => otherTabs.postMessage('written'),
   });
 }

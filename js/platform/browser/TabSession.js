@@ -1,21 +1,41 @@
-const LOCK_NAME = 'medical-coding-study';
-const IDLE_BEFORE_COMPACTING_MS = 1500;
+import {runOn} from './PersistedSqlite.js';
+
+const WRITE_LOCK = 'medical-coding-study';
+// A new snapshot makes every tab load the file again, which would cost one that is staging its twins.
+// It is taken before the write lock.
+const SNAPSHOT_LOCK = 'medical-coding-study-snapshot';
+const IDLE_BEFORE_COMPACTING_MS = 1000;
+// Up to this many staged values are journalled, so that new lessons or questions need no room for a second snapshot.
+const MOST_VALUES_JOURNALLED = 20000;
 
 // Resolves to the function that lets the lock go.
-const acquireLock = () =>
-  new Promise((granted, refused) => navigator.locks.request(LOCK_NAME, () => new Promise(granted)).catch(refused));
+const acquireLock = (name) =>
+  new Promise((granted, refused) => navigator.locks.request(name, () => new Promise(granted)).catch(refused));
 
-/** One tab's use of the shared database: it writes under a lock, and a COMMIT answers only once it is stored. */
-export function createTabSession(store, {openBundled, onWritten}) {
+const noWrites = () => ({statements: [], values: 0, ms: 0});
+
+function joinWrites(earlier, later) {
+  const values = earlier.values + later.values;
+  const statements = values > MOST_VALUES_JOURNALLED ? null : [...earlier.statements, ...later.statements];
+  return {statements, values, ms: earlier.ms + later.ms};
+}
+
+/**
+ * One tab's use of the shared database: it writes under a lock, and a COMMIT answers only once it is stored.
+ * Staged twins stay in this tab's memory until their swap, so a failed update stores nothing, and no other tab sees one
+ * under way.
+ */
+export function createTabSession(sqlite, {openBundled, onWritten}) {
   let unlock = null;
   let writes = null;
-  let bundled = null;
+  let staging = null;
+  let draft = null;
   let compactTimer;
 
   async function lockAndCatchUp() {
-    const release = await acquireLock();
+    const release = await acquireLock(WRITE_LOCK);
     try {
-      await store.catchUp();
+      await sqlite.catchUp();
       return release;
     } catch (error) {
       release();
@@ -23,39 +43,65 @@ export function createTabSession(store, {openBundled, onWritten}) {
     }
   }
 
-  async function compact() {
-    const release = await lockAndCatchUp();
-    await store.compact().finally(release);
-  }
+  const compact = () =>
+    navigator.locks.request(SNAPSHOT_LOCK, async () => {
+      const release = await lockAndCatchUp();
+      await Promise.resolve(sqlite.isSlowToReplay() && sqlite.compact()).finally(release);
+    });
 
   function finish() {
     unlock?.();
     unlock = null;
     writes = null;
     clearTimeout(compactTimer);
-    if (store.isJournalHeavy()) {
+    if (sqlite.isSlowToReplay()) {
       // If there is no room for a snapshot, the journal still holds everything.
       compactTimer = setTimeout(() => compact().catch(() => {}), IDLE_BEFORE_COMPACTING_MS);
+    }
+  }
+
+  async function open() {
+    unlock = await lockAndCatchUp();
+    finish();
+  }
+
+  // Opening starts at once. The first statement hears of a failure, and the next one tries again.
+  let opening = open();
+  opening.catch(() => {});
+  const opened = () =>
+    (opening ??= open()).catch((error) => {
+      opening = null;
+      throw error;
+    });
+
+  async function store({statements, ms}) {
+    if (statements?.length > 0) {
+      await sqlite.journal({statements, ms});
+      onWritten();
+    }
+    sqlite.run('COMMIT');
+    if (!statements) {
+      await sqlite.saveWhole();
+      onWritten();
     }
   }
 
   const transactionSteps = {
     async BEGIN() {
       unlock = await lockAndCatchUp();
-      writes = [];
-      store.run('BEGIN');
+      writes = noWrites();
+      sqlite.run('BEGIN');
     },
-    async COMMIT() {
-      if (writes.length > 0) {
-        await store.journal(writes);
-        onWritten();
+    async COMMIT(stagingStep) {
+      if (stagingStep && staging) {
+        staging.writes = joinWrites(staging.writes, writes);
       }
-      store.run('COMMIT');
+      await store({twins: noWrites(), swap: staging?.writes}[stagingStep] ?? writes);
       finish();
     },
     async ROLLBACK() {
       try {
-        store.run('ROLLBACK');
+        sqlite.run('ROLLBACK');
       } finally {
         finish();
       }
@@ -63,36 +109,52 @@ export function createTabSession(store, {openBundled, onWritten}) {
   };
 
   return {
-    async open() {
-      unlock = await lockAndCatchUp();
-      finish();
-    },
-
-    async execute(sql, params) {
-      if (!bundled && Object.hasOwn(transactionSteps, sql)) {
-        await transactionSteps[sql]();
+    async execute(sql, params, stagingStep) {
+      await opened();
+      if (Object.hasOwn(transactionSteps, sql)) {
+        await transactionSteps[sql](stagingStep);
         return [];
       }
-      const rows = store.run(sql, params);
+      const start = performance.now();
+      const rows = sqlite.run(sql, params);
       if (writes && !/^\s*SELECT\b/.test(sql)) {
-        writes.push([sql, params]);
+        writes.statements.push([sql, params]);
+        writes.values += params.length;
+        writes.ms += performance.now() - start;
       }
       return rows;
     },
 
-    // Copies from the bundled file could not be replayed without it, so they are stored as one snapshot.
-    async borrowBundled() {
-      const file = await openBundled();
-      unlock = await lockAndCatchUp();
-      bundled = file;
-      return `/${file.filename}`;
+    async beginStaging() {
+      staging = {unlock: await acquireLock(SNAPSHOT_LOCK), writes: noWrites()};
     },
 
-    async returnBundled() {
-      bundled.close();
-      bundled = null;
-      await store.saveWhole().finally(finish);
+    endStaging() {
+      staging?.unlock();
+      staging = null;
+    },
+
+    async openDraft() {
+      draft = {sqlite: await openBundled()};
+      // An update that comes upon damage has the lock already.
+      draft.unlock = staging ? null : await acquireLock(SNAPSHOT_LOCK);
+      unlock = await acquireLock(WRITE_LOCK);
+      return sqlite.lendFile();
+    },
+
+    executeOnDraft: (sql, params) => runOn(draft.sqlite, sql, params),
+
+    async keepDraft() {
+      await sqlite.replaceWith(draft.sqlite);
+      draft.sqlite = null;
       onWritten();
+    },
+
+    closeDraft() {
+      draft?.sqlite?.close();
+      draft?.unlock?.();
+      draft = null;
+      finish();
     },
   };
 }

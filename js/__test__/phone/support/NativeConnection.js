@@ -1,7 +1,9 @@
+import {boundOn} from '../../../../scripts/support/BindingHabits.js';
 import {openDriver} from '../../../platform/index.node.js';
-import {boundOn} from './BindingHabits.js';
 
 const ANDROID_WINDOW_BYTES = 2 * 1024 * 1024;
+const WRITE_TO_SHADOW =
+  /(?:INTO|UPDATE(?: OR \w+)?|DELETE FROM|(?:DROP|ALTER) TABLE)\s+(?:\w+\.)?"?((\w+)_(?:content|segments|segdir|docsize|stat))\b/i;
 
 const asCString = (value) => (typeof value === 'string' ? value.split('\0')[0] : value);
 
@@ -39,9 +41,18 @@ function withAndroidSession(execute) {
   };
 }
 
+/** Since iOS 14, SQLite runs with SQLITE_DBCONFIG_DEFENSIVE, which the sqlite3 package cannot set. */
+const defensive = (execute) => async (sql, params) => {
+  const [, shadow, table] = WRITE_TO_SHADOW.exec(sql) ?? [];
+  if (shadow && (await execute('SELECT 1 FROM sqlite_master WHERE name = ? AND rootpage = 0', [table])).length > 0) {
+    throw new Error(`table ${shadow} may not be modified`);
+  }
+  return /writable_schema/i.test(sql) ? [] : execute(sql, params);
+};
+
 /** A real SQLite connection that takes values, returns rows and words errors as the library does on `system`. */
-export async function openNativeConnection(system, file, {readOnly}) {
-  const driver = await openDriver(file, {readOnly});
+export async function openNativeConnection(system, file, {salvage}) {
+  const driver = await openDriver(file);
   async function execute(sql, params = []) {
     try {
       return Array.from(await driver.execute(sql, boundOn(system, sql, params.map(asCString))), withBase64Blobs);
@@ -53,10 +64,12 @@ export async function openNativeConnection(system, file, {readOnly}) {
 
   try {
     await execute('SELECT count(*) FROM sqlite_master');
-    await execute(`PRAGMA journal_mode = ${system === 'ios' && !readOnly ? 'WAL' : 'TRUNCATE'}`);
+    await execute(`PRAGMA journal_mode = ${system === 'ios' ? 'WAL' : 'TRUNCATE'}`);
+    await execute(`PRAGMA secure_delete = ${system === 'android'}`);
   } catch (error) {
     await driver.close();
     throw error;
   }
-  return {execute: system === 'android' ? withAndroidSession(execute) : execute, close: driver.close};
+  const onIos = salvage ? execute : defensive(execute);
+  return {execute: system === 'android' ? withAndroidSession(execute) : onIos, close: driver.close};
 }

@@ -14,17 +14,15 @@ export function createNativeSqlite({system, dataFolder, packageFolder}) {
     lastCall = lastCall.then(() => work(options)).then(success, (error) => failure(error.message));
   };
 
-  async function open({name, assetFilename, readOnly}) {
+  async function open({name, assetFilename, salvage}) {
     if (connections.has(name)) {
       return;
     }
-    const asset = path.join(packageFolder, assetFilename.replace(/^~/, ''));
-    const inPlace = system === 'ios' && Boolean(readOnly);
-    const file = inPlace ? asset : path.join(dataFolder, name);
-    if (!inPlace && !fs.existsSync(file)) {
-      fs.copyFileSync(asset, file);
+    const file = path.join(dataFolder, name);
+    if (assetFilename && !fs.existsSync(file)) {
+      fs.copyFileSync(path.join(packageFolder, assetFilename.replace(/^~/, '')), file);
     }
-    connections.set(name, await openNativeConnection(system, file, {readOnly: inPlace}));
+    connections.set(name, await openNativeConnection(system, file, {salvage}));
   }
 
   async function close({path: name}) {
@@ -32,10 +30,21 @@ export function createNativeSqlite({system, dataFolder, packageFolder}) {
     connections.delete(name);
   }
 
+  const removeJournals = (name) =>
+    ['-journal', '-wal', '-shm'].forEach((ending) => fs.rmSync(path.join(dataFolder, name + ending), {force: true}));
+
   async function remove({path: name}) {
     await close({path: name});
-    fs.rmSync(path.join(dataFolder, `${name}-journal`), {force: true});
+    removeJournals(name);
     fs.rmSync(path.join(dataFolder, name));
+  }
+
+  function rename({from, to}) {
+    if (connections.has(from) || connections.has(to)) {
+      throw new Error('An open database cannot be renamed');
+    }
+    removeJournals(to);
+    fs.renameSync(path.join(dataFolder, from), path.join(dataFolder, to));
   }
 
   async function executeBatch({dbargs, executes}) {
@@ -62,6 +71,7 @@ export function createNativeSqlite({system, dataFolder, packageFolder}) {
       open: nativeMethod(open),
       close: nativeMethod(close),
       delete: nativeMethod(remove),
+      rename: nativeMethod(rename),
       backgroundExecuteSqlBatch: nativeMethod(executeBatch),
     },
     closeAll: () => new Promise((resolve, reject) => closeAll({}, resolve, reject)),

@@ -1,1 +1,0 @@
-export {boundOn} from '../../../../scripts/support/BindingHabits.js';
