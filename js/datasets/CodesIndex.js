@@ -1,15 +1,18 @@
 import {BOOK_NAMES, CELLS_PER_ROW, isTable} from '../codes/index/Books.js';
+import {inChunks} from '../storage/Rows.js';
 import {checkFields, listOf, rule, text, wholeNumber} from './Shape.js';
 import {yieldToEventLoop} from './YieldToEventLoop.js';
 
 // An entry is one string, "depth|title|codes|see|see also|printed", because a phone hashes every byte that it downloads.
 export const FIELD_SEPARATOR = '|';
 const ENTRY = /^(\d\d?)\|[^|]+(?:\|([^|]*)(?:\|[^|]*){0,3})?$/;
-const ENTRIES_PER_TURN = 8000;
+const ENTRIES_PER_TURN = 4000;
 
+// Binding values is most of the cost of an install, and three entries in four need only these columns.
+const PLAIN_COLUMNS = ['id', 'book', 'parent_id', 'last_id', 'title', 'code'];
 // prettier-ignore
-const COLUMNS = [
-  'id', 'book', 'parent_id', 'last_id', 'title', 'code', 'manifestation', 'cells',
+const ALL_COLUMNS = [
+  ...PLAIN_COLUMNS, 'manifestation', 'cells',
   'see', 'see_id', 'see_column', 'see_also', 'see_also_id', 'see_also_column', 'printed',
 ];
 
@@ -84,40 +87,47 @@ function outline(lines) {
   return {parents, lasts};
 }
 
-function* entryRows(lines, book, firstId, references) {
+async function fillBook(staging, {lines, book, firstId, references}) {
   const targets = new Map(references.filter((item) => item[0] === book).map((item) => [item[1], item]));
   const {parents, lasts} = outline(lines);
   const hasCells = isTable(book);
-  for (let place = 0; place < lines.length; place++) {
+
+  function addReference(row, wording) {
+    const target = targets.get(wording);
+    row.push(wording || null, target?.[2] ?? null, target?.[3] ?? null);
+  }
+
+  function rowAt(place) {
     // Fields are read by number, since destructuring is slow without a JIT.
     const fields = lines[place].split(FIELD_SEPARATOR);
-    const codes = fields[2] && !hasCells ? fields[2].split(',') : undefined;
-    const see = targets.get(fields[3]);
-    const seeAlso = targets.get(fields[4]);
-    yield [
-      firstId + place,
-      book,
-      parents[place] < 0 ? null : firstId + parents[place],
-      firstId + lasts[place],
-      fields[1],
-      codes?.[0] ?? null,
-      codes?.[1] ?? null,
-      (hasCells && fields[2]) || null,
-      fields[3] || null,
-      see?.[2] ?? null,
-      see?.[3] ?? null,
-      fields[4] || null,
-      seeAlso?.[2] ?? null,
-      seeAlso?.[3] ?? null,
-      fields[5] || null,
-    ];
+    const codes = fields[2] && !hasCells ? fields[2].split(',') : [];
+    const parentId = parents[place] < 0 ? null : firstId + parents[place];
+    const row = [firstId + place, book, parentId, firstId + lasts[place], fields[1], codes[0] ?? null];
+    if (hasCells || codes.length > 1 || fields.length > 3) {
+      row.push(codes[1] ?? null, (hasCells && fields[2]) || null);
+      addReference(row, fields[3]);
+      addReference(row, fields[4]);
+      row.push(fields[5] || null);
+    }
+    return row;
+  }
+
+  for (const places of inChunks(lines.keys(), ENTRIES_PER_TURN)) {
+    const rows = places.map(rowAt);
+    for (const columns of [PLAIN_COLUMNS, ALL_COLUMNS]) {
+      await staging.insert(
+        'index_entry',
+        columns,
+        rows.filter((row) => row.length === columns.length),
+      );
+    }
   }
 }
 
 export async function fillIndex({index, references}, staging) {
   let firstId = 1;
   for (const [place, name] of index ? BOOK_NAMES.entries() : []) {
-    await staging.insert('index_entry', COLUMNS, entryRows(index[name], place + 1, firstId, references));
+    await fillBook(staging, {lines: index[name], book: place + 1, firstId, references});
     firstId += index[name].length;
   }
 }
