@@ -7,7 +7,7 @@ const USAGE = `Usage: npm run import-codes -- OPTIONS
   --order FILE       icd10cm-order-YEAR.txt, or the zip that holds it
   --tabular FILE     icd10cm-tabular-YEAR.xml, or the zip that holds it
   --index ZIP        the zip of the Alphabetic Index and its tables, in XML
-  --version VERSION  2027.0 for October's release of FY2027, 2027.1 for April's
+  --version VERSION  2027.0 for October's release of FY2027, 2027.1 for April's, 2027.1.1 for a revision
   --valid-from DATE  the release's first day, such as 2026-10-01
   --valid-to DATE    its last day, such as 2027-09-30
   --conversions CSV  the published Conversion Table, saved from a spreadsheet
@@ -15,7 +15,8 @@ const USAGE = `Usage: npm run import-codes -- OPTIONS
   --out FILE         where to write (default: json/codes.json)
   --unresolved       also list the Index's references that lead nowhere
   --changes TSV      a list of every past change, in place of --previous
-  --draft-conversions CSV  unofficial successors, for a release whose table is not to be had`;
+  --draft-conversions TSV
+                     unofficial successors, for a release whose table is not to be had`;
 
 async function loadImporter() {
   try {
