@@ -102,17 +102,14 @@ test('every retired code leads to all of its listed successors that are billable
       .split('\n')
       .map((line) => line.replaceAll('.', '').split('\t'));
   const conversions = [HISTORY.conversions, HISTORY['draft-conversions']].flatMap(rowsOf);
-  const retired = rowsOf(HISTORY.changes)
-    .filter((row) => /deleted|split/.test(row[2]) && row[3] === '1')
-    .map((row) => row[1]);
-  const ranges = conversions.flatMap(([, code, previous]) =>
-    [...previous.replace(/code.*/i, '').matchAll(/([A-Z]\d\w+)(?:-(\w+))?/g)].map(([, first, last = first]) => ({
-      code,
-      first,
-      last,
-    })),
+  const retirements = rowsOf(HISTORY.changes).filter((row) => /deleted|split/.test(row[2]) && row[3] === '1');
+  const retired = retirements.map((row) => row[1]);
+  const ranges = conversions.flatMap(([date, code, previous]) =>
+    [...previous.replace(/code.*/i, '').matchAll(/([A-Z]\d\w+)(?:-(\w+))?/g)].map((ends) => ({date, code, ends})),
   );
-  const listed = new Map(retired.map((old) => [old, ranges.filter(({first, last}) => first <= old && old <= last)]));
+  const listedFor = (old, retiredOn) =>
+    ranges.filter(({date, ends: [, first, last = first]}) => date <= retiredOn && first <= old && old <= last);
+  const listed = new Map(retirements.map(([date, old]) => [old, listedFor(old, date)]));
   const followed = (old) => listed.get(old).flatMap(({code}) => (listed.has(code) ? followed(code) : code));
   const billable = new Set(official.filter((row) => row.billable).map(({code}) => code));
 

@@ -94,6 +94,7 @@ test.each([
 
 test.each([
   ['another sheet', withTable('Code,Title\nM72,Fibromatosis'), /no row has the headings/],
+  ['an empty column', withTable(`${HEADINGS}\nM67.A,2026,\nM72.0,2026,\nS23,2026,`), /no row gives a new code and its/],
   ["last year's table", withTable(`${HEADINGS}\nM67.0,2025,M72`), /lacks codes that were added on 2026-10-01/],
   ['a skipped release', optionsOf(2028), /ends on 2026-09-30.*Import the releases between/],
   ['another kind of dataset', {previous: 'json/lessons.json'}, /previous dataset: it holds lessons/],

@@ -50,9 +50,13 @@ export function parseConversionTable(text) {
     );
   }
   const [newColumn, previousColumn] = table.columns;
-  return table.rows
+  const conversions = table.rows
     .map((row) => ({code: undotted(row[newColumn] ?? ''), previous: rangesIn(row[previousColumn] ?? '')}))
     .filter(({code}) => ONE_CODE.test(code));
+  if (conversions.every(({previous}) => previous.length === 0)) {
+    throw new Error('no row gives a new code and its previous one');
+  }
+  return conversions;
 }
 
 export const conversionFormat = {
