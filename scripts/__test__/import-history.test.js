@@ -88,7 +88,7 @@ test.each([
   ['Codes in Categories T15-T19', ''],
   ['None', ''],
 ])('the previous assignment "%s" names %s', (text, named) => {
-  const [{previous}] = parseConversionTable(`${HEADINGS}\nA00.0,2016,"${text}"`);
+  const [{previous}] = parseConversionTable(`${HEADINGS}\nA00.0,2016,"${text}"\nA00.1,2016,A00`);
   expect(previous.map((ends) => [...new Set(ends)].join('-')).join(' ')).toBe(named);
 });
 
