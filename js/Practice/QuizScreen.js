@@ -49,9 +49,7 @@ export function QuizScreen({navigation}) {
       testID="quiz-screen"
       titleFor={titleFor}
       left={<IconButton testID="quit" icon="close" label={quizWording.quit.confirm} onPress={leave} />}
-      right={
-        <IconButton testID="look-up" icon="search" label={quizWording.lookUp} onPress={() => push('quizSearch')} />
-      }>
+      right={<IconButton testID="look-up" icon="search" label={quizWording.lookUp} onPress={() => push('lookUp')} />}>
       {(attempt) => <QuizRunner key={attempt.id} attempt={attempt} />}
     </AttemptPage>
   );

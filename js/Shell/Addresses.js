@@ -4,9 +4,6 @@ import {dotted, isStoredCode, undotted} from '../codes/CodeText.js';
 const TYPED_TEXT = /text|query|search|filter|note/i;
 const LONGEST_VALUE = 200;
 
-// A quiz is entered only from a screen beneath it, so that Back has somewhere to go and can be asked about.
-const WITHIN_A_QUIZ = ['quiz', 'quizSearch'];
-
 const isPlain = (value) =>
   typeof value === 'string' ? value.length <= LONGEST_VALUE : typeof value === 'boolean' || Number.isFinite(value);
 
@@ -44,7 +41,8 @@ export function createLinking({pagePath, screens, tabs}) {
       const code = typeof params.code === 'string' && undotted(params.code);
       return isStoredCode(code) ? [{name: screen, params: {...params, code}}] : [];
     }
-    return screens.includes(screen) && !WITHIN_A_QUIZ.includes(screen) ? [{name: screen, params}] : [];
+    // A quiz is resumed from the tabs, so that the browser's Back has somewhere to go and can be asked about.
+    return screens.includes(screen) && screen !== 'quiz' ? [{name: screen, params}] : [];
   }
 
   function getPathFromState(state) {

@@ -6,6 +6,7 @@ import {IconButton} from '../controls/IconButton.js';
 import {MenuButton} from '../controls/MenuButton.js';
 import {useKeyboardOpen} from '../controls/UseKeyboardOpen.js';
 import {commonWording} from '../controls/wording/CommonWording.js';
+import {AttentionBanner} from '../Favorites/AttentionBanner.js';
 import {concealedStyle} from '../platform';
 import {PracticeTab} from '../Practice/PracticeTab.js';
 import {ResumeOffer} from '../Practice/UnfinishedQuiz.js';
@@ -65,6 +66,7 @@ function TabNavigator({children}) {
       <View role="main" style={styles.fill}>
         <TabHeader current={current} navigation={navigation} />
         <UpdateBanner />
+        <AttentionBanner />
         <View style={styles.fill}>
           {state.routes
             .filter(({name}) => visited.includes(name))

@@ -20,9 +20,10 @@ import {createLinking} from './Addresses.js';
 import {HomeScreen, TABS} from './HomeScreen.js';
 import {ScreenLayout} from './ScreenLayout.js';
 
-function QuizSearchScreen() {
+// Search above another screen, such as a quiz, to which Back returns.
+function LookUpScreen() {
   return (
-    <Page testID="quiz-search-screen" title={commonWording.tabs.search}>
+    <Page testID="look-up-screen" title={commonWording.tabs.search}>
       <SearchTab />
     </Page>
   );
@@ -38,7 +39,7 @@ const SCREENS = {
   sectionPicker: SectionPickerScreen,
   examStart: ExamStartScreen,
   quiz: QuizScreen,
-  quizSearch: QuizSearchScreen,
+  lookUp: LookUpScreen,
   result: ResultScreen,
   settings: SettingsScreen,
 };

@@ -3,7 +3,7 @@ import {createLinking} from '../Shell/Addresses.js';
 
 const PAGE = '/apps/coding/index.html';
 const tabs = ['search', 'study'];
-const screens = ['codeDetail', 'anyScreen', 'quiz', 'quizSearch'];
+const screens = ['codeDetail', 'anyScreen', 'quiz'];
 const {getPathFromState, getStateFromPath} = createLinking({pagePath: PAGE, screens, tabs});
 
 const always = (...args) => fc.assert(fc.property(...args), {seed: 2027, numRuns: 300});
@@ -55,7 +55,6 @@ test.each([
   '?screen=__proto__&tab=constructor',
   '?screen=home',
   '?screen=quiz&attemptId=a',
-  '?screen=quizSearch',
   '?utm_source=mail',
 ])('%s opens Search', (query) => {
   expect(opened(query)).toEqual({tab: 'search'});

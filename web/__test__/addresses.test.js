@@ -95,7 +95,7 @@ test('Back asks each time before it ends a quiz, from however far above, and a r
   }
 
   await app.tap('look-up');
-  await expectQuery(app, '?screen=quizSearch');
+  await expectQuery(app, '?screen=lookUp');
   await travel(app, -2);
   await app.tap('quit-dialog-confirm');
   await app.tap('tab-progress');
