@@ -1,29 +1,27 @@
-import {Pressable, StyleSheet, View} from 'react-native';
+import {Pressable, StyleSheet, Text, View} from 'react-native';
 import {AppText} from '../controls/AppText.js';
-import {Icon} from '../controls/Icon.js';
-import {InCodeFont} from '../controls/InCodeFont.js';
+import {useOpenCode} from '../controls/CodeLinks.js';
 import {pressOnKey} from '../controls/PressOnKey.js';
-import {pressedLook, space, TOUCH_TARGET} from '../controls/Theme.js';
-import {usePush} from '../controls/UsePush.js';
-import {routeOfLevel} from './LevelRoute.js';
+import {codeFonts, colors, pressedLook, space, TOUCH_TARGET} from '../controls/Theme.js';
 
-/** The way up, from the code's block to its parent, within reach above the notes. */
+/** The way up, from the code's block to its parent. A block of one category has that category's name, and is passed over. */
 export function Breadcrumbs({levels}) {
-  const push = usePush();
-  const crumbs = levels.slice(1, levels.findIndex(({level}) => level === 'block') + 1).reverse();
+  const open = useOpenCode();
+  const group = levels.find(({code, lastCode}) => lastCode && lastCode !== code);
+  const ancestors = levels.slice(1).filter(({level}) => level === 'code');
   return (
-    <View style={styles.crumbs}>
-      {crumbs.map((level) => (
+    <View testID="detail-crumbs" style={styles.crumbs}>
+      {[...ancestors, group ?? levels[levels.length - 1]].reverse().map((level, index) => (
         <Pressable
           key={level.level + level.name}
           testID={`crumb-${level.level}-${level.name}`}
           aria-label={`${level.from}, ${level.title}`}
           style={({pressed}) => [styles.crumb, pressed && pressedLook]}
-          {...pressOnKey({role: 'link', onPress: () => push(...routeOfLevel(level))})}>
-          <AppText variant="small" tone="accent" style={styles.name}>
-            <InCodeFont text={level.from} />
+          {...pressOnKey({role: 'link', onPress: () => open(level)})}>
+          <AppText tone="accent" style={styles.name}>
+            {level.from}
+            {index < ancestors.length ? <Text style={styles.arrow}> ›</Text> : null}
           </AppText>
-          <Icon name="forward" tone="inputOutline" size={12} />
         </Pressable>
       ))}
     </View>
@@ -33,6 +31,7 @@ export function Breadcrumbs({levels}) {
 const styles = StyleSheet.create({
   // The targets are taller than their text, and already make the space around it.
   crumbs: {flexDirection: 'row', flexWrap: 'wrap', columnGap: space.xs, marginTop: -space.s, marginBottom: -space.l},
-  crumb: {minHeight: TOUCH_TARGET, minWidth: TOUCH_TARGET, flexDirection: 'row', alignItems: 'center'},
-  name: {flexGrow: 1, paddingHorizontal: space.xs, textDecorationLine: 'underline'},
+  crumb: {minHeight: TOUCH_TARGET, minWidth: TOUCH_TARGET, justifyContent: 'center'},
+  name: {fontFamily: codeFonts.bold},
+  arrow: {color: colors.secondary},
 });

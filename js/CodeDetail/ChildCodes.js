@@ -4,22 +4,18 @@ import {codeDetailWording as wording} from '../controls/wording/CodeDetailWordin
 import {CodeList} from './CodeList.js';
 import {Section} from './Section.js';
 
-export function ChildCodes({detail: {code, children}}) {
+export function BillableButton({detail: {code, displayCode}}) {
   const push = usePush();
-  if (children.length === 0) {
-    return null;
-  }
-  return (
+  const label = wording.showBillable(displayCode);
+  return <PillButton testID="list-billable" label={label} outlined onPress={() => push('codeRange', {code})} />;
+}
+
+export function ChildCodes({detail}) {
+  const {children} = detail;
+  return children.length > 0 ? (
     <Section testID="detail-children" title={children[0].seventh ? wording.chooseSeventh : wording.children}>
       <CodeList rows={children} />
-      {children.every((child) => child.billable) ? null : (
-        <PillButton
-          testID="list-billable"
-          label={wording.showBillable}
-          outlined
-          onPress={() => push('codeRange', {code})}
-        />
-      )}
+      {children.every((child) => child.billable) ? null : <BillableButton detail={detail} />}
     </Section>
-  );
+  ) : null;
 }

@@ -1,34 +1,57 @@
 import {useCallback} from 'react';
-import {readCodeDetail, readRelease} from '../codes/CodeDetail.js';
-import {nearestFamily} from '../codes/CodeFamily.js';
+import {StyleSheet, View} from 'react-native';
+import {IndexEntriesOf} from '../Browse/IndexEntriesOf.js';
 import {dotted} from '../codes/CodeText.js';
+import {Afterwards} from '../controls/Afterwards.js';
 import {InCodeFont} from '../controls/InCodeFont.js';
 import {Loaded} from '../controls/Loaded.js';
 import {Page} from '../controls/Page.js';
 import {PageScroll} from '../controls/PageScroll.js';
+import {ReleaseWarning} from '../controls/ReleaseWarning.js';
+import {space} from '../controls/Theme.js';
 import {useStored} from '../controls/UseStored.js';
 import {FavoriteNote} from '../Favorites/FavoriteNote.js';
 import {FavoriteStatus} from '../Favorites/FavoriteStatus.js';
 import {StarButton} from '../Favorites/StarButton.js';
 import {Breadcrumbs} from './Breadcrumbs.js';
 import {ChildCodes} from './ChildCodes.js';
+import {PageFoot, RecentChanges} from './CodeDates.js';
+import {CodePanel} from './CodePanel.js';
 import {CodePath} from './CodePath.js';
-import {CodeSummary} from './CodeSummary.js';
-import {GoverningNotes} from './GoverningNotes.js';
-import {MissingCode, NearestCodes} from './MissingCode.js';
-import {OtherSevenths} from './OtherSevenths.js';
-import {ReleaseLine, ReleaseWarning} from './Release.js';
+import {CodeRules} from './CodeRules.js';
+import {OtherNotes} from './OtherNotes.js';
+import {readPage} from './ReadPage.js';
+import {Replacements} from './Replacements.js';
+import {Variants} from './Variants.js';
 
-async function readPage(db, code) {
-  const detail = await readCodeDetail(db, code);
-  if (detail) {
-    return {row: detail, detail, release: detail};
-  }
-  return db.read(async (reader) => ({
-    row: {code, displayCode: dotted(code)},
-    nearest: await nearestFamily(reader, code),
-    release: await readRelease(reader),
-  }));
+function CodePage({page}) {
+  const {row, detail, retired, changes, release} = page;
+  return (
+    <PageScroll>
+      {detail ? <Breadcrumbs levels={detail.levels} /> : null}
+      <View style={styles.head}>
+        <CodePanel row={row} detail={detail} retired={retired} />
+        <RecentChanges changes={changes} />
+        <ReleaseWarning release={release} />
+        <FavoriteStatus code={row.code} />
+        {detail ? <Variants detail={detail} sides={page.sides} /> : null}
+        {/* Outside any branch, so that an update that removes the code does not interrupt typing. */}
+        <FavoriteNote code={row} />
+        {detail && !retired ? <ChildCodes detail={detail} /> : <Replacements {...page} />}
+        {detail ? <CodeRules rules={page.rules} /> : null}
+      </View>
+      <Afterwards>
+        {detail ? (
+          <>
+            <OtherNotes levels={page.otherNotes} hasRules={page.rules.length > 0} />
+            <IndexEntriesOf code={detail} />
+            <CodePath levels={detail.levels} />
+          </>
+        ) : null}
+        <PageFoot changes={changes} release={release} />
+      </Afterwards>
+    </PageScroll>
+  );
 }
 
 export function CodeDetailScreen({route}) {
@@ -41,29 +64,9 @@ export function CodeDetailScreen({route}) {
       testID="code-detail-screen"
       title={<InCodeFont text={dotted(code)} />}
       right={stored.data ? <StarButton code={stored.data.row} /> : null}>
-      <Loaded stored={stored}>
-        {({row, detail, nearest, release}) => (
-          <PageScroll>
-            {detail ? <Breadcrumbs levels={detail.levels} /> : null}
-            {detail ? <CodeSummary detail={detail} /> : <MissingCode code={code} />}
-            <FavoriteStatus code={code} />
-            <ReleaseWarning release={release} />
-            {/* Outside both branches, so that an update that removes the code does not interrupt typing. */}
-            <FavoriteNote code={row} />
-            {detail ? (
-              <>
-                <ChildCodes detail={detail} />
-                <OtherSevenths detail={detail} />
-                <GoverningNotes levels={detail.levels} />
-                <CodePath levels={detail.levels} />
-              </>
-            ) : (
-              <NearestCodes rows={nearest} />
-            )}
-            <ReleaseLine release={release} />
-          </PageScroll>
-        )}
-      </Loaded>
+      <Loaded stored={stored}>{(page) => <CodePage page={page} />}</Loaded>
     </Page>
   );
 }
+
+const styles = StyleSheet.create({head: {gap: space.s}});

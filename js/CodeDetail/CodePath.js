@@ -1,9 +1,8 @@
 import {AppText} from '../controls/AppText.js';
+import {useOpenCode} from '../controls/CodeLinks.js';
 import {InCodeFont} from '../controls/InCodeFont.js';
 import {ListRow} from '../controls/ListRow.js';
-import {usePush} from '../controls/UsePush.js';
 import {codeDetailWording as wording} from '../controls/wording/CodeDetailWording.js';
-import {routeOfLevel} from './LevelRoute.js';
 import {Rows, Section} from './Section.js';
 
 function labelOf({level, name, from}, isNearest) {
@@ -18,7 +17,7 @@ function labelOf({level, name, from}, isNearest) {
 
 /** The code's chapter, blocks and ancestors, widest first. */
 export function CodePath({levels: [, ...above]}) {
-  const push = usePush();
+  const open = useOpenCode();
   return (
     <Section testID="detail-path" title={wording.path}>
       <Rows>
@@ -26,7 +25,7 @@ export function CodePath({levels: [, ...above]}) {
           <ListRow
             key={level.level + level.name}
             testID={`path-${level.level}-${level.name}`}
-            onPress={() => push(...routeOfLevel(level))}>
+            onPress={() => open(level)}>
             <AppText variant="small" tone="secondary">
               {labelOf(level, level === above[0])}
             </AppText>

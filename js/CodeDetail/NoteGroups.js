@@ -10,7 +10,7 @@ export function groupNotes(notes) {
     const lines = text.split('\n');
     const previous = groups[groups.length - 1];
     if (INSTRUCTION_KINDS.includes(kind)) {
-      groups.push({kind, lead: /^[,:]/.test(text) ? lines[0] : ` ${lines[0]}`, items: lines.slice(1)});
+      groups.push({kind, lead: lines[0], items: lines.slice(1)});
     } else if (previous?.kind === kind) {
       previous.items.push(...lines);
     } else {

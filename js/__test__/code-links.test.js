@@ -1,6 +1,6 @@
 import fc from 'fast-check';
-import {routeOfLevel} from '../CodeDetail/LevelRoute.js';
 import {groupNotes} from '../CodeDetail/NoteGroups.js';
+import {rangeOfGroup} from '../codes/CodeLevels.js';
 import {splitAtCodes} from '../codes/CodeMentions.js';
 import {readCodeRange} from '../codes/CodeRange.js';
 import {dotted} from '../codes/CodeText.js';
@@ -77,7 +77,7 @@ describe('a range', () => {
     const sorted = (codes) => codes.split(' ').sort().join(' ');
     const wrong = [];
     for (const group of groups) {
-      const [, {code, lastCode}] = routeOfLevel(group);
+      const {code, lastCode} = rangeOfGroup(group);
       const shown = await listed(`${code}-${lastCode}`);
       if (sorted(shown) !== sorted(group.codes)) {
         wrong.push({...group, shown});
@@ -111,6 +111,6 @@ test('notes are gathered as they are printed', () => {
   expect(groupNotes(notes.map(([kind, text]) => ({kind, text})))).toEqual([
     {kind: 'excludes1', lead: '', items: ['one', 'two']},
     {kind: 'codeAlso', lead: ', if applicable:', items: ['fever']},
-    {kind: 'codeAlso', lead: ' any cough', items: []},
+    {kind: 'codeAlso', lead: 'any cough', items: []},
   ]);
 });

@@ -31,6 +31,9 @@ export async function readCodeRows(reader, codes) {
   return found;
 }
 
+/** A code with its description, as it is copied out. */
+export const codeLine = ({displayCode, longDesc}) => `${displayCode} ${longDesc}`;
+
 /** The first row of each code. */
 export function distinctRows(rows) {
   const seen = new Set();

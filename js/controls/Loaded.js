@@ -1,9 +1,22 @@
+import {useEffect, useState} from 'react';
 import {StyleSheet} from 'react-native';
 import {EmptyState} from './EmptyState.js';
 import {PillButton} from './PillButton.js';
 import {Spinner} from './Spinner.js';
 import {space} from './Theme.js';
 import {commonWording} from './wording/CommonWording.js';
+
+// Most reads end sooner, and a spinner that only flashes delays what follows it.
+const UNNOTICED_MS = 300;
+
+function LateSpinner() {
+  const [isLate, setIsLate] = useState(false);
+  useEffect(() => {
+    const timer = setTimeout(() => setIsLate(true), UNNOTICED_MS);
+    return () => clearTimeout(timer);
+  }, []);
+  return isLate ? <Spinner style={styles.spinner} /> : null;
+}
 
 /** Shows what `useStored` gave: its failure, a spinner, or `children(data)`. */
 export function Loaded({stored: {data, error, reload}, children}) {
@@ -19,7 +32,7 @@ export function Loaded({stored: {data, error, reload}, children}) {
     );
   }
   if (data === undefined) {
-    return <Spinner style={styles.spinner} />;
+    return <LateSpinner />;
   }
   return children(data);
 }

@@ -54,7 +54,7 @@ test('a result opens its detail, and Back returns to the same search', async () 
 test.each(['crumb-code-E11', 'link-Z794', 'path-code-E11'])('two queued taps on %s open one page', async (testID) => {
   await launchApp();
   await openE119();
-  const [link] = screen.getAllByTestId(testID);
+  const [link] = await screen.findAllByTestId(testID);
   await act(async () => [link, link].forEach((control) => fireEvent.press(control)));
   expect(screen.getAllByTestId('code-detail-screen', {includeHiddenElements: true}).length).toBe(2);
 });

@@ -32,7 +32,7 @@ test("the tabs and a menu's items have roles that the system's screen reader ann
   expect(roles).toEqual(Platform.OS === 'ios' ? ['tabbar', 'button', 'button'] : ['tablist', 'tab', 'menuitem']);
 });
 
-test('a screen reader can find the spinner', () => {
+test('a screen reader can find the spinner', async () => {
   render(<Loaded stored={{}} />);
-  expect(screen.getByRole('progressbar', {name: 'Loading'})).toBeOnTheScreen();
+  expect(await screen.findByRole('progressbar', {name: 'Loading'})).toBeOnTheScreen();
 });

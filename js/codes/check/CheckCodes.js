@@ -1,5 +1,5 @@
 import {readLevels} from '../CodeLevels.js';
-import {readRangeTest} from '../CodeRange.js';
+import {readCitationFilter} from './Citations.js';
 import {rulesOf} from './Rules.js';
 
 /** A claim holds 12 or 25 codes. With their ancestors, these still fit the values that one statement can bind. */
@@ -20,12 +20,7 @@ function gatherRules(entries) {
 /** Narrows each rule's `rows` to its scope, and gives each of its lines the rows that it names, as `cited`. */
 async function applyRules(reader, rules, rows) {
   const citations = rules.flatMap(({scope, lines}) => [...(scope ?? []), ...lines.flatMap((line) => line.citations)]);
-  const letters = [...new Set(rows.map(({code}) => code[0]))];
-  const isNear = ({code, lastCode}) => lastCode && letters.some((letter) => letter >= code[0] && letter <= lastCode[0]);
-  const holds = await readRangeTest(reader, citations.filter(isNear));
-  const names = (citation, row) =>
-    (citation.lastCode ? holds(citation, row) : row.code.startsWith(citation.code)) && citation.accepts(row);
-  const namedBy = (list, among) => among.filter((row) => list.some((citation) => names(citation, row)));
+  const namedBy = await readCitationFilter(reader, citations, rows);
   return rules
     .map((rule) => ({
       ...rule,

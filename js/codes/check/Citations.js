@@ -1,4 +1,5 @@
 import {splitAtCodes} from '../CodeMentions.js';
+import {readRangeTest} from '../CodeRange.js';
 
 const PLACES = {fourth: 3, '4th': 3, fifth: 4, '5th': 4, sixth: 5, '6th': 5, seventh: 6, '7th': 6};
 const VALUES = '-?\\.?([\\dA-Z]+)(?:-\\.?([\\dA-Z]+))?-?$';
@@ -68,4 +69,14 @@ export function citationsIn(line) {
   // In "pneumoconiosis with tuberculosis, any type in A15 (J65)", A15 only describes the condition.
   const bracketed = citations.filter((citation) => citation.isBracketed);
   return bracketed.length > 0 ? bracketed : citations;
+}
+
+/** Resolves to `namedBy(citations, rows)`, the rows that those name, for any of the `citations` and `rows` given here. */
+export async function readCitationFilter(reader, citations, rows) {
+  const letters = [...new Set(rows.map(({code}) => code[0]))];
+  const isNear = ({code, lastCode}) => lastCode && letters.some((letter) => letter >= code[0] && letter <= lastCode[0]);
+  const holds = await readRangeTest(reader, citations.filter(isNear));
+  const names = (citation, row) =>
+    (citation.lastCode ? holds(citation, row) : row.code.startsWith(citation.code)) && citation.accepts(row);
+  return (list, among) => among.filter((row) => list.some((citation) => names(citation, row)));
 }

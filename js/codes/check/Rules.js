@@ -1,5 +1,5 @@
 import {INSTRUCTION_KINDS} from '../NoteKinds.js';
-import {citationsIn, intentOf} from './Citations.js';
+import {citationsIn, intentOf, readCitationFilter} from './Citations.js';
 
 const ADVERSE_EFFECT = '5';
 
@@ -30,3 +30,9 @@ const isRule = ({kind, text}) => (kind === 'excludes1' ? /[^:]$/.test(text) : IN
  * to codes, each with its `citations` and its `text` for quoting. `scope` cites the codes governed, unless all are.
  */
 export const rulesOf = ({notes, ...source}) => notes.filter(isRule).map((note) => asRule(note, source));
+
+/** Whether an instruction at one of a code's levels is meant for that code. T36-T50's Code first is not for poisonings. */
+export async function isMeantFor(reader, row, {text}, level) {
+  const scope = scopeOf(text.split('\n')[0], level);
+  return !scope || (await readCitationFilter(reader, scope, [row]))(scope, [row]).length > 0;
+}

@@ -18,21 +18,29 @@ const noteLabels = {
   visualImpairment: 'Table',
 };
 const noteNames = {...noteLabels, useAdditionalCode: 'Use additional code'};
+const from = {code: 'From ', block: 'From block ', chapter: 'From '};
 
 export const codeDetailWording = {
   billable: 'Billable',
-  seventh: (character, meaning) => `7th character ${character}: ${meaning}`,
-  otherSevenths: 'Other 7th characters',
+  copyCode: 'Copy code',
+  copyWithDescription: 'Copy with description',
+  copied: 'Copied',
+  notCopied: 'Nothing was copied.',
+  sides: 'Side',
+  side: (side) => (side ? side[0].toUpperCase() + side.slice(1) : 'Unspecified'),
+  sevenths: '7th character',
+  seventh: ({code, seventh}) => `7th character ${code[6]}: ${seventh}`,
   children: 'More specific codes',
   chooseSeventh: 'Choose a 7th character',
   needsChild: (code) => `${code} cannot be reported on a claim. Choose a billable code below it.`,
-  showBillable: 'List all billable codes',
+  showBillable: (code) => `All billable codes under ${code}`,
   billableUnder: (count, code) => `${counted(count, 'billable code')} under ${code}`,
 
   notes: 'Tabular List notes',
+  otherNotes: 'Other Tabular List notes',
   noNotes: 'No note in the Tabular List governs this code.',
-  ownNotes: 'On this code',
-  notesFrom: ({level, from}) => `From ${level === 'block' ? 'block ' : ''}${from}`,
+  from,
+  notesFrom: (level) => (level.isOwn ? 'On this code' : from[level.level] + level.from),
   noteLabels,
   noteKinds: (kinds) => kinds.map((kind) => noteNames[kind]).join(', '),
   noteMeanings: {
@@ -45,14 +53,21 @@ export const codeDetailWording = {
 
   release: ({datasetVersion, validFrom, validTo}) =>
     `ICD-10-CM FY${parseInt(datasetVersion, 10)} (version ${datasetVersion}), valid from ${day(validFrom)} to ${day(validTo)}.`,
-  expired: ({validTo}) => ({
-    title: 'This code set has expired',
-    text: `It was valid until ${day(validTo)}. For later dates of service, check for updates in Settings.`,
-  }),
-  notYetValid: ({validFrom}) => ({
-    title: 'This code set is not in force yet',
-    text: `Use it only for dates of service from ${day(validFrom)}.`,
-  }),
+  changes: {
+    added: ({date}) => `Added on ${day(date)}. Not valid for earlier dates of service.`,
+    billable: ({date}) => `Billable since ${day(date)}. Earlier dates of service need a longer code.`,
+    retitled: ({date, oldTitle}) => `Retitled on ${day(date)}. It was “${oldTitle}”.`,
+  },
+
+  deleted: 'Deleted',
+  deletedOn: ({date}) => `Deleted on ${day(date)}.`,
+  billableUntil: ({lastBillableDay}) => `Billable only for dates of service up to ${day(lastBillableDay)}.`,
+  oldTitle: ({oldTitle}) => `It was then “${oldTitle}”.`,
+  successors: ({date}) => `From ${day(date)}, choose from`,
+  notOfficial: 'These successors are not from the official Conversion Table. Confirm your choice in the Index.',
+  guesses: 'No successor is known',
+  guessesHint: 'These are only guesses: a search for its old title, and the nearest codes that exist.',
+  searchOldTitle: 'Search for its old title',
 
   notValid: 'Not valid',
   missing: (code) => `${code} is not in this code set.`,

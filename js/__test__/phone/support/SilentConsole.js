@@ -1,6 +1,7 @@
-// What debug builds say about the stack navigator's and draggable-flatlist's own code.
+// What debug builds say about the stack navigator's and draggable-flatlist's own code, and about the clipboard.
 const LIBRARY_WARNINGS = [
   'InteractionManager has been deprecated',
+  'Clipboard has been extracted',
   'is using an outdated JSX transform',
   '[Reanimated] Dependencies should only be used on the web',
 ];

@@ -4,17 +4,17 @@ import {Fold} from '../controls/Fold.js';
 import {InCodeFont} from '../controls/InCodeFont.js';
 import {colors, space} from '../controls/Theme.js';
 import {codeDetailWording as wording} from '../controls/wording/CodeDetailWording.js';
-import {NoteCard} from './NoteCard.js';
+import {NoteCard, NoteLines} from './NoteCard.js';
 import {groupNotes} from './NoteGroups.js';
 import {Section} from './Section.js';
 
-function LevelNotes({level, isOwn}) {
+function LevelNotes({level}) {
   const header = (
     <>
       <AppText>
-        <InCodeFont text={isOwn ? wording.ownNotes : wording.notesFrom(level)} />
+        <InCodeFont text={wording.notesFrom(level)} />
       </AppText>
-      {isOwn ? null : (
+      {level.isOwn ? null : (
         <AppText variant="small" tone="secondary">
           {level.title}
         </AppText>
@@ -29,19 +29,24 @@ function LevelNotes({level, isOwn}) {
       startsOpen={level.level !== 'chapter'}
       style={styles.level}>
       {groupNotes(level.notes).map((group, index) => (
-        <NoteCard key={index} group={group} />
+        <NoteCard key={index} kind={group.kind}>
+          <NoteLines group={group} />
+        </NoteCard>
       ))}
     </Fold>
   );
 }
 
-export function GoverningNotes({levels}) {
-  const withNotes = levels.filter(({notes}) => notes.length > 0);
+/** The notes that are not among the code's rules, level by level. */
+export function OtherNotes({levels, hasRules}) {
+  if (hasRules && levels.length === 0) {
+    return null;
+  }
   return (
-    <Section testID="detail-notes" title={wording.notes}>
-      {withNotes.length === 0 ? <AppText tone="secondary">{wording.noNotes}</AppText> : null}
-      {withNotes.map((level) => (
-        <LevelNotes key={level.level + level.name} level={level} isOwn={level === levels[0]} />
+    <Section testID="detail-notes" title={hasRules ? wording.otherNotes : wording.notes}>
+      {levels.length === 0 ? <AppText tone="secondary">{wording.noNotes}</AppText> : null}
+      {levels.map((level) => (
+        <LevelNotes key={level.level + level.name} level={level} />
       ))}
     </Section>
   );
