@@ -51,7 +51,7 @@ test('in Chromium, an app on FY2026 takes FY2027 from the real server, and loses
   await app.tap('download-update');
   await app.shows(
     'update-dialog',
-    /ICD-10-CM codes 2027[.\d]+, valid Oct 1, 2026 to Sep 30, 2027\s+The download is [.\d]+ [KM]B/,
+    /ICD-10-CM codes 2027[.\d]+\nValid Oct 1, 2026 to Sep 30, 2027\s+The download is [.\d]+ [KM]B/,
   );
   await app.tap('update-dialog-confirm');
   await app.shows('update-stage', 'Installing');

@@ -1,7 +1,7 @@
 // Which of the published releases is offered when. A release is {kind, version, validFrom, withdrawnAt, …}.
 import {KIND_NAMES} from '../js/datasets/Kinds.js';
 import {hasBegun} from '../js/datasets/Replacement.js';
-import {compareVersions, newestOf} from '../js/datasets/Version.js';
+import {compareVersions, isNewerVersion, newestOf} from '../js/datasets/Version.js';
 
 const LAST_TIME_ZONE_MS = -12 * 60 * 60 * 1000;
 
@@ -13,7 +13,7 @@ export const standing = (releases, kind) => releases.filter((release) => release
 
 /** The standing release that `release` follows, if there is one. */
 export const predecessorOf = ({kind, version}, releases) =>
-  newestOf(standing(releases, kind).filter((other) => compareVersions(other.version, version) < 0));
+  newestOf(standing(releases, kind).filter((other) => isNewerVersion(version, other.version)));
 
 /** Lessons and questions come into force with their code set, so they go on waiting if that is withdrawn. */
 export function inForce(releases, kind, day) {
@@ -30,7 +30,7 @@ export function checkPlace(release, releases, day) {
   }
   const firstDay = hasBegun(release, day) ? day : validFrom;
   const rival = same ?? newestOf(standing(releases, kind).filter((other) => hasBegun(other, firstDay)));
-  if (rival && compareVersions(rival.version, version) >= 0) {
+  if (rival && !isNewerVersion(version, rival.version)) {
     const remedy = same ? 'Raise its version' : `If ${rival.version} is a mistake, withdraw it first`;
     throw new Error(`Version ${version} of the ${kind} is not newer than the published ${rival.version}. ${remedy}`);
   }
@@ -60,6 +60,6 @@ export const manifestOf = (releases, day) =>
         .filter(({kind, withdrawnAt}) => kind === current.kind && withdrawnAt)
         .map(({version}) => version),
       upcoming: standing(releases, current.kind)
-        .filter(({version}) => compareVersions(version, current.version) > 0)
+        .filter(({version}) => isNewerVersion(version, current.version))
         .map(entryOf),
     }));

@@ -1,4 +1,4 @@
-import {compareVersions, newestOf} from './Version.js';
+import {compareVersions, isNewerVersion, newestOf} from './Version.js';
 
 /** The day of `time` on the device's own calendar, as YYYY-MM-DD. */
 export const localDay = (time) => new Date(time - new Date(time).getTimezoneOffset() * 60000).toJSON().slice(0, 10);
@@ -30,8 +30,8 @@ export function chooseReplacements(offered, {installed, manifest, today}) {
   function supersedes({version}, held) {
     // An app's own copy can be years older than the release that the server offers in place of the withdrawn one.
     return isWithdrawn(held, manifest)
-      ? compareVersions(version, entryFor(held.kind, manifest).version) >= 0
-      : compareVersions(version, held.version) > 0;
+      ? !isNewerVersion(entryFor(held.kind, manifest).version, version)
+      : isNewerVersion(version, held.version);
   }
 
   function choose(kind, isDue) {

@@ -12,6 +12,7 @@ export function compareVersions(first, second) {
   return 0;
 }
 
+/** Anything is newer than no version. */
 export const isNewerVersion = (candidate, installed) => !installed || compareVersions(candidate, installed) > 0;
 
 /** The release with the highest `version`, if there is any. */

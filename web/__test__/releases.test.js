@@ -20,7 +20,7 @@ test('a release published early is offered from midnight with its dates, and can
   await app.reload();
   await app.tap('update-banner-open');
   await app.tap('download-update');
-  await app.shows('update-dialog', 'ICD-10-CM codes 2100.0, valid Oct 1, 2099 to Sep 30, 2100');
+  await app.shows('update-dialog', 'ICD-10-CM codes 2100.0\nValid Oct 1, 2099 to Sep 30, 2100');
   await app.tap('update-dialog-confirm');
   await app.shows('dataset-codes', 'Version 2100.0');
 

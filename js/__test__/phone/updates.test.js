@@ -89,7 +89,7 @@ test("back from the background on a release's first day, the app offers it, with
   const clock = jest.spyOn(Date, 'now').mockImplementation(() => new Date().getTime() + slept);
   await becomes('active');
   await tap('download-update');
-  await shows('update-dialog', 'ICD-10-CM codes 9000.0, valid Oct 1, 8999 to Sep 30, 9000');
+  await shows('update-dialog', 'ICD-10-CM codes 9000.0 Valid Oct 1, 8999 to Sep 30, 9000');
   expect(network.requests).toHaveLength(1);
   clock.mockRestore();
 });

@@ -1,9 +1,10 @@
 // Which release a device ends up with, from the real server and from an app update.
+import fs from 'node:fs';
 import {adoptBundledData, describeContents} from '../../datasets/Bundled.js';
 import {readInstalled} from '../../datasets/Install.js';
 import {createDatasetApi} from '../../datasets/refresh/DatasetApi.js';
 import {createRequest} from '../../platform/Request.node.js';
-import {openTestDatabase} from '../support/TestDatabase.js';
+import {openTestDatabase, scratchFile} from '../support/TestDatabase.js';
 import {openDevice, usedDatabaseFile} from './support/Device.js';
 import {createLocalDatasetApi} from './support/LocalDatasetApi.js';
 import {CODES_2028, codeSet, FY2027, lessonSet, namesOf, questionSet, startRealServer} from './support/RealServer.js';
@@ -13,6 +14,7 @@ const LAST_MINUTE = Date.parse('2027-09-30T23:59');
 const FIRST_MINUTE = Date.parse('2027-10-01T00:00');
 const FY2028 = [CODES_2028, lessonSet('2027.5'), questionSet('2028.0')];
 const MISTYPED = [codeSet('2072.1', '2027-04-01'), questionSet('20271')];
+const bundledFile = scratchFile('bundled.sqlite');
 let file;
 let server;
 let device;
@@ -22,7 +24,7 @@ beforeAll(async () => {
 });
 beforeEach(async () => {
   server = await startRealServer();
-  device = await openDevice(file);
+  device = await openDevice(file, {bundledFile});
   device.time = LAST_MINUTE;
 });
 
@@ -44,9 +46,10 @@ async function checked() {
 const takeUpdate = async () => expect(await (await checked()).install()).toBe('updated');
 
 async function launchAppThatBundles(datasets) {
-  const bundled = await usedDatabaseFile(datasets);
-  const contents = await describeContents(await openTestDatabase(bundled));
-  await adoptBundledData(device.db, {contents, withBundledFile: (work) => work(bundled), now: device.now});
+  const packaged = await usedDatabaseFile(datasets);
+  fs.copyFileSync(packaged, bundledFile);
+  const contents = {...(await describeContents(await openTestDatabase(packaged))), searchVersion: 'any'};
+  await adoptBundledData(device.db, {contents, now: device.now});
   return installed();
 }
 

@@ -1,5 +1,7 @@
+import {setTimeout as delay} from 'node:timers/promises';
 import {searchCodes} from '../../codes/search/SearchCodes.js';
 import {readInstalled} from '../../datasets/Install.js';
+import * as Sha256 from '../../datasets/refresh/Sha256.js';
 import {readDeviceProfile} from '../../storage/DeviceProfile.js';
 import {isStorageFull} from '../../storage/StorageErrors.js';
 import {starWithNote, fingerprints, openDevice, START, usedDatabaseFile} from './support/Device.js';
@@ -127,6 +129,12 @@ describe('an update', () => {
     await expectUnchanged(updater, 'failed');
     conditions[fault] = false;
     expect(await updater.install()).toBe('updated');
+  });
+
+  test('swaps nothing in while a checksum is still being computed', async () => {
+    const updater = await offered([lessons]);
+    const slowHash = jest.spyOn(Sha256, 'sha256OfText').mockImplementation(() => delay(300, 'wrong'));
+    await expectUnchanged(updater, 'failed').finally(() => slowHash.mockRestore());
   });
 
   test('changes no kind when the last has a malformed record', async () => {

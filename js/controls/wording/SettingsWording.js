@@ -14,9 +14,10 @@ function sizeOf(offer) {
 }
 
 const named = ({kind, version}) => `${KINDS[kind].title} ${version}`;
-const dates = ({validFrom, validTo}) => `${moment(validFrom).format('ll')} to ${moment(validTo).format('ll')}`;
+const validDates = ({validFrom, validTo}) =>
+  `Valid ${moment(validFrom).format('ll')} to ${moment(validTo).format('ll')}`;
 const withDates = (entry) =>
-  entry.validFrom && entry.validTo ? `${named(entry)}, valid ${dates(entry)}` : named(entry);
+  entry.validFrom && entry.validTo ? `${named(entry)}\n${validDates(entry)}` : named(entry);
 const listed = (offer) => offer.map(withDates).join('\n');
 
 export const settingsWording = {
@@ -65,7 +66,7 @@ export const settingsWording = {
   datasets: 'Installed data',
   kindTitle: (kind) => KINDS[kind].title,
   installed: ({kind, version, recordCount}) => `Version ${version} · ${counted(recordCount, KINDS[kind].noun)}`,
-  validDates: (release) => `Valid ${dates(release)}`,
+  validDates,
 
   releaseWarnings: {
     expired: ({validTo}) => ({

@@ -61,9 +61,9 @@ export async function fingerprints(db) {
 }
 
 /** A device with a copy of `file`, and a clock that stands at `time`. `launch(api)` gives that launch's updater. */
-export async function openDevice(file) {
+export async function openDevice(file, options) {
   const device = {
-    db: await openTestDatabase(copyOf(file)),
+    db: await openTestDatabase(copyOf(file), options),
     changes: createChanges(),
     smallSettings: {lastUpdateCheck: jest.fn()},
     time: START,
