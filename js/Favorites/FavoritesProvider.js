@@ -3,6 +3,7 @@ import {AppState} from 'react-native';
 import {useServices} from '../controls/Services.js';
 import {favoritesWording} from '../controls/wording/FavoritesWording.js';
 import {carryUnsaved} from '../platform/Unsaved';
+import {ReadAhead} from './list/ReadAhead.js';
 import {createShortlist} from './Shortlist.js';
 import {ShortlistContext} from './UseShortlist.js';
 
@@ -20,5 +21,9 @@ export function FavoritesProvider({children}) {
     return () => subscription.remove();
   }, [shortlist]);
 
-  return <ShortlistContext value={shortlist}>{children}</ShortlistContext>;
+  return (
+    <ShortlistContext value={shortlist}>
+      <ReadAhead>{children}</ReadAhead>
+    </ShortlistContext>
+  );
 }

@@ -34,6 +34,25 @@ test('a longer paste is cut between emoji, and says so', async () => {
   await app.shows('note-counter', '499 of 500');
 });
 
+test('typing past the limit in the middle of a note leaves the cursor there, and the end as it was', async () => {
+  const [start, end] = ['a'.repeat(200), `${'b'.repeat(283)} the end`];
+  const app = await openApp();
+  await openCode(app, 'E119');
+  await app.id('note-box').fill(start + end);
+  await app.id('note-box').evaluate((box) => box.setSelectionRange(200, 200));
+  await app.page.keyboard.type('0123456789ABCD');
+  await expectNote(app, `${start}012345678${end}`);
+  for (const key of [...Array(4).fill('Backspace'), 'ArrowLeft', '!']) {
+    await app.page.keyboard.press(key);
+  }
+  await expectNote(app, `${start}0123!4${end}`);
+
+  const paste = `${'c'.repeat(600)} the end`;
+  await app.page.keyboard.press('Control+A');
+  await app.page.keyboard.insertText(paste);
+  await expectNote(app, paste.slice(0, 500));
+});
+
 test('with no pause in typing, a note is saved on going to the background and on leaving', async () => {
   const app = await openApp({beforeLoad: (page) => page.clock.install()});
   const otherTab = drive(await app.context.newPage());
@@ -159,10 +178,13 @@ test('on a full disk a star goes back and says why, and a note is kept until it 
   await expectStar(app, 'I10', false);
   await app.tap('notice-action');
 
-  await devTools.send('Storage.overrideQuotaForOrigin', {origin});
   await openCode(app, 'E119');
   await app.tap('note-retry');
+  await app.shows('notice', 'The note on E11.9 is not saved yet');
+  await devTools.send('Storage.overrideQuotaForOrigin', {origin});
+  await app.id('note-retry').press('Enter');
   await app.shows('note-state', /^Saved$/);
+  expect(await app.id('notice').count()).toBe(0);
   await app.reload();
   await openCode(app, 'E119');
   await expectNote(app, 'new');

@@ -44,7 +44,8 @@ export function FavoritesList({codes, chapters, header, onEndReached}) {
       data={items}
       keyExtractor={keyOf}
       renderItem={renderItem}
-      initialNumToRender={8}
+      initialNumToRender={5}
+      maxToRenderPerBatch={5}
       windowSize={5}
       keyboardShouldPersistTaps="handled"
       onScrollBeginDrag={Keyboard.dismiss}

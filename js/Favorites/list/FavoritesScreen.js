@@ -36,7 +36,7 @@ function NoFavorites({navigation}) {
         <PillButton
           testID="favorites-search"
           label={wording.goToSearch}
-          onPress={() => navigation.popTo('home', {tab: 'search'})}
+          onPress={() => navigation.popTo('home', {screen: 'search'})}
         />
         <PillButton
           testID="open-import"

@@ -1,16 +1,15 @@
 import {useCallback, useMemo, useState} from 'react';
 import {useStored} from '../../controls/UseStored.js';
-import {readMarks} from '../ListQueries.js';
 import {LIST_TOPICS} from '../Shortlist.js';
 import {useAfterPause} from '../UseAfterPause.js';
 import {useShortlist, useWatched} from '../UseShortlist.js';
+import {FIRST_ROWS, readView, useReadAhead} from './ReadAhead.js';
 
-const FIRST_ROWS = 20;
 const MORE_ROWS = 60;
 
 /**
- * What the Favorites screen shows. It starts with this `filter` text, and with only the marked codes if `show` is
- * 'marked'. The stored `list` is what `readList` gives, with the `view` that it is of.
+ * What the Favorites screen shows: the stored `list` is what `readView` gives.
+ * It starts with this `filter` text, and with only the marked codes if `show` is 'marked'.
  */
 export function useListView({filter = '', show} = {}) {
   const shortlist = useShortlist();
@@ -19,22 +18,26 @@ export function useListView({filter = '', show} = {}) {
   const [typed, filterNow] = useAfterPause(text.trim());
   const [onlyMarked, setOnlyMarked] = useState(show === 'marked');
   const view = useMemo(() => ({sort, typed, onlyMarked}), [sort, typed, onlyMarked]);
-
   const [extent, setExtent] = useState(null);
   const limit = extent?.view === view ? extent.limit : FIRST_ROWS;
-  const readList = useCallback(
-    async () => ({view, ...(await shortlist.readList({...view, limit}))}),
-    [shortlist, view, limit],
+
+  const ahead = useReadAhead();
+  const isReadAhead = !typed && !onlyMarked && limit === FIRST_ROWS;
+  const load = useCallback(
+    async () => (isReadAhead ? null : readView(shortlist, view, limit)),
+    [shortlist, view, limit, isReadAhead],
   );
-  const list = useStored(readList, LIST_TOPICS);
-  const marks = useStored(readMarks, LIST_TOPICS);
-  if (onlyMarked && marks.data?.length === 0) {
+  const own = useStored(load, LIST_TOPICS);
+  const list = isReadAhead || own.data === null ? ahead : own;
+
+  const marks = ahead.data?.marks;
+  if (onlyMarked && marks?.length === 0) {
     setOnlyMarked(false);
   }
 
   return {
-    list: marks.error ? marks : list,
-    marks: marks.data,
+    list,
+    marks,
     text,
     setText,
     filterNow,

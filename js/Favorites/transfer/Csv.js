@@ -1,12 +1,12 @@
 // A spreadsheet runs a cell that starts like this, unless an apostrophe comes first. Text that already has
 // apostrophes there gets one more, so that taking one away always gives back what was written.
-const LIKE_A_FORMULA = /^'*(?:[\t\r\n]|\s*[-=+@\uff1d\uff0b\uff0d\uff20])/;
+const LIKE_A_FORMULA = /^['‘’]*(?:[\t\r\n]|\s*[-=+@\uff1d\uff0b\uff0d\uff20])/;
 
 /** A cell that a spreadsheet reads as this text, and never runs. */
 export const textCell = (text) => (text ? `"${LIKE_A_FORMULA.test(text) ? "'" : ''}${text.replace(/"/g, '""')}"` : '');
 
-/** Takes away the apostrophe that `textCell` adds. */
-export const unguarded = (cell) => (cell[0] === "'" && LIKE_A_FORMULA.test(cell) ? cell.slice(1) : cell);
+/** Takes away the apostrophe that `textCell` adds, even if a word processor has curled it. */
+export const unguarded = (cell) => (/^['‘’]/.test(cell) && LIKE_A_FORMULA.test(cell) ? cell.slice(1) : cell);
 
 // The quote that closes the one at `start`, or -1. A quote within the text is doubled.
 function closingQuote(text, start) {
@@ -18,11 +18,11 @@ function closingQuote(text, start) {
 }
 
 /**
- * Yields each row of a table that has anything in it, as {cells, text, isCutShort}. Lines end with \n.
+ * Yields each row of a table that has anything in it, as {cells, text, isCutShort}.
  * A cell is quoted only if its quotes enclose all of it, since a spreadsheet copies other quotes as they are.
  */
 export function* readRows(text, separator) {
-  const plain = new RegExp(`[^${separator}\\n]*`, 'y');
+  const plain = new RegExp(`[^${separator}\\r\\n]*`, 'y');
   const plainFrom = (place) => {
     plain.lastIndex = place;
     return plain.exec(text)[0];

@@ -5,6 +5,7 @@ import {readLine} from './TypedLine.js';
 const SEPARATORS = ['\t', ',', ';', '|'];
 // A tab, or a separator beside a quote that opens or closes a cell.
 const SIGN_OF_CELLS = /^[^"\n\t]*?([,;|])"|^"[^"\n]*"([,;|])|(\t)/m;
+const RULE = /^[-=_:|`\s]*$/;
 const MOST_TITLE_ROWS = 20;
 
 // Headings are compared by their letters and digits alone.
@@ -46,7 +47,7 @@ function readTable(text, {separator, above, headings}, read) {
 
   function readRow({cells, text: written, isCutShort}) {
     const cell = (role) => unguarded(cells[column[role]] ?? '');
-    if (roleOf(cell('code')) === 'code' || /^[-:|\s]*$/.test(written)) {
+    if (roleOf(cell('code')) === 'code' || RULE.test(written)) {
       return {entries: [], strays: []};
     }
     // Cells beyond the header's mean a separator that was not quoted, and a note that is not where it should be.

@@ -21,6 +21,10 @@ function readDate(text, formats) {
   }
 }
 
+// A spreadsheet's date, in a cell that has lost its format, is a count of days.
+const readSerial = (text) =>
+  /^[4-6]\d{4}$/.test(text) ? moment('1899-12-30').add(Number(text), 'days').valueOf() : undefined;
+
 export const isDate = (text) => readDate(text, [...MONTH_FIRST, ...DAY_FIRST]) !== undefined;
 
 /**
@@ -30,7 +34,11 @@ export const isDate = (text) => readDate(text, [...MONTH_FIRST, ...DAY_FIRST]) !
 export function readDates(texts) {
   const distinct = [...new Set(texts)].filter(Boolean);
   const readAll = (formats) =>
-    new Map(distinct.map((text) => [text, readDate(text, formats)]).filter(([, time]) => time !== undefined));
+    new Map(
+      distinct
+        .map((text) => [text, readSerial(text) ?? readDate(text, formats)])
+        .filter(([, time]) => time !== undefined),
+    );
   const [monthFirst, dayFirst] = [readAll(MONTH_FIRST), readAll(DAY_FIRST)];
   if (monthFirst.size !== dayFirst.size) {
     return {times: monthFirst.size > dayFirst.size ? monthFirst : dayFirst};

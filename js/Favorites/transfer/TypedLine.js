@@ -4,7 +4,7 @@ const CODE = '(?:[a-z]\\d[0-9a-z]|qa\\d)[0-9a-z]*(?:\\.[0-9a-z]+)*';
 const CODE_OR_RANGE = new RegExp(`\\b${CODE}(?:[-\\u2013]${CODE})?`, 'gi');
 const SPACED_CODE = /^\s*[a-z]\d\d\.? \d[0-9a-z]{0,3}\s*$/i;
 const RANGE_DASH = /[-\u2013]/;
-const PUNCTUATION = '\\s,;|/&+:.*#>"\'()[\\]{}\\u200b-\\u2015\\u2018-\\u201d\\u2022\\u00b7-';
+const PUNCTUATION = '\\s,;|/&+:.*#>=_`"\'()[\\]{}\\u200b-\\u2015\\u2018-\\u201d\\u2022\\u00b7-';
 const BULLET = new RegExp(`^(?:\\d{1,5}(?=[.),;|\\s]))?[${PUNCTUATION}]*$`);
 const ONLY_JOINING = new RegExp(`^[${PUNCTUATION}]*(?:(?:and|or)[${PUNCTUATION}]*)?$`, 'i');
 const LIST_MARK = /[,;|]/;

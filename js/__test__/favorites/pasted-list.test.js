@@ -70,6 +70,7 @@ test.each([
   ['Code,Note\nE11.9,I10\nE11.9,second', ['E119: I10\nsecond']],
   [`${DIABETES}\tE11.9\nPressure\tI10\tmine`, ['E119', 'I10: Pressure\nmine']],
   ['Code;Note\nI10 htn;mine', ['I10: htn\nmine']],
+  ['Code,Note\rE11.9,"two\nlines"\rI10,’=curled\r```', ['E119: two\nlines', 'I10: =curled']],
   ['E11.-', ['E11']],
 ])('%j keeps what is written beside each code', async (text, expected) => {
   expect(await read(text)).toEqual(expected);
@@ -105,6 +106,7 @@ test.each([
   '01/24/27 9:05 PM',
   '24.01.2027',
   '24-Jan-27',
+  '46411',
   'January 24, 2027',
 ])('the date %j is read', (text) => expect(readDates([text]).times.get(text)).toBe(new Date(2027, 0, 24).getTime()));
 

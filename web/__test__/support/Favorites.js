@@ -1,20 +1,11 @@
+import {OUTDATED as BY_MARK} from '../../../js/__test__/favorites/support/Outdated.js';
 import {seedFavorites} from '../../../js/__test__/favorites/support/Seed.js';
 import {touchDown} from './Finger.js';
 import {eventually, openApp, seededDatabase} from './OpenApp.js';
 import {listedCodes} from './Results.js';
 
 /** As FY2026 would have saved them: FY2027 has removed the first and split the second. */
-export const OUTDATED = [
-  {
-    code: 'S23420A',
-    note: 'Ask Dr. Okafor which side',
-    wasBillable: true,
-    shortDesc: 'Sprain of sternoclavicular (joint) (ligament)',
-    longDesc: 'Sprain of sternoclavicular (joint) (ligament), initial encounter',
-    seventh: 'initial encounter',
-  },
-  {code: 'I420', wasBillable: true},
-];
+export const OUTDATED = [BY_MARK.missing, {code: 'I420', wasBillable: true}];
 
 /** Opens the app at its Favorites screen, with these saved, oldest first. */
 export async function openFavorites(favorites, options) {
