@@ -8,9 +8,12 @@ import {searchWording} from '../controls/wording/SearchWording.js';
 import {SavedMatches} from '../Favorites/SavedMatches.js';
 
 /** Says wherever the results are not for exactly what was typed. */
-export function SearchRemarks({answer: {query, corrections, omitted, unknownCode, results}}) {
+export function SearchRemarks({answer: {query, doubts, problems, results}}) {
+  const [unknownCode] = problems;
+  const corrections = doubts.filter(({kind}) => kind === 'guessed');
+  const omitted = doubts.find(({kind}) => kind === 'omitted')?.words ?? [];
   const hasResults = results.length > 0;
-  const nearest = unknownCode?.nearest.map((row) => row.displayCode) ?? [];
+  const nearest = unknownCode?.offered.map((row) => row.displayCode) ?? [];
   return (
     <View style={styles.remarks}>
       <SavedMatches query={query} />

@@ -12,7 +12,7 @@ import {SearchResult} from './SearchResult.js';
 const codeOf = (row) => row.code;
 
 export const SearchResults = memo(function Results({answer, onUsed}) {
-  const {query, results, unknownCode, capped, tooLong, terms} = answer;
+  const {query, results, problems, capped, tooLong} = answer;
   const onRowUsed = useCallback(() => onUsed(query), [onUsed, query]);
 
   useSpoken(tooLong ? searchWording.tooLong : searchWording.found(results.length, query));
@@ -22,9 +22,9 @@ export const SearchResults = memo(function Results({answer, onUsed}) {
       // A new list starts at its top, and draws one screenful before the rest.
       key={query}
       testID="search-results"
-      data={unknownCode && results.length === 0 ? unknownCode.nearest : results}
+      data={problems[0] && results.length === 0 ? problems[0].offered : results}
       keyExtractor={codeOf}
-      renderItem={({item}) => <SearchResult row={item} terms={terms} onUsed={onRowUsed} />}
+      renderItem={({item}) => <SearchResult row={item} onUsed={onRowUsed} />}
       keyboardShouldPersistTaps="handled"
       onScrollBeginDrag={Keyboard.dismiss}
       contentContainerStyle={scrollContent}

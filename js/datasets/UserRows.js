@@ -1,7 +1,7 @@
 import {unlessDamaged} from '../storage/StorageErrors.js';
 import {kinds} from './Kinds.js';
 
-const APP_TABLES = ['dataset_meta', 'android_metadata', 'lexicon'];
+const APP_TABLES = ['dataset_meta', 'android_metadata'];
 const WRITTEN_TABLE = /^\s*(?:INSERT|REPLACE|UPDATE|DELETE)(?: OR \w+)?(?: INTO| FROM)?\s+(\w+)/;
 
 // All that no dataset fills, so that a table which the schema gains is carried over too.

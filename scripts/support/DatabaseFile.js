@@ -3,7 +3,6 @@ import fs from 'node:fs/promises';
 import path from 'node:path';
 import {build} from 'esbuild';
 import {migrations} from '../../database/index.js';
-import {fillLexicon} from '../../js/codes/search/Lexicon.js';
 import {SEARCH_TABLES} from '../../js/codes/search/SearchIndex.js';
 import {writeSearchVersion} from '../../js/codes/SearchTables.js';
 import {describeContents} from '../../js/datasets/Bundled.js';
@@ -12,7 +11,6 @@ import {KIND_NAMES} from '../../js/datasets/Kinds.js';
 import {openDriver} from '../../js/platform/index.node.js';
 import {createDatabase} from '../../js/storage/Database.js';
 import {migrate} from '../../js/storage/Migrate.js';
-import {replaceTables} from '../../js/storage/Staging.js';
 import {inProject} from './Paths.js';
 
 export const sha256 = (bytes) => createHash('sha256').update(bytes).digest('hex');
@@ -75,11 +73,7 @@ export function buildDatabaseFile(file, sources = {}) {
           installDataset(db, dataset, {checksum, now: () => 0}),
         );
       }
-      let searchVersion = await deriveSearchVersion();
-      await withJsonFile(sourceOf('lexicon'), (lexicon, checksum) => {
-        searchVersion = sha256(searchVersion + checksum);
-        return replaceTables(db, ['lexicon'], {fill: (staging) => fillLexicon(lexicon, staging), finish() {}});
-      });
+      const searchVersion = await deriveSearchVersion();
       await db.transaction((tx) => writeSearchVersion(tx, searchVersion));
       await db.query('VACUUM');
       return await describeContents(db);

@@ -1,135 +1,63 @@
+import {checkCodes} from '../check/CheckCodes.js';
 import {undotted} from '../CodeText.js';
-import {
-  asCode,
-  codesStartingWith,
-  describeUnknown,
-  isCodeShaped,
-  readParts,
-  withLookalikesMended,
-} from './CodeSearch.js';
-import {splitAsides} from './query/Asides.js';
-import {searchWithCircumstance} from './reword/Circumstances.js';
-import {searchWithMeasures} from './reword/Measures.js';
-import {wordsOf} from './text/Phrases.js';
-import {JOINING_WORDS} from './text/WordKinds.js';
-import {searchWords} from './WordSearch.js';
+import {refuseStaleSearchTables} from '../SearchTables.js';
+import {cleanText} from '../typed/CleanText.js';
+import {lookUpTypedCodes} from '../typed/LookUpTypedCodes.js';
+import {findConditions} from './Pipeline.js';
+import {present} from './present/Present.js';
+import {withTypedCodes} from './present/TypedCodes.js';
 
-const MIN_QUERY_LENGTH = 2;
 export const RESULT_LIMIT = 100;
-
-// The longest description has 228 characters and 36 words. More words would bind more values than SQLite 3.9 takes.
-const MAX_QUERY_LENGTH = 400;
-const MAX_QUERY_WORDS = 44;
-
-// One more than is shown tells whether the list was cut.
-const limit = RESULT_LIMIT + 1;
+const MIN_QUERY_LENGTH = 2;
+// Twelve conditions, each with a line or two of plan.
+export const MAX_QUERY_LENGTH = 3000;
 
 export const isTooShort = (text) => undotted(text).length < MIN_QUERY_LENGTH;
 
-const nothing = () => ({results: [], corrections: [], omitted: [], unknownCode: null, tooLong: false, terms: []});
+const nothing = () => ({
+  results: [],
+  conditions: [],
+  skipped: [],
+  clauses: [],
+  reported: [],
+  capped: false,
+  tooMany: false,
+});
 
-const listing = (rows) => ({results: rows.map((row) => ({...row, includes: null}))});
-
-// A half-typed "with" or "without" would otherwise be completed to "Wilson".
-const typedWords = (text) => wordsOf(text.replace(/ (wi|wit|witho|withou)$/i, ''));
-
-const wordTexts = (text) =>
-  typedWords(text)
-    .filter(({word}) => !JOINING_WORDS.has(word))
-    .map((word) => word.text);
-
-const searchAsTyped = (reader, text, bounds) => searchWords(reader, typedWords(text), {limit, ...bounds});
-
-function searchText(reader, text) {
-  const searchPlainly = (words, bounds) => searchAsTyped(reader, words, bounds);
-  return searchWithMeasures(text, (words) => searchWithCircumstance(words, searchPlainly));
-}
-
-const textOf = (parts) => parts.map(({text}) => text).join(' ');
-
-async function searchAroundCode(reader, text, parts) {
-  const rows = [...new Set(parts.map(({row}) => row).filter(Boolean))];
-  const rest = textOf(parts.filter(({row}) => !row));
-  const omitted = wordTexts(rest);
-  if (rows.length > 1) {
-    return {...listing(rows), omitted};
+async function searchWords(reader, text, {words, mentions}) {
+  if (words.trim() === '') {
+    return nothing();
   }
-  return (
-    (await searchAsTyped(reader, rest, {within: rows[0].code})) ??
-    (omitted.some(({length}) => length > 1) ? await searchText(reader, text) : null) ?? {
-      ...listing(await codesStartingWith(reader, rows[0].code, limit)),
-      omitted,
-    }
-  );
-}
-
-/** "T2DM" and "B12" are words. "T81.4XXA" is not, and "120" may be both a number and I20. */
-async function searchMissingCode(reader, text, code) {
-  const asWords = await searchText(reader, text);
-  const isWords = asWords?.omitted.length === 0 && asWords.corrections.length === 0;
-  if (isWords && /[A-Z]/.test(code)) {
-    return asWords;
-  }
-  const unknownCode = await describeUnknown(reader, code);
-  return isWords ? {...asWords, unknownCode: unknownCode.nearest.length > 0 ? unknownCode : null} : {unknownCode};
+  await refuseStaleSearchTables(reader);
+  const [{row} = {}, ...others] = mentions;
+  const within = row && !row.billable && others.length === 0 && !text.includes('\n') ? row.code : '';
+  const inside = within && (await findConditions(reader, words, within));
+  const isWithin = Boolean(inside) && inside.findings.some(({answers}) => answers.length > 0);
+  const found = isWithin ? inside : await findConditions(reader, words);
+  return {...(await present(reader, found, {text, limit: RESULT_LIMIT})), isWithin};
 }
 
 async function search(reader, text) {
-  const code = asCode(text);
-  const rows =
-    isCodeShaped(`${code}0`) && code.length >= MIN_QUERY_LENGTH ? await codesStartingWith(reader, code, limit) : [];
-  if (rows.length > 0) {
-    return listing(rows);
-  }
-  const parts = await readParts(reader, text);
-  const hasWord = parts.some((part) => /^[A-WYZ]+$/.test(part.code));
-  if (!hasWord && isCodeShaped(withLookalikesMended(code)) && parts.filter(({row}) => row).length < 2) {
-    return searchMissingCode(reader, text, code);
-  }
-  const missing = parts.find((part) => !part.row && isCodeShaped(part.code) && /\w{3}\.\w/.test(part.text));
-  const others = parts.filter((part) => part !== missing);
-  const words = missing ? textOf(others) : text;
-  const found = await (others.some(({row}) => row)
-    ? searchAroundCode(reader, words, others)
-    : searchText(reader, words));
-  return missing ? {...found, unknownCode: await describeUnknown(reader, missing.code)} : found;
-}
-
-async function searchAsked(reader, text) {
-  const {asked, asides} = splitAsides(text);
-  const found = await search(reader, asked);
-  return {...found, omitted: [...(found?.omitted ?? []), ...wordTexts(asides)]};
-}
-
-const bare = (text) => text.toLowerCase().replace(/[^a-z0-9]+/g, '');
-
-/** A pasted description means its own code, even where a sibling has the same words in other numbers. */
-function withQuotedFirst(results, text) {
-  const typed = bare(text);
-  const quoted = results.find(({billable, longDesc}) => billable && bare(longDesc) === typed);
-  return quoted ? [quoted, ...results.filter((row) => row !== quoted)] : results;
+  const typed = await lookUpTypedCodes(reader, text, {limit: RESULT_LIMIT});
+  const {isWithin, ...worded} = await searchWords(reader, text, typed);
+  const answer = isWithin ? worded : withTypedCodes(worded, typed, {text, limit: RESULT_LIMIT});
+  const codes = answer.reported.map(({code}) => code);
+  return {...answer, problems: typed.problems, checks: codes.length > 1 ? await checkCodes(reader, codes) : null};
 }
 
 /**
- * Searches by code or by words. Resolves to:
- * - `results`: CodeRows, best first, each with the inclusion term that it was found by (`includes`) or null
- * - `capped`: whether more than RESULT_LIMIT matched
- * - `corrections`: {typed, searched} for whatever was respelt or reworded, and `omitted`: what the first result lacks
- * - `unknownCode`: null, or {typed, nearest} for a code that does not exist. Words beside it can still have results
- * - `tooLong`: whether the text was refused, and `terms`: what `highlight` needs
+ * Searches by codes, by words, or by both. docs/ranking.md describes the answer:
+ * - `results`, best first, and whether they are `capped`, or `trimmed` of a family's deepest levels;
+ * - `conditions` as typed, each with its best `code`, its `doubts` and its `chips`, and the first row's `doubts`;
+ * - `skipped`: what was denied, uncertain or someone else's, and so not coded;
+ * - `problems` with typed codes, and the codes offered for them;
+ * - `reported`: the rows to copy, in order, and the `checks` of two or more against each other;
+ * - whether the text was `tooLong`, or had `tooMany` conditions.
  */
 export async function searchCodes(db, typed) {
-  const text = typed
-    .trim()
-    .slice(0, MAX_QUERY_LENGTH + 1)
-    .replace(/´/g, "'")
-    .normalize('NFKC');
-  const tooLong = typed.trim().length > MAX_QUERY_LENGTH || wordsOf(text).length > MAX_QUERY_WORDS;
-  const found = tooLong || isTooShort(text) ? {tooLong} : await db.read((reader) => searchAsked(reader, text));
-  const {results, ...answer} = {...nothing(), ...found};
-  return {
-    ...answer,
-    results: withQuotedFirst(results, text).slice(0, RESULT_LIMIT),
-    capped: results.length > RESULT_LIMIT,
-  };
+  const tooLong = typed.trim().length > MAX_QUERY_LENGTH;
+  const text = tooLong ? '' : cleanText(typed).trim();
+  const found = isTooShort(text) ? nothing() : await db.read((reader) => search(reader, text));
+  const first = found.conditions.find(({code}) => code === found.results[0]?.code);
+  return {problems: [], checks: null, trimmed: false, ...found, doubts: first?.doubts ?? [], tooLong};
 }

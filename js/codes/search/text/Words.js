@@ -1,6 +1,13 @@
-// Letters, digits and accents, with any apostrophe inside. "w/o" and "s/p" are one word each.
-const WORD =
-  /\b[a-z0-9]\/[a-z0-9](?![a-z0-9/])|(?:[a-z0-9\u00c0-\u00d6\u00d8-\u00f6\u00f8-\u024f]|[\u0300-\u036f]|['’‘`´ʼ](?=[a-z]))+/gi;
+import lists from '../../../../json/search/words.json' with {type: 'json'};
+
+const LETTER = String.raw`[a-z0-9\u00c0-\u00d6\u00d8-\u00f6\u00f8-\u024f\u0300-\u036f]`;
+const PREFIX = `(?:${lists.prefixes.replaceAll(' ', '|')}|[a-z]{3,}o)-(?!induced|related|borne|associated|\\d)`;
+
+// "w/o" and "s/p" are one word each, and so are "pre-eclampsia" and "non union".
+const WORD = new RegExp(
+  String.raw`\b[a-z]/[a-z](?![a-z0-9/])|\b2/2\b(?!/)|(?:${PREFIX}|non (?=[a-z]))*${LETTER}+(?:['’‘\x60´ʼ]${LETTER}+)*`,
+  'gi',
+);
 
 const BRITISH_SPELLINGS = [
   [/ae(?=.)|oe(?=[^s]|s.)/g, 'e'],
@@ -10,27 +17,28 @@ const BRITISH_SPELLINGS = [
   [/sulph/, 'sulf'],
   [/leuc(?=[eo])/, 'leuk'],
 ];
+const ANY_BRITISH_SPELLING = new RegExp(BRITISH_SPELLINGS.map(([{source}]) => source).join('|'));
 
 const PLURALS = [
   [/(..)ies$/, '$1y'],
+  [/(....[^dnp])oses$/, '$1osis'],
   [/(ss|x|[^a]ch|sh|..[^aob]us)es$/, '$1'],
   [/(..[^siu])s$/, '$1'],
   [/(...a)e$/, '$1'],
 ];
 
-const SPECIAL_FORMS = new Map([
-  ...['i', 'ii', 'iii', 'iv', 'v', 'vi', 'vii', 'viii', 'ix'].map((numeral, index) => [numeral, String(index + 1)]),
-  ...Object.entries({xi: '11', xii: '12', xiii: '13', iia: '2a', iib: '2b', iiia: '3a', iiib: '3b', iiic: '3c'}),
-  ...Object.entries({'1st': 'first', '2nd': 'second', '3rd': 'third', '4th': 'fourth', '5th': 'fifth'}),
-  ...Object.entries({nos: 'unspecified', w: 'with', 'w/o': 'without', hx: 'history', 'h/o': 'history'}),
-  // Not plurals.
-  ...['aids', 'caries', 'rabies', 'scabies'].map((word) => [word, word]),
+const IRREGULAR = new Map([
+  ...lists.notPlural.split(' ').map((word) => [word, word]),
+  ...lists.irregular.split(' ').flatMap((entry) => {
+    const [word, spellings] = entry.split(':');
+    return spellings.split(',').map((spelling) => [spelling, word]);
+  }),
 ]);
 
 const rewritten = (text, [pattern, replacement]) => text.replace(pattern, replacement);
 
-/** A word without its case, accents and possessive. */
-const plainSpelling = (text) =>
+/** A word without its case, accents, hyphens and possessive. */
+export const spellingOf = (text) =>
   /^[a-z0-9]+$/i.test(text)
     ? text.toLowerCase()
     : text
@@ -42,37 +50,28 @@ const plainSpelling = (text) =>
         .normalize('NFD')
         .replace(/[^a-z0-9/]/g, '');
 
-const ANY_BRITISH_SPELLING = new RegExp(BRITISH_SPELLINGS.map(([{source}]) => source).join('|'));
-
-export const americanSpelling = (spelling) =>
-  ANY_BRITISH_SPELLING.test(spelling) ? BRITISH_SPELLINGS.reduce(rewritten, spelling) : spelling;
-
 /** The one form in which every spelling of a word is indexed and compared: American, singular, in Arabic numerals. */
 export function standardWord(spelling) {
-  if (SPECIAL_FORMS.has(spelling)) {
-    return SPECIAL_FORMS.get(spelling);
+  if (IRREGULAR.has(spelling)) {
+    return IRREGULAR.get(spelling);
   }
-  const american = americanSpelling(spelling);
-  const plural = PLURALS.find(([pattern]) => pattern.test(american));
-  return plural ? rewritten(american, plural) : american;
+  const american = ANY_BRITISH_SPELLING.test(spelling) ? BRITISH_SPELLINGS.reduce(rewritten, spelling) : spelling;
+  const plural = /[se]$/.test(american) && PLURALS.find(([pattern]) => pattern.test(american));
+  return IRREGULAR.get(american) ?? (plural ? rewritten(american, plural) : american);
 }
 
-export function formsOf(text) {
-  const spelling = plainSpelling(text);
-  return {spelling, word: standardWord(spelling)};
-}
-
-/** Each word of a text: its `text` as written from `start`, its `spelling`, its standard `word`, and the `gap` before it. */
-export function splitWords(text, readForms = formsOf) {
-  const words = [];
+/** Each word of a text: its `text` from `start` to `end`, its `spelling`, its standard `word`, and the `gap` before it. */
+export function splitWords(text) {
   let end = 0;
-  for (const written of text.match(WORD) ?? []) {
-    const start = text.indexOf(written, end);
-    const {spelling, word} = readForms(written);
-    if (word !== '') {
-      words.push({text: written, start, spelling, word, gap: text.slice(end, start)});
-    }
-    end = start + written.length;
-  }
-  return words;
+  return (text.match(WORD) ?? [])
+    .map((written) => {
+      const start = text.indexOf(written, end);
+      const gap = text.slice(end, start);
+      const spelling = spellingOf(written);
+      end = start + written.length;
+      return {text: written, start, end, spelling, word: standardWord(spelling), gap};
+    })
+    .filter(({word}) => word !== '');
 }
+
+export const standardWords = (text) => splitWords(text).map(({word}) => word);

@@ -1,0 +1,28 @@
+import {expand} from './expand/Expand.js';
+import {createQuery} from './expand/Query.js';
+import {parse} from './parse/Parse.js';
+import {order} from './present/Order.js';
+import {combine} from './resolve/Combine.js';
+import {MOST_CONDITIONS, splitConditions} from './resolve/Conditions.js';
+import {resolve} from './resolve/Resolve.js';
+import {retrieve} from './retrieve/Retrieve.js';
+import {score} from './score/Score.js';
+
+/**
+ * Finds the codes for a text, among those that start with `within`. Resolves to its `clauses`, and to `findings`, one
+ * for each condition: the `query` that some clauses make, its `answers` in order, and whether there were more (`isCut`).
+ */
+export async function findConditions(reader, text, within = '') {
+  const {clauses, vocabulary} = await expand(reader, parse(text));
+
+  async function find(span) {
+    const query = createQuery(span, vocabulary);
+    const {names, isCut} = await retrieve(reader, query, within);
+    const answers = await resolve(reader, query, score(query, names));
+    return {query, isCut, answers: order(answers.filter(({code}) => code.startsWith(within)))};
+  }
+
+  const found = within ? [await find(clauses)] : await splitConditions(clauses, find);
+  const findings = await combine(reader, found.slice(0, MOST_CONDITIONS), find);
+  return {clauses, findings, tooMany: found.length > MOST_CONDITIONS};
+}

@@ -1,0 +1,57 @@
+import chart from '../../../../json/search/chart.json' with {type: 'json'};
+import guidelines from '../../../../json/search/defaults.json' with {type: 'json'};
+import {lazy, memoize} from '../Memoize.js';
+import {OMITTED, READING} from '../score/Weights.js';
+import {stem} from '../text/Stem.js';
+import {isNumber, kindOf, rivalsOf, SCALES} from '../text/WordKinds.js';
+import {standardWords} from '../text/Words.js';
+
+export const isSearched = (word) => kindOf(word) !== 'joining' && kindOf(word) !== 'negation';
+
+export const asWord = (word, isNegated = false) => ({word, stem: stem(word), kind: kindOf(word), isNegated});
+
+/** A number is joined to the word that it counts: "type 2" is "type" and "type2". */
+export const counted = (word, previous) => (isNumber(word) && SCALES.includes(previous) ? previous + word : word);
+
+/** A listed meaning as the words that a name must have. The lists are the app's own, so there are only so many. */
+export const wordsIn = memoize((meaning) => {
+  const words = standardWords(meaning);
+  const negation = words.findIndex((word) => kindOf(word) === 'negation');
+  return words.flatMap((word, index) =>
+    isSearched(word) ? asWord(counted(word, words[index - 1]), negation >= 0 && index > negation) : [],
+  );
+});
+
+/** One way to read some typed `terms`: as these `words` of the books, at a `cost`. A `guess` is shown to the user. */
+export const reading = (terms, words, cost, {guess, isExact = false} = {}) => ({terms, words, cost, guess, isExact});
+
+/** The readings for listed meanings, each a little less likely than the one before. "~" marks a broader one. */
+export const readingsOf = (terms, meanings, {cost = 0, guess} = {}) =>
+  meanings.map((meaning, rank) =>
+    reading(
+      terms,
+      wordsIn(meaning),
+      cost + (meaning[0] === '~' ? READING.broader : READING.synonym) + rank * READING.form,
+      {guess},
+    ),
+  );
+
+/** What a coder may assume: `words`, unless one of the stems of their `rivals` is typed, and if any stem `beside` is. */
+export const defaults = lazy(() =>
+  guidelines.defaults.map(({assume, beside}) => ({
+    words: wordsIn(assume),
+    rivals: wordsIn(assume).flatMap(({word}) => rivalsOf(word).map(stem)),
+    beside: beside && stem(beside),
+  })),
+);
+
+/** The `term` for a frame's cue, and its `readings`: as typed, and in the books' own words. */
+export function framingOf(frame, cue = []) {
+  const term = {text: cue.map(({text}) => text).join(' '), word: frame, kind: 'frame', sense: 'present'};
+  const literal = cue.filter(({word}) => isSearched(word)).map(({word}) => asWord(word));
+  const listed = chart.frames[frame].readings.map((meaning, rank) =>
+    // What a past illness left needs a word of its own, or the history is the better code.
+    reading([term], wordsIn(meaning), meaning[0] === '~' ? OMITTED.frame + READING.synonym : (rank * READING.form) / 2),
+  );
+  return {term, readings: [reading([term], literal, 0), ...listed]};
+}

@@ -1,0 +1,135 @@
+import chart from '../../../../json/search/chart.json' with {type: 'json'};
+import lists from '../../../../json/search/words.json' with {type: 'json'};
+import {endsNegation, kindOf} from '../text/WordKinds.js';
+import {standingFor} from './Stretches.js';
+
+const SPREAD = new Set(chart.spread.split('|'));
+const TESTS = new Set(chart.tests.split('|'));
+const AFTER_NEGATION = new Set(lists.afterNegation.split(' '));
+const SAYS_NOTHING = new Set(['joining', 'negation', 'light', 'remark']);
+
+const lastOf = (items) => items[items.length - 1];
+const saysSomething = ({word, isCue}) => !isCue && !SAYS_NOTHING.has(kindOf(word));
+const hasWords = (clause) => clause.words.some(saysSomething);
+
+// A reader has the `clauses` so far, and what governs the next word: any `frame` with its `frameCue`, and any `sense`
+// with its `senseCue`. A sense that `isBrief` is that of a "without", which ends within its clause.
+
+function openClause(reader, link, start) {
+  if (reader.clauses.length === 0 || hasWords(lastOf(reader.clauses))) {
+    reader.clauses.push({link, start, end: start, words: []});
+  }
+  const clause = Object.assign(lastOf(reader.clauses), {frame: reader.frame, cue: reader.frameCue});
+  clause.isUnrelated ||= link === 'unrelated' || reader.sense === 'disowned';
+  clause.isCause ||= link === 'due';
+}
+
+function add(reader, word, isCue = false) {
+  lastOf(reader.clauses).words.push({...word, sense: reader.sense ?? 'present', cue: reader.senseCue, isCue});
+}
+
+const endSense = (reader) => Object.assign(reader, {sense: undefined, senseCue: undefined, isBrief: false});
+
+function readWord(reader, word, next) {
+  const clause = lastOf(reader.clauses);
+  const previous = lastOf(clause.words);
+  if (kindOf(word.word) === 'negation' || (word.word === 'than' && /^oth/.test(previous?.word))) {
+    reader.isBrief ||= !reader.sense;
+    reader.sense ??= 'denied';
+    return add(reader, word, true);
+  }
+  const isNewDetail = !previous?.isCue && (AFTER_NEGATION.has(word.word) || word.quantity?.unit === 'weeks');
+  const followsCondition = reader.clauses.some(({words}) =>
+    words.some((each) => each.sense === 'present' && saysSomething(each)),
+  );
+  if (reader.isBrief && followsCondition && (isNewDetail || endsNegation(word.word, previous?.word))) {
+    endSense(reader);
+  }
+  // What spreads "to" a site is a metastasis there, and a condition of its own.
+  const hasSpread = clause.words.some((each) => each !== previous && SPREAD.has(each.spelling));
+  if ((SPREAD.has(word.spelling) && next?.word === 'to') || (word.word === 'to' && hasSpread)) {
+    openClause(reader, 'with', word.start);
+    return add(reader, standingFor(word, 'metastasis'));
+  }
+  if (/[/&+]/.test(word.gap) && previous?.word !== 'with' && !/^\d/.test(word.text)) {
+    openClause(reader, 'and', word.start);
+  }
+  return add(reader, word);
+}
+
+function readLink(reader, {link, words}) {
+  if (link !== 'and' && (reader.isBrief || reader.senseCue?.[0].word === 'never')) {
+    endSense(reader);
+  }
+  if (link !== 'and' && reader.frame === 'taking') {
+    reader.frame = undefined;
+  }
+  openClause(reader, link, lastOf(words).end);
+  const [first] = words;
+  const word = link === 'due' && !/^(after|following)$/.test(first.word) ? standingFor(first, 'due') : first;
+  if (link === 'due' || SAYS_NOTHING.has(kindOf(first.word))) {
+    add(reader, word, true);
+  }
+}
+
+/** What a cue makes a reader say of the words after it. */
+export function scopeOf({opens: {sense, frame}, words, literal = words}) {
+  return {frame, frameCue: frame && literal, sense, senseCue: sense && literal, isBrief: false};
+}
+
+/** Gives what a cue says to the clauses before it, or to some of their `words`. */
+export function applyCue({sense, frame}, cue, clauses, words = clauses.flatMap((clause) => clause.words)) {
+  if (frame) {
+    clauses.filter((clause) => clause.frame !== 'family').forEach((clause) => Object.assign(clause, {frame, cue}));
+  } else {
+    words.forEach((word) => Object.assign(word, {sense, cue}));
+    lastOf(clauses).words.push(...cue.map((word) => ({...word, sense: 'present', isCue: true})));
+  }
+}
+
+function readOpeningCue(reader, part) {
+  // Both sides of "vs" are in doubt.
+  if (/^v(ersu)?s$/.test(part.words[0].spelling)) {
+    applyCue(part.opens, [], [lastOf(reader.clauses)]);
+  }
+  openClause(Object.assign(reader, scopeOf(part)), 'cue', part.words[0].start);
+  reader.senseCue?.forEach((word) => add(reader, word, true));
+}
+
+function readClosingCue({clauses}, {closes, words, literal = words}) {
+  const last = lastOf(lastOf(clauses).words);
+  // In "pharyngitis strep neg" only the test is negative.
+  const isResult = words[0].word.startsWith('neg') && TESTS.has(last.spelling);
+  const from = clauses.findLastIndex(
+    ({link}, index) => index === 0 || link === 'cue' || (closes.frame && closes.frame !== 'family'),
+  );
+  applyCue(closes, literal, clauses.slice(from), isResult ? [last] : undefined);
+}
+
+function readPart(reader, part, next) {
+  const clause = lastOf(reader.clauses);
+  const endsClause = !next || next.link || (!part.opens && (next.opens || part.words[0].word.startsWith('neg')));
+  // "No history of stroke" denies it all, and "mother with history of stroke" stays the mother's.
+  const isDenied = reader.sense && (!reader.isBrief || lastOf(clause.words)?.isCue);
+  const isRelatives = reader.frame === 'family' && part.opens?.frame && !hasWords(clause);
+  // A plan needs something to be about: "refill lisinopril" alone is searched.
+  const isIdlePlan = part.opens?.sense === 'planned' && reader.isFirst && !reader.clauses.some(hasWords);
+  if (part.closes && endsClause && hasWords(clause)) {
+    readClosingCue(reader, part);
+  } else if (part.opens && next && !isDenied && !isRelatives && !isIdlePlan) {
+    readOpeningCue(reader, part);
+  } else if (part.link) {
+    readLink(reader, part);
+  } else if (!part.isAside && !isRelatives) {
+    part.words.forEach((word) => readWord(reader, word, next?.words[0]));
+  }
+  lastOf(reader.clauses).end = lastOf(part.words).end;
+}
+
+/** Cuts a stretch's `parts` into `clauses`, under the `scope` of an earlier cue. Gives the reader as it ends. */
+export function readClauses({link, parts}, scope, isFirst) {
+  const reader = {...scope, clauses: [], isFirst};
+  openClause(reader, link, parts[0].words[0].start);
+  parts.forEach((part, index) => readPart(reader, part, parts[index + 1]));
+  return reader;
+}

@@ -1,0 +1,50 @@
+const NUMBER = String.raw`\d+(?:\.\d+)?`;
+const COUNT = String.raw`(?:${NUMBER}(?:-\d+)?\+?|an?|one|two|three|four|five|six|several|many|a few|few)`;
+const SEX = '(?: ?(?:m|f|wm|wf|male|female|man|woman|boy|girl|gentleman|lady|pt|patient))?';
+
+// "1.", "2)", "(3)", "#4", "a)" and bullets. Within a line a number must not end a condition, as in "CKD 3. Anemia".
+const LINE_MARK = /^[ \t]*(?:[-*•·◦▪‣>]+|#+ ?\d{0,2}[.):]?|\(?\d{1,2}(?:\)|[.:](?!\d)\)?| ?- )|\(?[a-l]\))/gim;
+const NUMBERED = /(?:^|[\s,;])[#(]?(\d{1,2})(?:\)|\.(?!\d)\)?)/g;
+
+// What has a number and never changes a code: an age, a duration, a date, a dose, a vital sign, a score or a parity.
+const NOISE = new RegExp(
+  [
+    String.raw`\d{1,3}[ -]?(?:y/?o|y\.o\.?|(?:y|yrs?|years?|mos?|months?)[ -]old|m/o)${SEX}`,
+    String.raw`\d\d ?[mf](?= )`,
+    String.raw`(?:at )?aged? \d{1,3}(?! (?:completed|weeks))|at \d\d(?= *(?:[,;.]|$))`,
+    String.raw`(?:x|for|since|over|past|last) ?(?:the (?:past|last) )?${COUNT} ?(?:d|days?|w|wks?|weeks?|mos?|months?|y|yrs?|years?)`,
+    String.raw`${COUNT} ?(?:d|days?|wks?|weeks?|hours?|hrs?|mos?|months?|yrs?|years?) (?:ago|prior|out)`,
+    String.raw`${NUMBER} ?(?:months?|yrs?|years?|pack[ -]years?|ppd)`,
+    String.raw`x ?\d+(?: ?(?:h|hrs?|hours?))?`,
+    String.raw`(?:on |in |since )?(?:\d{1,2}/\d{1,2}/\d{2,4}|\d{1,2}/\d{4}|\d{4}-\d\d-\d\d)|(?:in|since) (?:19|20)\d\d`,
+    String.raw`${NUMBER} ?(?:mg(?!/(?:dl|100))|mcg|units?|meq|[cm]m|lbs?|pounds|l(?:pm)?(?= (?:o2|nc|oxygen)))(?: (?:po|daily|qd|bid|tid|qid|qhs|prn))*`,
+    String.raw`\d{2,3}/\d{2,3}|\d/10`,
+    String.raw`g\d{1,2} ?p\d{1,4}`,
+  ]
+    .map((pattern) => String.raw`\b(?:${pattern})(?![\w%])`)
+    .join('|'),
+  'gi',
+);
+
+const blank = (text) => ' '.repeat(text.length);
+const lineEnd = (text) => '\n'.padEnd(text.length);
+
+/** Numbers within a line mark items only where they count up from the first. */
+function withItemsOnLines(text) {
+  let next = Number(/^\s*[#(]?(\d{1,2})[.)]/.exec(text)?.[1] ?? /:\s+(1)[.)] /.exec(text)?.[1]);
+  return text.replace(NUMBERED, (mark, number, at) => {
+    const isLastOfItsNumber = !new RegExp(String.raw`^\s+${number}[.)]`).test(text.slice(at + mark.length));
+    if (Number(number) !== next || !isLastOfItsNumber || !/^ *[a-z]/i.test(text.slice(at + mark.length))) {
+      return mark;
+    }
+    next++;
+    return lineEnd(mark);
+  });
+}
+
+/** The text with its list marks made line ends and its noise made spaces, so that all else keeps its place. */
+export function withoutNoise(text) {
+  const hasDigit = /\d/.test(text);
+  const lines = (hasDigit ? withItemsOnLines(text) : text).replace(LINE_MARK, lineEnd);
+  return hasDigit || /day|week|month|year/i.test(text) ? lines.replace(NOISE, blank) : lines;
+}

@@ -1,0 +1,82 @@
+import {distinctRows} from '../../CodeRows.js';
+import {isTelling, isTellingKind} from '../expand/Query.js';
+import {MOST_CONDITIONS} from '../resolve/Conditions.js';
+import {chipsFor} from './Chips.js';
+import {doubtsAbout} from './Doubts.js';
+import {readRows} from './Rows.js';
+
+// Further down, a code's other 7th characters would only lengthen the list.
+const ANSWERS_WITH_VARIANTS = 3;
+
+const variantsOf = (answer) => (answer.variants ?? []).map((code) => ({...answer, code}));
+
+function placeOf({query}) {
+  const own = query.clauses.filter(({isShared}) => !isShared);
+  const last = own.findLast(({terms}) => terms.some(({sense, kind}) => sense !== 'planned' && kind !== 'light'));
+  return {start: own[0].start, end: (last ?? own[0]).end};
+}
+
+/** A condition's own words: "back pain", of "neck and back pain". */
+function wordsOf(finding, text) {
+  const {start, end} = placeOf(finding);
+  const shared = finding.query.clauses
+    .filter(({isShared}) => isShared)
+    .flatMap(({terms}) => terms.map((term) => term.text));
+  const words = [text.slice(start, end), ...new Set(shared)].join(' ').replace(/\s+/g, ' ').trim();
+  return /\([^)]*$/.test(words) ? `${words})` : words;
+}
+
+async function describe(reader, finding, row, text) {
+  const joined = finding.joined?.map((each) => wordsOf(each, text)) ?? null;
+  const place = placeOf(finding.joined?.[0] ?? finding);
+  const words = joined?.[0] ?? wordsOf(finding, text);
+  return {
+    ...place,
+    text: words,
+    query: finding.query.frame === 'adverse' ? `adverse effect of ${words}` : words,
+    code: row?.code ?? null,
+    joined,
+    doubts: row ? await doubtsAbout(reader, finding, row) : [],
+    chips: row ? chipsFor(finding, row, (added) => `${text.slice(0, place.end)} ${added}${text.slice(place.end)}`) : [],
+  };
+}
+
+/** What the text denies, doubts or says of someone else, unless a first code has it: "without aura". */
+function skippedIn(findings, text) {
+  const skipped = findings.flatMap(({query, answers: [best]}) => {
+    const unread = query.terms.filter(
+      ({sense, kind}, place) =>
+        sense !== 'present' && sense !== 'planned' && isTellingKind(kind) && !best?.readBy[place],
+    );
+    return query.clauses.flatMap(({terms}) => {
+      const own = terms.filter(({sense}) => sense !== 'present');
+      const isSkipped = own.some(({start}) => unread.some((term) => term.start === start));
+      return isSkipped
+        ? {text: text.slice(own[0].start, own[own.length - 1].end), reason: own[0].sense.replace('disowned', 'denied')}
+        : [];
+    });
+  });
+  return [...new Map(skipped.map((each) => [each.text, each])).values()];
+}
+
+/** Each condition's best code in the order typed, then the others of each in turn, then their other 7th characters. */
+export async function present(reader, {clauses, findings: all, tooMany}, {text, limit}) {
+  const findings = all
+    .filter(({query, answers}) => answers.length > 0 || query.terms.some(isTelling))
+    .slice(0, 2 * MOST_CONDITIONS);
+  const firsts = findings.flatMap(({answers}) => answers.slice(0, 1));
+  const others = findings.flatMap(({answers}) => answers.slice(1, Math.floor((limit + 1) / findings.length)));
+  const variants = findings.flatMap(({answers}) => answers.slice(0, ANSWERS_WITH_VARIANTS).flatMap(variantsOf));
+  const listed = distinctRows([...firsts, ...others, ...variants]);
+  const results = await readRows(reader, listed.slice(0, limit));
+  const rows = findings.map(({answers}) => results.find(({code}) => code === answers[0]?.code));
+  return {
+    results,
+    capped: listed.length > limit || findings.some(({isCut}) => isCut),
+    conditions: await Promise.all(findings.map((finding, index) => describe(reader, finding, rows[index], text))),
+    skipped: skippedIn(all, text),
+    reported: distinctRows(rows.flatMap((row) => [row, row?.manifestation].filter(Boolean))),
+    clauses,
+    tooMany,
+  };
+}

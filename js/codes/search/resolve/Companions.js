@@ -1,0 +1,105 @@
+import {citationsIn} from '../../check/Citations.js';
+import {readLevels} from '../../CodeLevels.js';
+import {DRUGS} from '../../index/Books.js';
+import {INSTRUCTION_KINDS} from '../../NoteKinds.js';
+import {isFaithful} from '../present/Order.js';
+import {isAmong} from './Placement.js';
+import {clauseOf} from './Spans.js';
+
+// These name the drug themselves, or are no effect of one.
+const NO_ADVERSE_EFFECT = 'F10-F19 O24 P04 R78 T36-T65 T8 V-Z';
+
+/** Those of the findings whose codes a note over `code` asks for as well: a stage, a site or an infection. */
+export async function askedForBy(reader, code, findings) {
+  const [{levels = []} = {}] = findings.length > 0 ? await readLevels(reader, [code]) : [];
+  const notes = levels
+    .filter(({level}) => level === 'code')
+    .flatMap((level) => level.notes.map((note) => ({...note, isOwn: level === levels[0]})))
+    .filter(({kind}) => INSTRUCTION_KINDS.includes(kind))
+    .map(({text, isOwn}) => ({isOwn, cited: text.split('\n').flatMap(citationsIn)}));
+  const isCited =
+    (other) =>
+    ({code: first, lastCode = first}) =>
+      isAmong(other, `${first}-${lastCode}`);
+  const isAsked = (other) =>
+    notes.some(({isOwn, cited}) => (isOwn && cited.length === 0) || cited.some(isCited(other)));
+  return findings.filter(
+    ({answers: [best]}) => best && isFaithful(best) && best.code.slice(0, 3) !== code.slice(0, 3) && isAsked(best.code),
+  );
+}
+
+/** Where no code is bilateral, each side is reported (Guidelines I.B.13). */
+function otherSide(finding) {
+  const {query, answers} = finding;
+  const place = query.terms.findIndex(({word}) => word === 'bilateral');
+  const sideOf = (answer) => answer.readBy[place]?.words[0]?.word;
+  const [best] = answers;
+  const isOther = (answer) =>
+    answer.name === best.name && /right|left/.test(sideOf(answer)) && sideOf(answer) !== sideOf(best);
+  const isSibling = ({target}) => target.code.slice(0, -1) === best.target.code.slice(0, -1);
+  const other =
+    /right|left/.test(sideOf(best)) &&
+    answers.find((answer) => isOther(isSibling(answer) ? {...answer, name: best.name} : answer));
+  return other ? [{...finding, answers: [other]}] : [];
+}
+
+/** Some terms of a finding as a span of their own. */
+const spanOf = ({query}, test, more) =>
+  query.clauses
+    .filter(({terms}) => terms.some(test))
+    .slice(0, 1)
+    .map((clause) => ({...clauseOf(clause, clause.terms.filter(test)), ...more}));
+
+/** The spans that a finding's code leaves for another: a pregnancy's weeks, or the drug that caused the condition. */
+function spansBeside(finding) {
+  const {
+    query,
+    answers: [best],
+  } = finding;
+  const isDrug = ({isDrug: is, sense}) => is && sense === 'present';
+  const isCaused =
+    query.terms.some(({word}) => /^(due|induced|related|associated|caused|after)$/.test(word)) ||
+    query.clauses.length === 1;
+  const hasEffect =
+    isCaused &&
+    !query.clauses.some(({frame}) => frame) &&
+    best.name.source !== DRUGS &&
+    !isAmong(best.code, NO_ADVERSE_EFFECT);
+  const isNamed =
+    query.terms.some((term, place) => isDrug(term) && best.readBy[place]?.cost === 0) &&
+    !query.terms.some(({word}) => /^(due|induced)$/.test(word));
+  return [
+    best.code.startsWith('O') ? spanOf(finding, ({quantity}) => quantity?.unit === 'weeks') : [],
+    hasEffect && !isNamed ? spanOf(finding, isDrug, {isCause: true}) : [],
+  ].filter((span) => span.length > 0);
+}
+
+/** A finding, and then those for the further codes that its words call for. Each of them is `beside` its query. */
+export async function withCompanions(reader, finding, find) {
+  const {
+    query,
+    answers: [best],
+    parts = [],
+  } = finding;
+  if (!best) {
+    return [finding];
+  }
+  // One code says most of "diabetes with CKD 3", and a note over it asks for the rest.
+  const isPartial = query.terms.some(
+    ({kind, sense}, place) => sense === 'present' && kind !== 'light' && !best.readBy[place],
+  );
+  const rest = best.name.mark === 'link' || isPartial ? await Promise.all(parts.slice(1).map(find)) : [];
+  const beside = await Promise.all(spansBeside(finding).map(find));
+  const companions = [
+    ...(await askedForBy(reader, best.code, rest)),
+    ...beside.filter(({answers}) => answers[0] && isFaithful(answers[0])),
+  ];
+  // Nothing typed links "HTN, CKD 3": the Index does.
+  const isPresumed = best.name.mark === 'link' && parts.length > 1 && !/^(with|due)$/.test(parts[1][0].link);
+  const joined = isPresumed ? parts.map((clauses) => ({query: {clauses}})) : undefined;
+  const codedApart = companions.flatMap((each) => each.query.terms.map(({start}) => start));
+  return [
+    {...finding, joined, codedApart},
+    ...[...otherSide(finding), ...companions].map((each) => ({...each, beside: query})),
+  ];
+}

@@ -1,0 +1,69 @@
+import {isTelling} from '../expand/Query.js';
+import {isFaithful, leftOut} from '../present/Order.js';
+import {SCORE} from '../score/Weights.js';
+import {partsOf} from './Spans.js';
+
+export const MOST_CONDITIONS = 12;
+// The longest title has no more.
+const MOST_TELLING_WORDS = 22;
+
+/** Whether the best answer has each frame: a history is never given as the condition. */
+const isFramed = ({query, answers: [best]}) =>
+  Boolean(best) &&
+  query.terms.every(
+    ({kind}, place) => kind !== 'frame' || best.readBy[place] || (place === query.cuePlace && best.condition),
+  );
+
+const isSound = (finding) => isFramed(finding) && isFaithful(finding.answers[0]);
+
+/** Whether one code says all of a span, and no more. */
+const isWhole = (finding) => isSound(finding) && leftOut(finding.query, finding.answers[0]).length === 0;
+
+const standsAlone = (finding) =>
+  isSound(finding) &&
+  leftOut(finding.query, finding.answers[0]).length * 3 <= finding.query.terms.filter(isTelling).length * 2;
+
+const costOf = (finding) =>
+  isFramed(finding)
+    ? finding.answers[0].total
+    : finding.query.terms.reduce((sum, {weight}) => sum + weight, SCORE.split);
+
+/**
+ * Decides which clauses make one condition, by whether the books have one name for them: "pain, knee, right" is one,
+ * and "gout, insomnia" two. `find(span)` resolves to the finding for some clauses.
+ */
+export async function splitConditions(clauses, find) {
+  /** A part that is no condition by itself may still tell of the one before it: "GDM, diet controlled". */
+  async function withWeakPartsJoined(findings, whole) {
+    const kept = findings.slice(0, 1);
+    for (const finding of findings.slice(1)) {
+      const last = kept[kept.length - 1];
+      const isWeak = !standsAlone(finding) || !standsAlone(last);
+      const both = [...new Set([...last.query.clauses, ...finding.query.clauses])];
+      const joined = isWeak && ((findings.length === 2 && whole) || (await find(both)));
+      const gain = joined && isFramed(joined) ? costOf(last) + costOf(finding) + SCORE.split - costOf(joined) : 0;
+      kept.splice(-1, 1, ...(gain > 0 ? [joined] : [last, finding]));
+    }
+    return kept;
+  }
+
+  async function split(span) {
+    const {parts, isList} = partsOf(span);
+    const isTooLong = span.flatMap(({terms}) => terms.filter(isTelling)).length > MOST_TELLING_WORDS;
+    const whole = parts.length > 1 && (isList || isTooLong) ? null : await find(span);
+    if (parts.length === 1 || (whole && (isWhole(whole) || costOf(whole) < SCORE.split))) {
+      return [{...whole, parts}];
+    }
+    const found = [];
+    for (const part of parts) {
+      found.push(...(found.length > MOST_CONDITIONS ? [] : await split(part)));
+    }
+    const apart = found.reduce((sum, finding) => sum + costOf(finding), SCORE.split);
+    if (whole && isFramed(whole) && costOf(whole) < apart && leftOut(whole.query, whole.answers[0]).length < 2) {
+      return [whole];
+    }
+    return isList ? found : withWeakPartsJoined(found, whole);
+  }
+
+  return clauses.length > 0 ? split(clauses) : [];
+}

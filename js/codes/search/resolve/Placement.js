@@ -1,0 +1,70 @@
+import circumstances from '../../../../json/search/circumstances.json' with {type: 'json'};
+import tables from '../../../../json/search/tables.json' with {type: 'json'};
+import {DRUGS, NEOPLASMS} from '../../index/Books.js';
+import {withCost} from '../score/Features.js';
+import {OMITTED, READING, SCORE} from '../score/Weights.js';
+import {stem} from '../text/Stem.js';
+
+const [PRIMARY, SECONDARY, ADVERSE_EFFECT] = [0, 1, 4];
+
+/** Whether a code is in any of the ranges that a word list gives, such as "C22 C40-C41". */
+export const isAmong = (code, ranges) =>
+  ranges.split(' ').some((range) => {
+    const [first, last = first] = range.split('-');
+    return code >= first && code.slice(0, last.length) <= last;
+  });
+
+function neoplasmCell(cells, column, says) {
+  const {usualSitesOfMetastasis, skinCancers, illDefinedSites} = tables.neoplasms;
+  // "Metastatic breast cancer" has spread from the breast, but some sites are where cancers spread to.
+  const hasSpread =
+    column === PRIMARY && (!cells[PRIMARY] || (says('metastatic') && isAmong(cells[PRIMARY], usualSitesOfMetastasis)));
+  const code = cells[hasSpread ? SECONDARY : column];
+  const [, character] = Object.entries(skinCancers).find(([word]) => says(word)) ?? [];
+  return character
+    ? {code: code.replace(/^(C44\d)0/, `$1${character}`), cost: isAmong(code, illDefinedSites) ? SCORE.otherSite : 0}
+    : {code};
+}
+
+/** A table row's cell. Where the Index names a column, only a word that its line lacks overrules that. */
+function cellOf(query, {name, readBy}, cells) {
+  const table = name.source === NEOPLASMS ? tables.neoplasms : tables.drugs;
+  const stems = readBy.flatMap(
+    (reading) => reading?.words.filter(({isNegated}) => !isNegated).map((word) => word.stem) ?? [],
+  );
+  const isTyped = (wanted) => query.terms.some(({word, sense}) => word === wanted && sense === 'present');
+  const says = (word) => isTyped(word) || stems.includes(stem(word));
+  const [asked] =
+    table.columns.find(([column, word]) => (column === PRIMARY && name.column ? isTyped(word) : says(word))) ?? [];
+  const column = asked ?? Number(name.column || table.default);
+  // What is no medicine has no adverse effect, only a toxic one.
+  const drugCell = {code: cells[column] || (column === ADVERSE_EFFECT ? cells[0] : '')};
+  return {
+    isColumnOpen: asked === undefined && !name.column,
+    ...(name.source === NEOPLASMS ? neoplasmCell(cells, column, says) : drugCell),
+  };
+}
+
+/**
+ * The match with the `code` that it stands for, as yet perhaps a heading: a table row's by its column, and a history's
+ * or a screening's by the class of its `condition`. Nothing, if there is no such code.
+ */
+export function place(query, match) {
+  const cell = match.code.includes(',') && cellOf(query, match, match.code.split(','));
+  const placed = cell ? withCost({...match, code: cell.code, isColumnOpen: cell.isColumnOpen}, cell.cost) : match;
+  const {code} = placed;
+  if (!code || !query.frame || match.readBy[query.cuePlace]) {
+    return code ? [placed] : [];
+  }
+  const classes = circumstances.classes[query.frame === 'status' ? 'history' : query.frame];
+  const classCode = Object.keys(classes).find((each) => isAmong(code, classes[each]));
+  if (!classCode) {
+    return match.name.source === DRUGS ? [] : [placed];
+  }
+  const classed = withCost(
+    {...match, code: classCode, condition: code},
+    query.frame === 'pregnancy' ? OMITTED.qualifier : OMITTED.frame - query.terms[query.cuePlace].weight,
+  );
+  // Charts also say "history of" for a condition that goes on.
+  return query.frame === 'history' ? [classed, withCost(placed, READING.synonym)] : [classed];
+}

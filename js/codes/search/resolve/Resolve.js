@@ -1,0 +1,133 @@
+import {CODES_AS_TEXT, readCodes} from '../retrieve/Rows.js';
+import {assumedCost, conflictCost, omittedCost, readingCost, totalOf, withCost} from '../score/Features.js';
+import {matchPhrase, matchRest} from '../score/Match.js';
+import {READING, SCORE} from '../score/Weights.js';
+import {ROLE} from '../text/Phrase.js';
+import {place} from './Placement.js';
+import {createSeventhRanker} from './Sevenths.js';
+
+// Only the best few matches are worth reading their families for.
+const MOST_RESOLVED = 4;
+const RESOLVED_WITHIN = 0.6;
+const LARGEST_FAMILY = 70;
+
+const parentOf = (code) => (code.length > 3 ? code.slice(0, -1).replace(/(...)X+$/, '$1') : code);
+
+/** The start of the codes among which a match is settled. One that leaves something open can move to a sibling. */
+function familyOf(query, {code, named, target}) {
+  const hasMore = query.terms.some(
+    ({kind, sense, readings}, at) =>
+      !named[at] && sense === 'present' && kind !== 'frame' && kind !== 'light' && readings.length > 0,
+  );
+  const isOpen = target.code !== code || target.title.includes(ROLE.open);
+  // Its siblings also show which sides could be offered.
+  const mayLackSide = isOpen && target.size === 0 && /^.{3,}[09]$/.test(code);
+  return mayLackSide || (hasMore && (isOpen || target.title.includes(ROLE.negated))) ? parentOf(code) : code;
+}
+
+async function readFamilies(reader, starts) {
+  if (starts.length === 0) {
+    return [];
+  }
+  const select = `SELECT * FROM (SELECT code FROM search_code WHERE code >= ? AND code < ? ORDER BY length(code) LIMIT ${LARGEST_FAMILY})`;
+  const [{text}] = await reader.query(
+    `SELECT ${CODES_AS_TEXT} AS text FROM search_code c WHERE code IN (${starts.map(() => select).join(' UNION ALL ')})`,
+    starts.flatMap((start) => [start, `${start}~`]),
+  );
+  return readCodes(text);
+}
+
+/** The match at each code of its family that can be billed, at the cost of what that code adds. */
+function atEachLeaf(query, match, family) {
+  const own = family.find(({code}) => code === match.code);
+  // "Of right shoulder" adds only the side, where a sibling is "of unspecified shoulder".
+  const given =
+    own.title +
+    (
+      family
+        .map(({title}) => title)
+        .join('')
+        .match(/u./g) ?? []
+    ).join('');
+  const stated = own.title.match(/[cxsqb]./g) ?? [];
+  const isBelow = ({code}) => code.startsWith(match.code);
+  const saysTheSame = ({title, context}) =>
+    stated.every((token) => title.includes(token[1]) || context.includes(token[1]));
+  const siblings = family.filter((leaf) => leaf.size === 0 && (isBelow(leaf) || saysTheSame(leaf)));
+  return siblings.map((leaf) => {
+    const text = match.name.phrase + leaf.title + leaf.context + leaf.below;
+    const state = matchPhrase(query, {phrase: leaf.title, text, range: leaf.range, given}, match.settled);
+    matchRest(query, state, leaf.context, text, READING.family);
+    matchRest(query, state, leaf.below, text, 0);
+    const parts = {
+      omitted: omittedCost(query, state),
+      reading: readingCost(state),
+      assumed: assumedCost(match.untyped + state.assumed),
+      conflict: Math.max(match.parts.conflict, leaf === own ? 0 : conflictCost(query, leaf.title, leaf.range)),
+      order: match.parts.order,
+      source: match.parts.source + (isBelow(leaf) ? 0 : READING.form),
+    };
+    return {
+      ...match,
+      code: leaf.code,
+      target: leaf,
+      missing: match.missing + state.missing,
+      readBy: state.readBy,
+      parts,
+      total: totalOf(parts),
+      siblings,
+    };
+  });
+}
+
+/** The match's billable codes, and after the best of them any heading that it names. */
+function settle(query, match, family) {
+  const leaves = family.some(({code}) => code === match.code) ? atEachLeaf(query, match, family) : [];
+  if (leaves.length === 0) {
+    return match.target.code === match.code && match.target.size === 0 ? match : withCost(match, SCORE.heading);
+  }
+  const behind = Math.max(0, Math.min(...leaves.map(({total}) => total)) - match.total);
+  return leaves.some(({code}) => code === match.code) ? leaves : [...leaves, withCost(match, behind + SCORE.heading)];
+}
+
+/**
+ * Takes matches to codes: by column and class, then for the best few by side, range or any other detail of their
+ * family, and last by 7th character. Each answer is a match with its `code`, and the `variants` of that with other 7th
+ * characters. One code can have many answers.
+ */
+export async function resolve(reader, query, matches) {
+  const seen = new Set();
+  const placed = matches
+    .flatMap((match) => place(query, match))
+    .sort((a, b) => a.total - b.total)
+    .filter(({code}) => !seen.has(code) && seen.add(code));
+  const leaders = placed.slice(0, MOST_RESOLVED).filter(({total}) => total <= placed[0].total + RESOLVED_WITHIN);
+  const starts = leaders.map((match) => familyOf(query, match));
+  const isSettled = ({code, target}, start) => start === code && target.code === code && target.size === 0;
+  const wanted = leaders.flatMap((match, index) =>
+    isSettled(match, starts[index]) ? [] : [match.code, starts[index]],
+  );
+  const codes = await readFamilies(reader, [...new Set(wanted)]);
+  const answers = leaders.flatMap((match, index) =>
+    settle(
+      query,
+      match,
+      codes.filter(({code}) => code.startsWith(starts[index])),
+    ),
+  );
+  // What was not looked into must not overtake what was.
+  const least = Math.min(...answers.map(({total}) => total));
+  const others = placed
+    .slice(leaders.length)
+    .map((match) => settle(query, withCost(match, Math.max(0, least - match.total)), []));
+
+  const rankSevenths = createSeventhRanker(query);
+  return [...answers, ...others].map((answer) => {
+    const {target, code} = answer;
+    if (!target.sevenths || target.code !== code) {
+      return answer;
+    }
+    const [first, ...variants] = rankSevenths(target).map((character) => code.padEnd(6, 'X') + character);
+    return {...answer, code: first, variants};
+  });
+}

@@ -1,0 +1,39 @@
+import {memoize} from '../Memoize.js';
+import {conflictCost} from '../score/Features.js';
+import {matchPhrase, unread} from '../score/Match.js';
+import {roleIn} from '../text/Phrase.js';
+
+// The meanings are long and differ in a word, so one typed word outweighs several that are not: "nonunion" is enough.
+const ASSUMED_SHARE = 0.1;
+
+/** Returns a function from a Tabular code to those of its 7th characters that agree with the query, best first. */
+export function createSeventhRanker(query) {
+  const start = unread(query);
+  const rank = memoize((key) => {
+    const [sevenths, counted] = key.split('|');
+    const ranked = sevenths.split(' ').map((line) => {
+      const phrase = line.slice(1);
+      const {readBy, prices, assumed} = matchPhrase(query, {phrase, text: phrase}, start);
+      const unmet = readBy.reduce(
+        (sum, reading, place) => sum + Number(counted[place]) * (reading ? prices[place] : 1),
+        0,
+      );
+      return {
+        character: line[0],
+        conflict: conflictCost(query, phrase),
+        total: unmet + assumed * ASSUMED_SHARE + (readBy[query.cuePlace] ? 1 : 0),
+      };
+    });
+    const least = Math.min(...ranked.map(({conflict}) => conflict));
+    return ranked
+      .filter(({conflict}) => conflict === least)
+      .sort((a, b) => a.total - b.total)
+      .map(({character}) => character);
+  });
+  // The "fetal" of a title does not ask for "other fetus", nor a history for a sequela.
+  const counts =
+    (title) =>
+    ({kind, symbols}) =>
+      Number(kind === 'qualifier' || (kind !== 'frame' && !roleIn(title, symbols)));
+  return ({sevenths, title}) => rank(`${sevenths}|${query.terms.map(counts(title)).join('')}`);
+}

@@ -1,0 +1,91 @@
+// A span is some neighbouring clauses. These are the places where it could part into conditions.
+
+// From the loosest links to the tightest.
+const LEVELS = [['line'], ['unrelated'], ['sentence'], ['comma'], ['and', 'with', 'due', 'cue']];
+
+const kindsIn = ({terms}) => terms.filter(({sense}) => sense === 'present').map(({kind}) => kind);
+
+/** "Left knee", "stage 3" and "no fever" only add to a neighbour. */
+function couldBeCondition(clause) {
+  const kinds = kindsIn(clause);
+  return kinds.includes('content') || (kinds.includes('site') && kinds.includes('generic'));
+}
+
+/** A clause of only these of its terms. */
+export const clauseOf = (clause, terms) => ({
+  ...clause,
+  start: terms[0] === clause.terms[0] ? clause.start : terms[0].start,
+  end: terms[terms.length - 1].end,
+  terms,
+  readings: clause.readings.filter((reading) => reading.terms.every((term) => terms.includes(term))),
+});
+
+/** Items in runs, with a new one wherever `startsRun(item, previous)`. */
+function runsOf(items, startsRun) {
+  const runs = [];
+  items.forEach((item, index) => {
+    if (index === 0 || startsRun(item, items[index - 1], runs[runs.length - 1])) {
+      runs.push([]);
+    }
+    runs[runs.length - 1].push(item);
+  });
+  return runs;
+}
+
+const withFragmentsJoined = (parts) =>
+  runsOf(parts, (part, _, run) => part.some(couldBeCondition) && run.flat().some(couldBeCondition)).map((run) =>
+    run.flat(),
+  );
+
+/** "Neck and back pain" as two spans, each with one site and the words that they share. */
+function atEachSite(span) {
+  const head = span.find((clause) => couldBeCondition(clause) && kindsIn(clause).includes('site'));
+  const sites = span.filter((clause) => clause !== head && kindsIn(clause).includes('site'));
+  if (!head || sites.length === 0 || ![head, ...sites].some(({link}) => link === 'and')) {
+    return [span];
+  }
+  const rest = span.filter((clause) => clause !== head && !sites.includes(clause));
+  const withHead = (clause) => {
+    const shared = head.terms.filter(
+      ({kind}) => kind !== 'site' && !(kind === 'side' && kindsIn(clause).includes(kind)),
+    );
+    return [
+      {...clauseOf(head, shared), isShared: true},
+      {...clause, link: 'with'},
+    ];
+  };
+  return span
+    .filter((clause) => !rest.includes(clause))
+    .map((clause) => [...(clause === head ? [head] : withHead(clause)), ...rest]);
+}
+
+/** Shorthand needs no commas: "HTN CHF CKD 3", "obesity BMI 42". */
+function atShorthand(span) {
+  const pieces = span.flatMap((clause) => {
+    const isShorthand = ({spelling, start, isDrug}) =>
+      !spelling && !isDrug && couldBeCondition({terms: clause.terms.filter((term) => term.start === start)});
+    const runs = runsOf(clause.terms, (term, previous) => term.start !== previous.start && isShorthand(term));
+    return runs.length > 1 ? runs.map((terms) => clauseOf(clause, terms)) : clause;
+  });
+  return withFragmentsJoined(pieces.map((piece) => [piece]));
+}
+
+// No one code has both sites of "colon cancer with liver mets".
+const hasPrimaryAndSpread = (parts) =>
+  parts.flat().some(({terms}) => terms.some(({word}) => word === 'metastasis')) &&
+  parts.filter((part) => part.some((clause) => kindsIn(clause).includes('site'))).length > 1;
+
+/** The span's `parts`, cut at its loosest links. Those of a list (`isList`) are never one condition. */
+export function partsOf(span) {
+  for (const links of LEVELS) {
+    const parts = withFragmentsJoined(runsOf(span, ({link}) => links.includes(link)));
+    if (parts.length > 1) {
+      return {
+        parts,
+        isList: LEVELS.indexOf(links) < 2 || hasPrimaryAndSpread(parts) || span.some(({isUnrelated}) => isUnrelated),
+      };
+    }
+  }
+  const sited = atEachSite(span);
+  return {parts: sited.length > 1 ? sited : atShorthand(span)};
+}

@@ -1,0 +1,78 @@
+// The full-text queries for a query's names, each as [match, limit]. They hold only the release's own tokens, never
+// typed text, and never mix AND with OR, which older and newer SQLite group differently.
+import {isTelling, isTellingKind} from '../expand/Query.js';
+import {keyOf} from '../text/Phrase.js';
+
+const LIMIT = {byKeys: 250, asTyped: 60, ofOneWord: 200, reworded: 15};
+const MOST_TOKENS = 24;
+const MOST_REWORDINGS = 5;
+
+const byCost = (a, b) => a.cost - b.cost;
+const wordsOf = ({words}) => words.filter(({isNegated}) => !isNegated);
+
+/** The tokens from which the keys of a query's names are made. */
+export function keyTokens({readings}) {
+  const words = [...readings].sort(byCost).flatMap(wordsOf);
+  const hasTelling = readings.some(
+    ({places, words: own}) => places.length > 0 && own.some(({kind}) => isTellingKind(kind)),
+  );
+  const kept = hasTelling ? words.filter(({kind}) => isTellingKind(kind) || kind === 'cue') : words;
+  return [...new Set(kept.map(({token}) => token))].slice(0, MOST_TOKENS);
+}
+
+/** For the names that need only these tokens, and one of the `fresh` ones among them. */
+export const keyPlan = (fresh, known = []) => [
+  fresh.flatMap((one, index) => [...fresh.slice(index), ...known].map((other) => keyOf(one, other))).join(' OR '),
+  LIMIT.byKeys,
+];
+
+/** The tokens that a name must have to read these terms: each in its cheapest way, but for those of `instead`. */
+function tokensFor({terms}, places, instead) {
+  const chosen = instead ? [instead] : [];
+  for (const place of places) {
+    const {readings} = terms[place];
+    if (readings.length > 0 && !chosen.some((reading) => reading.places.includes(place))) {
+      chosen.push(readings.reduce((best, reading) => (reading.cost < best.cost ? reading : best)));
+    }
+  }
+  return [...new Set(chosen.flatMap(wordsOf).map(({token}) => token))].join(' ');
+}
+
+/** For the names below the entry that a reference leads to, which have the telling terms among those `left`. */
+export const planBelow = (query, {tokens, left}) => [
+  `${tokens.join(' ')} ${tokensFor(
+    query,
+    left.filter((place) => isTelling(query.terms[place])),
+  )}`,
+  LIMIT.reworded,
+];
+
+/** For the names that have every telling word: first as typed, then with one part at a time in other words. */
+export function wordPlans(query) {
+  const {terms, readings, cuePlace} = query;
+  const placesOf = (test) => terms.flatMap((term, place) => (term.sense === 'present' && test(term) ? place : []));
+  const telling = placesOf(isTelling);
+  const places = telling.length > 0 ? telling : placesOf(Boolean);
+  const qualified = placesOf(
+    ({kind, quantity}) => isTellingKind(kind) || kind === 'side' || (kind === 'qualifier' && !quantity),
+  );
+  const others = readings
+    .filter((reading) => reading.cost > 0 || reading.places[0] === cuePlace)
+    .filter((reading) => reading.places.some((place) => places.includes(place) || place === cuePlace));
+  // The rarest word alone finds "cleidocranial dysostosis" for "cleidocranial dysplasia".
+  const rarest = telling
+    .filter((place) => terms[place].readings.length > 0)
+    .sort((a, b) => terms[b].weight - terms[a].weight)
+    .slice(0, 1);
+  const reworded = others
+    .sort(byCost)
+    .slice(0, MOST_REWORDINGS)
+    .map((reading) => tokensFor(query, places, reading));
+  const [asTyped, ...rest] = new Set(
+    [places, qualified, rarest].map((each) => tokensFor(query, each)).concat(reworded),
+  );
+  return [
+    [asTyped, terms.length > 1 ? LIMIT.asTyped : LIMIT.ofOneWord],
+    ...rest.map((match) => [match, LIMIT.reworded]),
+  ];
+}

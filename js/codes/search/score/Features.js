@@ -1,0 +1,63 @@
+import {ROLE, roleIn} from '../text/Phrase.js';
+import {measureIn} from './Match.js';
+import {SCORE} from './Weights.js';
+
+const isStated = (role) => role !== undefined && role !== ROLE.optional && role !== ROLE.open;
+
+function contradicts(stated, {symbols, rivals, sense, kind, word, cue}, terms) {
+  if (kind !== 'content' && kind !== 'qualifier' && rivals === '') {
+    return false;
+  }
+  if (sense === 'present') {
+    return !roleIn(stated, symbols) && (isStated(roleIn(stated, rivals)) || Boolean(roleIn(stated, symbols, true)));
+  }
+  const isDenied =
+    sense === 'denied' && cue.length === 0 && isStated(roleIn(stated, symbols)) && !roleIn(stated, symbols, true);
+  return isDenied && !terms.some((term) => term.word === word && term.sense === 'present');
+}
+
+/** The cost of what `stated` says against the query: another side or stage, "without" for "with", another `range`. */
+export function conflictCost(query, stated, range) {
+  const measure = range ? measureIn(query, range) : undefined;
+  let conflicts = measure?.place >= 0 && !measure.isHeld ? 1 : 0;
+  for (let place = 0; place < query.terms.length; place++) {
+    conflicts += contradicts(stated, query.terms[place], query.terms) ? 1 : 0;
+  }
+  return SCORE.conflict * conflicts;
+}
+
+/** The cost of the terms that are left out. */
+export function omittedCost({terms}, {readBy}) {
+  let cost = 0;
+  let subjects = 0;
+  let subjectsRead = 0;
+  for (let place = 0; place < terms.length; place++) {
+    const term = terms[place];
+    const isSubject = term.kind === 'content' && term.sense === 'present' ? 1 : 0;
+    subjects += isSubject;
+    subjectsRead += readBy[place] ? isSubject : 0;
+    cost += readBy[place] ? 0 : term.weight;
+  }
+  return cost + (subjects > 0 && subjectsRead === 0 ? SCORE.noSubject : 0);
+}
+
+/** The cost of reading terms as something other than what was typed. */
+export function readingCost({prices}) {
+  let cost = 0;
+  for (let place = 0; place < prices.length; place++) {
+    cost += prices[place];
+  }
+  return cost;
+}
+
+/** The cost of untyped words. Past the first, they mostly spell out the same thing: "chronic lymphocytic, of B-cell type". */
+export const assumedCost = (cost) =>
+  cost > SCORE.firstAssumed ? SCORE.firstAssumed + (cost - SCORE.firstAssumed) * SCORE.furtherAssumed : cost;
+
+/** The one sum. */
+export const totalOf = (parts) =>
+  parts.omitted + parts.reading + parts.assumed + parts.conflict + parts.order + parts.source;
+
+/** The match with more cost for the way to it. */
+export const withCost = (match, cost) =>
+  cost ? {...match, parts: {...match.parts, source: match.parts.source + cost}, total: match.total + cost} : match;

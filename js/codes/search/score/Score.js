@@ -1,0 +1,140 @@
+import {isTelling, isTellingKind} from '../expand/Query.js';
+import {ROLE, roleIn} from '../text/Phrase.js';
+import {assumedCost, conflictCost, omittedCost, readingCost, totalOf} from './Features.js';
+import {matchPhrase, matchRest, takeTerm, unread} from './Match.js';
+import {ASSUMED, READING, SCORE} from './Weights.js';
+
+const ENDS_IN_OTHER = /r.(?:[l(].)*$/;
+
+const unreadOf = ({terms}, {readBy}, kind) =>
+  terms.flatMap((term, place) => (term.kind === kind && isTelling(term) && !readBy[place] ? place : []));
+
+/**
+ * The Index's NEC: "specified site" takes the typed sites that have no line of their own, and a site's "other disease"
+ * a condition that has none. Gives the part of the name's cost that this makes good.
+ */
+function takeWhatHasNoLine(query, name, state) {
+  if (name.phrase.includes(ROLE.anySite) && !name.reference) {
+    const sites = unreadOf(query, state, 'site');
+    sites.forEach((place) => takeTerm(state, place, READING.anySite));
+    return sites.length > 0 ? ASSUMED.residual : 0;
+  }
+  const hasSubject = query.terms.some(({kind}, place) => kind === 'content' && state.readBy[place]);
+  return !hasSubject && ENDS_IN_OTHER.test(name.phrase) && unreadOf(query, state, 'content').length > 0
+    ? ASSUMED.residual + ASSUMED.light
+    : 0;
+}
+
+/** The cost of the way to the code. */
+function sourceCost(query, name, state) {
+  const {target, reached} = name;
+  // A drug that is listed by name wins over the Table's own row, which the Tabular List may have overtaken.
+  let cost =
+    SCORE.source[name.source] +
+    name.detour +
+    (name.mark === 'listed' ? -READING.form / 2 : name.mark === 'also' ? SCORE.seeAlso : 0);
+  // An external cause does not say where the injury is.
+  if (target.code > 'V' && target.code < 'Z' && unreadOf(query, state, 'site').length > 0) {
+    cost += SCORE.noSubject;
+  }
+  // After "Ulcer, heel - see Ulcer, lower limb", the line for the heel is the one meant, and none that denies a typed word.
+  for (let place = 0; name.place.includes(' ') && place < query.terms.length; place++) {
+    const term = query.terms[place];
+    if (isTelling(term) && state.readBy[place] && !roleIn(reached + target.title, term.symbols)) {
+      cost += roleIn(target.title, term.symbols, true) ? SCORE.conflict : READING.form / 2;
+    }
+  }
+  return cost;
+}
+
+function scoreName(query, name, start, given) {
+  const {phrase, target} = name;
+  const title = phrase === target.title ? '' : target.title;
+  const range = name.range || target.range;
+  const stated = phrase + title;
+  const text = stated + target.context + target.below;
+  const state = matchPhrase(query, {phrase, text, range, given}, start);
+  const named = state.readBy.slice();
+  matchRest(query, state, title, stated, READING.form);
+  matchRest(query, state, target.context, stated + target.context, READING.family);
+  const untyped = state.assumed - takeWhatHasNoLine(query, name, state);
+  const settled = target.below ? {readBy: state.readBy.slice(), prices: state.prices.slice()} : state;
+  matchRest(query, state, target.below, text, READING.family);
+  const parts = {
+    omitted: omittedCost(query, state),
+    reading: readingCost(state),
+    assumed: assumedCost(untyped),
+    conflict: conflictCost(query, stated, range),
+    order: state.order,
+    source: sourceCost(query, name, state),
+  };
+  return {
+    name,
+    target,
+    code: target.code,
+    named,
+    settled,
+    untyped,
+    missing: state.missing,
+    readBy: state.readBy,
+    parts,
+    total: totalOf(parts),
+  };
+}
+
+/** Returns the least that a name can cost for the telling words that it lacks. That is far cheaper than its score. */
+function createBound({terms}) {
+  const telling = terms
+    .filter((term) => isTelling(term))
+    .map(({weight, readings, kind}) => ({
+      weight: kind === 'site' ? READING.anySite : weight,
+      symbols: [...new Set(readings.map(({words}) => words[0].symbols).join(''))],
+    }));
+  return ({phrase, target}) => {
+    const text = phrase + target.title + target.context + target.below;
+    let bound = 0;
+    for (let index = 0; index < telling.length; index++) {
+      const {symbols} = telling[index];
+      let at = 0;
+      while (at < symbols.length && !text.includes(symbols[at])) {
+        at++;
+      }
+      bound += at < symbols.length ? 0 : telling[index].weight;
+    }
+    return bound;
+  };
+}
+
+/** Returns whether a match has a telling word in its name. If all of them are denied, it must have them all. */
+function createRelevanceTest({terms}) {
+  const places = terms.map((_, place) => place);
+  const telling = places.filter((place) => isTellingKind(terms[place].kind));
+  const isAllDenied = telling.length > 0 && !terms.some(isTelling);
+  return ({name, named, readBy}) => {
+    const isNamed = (place) =>
+      name.mark === 'typed' ? readBy[place] : named[place] && !named[place].words[0]?.isNegated;
+    return isAllDenied ? telling.every(isNamed) : (telling.length > 0 ? telling : places).some(isNamed);
+  };
+}
+
+/**
+ * Scores the names that could be listed. A match has its `name`, its `target` code, the `parts` of its cost and their
+ * `total`, and for each term the reading that it was `readBy`. `named` is the same for the name's own words, and
+ * `settled` is the state before the codes below the target were counted on.
+ */
+export function score(query, names) {
+  const start = unread(query);
+  const [boundOf, isRelevant] = [createBound(query), createRelevanceTest(query)];
+  const given = names.find(({mark}) => mark === 'typed')?.phrase;
+  const matches = [];
+  let best = Infinity;
+  const bounded = names.filter(({target}) => target.code).map((name) => ({name, bound: boundOf(name)}));
+  for (const {name, bound} of bounded.sort((a, b) => a.bound - b.bound)) {
+    const match = bound <= best + SCORE.listed && scoreName(query, name, start, given);
+    if (match && isRelevant(match)) {
+      matches.push(match);
+      best = Math.min(best, match.total);
+    }
+  }
+  return matches;
+}
