@@ -5,7 +5,6 @@ import {ServicesContext} from '../controls/Services.js';
 import {Spinner} from '../controls/Spinner.js';
 import {colors, space} from '../controls/Theme.js';
 import {commonWording} from '../controls/wording/CommonWording.js';
-import {concealedStyle} from '../platform';
 import {CrashCard, RepairCard} from './CrashCard.js';
 import {startServices} from './StartServices.js';
 
@@ -29,6 +28,7 @@ export function Startup({notify, children}) {
   const [busyText, setBusyText] = useState(null);
   const [report, setReport] = useState(null);
   const [round, setRound] = useState(0);
+  const [hasOpened, setHasOpened] = useState(false);
 
   useEffect(() => {
     const starting = startServices({notify, onBusy: setBusyText, onRepaired: setReport});
@@ -57,21 +57,24 @@ export function Startup({notify, children}) {
   }
 
   const cover = chooseCover();
+  const isCovered = cover !== null;
+  if (!isCovered && !hasOpened) {
+    setHasOpened(true);
+  }
   return (
     <View style={styles.fill}>
-      {services ? (
-        <View collapsable={false} aria-hidden={Boolean(cover)} style={[styles.fill, cover && styles.concealed]}>
+      {hasOpened ? (
+        <View collapsable={false} inert={isCovered} aria-hidden={isCovered} style={styles.fill}>
           <ServicesContext value={services}>{children}</ServicesContext>
         </View>
       ) : null}
-      {cover ? <View style={styles.cover}>{cover}</View> : null}
+      {isCovered ? <View style={styles.cover}>{cover}</View> : null}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   fill: {flex: 1},
-  concealed: concealedStyle,
   cover: {position: 'absolute', top: 0, right: 0, bottom: 0, left: 0, backgroundColor: colors.page},
   waiting: {flex: 1, justifyContent: 'center', gap: space.l, padding: space.l},
 });

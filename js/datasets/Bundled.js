@@ -45,7 +45,8 @@ async function carryReleases(draft, old, time) {
   const bundled = Object.values(await readInstalled(draft));
   const taken = chooseReplacements(bundled, {
     installed,
-    manifest: await readSavedManifest(draft),
+    // Damage can leave a row readable, and its text garbled.
+    manifest: await readSavedManifest(draft).catch(() => []),
     today: localDay(time),
   });
 

@@ -1,12 +1,13 @@
 import fs from 'node:fs';
 import fc from 'fast-check';
-import {openDatabaseFile} from '../../../scripts/support/DatabaseFile.js';
+import {buildDatabaseFile, openDatabaseFile} from '../../../scripts/support/DatabaseFile.js';
 import {searchCodes} from '../../codes/search/SearchCodes.js';
 import {describeContents, reinstall} from '../../datasets/Bundled.js';
 import {readOpenAttempt} from '../../Practice/store/AttemptRows.js';
 import {withOldFile} from '../../storage/OldFile.js';
 import {insertRows} from '../../storage/Rows.js';
 import {copyOf} from '../refresh/support/Device.js';
+import {firstRecords} from '../refresh/support/Fixtures.js';
 import {openBundled, openTestDatabase, scratchFile} from '../support/TestDatabase.js';
 import {
   cutLastPage,
@@ -102,6 +103,29 @@ describe('reinstalling a damaged file', () => {
     const {db, report} = await repaired((file) => zeroPages(file, [1]));
     expect(report.damagedTables).toEqual(Object.keys(report.counts));
     expect(await describeContents(db)).toEqual(contents);
+  });
+
+  test.each([
+    ['zeroed', (file, page) => zeroPages(file, [page])],
+    ['cut off with all that follow', (file, page) => fs.truncateSync(file, (page - 1) * PAGE_BYTES)],
+  ])('ends well whichever page is %s, and admits each table that lost a row', async (_, damage) => {
+    const original = await releasedFile('1.0.0');
+    const bundledFile = scratchFile('bundled.sqlite');
+    const codes = scratchFile('codes.json');
+    fs.writeFileSync(codes, JSON.stringify(firstRecords('codes', contents.datasets[0].version, 5)));
+    const app = {contents: await buildDatabaseFile(bundledFile, {codes}), now: () => Date.UTC(2100, 0)};
+    const open = () => {
+      const file = copyOf(original);
+      return openTestDatabase(file, {bundledFile}).then((db) => ({file, db}));
+    };
+    const {counts: whole} = await reinstall((await open()).db, app);
+    for (let page = 1; page <= fs.statSync(original).size / PAGE_BYTES; page++) {
+      const {file, db} = await open();
+      damage(file, page);
+      const {counts, damagedTables} = await reinstall(db, app);
+      const short = Object.keys(whole).filter((table) => counts[table] < whole[table]);
+      expect({page, damagedTables}).toEqual({page, damagedTables: expect.arrayContaining(short)});
+    }
   });
 
   test("refuses a later release's file", async () => {

@@ -67,14 +67,21 @@ export function createPersistedSqlite(store, {openBytes, openBundled}) {
     return entries;
   }
 
+  function rollBack() {
+    try {
+      run('ROLLBACK');
+    } catch {
+      // The failure had ended the transaction already.
+    }
+  }
+
   /** Returns false if the entry does not fit the file, which it did when it was written. */
   function replay(entry) {
     const start = performance.now();
     try {
       [['BEGIN'], ...entry.statements, ['COMMIT']].forEach(([sql, params]) => run(sql, params));
     } catch {
-      // This reopens the file, which ends the transaction if there still is one.
-      sqlite.export();
+      rollBack();
       return false;
     }
     countEntry(entry, performance.now() - start);
@@ -89,6 +96,7 @@ export function createPersistedSqlite(store, {openBytes, openBundled}) {
 
   return {
     run,
+    rollBack,
     catchUp,
     isSlowToReplay: () => replayMs > SLOW_REPLAY_MS,
 

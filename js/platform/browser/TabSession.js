@@ -14,6 +14,7 @@ const acquireLock = (name) =>
 
 const noWrites = () => ({statements: [], values: 0, ms: 0});
 
+/** `statements` becomes null once they are too many to journal. */
 function joinWrites(earlier, later) {
   const values = earlier.values + later.values;
   const statements = values > MOST_VALUES_JOURNALLED ? null : [...earlier.statements, ...later.statements];
@@ -74,16 +75,18 @@ export function createTabSession(sqlite, {openBundled, onWritten}) {
       throw error;
     });
 
-  async function store({statements, ms}) {
-    if (statements?.length > 0) {
+  async function commitAndStore({statements, ms}) {
+    if (statements?.length === 0) {
+      return sqlite.run('COMMIT');
+    }
+    if (statements) {
       await sqlite.journal({statements, ms});
-      onWritten();
-    }
-    sqlite.run('COMMIT');
-    if (!statements) {
+      sqlite.run('COMMIT');
+    } else {
+      sqlite.run('COMMIT');
       await sqlite.saveWhole();
-      onWritten();
     }
+    onWritten();
   }
 
   const transactionSteps = {
@@ -96,15 +99,16 @@ export function createTabSession(sqlite, {openBundled, onWritten}) {
       if (stagingStep && staging) {
         staging.writes = joinWrites(staging.writes, writes);
       }
-      await store({twins: noWrites(), swap: staging?.writes}[stagingStep] ?? writes);
+      if (stagingStep === 'twins') {
+        sqlite.run('COMMIT');
+      } else {
+        await commitAndStore(stagingStep === 'swap' ? staging.writes : writes);
+      }
       finish();
     },
-    async ROLLBACK() {
-      try {
-        sqlite.run('ROLLBACK');
-      } finally {
-        finish();
-      }
+    ROLLBACK() {
+      sqlite.rollBack();
+      finish();
     },
   };
 
