@@ -15,7 +15,8 @@ export function useAttempt(id) {
 
 /** A page that shows `children(attempt)` for the route's `attemptId`. `titleFor(attempt)` is also asked while it loads. */
 export function AttemptPage({titleFor, children, ...props}) {
-  const stored = useAttempt(useRoute().params.attemptId);
+  const {attemptId = null} = useRoute().params;
+  const stored = useAttempt(attemptId);
   return (
     <Page title={titleFor(stored.data)} {...props}>
       <Loaded stored={stored}>

@@ -4,7 +4,7 @@ import {PageScroll} from '../controls/PageScroll.js';
 import {Panel} from '../controls/Panel.js';
 import {practiceWording} from '../controls/wording/PracticeWording.js';
 import {MainAction} from './MainAction.js';
-import {MODES} from './rules/Modes.js';
+import {MODES} from './rules/Sampling.js';
 import {useQuizStart} from './UseQuizStart.js';
 
 const {exam: wording} = practiceWording;

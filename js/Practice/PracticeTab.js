@@ -4,7 +4,7 @@ import {Icon} from '../controls/Icon.js';
 import {PageScroll} from '../controls/PageScroll.js';
 import {Tile} from '../controls/Tile.js';
 import {practiceWording} from '../controls/wording/PracticeWording.js';
-import {MODES} from './rules/Modes.js';
+import {MODES} from './rules/Sampling.js';
 import {OpenAttemptCard} from './UnfinishedQuiz.js';
 
 const MODE_ICONS = {quick: 'quiz', sequencing: 'sort', guidelines: 'book', case: 'search', mock: 'clock'};

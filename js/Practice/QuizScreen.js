@@ -4,7 +4,7 @@ import {usePush} from '../controls/UsePush.js';
 import {practiceWording} from '../controls/wording/PracticeWording.js';
 import {quizWording} from '../controls/wording/QuizWording.js';
 import {AttemptPage} from './AttemptPage.js';
-import {MODES} from './rules/Modes.js';
+import {MODES} from './rules/Sampling.js';
 import {QuestionStep} from './runner/QuestionStep.js';
 import {QuizExit} from './runner/QuizExit.js';
 import {QuizStatus} from './runner/QuizStatus.js';

@@ -9,7 +9,7 @@ import {Tile} from '../controls/Tile.js';
 import {useStored} from '../controls/UseStored.js';
 import {practiceWording} from '../controls/wording/PracticeWording.js';
 import {MainAction} from './MainAction.js';
-import {MODES} from './rules/Modes.js';
+import {MODES} from './rules/Sampling.js';
 import {readSectionCounts} from './store/QuestionBank.js';
 import {useQuizStart} from './UseQuizStart.js';
 

@@ -37,7 +37,7 @@ export function createLinking({pagePath, screens, tabs}) {
   }
 
   function routesAboveTabs({screen = 'codeDetail', ...params}) {
-    if (screen === 'codeDetail') {
+    if (screen === 'codeDetail' || screen === 'codeRange') {
       const code = typeof params.code === 'string' && undotted(params.code);
       return isStoredCode(code) ? [{name: screen, params: {...params, code}}] : [];
     }

@@ -42,7 +42,7 @@ function Lesson({lesson}) {
 }
 
 export function LessonScreen({route}) {
-  const {lessonId} = route.params;
+  const {lessonId = null} = route.params;
   const load = useCallback((db) => readLesson(db, lessonId), [lessonId]);
   const stored = useStored(load, ['datasets', 'progress']);
   return (

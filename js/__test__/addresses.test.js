@@ -51,6 +51,7 @@ test.each([
   '?code=<b>E11</b>',
   '?code=%E0%A4%A',
   '?screen=codeDetail',
+  '?screen=codeRange&lastCode=E13',
   '?screen=nothing',
   '?screen=__proto__&tab=constructor',
   '?screen=home',

@@ -71,7 +71,8 @@ test('an address that lacks what its screen needs says so, and leads back to Sea
   for (const [query, testID, message] of [
     ['?screen=sectionPicker', 'bad-address', 'could not be loaded'],
     ['?screen=sectionPicker&mode=none', 'bad-address', 'could not be loaded'],
-    ['?screen=result&attemptId=elsewhere', 'result-screen', 'not on this device'],
+    ['?screen=lesson', 'lesson-screen', 'no longer in the dataset'],
+    ['?screen=result', 'result-screen', 'not on this device'],
   ]) {
     await app.page.goto(app.url + query);
     await app.shows(testID, message);

@@ -1,5 +1,5 @@
 import {MINUTE, START} from '../../js/__test__/practice/support/Quizzes.js';
-import {MODES} from '../../js/Practice/rules/Modes.js';
+import {MODES} from '../../js/Practice/rules/Sampling.js';
 import {asLearner, bank, topics} from './support/Learner.js';
 import {eventually, openApp, openOffline} from './support/OpenApp.js';
 

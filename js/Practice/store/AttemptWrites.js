@@ -1,5 +1,5 @@
 import {insertRows} from '../../storage/Rows.js';
-import {MODES} from '../rules/Modes.js';
+import {MODES} from '../rules/Sampling.js';
 import {isRightChoice, isScored, scoreOf, scoresBySection} from '../rules/Scoring.js';
 import {endTime} from '../rules/Timing.js';
 import {readQuestions} from './AttemptRows.js';

@@ -1,5 +1,4 @@
-import {MODES} from '../rules/Modes.js';
-import {drawQuestions} from '../rules/Sampling.js';
+import {drawQuestions, MODES} from '../rules/Sampling.js';
 import {advancedTo, timeLeftMs} from '../rules/Timing.js';
 import {readAttempt, readOpenAttempt, readQuestions} from './AttemptRows.js';
 import {deleteAttempts, endAttempt, insertAnswer, insertAttempt, saveElapsed} from './AttemptWrites.js';

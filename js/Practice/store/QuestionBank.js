@@ -1,4 +1,4 @@
-import {MODES} from '../rules/Modes.js';
+import {MODES} from '../rules/Sampling.js';
 
 const SELECT_QUESTIONS = `
   SELECT id, topic_id AS topicId, topic_name AS topicName, topic_section AS topicSection, section, kind, stem, scenario,

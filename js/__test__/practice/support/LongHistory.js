@@ -1,5 +1,4 @@
-import {MODES} from '../../../Practice/rules/Modes.js';
-import {drawQuestions} from '../../../Practice/rules/Sampling.js';
+import {drawQuestions, MODES} from '../../../Practice/rules/Sampling.js';
 import {advancedTo} from '../../../Practice/rules/Timing.js';
 import {readOpenAttempt} from '../../../Practice/store/AttemptRows.js';
 import {endAttempt, insertAnswer, insertAttempt} from '../../../Practice/store/AttemptWrites.js';
