@@ -9,7 +9,7 @@ import {OutlineRow} from './OutlineRow.js';
 import {PathBar} from './PathBar.js';
 
 // About a screenful. A table's rows are three times as tall as the Index's.
-const FIRST_ROWS = {plain: 10, withCells: 4};
+const FIRST_ROWS = {plain: 10, withCells: 3};
 const IN_VIEW = {itemVisiblePercentThreshold: 10};
 
 const idOf = (row) => String(row.id);
