@@ -13,9 +13,8 @@ import {adoptBundledData, reinstall} from '../datasets/Bundled.js';
 import {openAppDriver} from '../platform';
 import {createChanges} from '../storage/Changes.js';
 import {createDatabase} from '../storage/Database.js';
-import {ensureDeviceProfile} from '../storage/DeviceProfile.js';
+import {createSmallSettings, ensureDeviceProfile} from '../storage/DeviceProfile.js';
 import {migrate, readSchemaVersion} from '../storage/Migrate.js';
-import {createSmallSettings} from '../storage/SmallSettings.js';
 import {discardStaging} from '../storage/Staging.js';
 
 const now = () => Date.now();

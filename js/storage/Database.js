@@ -1,5 +1,14 @@
-import {createQueue} from './Queue.js';
 import {isDamage} from './StorageErrors.js';
+
+/** Returns `queue(work)`, which starts `work` once all earlier work has ended, however it ended. */
+function createQueue() {
+  let lastTurn = Promise.resolve();
+  return function queue(work) {
+    const turn = lastTurn.then(work);
+    lastTurn = turn.catch(() => {});
+    return turn;
+  };
+}
 
 /**
  * Wraps a host's driver (see docs/architecture.md) in one queue. There is a single connection, so a statement that ran

@@ -21,3 +21,17 @@ export async function ensureDeviceProfile(db, {now, newId}) {
 
 export const saveLastUpdateCheck = (db, time) =>
   db.transaction((tx) => tx.query('UPDATE device_profile SET last_update_check = ?', [time]));
+
+/**
+ * Copies the only three values that AsyncStorage holds. SQLite is their source and overwrites them at each launch,
+ * so a copy that fails loses nothing.
+ */
+export function createSmallSettings(asyncStorage) {
+  const copyOf = (key) => (value) =>
+    (value === null ? asyncStorage.removeItem(key) : asyncStorage.setItem(key, String(value))).catch(() => {});
+  return {
+    installId: copyOf('installId'),
+    lastUpdateCheck: copyOf('lastUpdateCheck'),
+    resumeAttemptId: copyOf('resumeAttemptId'),
+  };
+}
