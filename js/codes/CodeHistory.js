@@ -1,5 +1,5 @@
 import {inChunks, MAX_VARIABLES, placeholders} from '../storage/Rows.js';
-import {selectCodeRows} from './CodeRows.js';
+import {readCodeRows} from './CodeRows.js';
 
 const DAY = 24 * 60 * 60 * 1000;
 
@@ -11,10 +11,11 @@ export const dayBefore = (date) => new Date(Date.parse(date) - DAY).toISOString(
 
 const blankHistory = () => ({added: null, retitled: [], billableSince: null, retired: null});
 
-async function selectByCodes(codes, select) {
+async function readChanges(reader, codes) {
   const rows = [];
   for (const chunk of inChunks(new Set(codes), MAX_VARIABLES)) {
-    rows.push(...(await select(`WHERE c.code IN (${placeholders(chunk.length)})`, chunk)));
+    const sql = `SELECT * FROM code_change WHERE code IN (${placeholders(chunk.length)}) ORDER BY code, date`;
+    rows.push(...(await reader.query(sql, chunk)));
   }
   return rows;
 }
@@ -34,14 +35,9 @@ function applyChange(history, {date, change, billable, old_title: oldTitle, offi
 
 /** A Map of each of `codes` that has ever changed to its `readCodeHistory`. */
 export async function readCodeHistories(reader, codes) {
-  const changes = await selectByCodes(codes, (where, params) =>
-    reader.query(`SELECT * FROM code_change c ${where} ORDER BY code, date`, params),
-  );
+  const changes = await readChanges(reader, codes);
   const successorsIn = ({successors}) => (successors ? successors.split(',') : []);
-  const rows = await selectByCodes(changes.flatMap(successorsIn), (where, params) =>
-    selectCodeRows(reader, where, params),
-  );
-  const rowsByCode = new Map(rows.map((row) => [row.code, row]));
+  const rowsByCode = await readCodeRows(reader, changes.flatMap(successorsIn));
   const histories = new Map();
   for (const change of changes) {
     if (!histories.has(change.code)) {

@@ -1,4 +1,6 @@
 import {undotted} from '../../../js/codes/CodeText.js';
+import {readRows} from '../../../js/Favorites/transfer/Csv.js';
+import {singleSpaced} from '../XmlTree.js';
 
 const NEW_CODE_HEADING = /^(current|new) codes?\b.{0,20}$/i;
 const PREVIOUS_HEADING = /^previous\b.{0,25}$/i;
@@ -9,17 +11,7 @@ const ONE_CODE = new RegExp(`^${CODE}$`);
 const CODE_OR_RANGE = new RegExp(String.raw`\b(${CODE})(?: ?[-–—] ?(${CODE}))?(?!\.?[-–—\dA-Z])`, 'g');
 const FAMILIES_IN_PROSE = /\b(CODES? (FROM|IN)|CATEGOR).*/;
 
-function parseCsv(text, separator) {
-  const cell = new RegExp(` *(?:"((?:[^"]|"")*)" *|([^${separator}\\r\\n]*))([${separator}]|\\r\\n?|\\n|$)`, 'gy');
-  const rows = [[]];
-  for (const [, quoted, bare, end] of text.matchAll(cell)) {
-    rows.at(-1).push((quoted ?? bare).replace(/\s+/g, ' ').trim());
-    if (end !== separator) {
-      rows.push([]);
-    }
-  }
-  return rows;
-}
+const parseCsv = (text, separator) => Array.from(readRows(text, separator), ({cells}) => cells.map(singleSpaced));
 
 /** The rows of data, and the columns of the new and the previous code, if `rows` are a Conversion Table. */
 function findColumns(rows) {
@@ -29,7 +21,7 @@ function findColumns(rows) {
   if (heading) {
     return {rows, columns: columnsIn(heading)};
   }
-  const [date, code] = rows[0];
+  const [date, code] = rows[0] ?? [];
   return /^\d{4}-\d\d-\d\d$/.test(date) && ONE_CODE.test(code) ? {rows, columns: [1, 2]} : undefined;
 }
 
