@@ -70,8 +70,8 @@ export function compareDatasets(earlier, later) {
     (field) => bytesOf(listsAfter[field]) < LEAST_KEPT_OF_A_LIST * bytesOf(listsBefore[field]),
   );
   const losses = [
-    ...emptied.map((part) => `it leaves no ${kind} ${part}`),
-    ...shrunk.map((field) => `its list "${field}" is less than half of that in ${version}`),
-  ];
+    emptied.length > 0 && `it leaves no ${kind} ${someOf(emptied)}`,
+    shrunk.length > 0 && `it loses over half of ${someOf(shrunk)}`,
+  ].filter(Boolean);
   return {changes, losses};
 }

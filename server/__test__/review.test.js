@@ -69,7 +69,7 @@ test.each([
 test('publishing refuses codes that have lost one of their books', async () => {
   const index = {diseases: ['0|Cholera|A009'], causes: [], neoplasms: [], drugs: []};
   await server.publish([{...APRIL, index, references: []}]);
-  await expect(server.publish([CODES_2028])).rejects.toThrow('"index.diseases" is less than half of that in 2027.1');
+  await expect(server.publish([CODES_2028])).rejects.toThrow('it loses over half of index.diseases');
 });
 
 test('removals can be allowed, but never a wrong answer', async () => {
