@@ -5,20 +5,20 @@ const WRITE_LOCK = 'medical-coding-study';
 // It is taken before the write lock.
 const SNAPSHOT_LOCK = 'medical-coding-study-snapshot';
 const IDLE_BEFORE_COMPACTING_MS = 1000;
-// Up to this many staged values are journalled, so that new lessons or questions need no room for a second snapshot.
-const MOST_VALUES_JOURNALLED = 20000;
+// A swap of up to this many characters is journalled, so that lessons and questions need no room for a second snapshot.
+const LARGEST_JOURNALLED_SWAP = 1000000;
 
 // Resolves to the function that lets the lock go.
 const acquireLock = (name) =>
   new Promise((granted, refused) => navigator.locks.request(name, () => new Promise(granted)).catch(refused));
 
-const noWrites = () => ({statements: [], values: 0, ms: 0});
+const noWrites = () => ({statements: [], size: 0, ms: 0});
 
 /** `statements` becomes null once they are too many to journal. */
 function joinWrites(earlier, later) {
-  const values = earlier.values + later.values;
-  const statements = values > MOST_VALUES_JOURNALLED ? null : [...earlier.statements, ...later.statements];
-  return {statements, values, ms: earlier.ms + later.ms};
+  const size = earlier.size + later.size;
+  const statements = size > LARGEST_JOURNALLED_SWAP ? null : [...earlier.statements, ...later.statements];
+  return {statements, size, ms: earlier.ms + later.ms};
 }
 
 /**
@@ -123,7 +123,7 @@ export function createTabSession(sqlite, {openBundled, onWritten}) {
       const rows = sqlite.run(sql, params);
       if (writes && !/^\s*SELECT\b/.test(sql)) {
         writes.statements.push([sql, params]);
-        writes.values += params.length;
+        writes.size += params.reduce((sum, value) => sum + String(value).length, sql.length);
         writes.ms += performance.now() - start;
       }
       return rows;
