@@ -43,7 +43,7 @@ const halved = (term) =>
 export async function guessesFor(reader, term, vocabulary) {
   const isWord = isKnown(term, vocabulary);
   const completions = term.spelling.length > 1 ? await completionsOf(reader, term.spelling) : [];
-  const respellings = isWord || /\d/.test(term.word) ? [] : await respellingsOf(reader, term.word);
+  const respellings = isWord || /\d|^[A-Z]{2,4}$/.test(term.text) ? [] : await respellingsOf(reader, term.word);
   // Another form of a known word is likelier than a slip, but "prostrate cancer" shows that it is no proof.
   const least = vocabulary.get(stem(term.word))?.uses > 0 ? READING.guess : 0;
   return [

@@ -51,7 +51,7 @@ export function framingOf(frame, cue = []) {
   const literal = cue.filter(({word}) => isSearched(word)).map(({word}) => asWord(word));
   const listed = chart.frames[frame].readings.map((meaning, rank) =>
     // What a past illness left needs a word of its own, or the history is the better code.
-    reading([term], wordsIn(meaning), meaning[0] === '~' ? OMITTED.frame + READING.synonym : (rank * READING.form) / 2),
+    reading([term], wordsIn(meaning), meaning[0] === '~' ? OMITTED.frame + READING.synonym : rank * READING.form),
   );
   return {term, readings: [reading([term], literal, 0), ...listed]};
 }

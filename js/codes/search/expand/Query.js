@@ -37,8 +37,8 @@ function isRepeat(term, {typed, clause}) {
 
 /** A word that is denied or in doubt matches only a name that denies it too, or that has its cue: "Rh negative". */
 function inItsSense(each) {
-  const {sense, cue} = each.terms.find(({kind}) => kind !== 'light') ?? each.terms[0];
-  if (sense === 'present' || each.words.some(({isNegated}) => isNegated)) {
+  const [{sense, cue}] = each.terms;
+  if (each.terms.some((term) => term.sense === 'present') || each.words.some(({isNegated}) => isNegated)) {
     return each;
   }
   const negated = {...each, words: each.words.map((word) => ({...word, isNegated: true}))};

@@ -26,6 +26,8 @@ const NOISE = new RegExp(
   'gi',
 );
 
+const NO_DENIAL = /not (elsewhere classified|otherwise specified)/gi;
+
 const blank = (text) => ' '.repeat(text.length);
 const lineEnd = (text) => '\n'.padEnd(text.length);
 
@@ -45,6 +47,8 @@ function withItemsOnLines(text) {
 /** The text with its list marks made line ends and its noise made spaces, so that all else keeps its place. */
 export function withoutNoise(text) {
   const hasDigit = /\d/.test(text);
-  const lines = (hasDigit ? withItemsOnLines(text) : text).replace(LINE_MARK, lineEnd);
+  const lines = (hasDigit ? withItemsOnLines(text) : text)
+    .replace(LINE_MARK, lineEnd)
+    .replace(NO_DENIAL, (phrase) => (/else/i.test(phrase) ? 'NEC' : 'NOS').padEnd(phrase.length));
   return hasDigit || /day|week|month|year/i.test(text) ? lines.replace(NOISE, blank) : lines;
 }

@@ -24,11 +24,11 @@ function breakIn(gap, previous) {
   if (gap === ' ' || gap === '-') {
     return undefined;
   }
-  if (gap.includes('\n')) {
+  if (/[\n;|•]/.test(gap)) {
     return 'line';
   }
   // Not the stop of "E. coli" or "St. Louis".
-  if (/[;|•\t]/.test(gap) || (/[.?!]\s/.test(gap) && !/^([a-z]|st|vs|dr)$/.test(previous.spelling))) {
+  if (gap.includes('\t') || (/[.?!]\s/.test(gap) && !/^([a-z]|st|vs|dr)$/.test(previous.spelling))) {
     return 'sentence';
   }
   return /[,:()]|\s-|-\s|--/.test(gap) ? 'comma' : undefined;
@@ -46,9 +46,9 @@ export function stretchesOf(text) {
     stretch.gapAfter = text.slice(word.end, words[index + 1]?.start);
     // "?PE" and "PE?" both put it in doubt.
     const doubt = (isMarked) => (isMarked ? [{...standingFor(word, 'questionable'), text: '?', gap: ''}] : []);
-    const isMarkedBefore = index === 0 ? word.gap.includes('?') : /.\?$/s.test(word.gap);
+    const isMarkedBefore = index === 0 ? word.gap.includes('?') : /.\?\s*$/s.test(word.gap);
     const isMarkedAfter =
-      index + 1 === words.length ? /^\W*\?/.test(stretch.gapAfter) : /^(\?| ?\(\?\))/.test(stretch.gapAfter);
+      index + 1 === words.length ? /^\W*\?/.test(stretch.gapAfter) : /^(\?| ?\(\?\)| \?[,;\n])/.test(stretch.gapAfter);
     stretch.words.push(...doubt(isMarkedBefore), word, ...doubt(isMarkedAfter));
   });
   return stretches;

@@ -28,10 +28,10 @@ function omittedWords({query, answers: [best, ...others], codedApart = []}) {
   const fuller = others.filter(({readBy}) =>
     best.readBy.every((reading, place) => !reading || readBy[place] || query.terms[place].kind === 'light'),
   );
-  const matters = ({kind, quantity}, place) =>
+  const matters = ({kind, quantity, text}, place) =>
     kind === 'content' ||
     kind === 'setting' ||
-    (kind === 'frame' && !best.condition) ||
+    (kind === 'frame' && !best.condition && text !== '') ||
     ((kind === 'site' || kind === 'qualifier') && !quantity && fuller.some(({readBy}) => readBy[place]));
   return distinct(
     query.terms

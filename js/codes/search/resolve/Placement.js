@@ -6,6 +6,7 @@ import {OMITTED, READING, SCORE} from '../score/Weights.js';
 import {stem} from '../text/Stem.js';
 
 const [PRIMARY, SECONDARY, ADVERSE_EFFECT] = [0, 1, 4];
+const STATUS_CODES = 'Z E89';
 
 /** Whether a code is in any of the ranges that a word list gives, such as "C22 C40-C41". */
 export const isAmong = (code, ranges) =>
@@ -14,12 +15,13 @@ export const isAmong = (code, ranges) =>
     return code >= first && code.slice(0, last.length) <= last;
   });
 
-function neoplasmCell(cells, column, says) {
+function neoplasmCell(cells, column, {says, isTyped}) {
   const {usualSitesOfMetastasis, skinCancers, illDefinedSites} = tables.neoplasms;
   // "Metastatic breast cancer" has spread from the breast, but some sites are where cancers spread to.
-  const hasSpread =
-    column === PRIMARY && (!cells[PRIMARY] || (says('metastatic') && isAmong(cells[PRIMARY], usualSitesOfMetastasis)));
-  const code = cells[hasSpread ? SECONDARY : column];
+  const isSiteUnclear =
+    column <= SECONDARY && isTyped('metastatic') && !['metastasis', 'secondary', 'disease', 'lesion'].some(isTyped);
+  const meant = isSiteUnclear ? Number(isAmong(cells[PRIMARY], usualSitesOfMetastasis)) : column;
+  const code = cells[meant === PRIMARY && !cells[PRIMARY] ? SECONDARY : meant];
   const [, character] = Object.entries(skinCancers).find(([word]) => says(word)) ?? [];
   return character
     ? {code: code.replace(/^(C44\d)0/, `$1${character}`), cost: isAmong(code, illDefinedSites) ? SCORE.otherSite : 0}
@@ -41,8 +43,14 @@ function cellOf(query, {name, readBy}, cells) {
   const drugCell = {code: cells[column] || (column === ADVERSE_EFFECT ? cells[0] : '')};
   return {
     isColumnOpen: asked === undefined && !name.column,
-    ...(name.source === NEOPLASMS ? neoplasmCell(cells, column, says) : drugCell),
+    ...(name.source === NEOPLASMS ? neoplasmCell(cells, column, {says, isTyped}) : drugCell),
   };
+}
+
+/** Whether the name has the frame's cue. The "status" of "status epilepticus" is no history. */
+function hasCue(query, {readBy}, code) {
+  const reading = readBy[query.cuePlace];
+  return Boolean(reading) && (!/^(status|presence)$/.test(reading.words[0]?.word) || isAmong(code, STATUS_CODES));
 }
 
 /**
@@ -53,13 +61,15 @@ export function place(query, match) {
   const cell = match.code.includes(',') && cellOf(query, match, match.code.split(','));
   const placed = cell ? withCost({...match, code: cell.code, isColumnOpen: cell.isColumnOpen}, cell.cost) : match;
   const {code} = placed;
-  if (!code || !query.frame || match.readBy[query.cuePlace]) {
+  if (!code || !query.frame || hasCue(query, match, code)) {
     return code ? [placed] : [];
   }
   const classes = circumstances.classes[query.frame === 'status' ? 'history' : query.frame];
   const classCode = Object.keys(classes).find((each) => isAmong(code, classes[each]));
   if (!classCode) {
-    return match.name.source === DRUGS ? [] : [placed];
+    return match.name.source === DRUGS
+      ? []
+      : [withCost(placed, Math.min(READING.family, query.terms[query.cuePlace].weight))];
   }
   const classed = withCost(
     {...match, code: classCode, condition: code},

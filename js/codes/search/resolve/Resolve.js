@@ -37,18 +37,21 @@ async function readFamilies(reader, starts) {
   return readCodes(text);
 }
 
+/** The words that a family's codes can have without adding anything to its `own`. */
+function givenIn(own, family) {
+  const titles = family.filter(({size}) => size === 0).map(({title}) => title);
+  // "Of right shoulder" adds only the side, if every side is a shoulder's.
+  const sided = titles.filter((title) => title.includes(ROLE.side));
+  const ofEachSide = (sided[0]?.match(/s./g) ?? []).filter((token) => sided.every((title) => title.includes(token[1])));
+  const leftOpen = titles.join('').match(/u./g) ?? [];
+  // "Other and unspecified" does not make "other" the default.
+  return own.title.replace(/r.(?:R.)?U./, '') + ofEachSide.join('') + leftOpen.join('');
+}
+
 /** The match at each code of its family that can be billed, at the cost of what that code adds. */
 function atEachLeaf(query, match, family) {
   const own = family.find(({code}) => code === match.code);
-  // "Of right shoulder" adds only the side, where a sibling is "of unspecified shoulder".
-  const given =
-    own.title +
-    (
-      family
-        .map(({title}) => title)
-        .join('')
-        .match(/u./g) ?? []
-    ).join('');
+  const given = givenIn(own, family);
   const stated = own.title.match(/[cxsqb]./g) ?? [];
   const isBelow = ({code}) => code.startsWith(match.code);
   const saysTheSame = ({title, context}) =>
@@ -56,14 +59,23 @@ function atEachLeaf(query, match, family) {
   const siblings = family.filter((leaf) => leaf.size === 0 && (isBelow(leaf) || saysTheSame(leaf)));
   return siblings.map((leaf) => {
     const text = match.name.phrase + leaf.title + leaf.context + leaf.below;
-    const state = matchPhrase(query, {phrase: leaf.title, text, range: leaf.range, given}, match.settled);
+    const state = matchPhrase(
+      query,
+      {
+        phrase: leaf.title,
+        text,
+        range: leaf.range,
+        given: leaf.isPlain && parentOf(leaf.code) === match.code ? leaf.title : given,
+      },
+      match.settled,
+    );
     matchRest(query, state, leaf.context, text, READING.family);
     matchRest(query, state, leaf.below, text, 0);
     const parts = {
       omitted: omittedCost(query, state),
       reading: readingCost(state),
       assumed: assumedCost(match.untyped + state.assumed),
-      conflict: Math.max(match.parts.conflict, leaf === own ? 0 : conflictCost(query, leaf.title, leaf.range)),
+      conflict: Math.max(match.parts.conflict, leaf === own ? 0 : conflictCost(query, state, leaf.title, leaf.range)),
       order: match.parts.order,
       source: match.parts.source + (isBelow(leaf) ? 0 : READING.form),
     };

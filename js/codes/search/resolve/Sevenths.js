@@ -20,7 +20,7 @@ export function createSeventhRanker(query) {
       );
       return {
         character: line[0],
-        conflict: conflictCost(query, phrase),
+        conflict: conflictCost(query, start, phrase),
         total: unmet + assumed * ASSUMED_SHARE + (readBy[query.cuePlace] ? 1 : 0),
       };
     });

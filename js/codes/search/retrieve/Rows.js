@@ -7,8 +7,8 @@ const FIELD = '|';
 const ROW = '\n';
 const PART = ';';
 
-export const writeCodeDetails = ({context, below, range, sevenths, size}) =>
-  `${context}|${below}|${range}|${sevenths}|${size}`;
+export const writeCodeDetails = ({context, below, range, sevenths, size, isPlain}) =>
+  `${context}|${below}|${range}|${sevenths}|${size}${isPlain ? '|1' : ''}`;
 
 export const writeReference = ({id, lastId, skipped, column, isAlso, more, tokens}) =>
   [id, lastId, skipped, column, isAlso ? 1 : '', more, tokens].join(PART);
@@ -26,7 +26,8 @@ export const CODES_AS_TEXT = `group_concat(c.code || '${FIELD}' || ${CODE_TEXT},
 
 /**
  * A code of the Tabular List. Its `title`, the `context` that its ancestors add, and the words `below` it are phrases.
- * `sevenths` has each 7th character before its meaning, and `size` counts the codes below.
+ * `sevenths` has each 7th character before its meaning, and `size` counts the codes below. One that `isPlain`
+ * includes its parent's condition NOS.
  */
 const readCode = (fields, at) => ({
   code: fields[at],
@@ -36,6 +37,7 @@ const readCode = (fields, at) => ({
   range: fields[at + 4],
   sevenths: fields[at + 5],
   size: Number(fields[at + 6]),
+  isPlain: fields.length > at + 7,
 });
 
 const rowsOf = (text) => (text ? text.split(ROW) : []);

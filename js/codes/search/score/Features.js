@@ -17,11 +17,13 @@ function contradicts(stated, {symbols, rivals, sense, kind, word, cue}, terms) {
 }
 
 /** The cost of what `stated` says against the query: another side or stage, "without" for "with", another `range`. */
-export function conflictCost(query, stated, range) {
+export function conflictCost(query, {readBy}, stated, range) {
   const measure = range ? measureIn(query, range) : undefined;
   let conflicts = measure?.place >= 0 && !measure.isHeld ? 1 : 0;
   for (let place = 0; place < query.terms.length; place++) {
-    conflicts += contradicts(stated, query.terms[place], query.terms) ? 1 : 0;
+    // In a phrase such as "white coat hypertension", a word need not mean what it does alone.
+    const isIdiom = readBy[place]?.places.length > 1 && query.terms[place].kind !== 'side';
+    conflicts += !isIdiom && contradicts(stated, query.terms[place], query.terms) ? 1 : 0;
   }
   return SCORE.conflict * conflicts;
 }

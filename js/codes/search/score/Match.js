@@ -143,8 +143,11 @@ export function matchPhrase(query, name, start) {
   }
   for (let index = 0; index < costs.length; index++) {
     // One typed word should not pass for two: "leg" for both words of "lower leg", once as "lower limb".
-    const isSecondUse = readings[index]?.cost >= READING.synonym && !state.readBy.includes(readings[index]);
-    state.assumed += isSecondUse ? readings[index].cost : costs[index];
+    const isSecondUse =
+      readings[index]?.cost >= READING.synonym &&
+      !state.readBy.includes(readings[index]) &&
+      !given.includes(symbols[index]);
+    state.assumed += isSecondUse ? READING.synonym + READING.form : costs[index];
     state.missing += costs[index] >= ASSUMED.site ? symbols[index] : '';
   }
   return state;

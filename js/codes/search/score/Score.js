@@ -33,6 +33,14 @@ function sourceCost(query, name, state) {
     SCORE.source[name.source] +
     name.detour +
     (name.mark === 'listed' ? -READING.form / 2 : name.mark === 'also' ? SCORE.seeAlso : 0);
+  // "Abnormal - see also Anomaly" does not make a finding congenital.
+  if (
+    (name.mark === 'also' || name.detour >= SCORE.seeAlso) &&
+    /^[OPQ]/.test(target.code) &&
+    !query.terms.some(({kind}) => kind === 'setting')
+  ) {
+    cost += ASSUMED.setting;
+  }
   // An external cause does not say where the injury is.
   if (target.code > 'V' && target.code < 'Z' && unreadOf(query, state, 'site').length > 0) {
     cost += SCORE.noSubject;
@@ -41,7 +49,10 @@ function sourceCost(query, name, state) {
   for (let place = 0; name.place.includes(' ') && place < query.terms.length; place++) {
     const term = query.terms[place];
     if (isTelling(term) && state.readBy[place] && !roleIn(reached + target.title, term.symbols)) {
-      cost += roleIn(target.title, term.symbols, true) ? SCORE.conflict : READING.form / 2;
+      cost +=
+        roleIn(target.title, term.symbols, true) && state.readBy[place].places.length === 1
+          ? SCORE.conflict
+          : READING.form / 2;
     }
   }
   return cost;
@@ -55,7 +66,7 @@ function scoreName(query, name, start, given) {
   const text = stated + target.context + target.below;
   const state = matchPhrase(query, {phrase, text, range, given}, start);
   const named = state.readBy.slice();
-  matchRest(query, state, title, stated, READING.form);
+  matchRest(query, state, title, stated, 2 * READING.form);
   matchRest(query, state, target.context, stated + target.context, READING.family);
   const untyped = state.assumed - takeWhatHasNoLine(query, name, state);
   const settled = target.below ? {readBy: state.readBy.slice(), prices: state.prices.slice()} : state;
@@ -64,7 +75,7 @@ function scoreName(query, name, start, given) {
     omitted: omittedCost(query, state),
     reading: readingCost(state),
     assumed: assumedCost(untyped),
-    conflict: conflictCost(query, stated, range),
+    conflict: conflictCost(query, state, stated, range),
     order: state.order,
     source: sourceCost(query, name, state),
   };
