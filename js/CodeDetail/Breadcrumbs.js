@@ -4,6 +4,8 @@ import {useOpenCode} from '../controls/CodeLinks.js';
 import {pressOnKey} from '../controls/PressOnKey.js';
 import {codeFonts, colors, pressedLook, space, TOUCH_TARGET} from '../controls/Theme.js';
 
+const ARROW = '\u00a0›\u00a0';
+
 /** The way up, from the code's block to its parent. A block of one category has that category's name, and is passed over. */
 export function Breadcrumbs({levels}) {
   const open = useOpenCode();
@@ -20,7 +22,7 @@ export function Breadcrumbs({levels}) {
           {...pressOnKey({role: 'link', onPress: () => open(level)})}>
           <AppText tone="accent" style={styles.name}>
             {level.from}
-            {index < ancestors.length ? <Text style={styles.arrow}> ›</Text> : null}
+            {index < ancestors.length ? <Text style={styles.arrow}>{ARROW}</Text> : null}
           </AppText>
         </Pressable>
       ))}
@@ -30,7 +32,7 @@ export function Breadcrumbs({levels}) {
 
 const styles = StyleSheet.create({
   // The targets are taller than their text, and already make the space around it.
-  crumbs: {flexDirection: 'row', flexWrap: 'wrap', columnGap: space.xs, marginTop: -space.s, marginBottom: -space.l},
+  crumbs: {flexDirection: 'row', flexWrap: 'wrap', marginTop: -space.s, marginBottom: -space.l},
   crumb: {minHeight: TOUCH_TARGET, minWidth: TOUCH_TARGET, justifyContent: 'center'},
   name: {fontFamily: codeFonts.bold},
   arrow: {color: colors.secondary},

@@ -48,5 +48,5 @@ export function CopyButton({text, label, style, testID}) {
 
 const styles = StyleSheet.create({
   button: {minHeight: TOUCH_TARGET, maxWidth: '100%', flexDirection: 'row', alignItems: 'center', gap: space.xs},
-  label: {flexShrink: 1},
+  label: {flexShrink: 1, paddingVertical: space.s},
 });
