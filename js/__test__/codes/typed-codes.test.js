@@ -109,6 +109,7 @@ test.each([
 
 test.each([
   ...['E11.9, I10', 'E11.9/I10', 'E11.9 - I10', 'E11.9-I10', 'E11.9 and I10', 'e11 9 i10', 'E11,9;I10', 'E11.9.I10'],
+  ...['E11.9I10', 'E11.9\u200bI10', 'E11. 9, I10'],
   ...['ICD10:E11.9;ICD10:I10', '1. E11.9\r\n2. I10', '1)E11.9 2)I10', 'A. E119 B. I10', 'E11.9\tI10\tE11.9'],
 ])('%j is two codes, as typed', async (text) => {
   const found = await lookUp(text);
@@ -121,6 +122,7 @@ test.each([
   ['Z3A 32 weeks', ['Z3A'], '32 weeks'],
   ['N18 3a', ['N18'], '3a'],
   ['M54.55 low back pain', ['M5455'], 'low back pain'],
+  ['S72.001AFracture of femur', ['S72001A'], 'Fracture of femur'],
   ['I64 stroke', ['I64'], 'stroke'],
   ['E53.8 B12 deficiency', ['E538'], 'B12 deficiency'],
   ['1. HTN ICD-10: I10\n2. T2DM E11.9', ['I10', 'E119'], '1. HTN 2. T2DM'],
@@ -248,7 +250,7 @@ test('any billable codes, written and parted in any usual way, are read back', a
 test('every code of the Tabular List is found within a list, with or without its dot', async () => {
   const rows = await db.query('SELECT code FROM code WHERE seventh IS NULL');
   const isFound = (code) =>
-    findTypedCodes(`${code}, ${dotted(code)}`).filter((each) => each.code === code).length === 2;
+    findTypedCodes(cleanText(`${code}, ${dotted(code)}`)).filter((each) => each.code === code).length === 2;
   expect(rows.filter(({code}) => !isFound(code))).toEqual([]);
 });
 

@@ -4,6 +4,8 @@ const APOSTROPHES = /[´`ʼ‘’‚‛′]/g;
 const QUOTES = /[“”„‟″«»]/g;
 const DASHES = /[\u2010-\u2015\u2043\u2212]/g;
 const LINE_ENDS = /\r\n?|[\v\f\u0085\u2028\u2029]/g;
+// The cells of some tables run together when copied: "E11.9Type 2 diabetes", "E11.9I10".
+const RUN_ON_CODE = /[A-Z]\d[\dAB]\.\d[\dX]{0,3}[A-Z]?(?=[A-WYZ](?:[a-z]{2}|\d\d))/g;
 
 /** Pasted text as a plain keyboard would have typed it. Every kind of line end becomes "\n". */
 export const cleanText = (text) =>
@@ -13,4 +15,5 @@ export const cleanText = (text) =>
     .replace(QUOTES, '"')
     .normalize('NFKC')
     .replace(DASHES, '-')
+    .replace(RUN_ON_CODE, '$& ')
     .replace(LINE_ENDS, '\n');

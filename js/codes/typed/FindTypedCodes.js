@@ -7,7 +7,7 @@ const CATEGORY = '(?:[A-Z]\\d[\\dA-Z]|QA\\d|[A-Z][ILO][\\dILO]|\\d{3})';
 const AFTER_DOT = '\\d?\\.(?:\\d[\\dA-Z]{0,5}|[A-Z](?:[\\dX][\\dA-Z]{0,3}|[AB])?)';
 const AFTER_WRONG_MARK = '[,-]\\d[\\dA-Z]{0,3}';
 // "e11 9" is one code, but "Z3A 32 weeks" is a code and words.
-const AFTER_SPACE = ' \\d(?:[\\dX]{2}[\\dA-Z]|[\\dX]{0,2})(?= *(?:$|[\\n\\t,;]|[A-Z]\\d\\d))';
+const AFTER_SPACE = '\\.? \\d(?:[\\dX]{2}[\\dA-Z]|[\\dX]{0,2})(?= *(?:$|[\\n\\t,;]|[A-Z]\\d\\d))';
 const TOKEN = new RegExp(
   `\\b(?:[A-Z]\\d[\\dAB](?:${AFTER_WRONG_MARK}|${AFTER_SPACE})|${CATEGORY}(?:${AFTER_DOT}|[\\dA-Z]{0,6}))\\b(?!\\.\\d)`,
   'gi',

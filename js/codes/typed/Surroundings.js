@@ -15,7 +15,7 @@ const LIST_FILLER = new RegExp(`\\b(?:${LIST_MARK}(?!\\d)|(?:and|or|with|vs)\\b|
 
 // Vitamin B12, the lowest thoracic vertebrae, gases, interleukins, insulin strengths, and doses such as "q12h".
 const NAME = new RegExp(
-  `^(?:B12|T1[0-2])(?!\\d)|^(?:[CNPSV]O2|[HN]2O2?|IL\\d+|U[1-5]00|O157|P450|G20210A|[QX][\\d-]+${UNIT})$`,
+  `^(?:B12|T1[0-2])(?!\\d)|^(?:[CNPSV]O2|[HN]2O2?|IL\\d+|U[1-5]00|KI67|O157|P16|P450|G20210A|[QX][\\d-]+${UNIT})$`,
   'i',
 );
 const BEFORE_A_NAME = /\b(?:vit|vitamin|LGMD|parvo|parvovirus|HLA|co|coenzyme|hemoglobin|delta|room|bed)[ -]$/i;
