@@ -1,11 +1,11 @@
 import tables from '../../../json/search/tables.json' with {type: 'json'};
 import {DRUGS, NEOPLASMS} from '../index/Books.js';
-import {addDrugNames} from './build/DrugNames.js';
-import {addIndexNames} from './build/IndexNames.js';
-import {countUses, fullTextOf} from './build/FullText.js';
-import {createNameReader} from './build/ReadName.js';
-import {addTabularNames} from './build/TabularNames.js';
-import {createVocabulary, WORD_COLUMNS} from './build/Vocabulary.js';
+import {addDrugNames} from './indexing/DrugNames.js';
+import {addIndexNames} from './indexing/IndexNames.js';
+import {countUses, fullTextOf} from './indexing/FullText.js';
+import {createNameReader} from './indexing/ReadName.js';
+import {addTabularNames} from './indexing/TabularNames.js';
+import {createVocabulary, WORD_COLUMNS} from './indexing/Vocabulary.js';
 import {lexiconWords} from './expand/Lexicon.js';
 import {writeCodeDetails, writeName} from './retrieve/Rows.js';
 import {ROLE} from './text/Phrase.js';

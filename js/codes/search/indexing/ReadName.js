@@ -1,0 +1,136 @@
+import {memoize} from '../Memoize.js';
+import {ROLE, writeRange} from '../text/Phrase.js';
+import {quantitiesIn} from '../text/Quantities.js';
+import {endsNegation, isArticle, isNumber, SCALES} from '../text/WordKinds.js';
+import {standardWord, standardWords} from '../text/Words.js';
+
+const MEASURE = '§';
+const MARK = /([()[\],;:/§])/;
+const MAY_NEED_REWRITING = /[\d(]|not |than|or wi/;
+const CANNOT_LEAD = new Set(['generic', 'light', 'setting']);
+
+const REWRITES = [
+  [/not elsewhere classified/g, 'NEC'],
+  [/not otherwise specified/g, 'NOS'],
+  [/other than/g, 'except'],
+  [/(?:with or without|whether or not) ([^,()]+)/g, '($1)'],
+  [/\((?:e?s|ies)\)/g, ''],
+  // "(Poly)neuropathy" is either word.
+  [/\((\w+)\)(\w+)/g, '$2/$1$2'],
+  [/1 through (stage )?4/g, '1/2/3/4'],
+];
+
+/** The text in the forms that its reader knows, with its first `range` of a measure marked. */
+function prepared(written) {
+  if (!MAY_NEED_REWRITING.test(written)) {
+    return {text: written, range: undefined};
+  }
+  const text = REWRITES.reduce((rest, [pattern, replacement]) => rest.replace(pattern, replacement), written);
+  const range = quantitiesIn(text).find(({low, high, unit}) => unit === 'weeks' || low < high);
+  const marked =
+    range && `${text.slice(0, range.start)} ${MEASURE} (${text.slice(range.start, range.end)})${text.slice(range.end)}`;
+  return {text: marked ?? text, range};
+}
+
+const areAlike = (a, b) => a.family === b.family || (a.word.length > 4 && a.word.slice(0, 4) === b.word.slice(0, 4));
+
+/** A comma parts choices in "Abdomen, abdominal" and "device, implant or graft", but inverts "Spur, bone". */
+function commaPartsChoices(tokens, index, previous) {
+  const [next, after, last] = [tokens[index + 1], tokens[index + 2], tokens[index + 3]];
+  if (!previous || !next?.family) {
+    return false;
+  }
+  const isList = after === ',' && (index + 4 === tokens.length || commaPartsChoices(tokens, index + 2, next));
+  const isLikeKind = next.kind === previous.kind || next.kind === last?.kind;
+  return areAlike(previous, next) || next.word === 'or' || (isLikeKind && (after?.word === 'or' || isList));
+}
+
+function readMark(name, tokens, index) {
+  const mark = tokens[index];
+  if (mark === '(' || mark === '[') {
+    name.outerModes.push(name.mode);
+    name.mode = ROLE.optional;
+  } else if (mark === ')' || mark === ']') {
+    name.mode = name.outerModes.pop();
+  } else if (name.outerModes.length === 0) {
+    name.phrase += mark === MEASURE ? ROLE.measure + MEASURE : '';
+    name.isChoice =
+      mark === '/' ? !/^[a-z]$/.test(name.previous) : mark === ',' && commaPartsChoices(tokens, index, name.needed);
+    name.mode = name.isChoice ? name.mode : undefined;
+  }
+}
+
+/** The role of a word that the name needs: its kind's, unless it leads a main term or is offered for the one before. */
+function neededRole(name, token) {
+  const {needed} = name;
+  name.needed = token;
+  if (!needed) {
+    return name.isMainTerm && !CANNOT_LEAD.has(token.kind) ? ROLE.lead : token.role;
+  }
+  return name.isChoice || needed.family === token.family ? token.role.toUpperCase() : token.role;
+}
+
+function addWord(name, token) {
+  const isNeeded =
+    !name.mode || (name.mode === ROLE.open && (token.kind === 'side' || name.parent.includes(token.symbol)));
+  name.phrase += (isNeeded ? neededRole(name, token) : name.mode) + token.symbol;
+  name.isChoice &&= name.outerModes.length > 0;
+  // "Of unspecified ear" leaves the ear open, where "with unspecified complications" still has complications.
+  if (token.word === 'unspecified' && name.isTabular && !name.mode && !/^(|with|and)$/.test(name.previous)) {
+    name.mode = ROLE.open;
+  }
+}
+
+/**
+ * Returns `readName(text, options)`, which gives an official name's `phrase` and `range`. In a title of the Tabular
+ * List (`isTabular`), "and" means "and/or", and the `parent` phrase shows what is not left open: below "Pain in knee",
+ * "Pain in unspecified knee" still needs the knee.
+ */
+export function createNameReader({entryOf}) {
+  const tokensOf = memoize((chunk) =>
+    /^[a-z]+$/i.test(chunk)
+      ? entryOf(standardWord(chunk.toLowerCase()))
+      : chunk.split(MARK).flatMap((part, index) => (index % 2 ? part : standardWords(part).map(entryOf))),
+  );
+
+  return function readName(written, {isTabular = false, isMainTerm = false, parent = ''} = {}) {
+    const {text, range} = prepared(written);
+    const tokens = text.split(' ').flatMap(tokensOf);
+    // `mode` is the role that words take from here on, whatever their kind, and `needed` the last word without one.
+    const name = {
+      phrase: '',
+      mode: undefined,
+      outerModes: [],
+      needed: undefined,
+      isChoice: false,
+      previous: '',
+      isTabular,
+      isMainTerm,
+      parent,
+    };
+    let scale = '';
+    for (let index = 0; index < tokens.length; index++) {
+      const token = tokens[index];
+      if (typeof token === 'string') {
+        readMark(name, tokens, index);
+        continue;
+      }
+      const {word, kind} = token;
+      if (name.mode && name.outerModes.length === 0 && (kind === 'open' || endsNegation(word, name.previous))) {
+        name.mode = undefined;
+      }
+      if (kind === 'joining') {
+        name.isChoice ||= name.outerModes.length === 0 && (word === 'or' || (word === 'and' && isTabular));
+      } else if (kind === 'negation' || word === 'including') {
+        name.mode = kind === 'negation' ? ROLE.negated : ROLE.optional;
+      } else if (scale && isNumber(word)) {
+        addWord(name, entryOf(scale + word));
+      } else if (word !== 'a' || !isArticle(name.previous, tokens[index + 1]?.word)) {
+        scale = kind === 'light' && SCALES.includes(word) ? word : '';
+        addWord(name, token);
+      }
+      name.previous = word;
+    }
+    return {phrase: name.phrase, range: writeRange(range)};
+  };
+}
