@@ -2,17 +2,18 @@ import fs from 'node:fs';
 import {openDevice} from '../js/__test__/favorites/support/Device.js';
 import {scratchFile} from '../js/__test__/support/TestDatabase.js';
 import {readCodeDetail} from '../js/codes/CodeDetail.js';
-import {nearestFamily} from '../js/codes/CodeFamily.js';
 import {adoptBundledData} from '../js/datasets/Bundled.js';
 import {installDataset} from '../js/datasets/Install.js';
+import {readCandidates} from '../js/Favorites/attention/Candidates.js';
+import {readUpdateNews} from '../js/Favorites/attention/UpdateNews.js';
+import {codesOf} from '../js/Favorites/FavoriteQueries.js';
 import {buildDatabaseFile} from '../scripts/support/DatabaseFile.js';
-import {BUNDLED_CONTENTS, BUNDLED_DATABASE, inProject} from '../scripts/support/Paths.js';
+import {BUNDLED_CONTENTS, inProject} from '../scripts/support/Paths.js';
 import {importPreviousRelease} from './support/PreviousRelease.js';
 
 const SAVED = ['E119', 'I420', 'L03312', 'M722', 'S23420A', 'T528X1A'];
 
 const readJson = (file) => JSON.parse(fs.readFileSync(file, 'utf8'));
-const codesOf = (rows) => rows.map(({code}) => code);
 
 const fy2027 = readJson(inProject('json/codes.json'));
 const fy2026File = scratchFile('fy2026.sqlite');
@@ -36,8 +37,7 @@ async function download(device) {
 }
 
 async function updateApp(device) {
-  const withBundledFile = (work) => work(BUNDLED_DATABASE);
-  await adoptBundledData(device.db, {contents: readJson(BUNDLED_CONTENTS), withBundledFile, now: device.clock.now});
+  await adoptBundledData(device.db, {contents: readJson(BUNDLED_CONTENTS), now: device.clock.now});
   await device.restart();
 }
 
@@ -52,8 +52,10 @@ test.each([
   }
   const lasting = async () => (await device.stored()).map((row) => [row.id, row.note, row.created_at, row.updated_at]);
   const before = await lasting();
+  expect(await readUpdateNews(device.db)).toBeNull();
 
   await update(device);
+  expect((await readUpdateNews(device.db)).marks).toHaveLength(5);
   const [codes, marks] = [await device.listed(), await device.marks()];
   const favorite = device.shortlist.favoriteOf;
   expect([codes, marks]).toEqual([
@@ -65,9 +67,10 @@ test.each([
   expect(favorite('L03312').longDesc).toBe((await readCodeDetail(device.db, 'L03312')).longDesc);
   expect(favorite('S23420A').longDesc).toBe('Sprain of sternoclavicular (joint) (ligament), initial encounter');
 
-  expect(codesOf(await nearestFamily(device.db, 'S23420A'))).toContain('S23428A');
-  expect(codesOf(await nearestFamily(device.db, 'T528X1A'))).toContain('T52891A');
-  expect(codesOf((await readCodeDetail(device.db, 'I420')).children)).toEqual(['I4200', 'I4201', 'I4209']);
+  const offered = async (code) => codesOf((await readCandidates(device.db, favorite(code))).rows);
+  expect(await offered('M722')).toEqual(expect.arrayContaining(['M67A01', 'M67A02', 'M67A09']));
+  expect(await offered('S23420A')).toEqual(['S4360XA', 'S4361XA', 'S4362XA']);
+  expect(await offered('I420')).toEqual(['I4200', 'I4201', 'I4209']);
 });
 
 test('every code that FY2027 removes is marked, and still sorts between its FY2026 neighbours', async () => {

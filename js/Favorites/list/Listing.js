@@ -2,6 +2,8 @@ import {byCode, codesOf} from '../FavoriteQueries.js';
 import {readMarks, readSortedCodes, readWholeList} from '../ListQueries.js';
 import {createFilter} from './Filter.js';
 
+export const FIRST_ROWS = 20;
+
 /** Finds saved codes. `openedOf(code)` gives the {longDesc, note} of a favorite that is already in memory. */
 export function createListing(db, openedOf) {
   // Read once, at the first filter. A favorite that changes later is opened by that, so its own text is used.

@@ -3,8 +3,7 @@ import {useStored} from '../../controls/UseStored.js';
 import {readMarks} from '../ListQueries.js';
 import {LIST_TOPICS} from '../Shortlist.js';
 import {useShortlist, useWatched} from '../UseShortlist.js';
-
-export const FIRST_ROWS = 20;
+import {FIRST_ROWS} from './Listing.js';
 
 const ReadAheadContext = createContext(null);
 

@@ -3,7 +3,8 @@ import {useStored} from '../../controls/UseStored.js';
 import {LIST_TOPICS} from '../Shortlist.js';
 import {useAfterPause} from '../UseAfterPause.js';
 import {useShortlist, useWatched} from '../UseShortlist.js';
-import {FIRST_ROWS, readView, useReadAhead} from './ReadAhead.js';
+import {FIRST_ROWS} from './Listing.js';
+import {readView, useReadAhead} from './ReadAhead.js';
 
 const MORE_ROWS = 60;
 
