@@ -1,8 +1,7 @@
-import {selectCodeRows} from '../codes/CodeRows.js';
+import {readCodeRows} from '../codes/CodeRows.js';
 import {dotted} from '../codes/CodeText.js';
-import {inChunks, insertRows, placeholders} from '../storage/Rows.js';
+import {inChunks, insertRows, MAX_VARIABLES, placeholders} from '../storage/Rows.js';
 
-const CODES_PER_STATEMENT = 500;
 const COLUMNS = 'place id code was_billable created_at updated_at short_desc long_desc seventh note'.split(' ');
 
 export const WITH_CURRENT = 'favorite f LEFT JOIN code c ON c.code = f.code';
@@ -13,7 +12,7 @@ export const MARK = `CASE WHEN c.code IS NULL THEN 'missing' WHEN f.was_billable
 /** Joins the rows of `query(among, params)` for any number of `codes`, where `among` is an IN clause. */
 export async function queryAmong(codes, query) {
   const rows = [];
-  for (const chunk of inChunks(codes, CODES_PER_STATEMENT)) {
+  for (const chunk of inChunks(codes, MAX_VARIABLES)) {
     rows.push(...(await query(`IN (${placeholders(chunk.length)})`, chunk)));
   }
   return rows;
@@ -21,10 +20,6 @@ export async function queryAmong(codes, query) {
 
 export const codesOf = (rows) => rows.map(({code}) => code);
 export const byCode = (rows) => new Map(rows.map((row) => [row.code, row]));
-
-/** The CodeRow of each of `codes` that the dataset has, by code. */
-export const readCurrentRows = async (reader, codes) =>
-  byCode(await queryAmong(codes, (among, params) => selectCodeRows(reader, `WHERE c.code ${among}`, params)));
 
 /**
  * The saved ones of `codes`. A favorite is its stored row under the code's CodeRow. It has the descriptions that it
@@ -39,7 +34,7 @@ export async function readFavorites(reader, codes) {
       params,
     ),
   );
-  const current = await readCurrentRows(reader, codesOf(rows));
+  const current = await readCodeRows(reader, codesOf(rows));
   return rows.map(({shortDesc, longDesc, seventh, ...row}) => {
     const savedAs = {shortDesc, longDesc, seventh};
     return {...row, displayCode: dotted(row.code), savedAs, ...savedAs, ...current.get(row.code)};
@@ -101,7 +96,7 @@ export async function insertFavorite(tx, favorite) {
     await makeRoomBelow(tx, place + 1, 1);
   }
   // The dataset may have been replaced since the screen read its row.
-  const current = await readCurrentRows(tx, [code]);
+  const current = await readCodeRows(tx, [code]);
   await insertRows(tx, 'favorite', COLUMNS, [storedValues(favorite, current.get(code))]);
 }
 

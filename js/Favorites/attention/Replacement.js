@@ -1,5 +1,6 @@
+import {readCodeRows} from '../../codes/CodeRows.js';
 import {attentionWording} from '../../controls/wording/AttentionWording.js';
-import {byCode, makeRoomBelow, newFavorite, readCurrentRows, readFavorites} from '../FavoriteQueries.js';
+import {byCode, makeRoomBelow, newFavorite, readFavorites} from '../FavoriteQueries.js';
 import {joinNotes} from '../NoteText.js';
 
 /**
@@ -10,7 +11,7 @@ export const planReplacement =
   (code, chosen) =>
   async (tx, {time, newId}) => {
     const saved = byCode(await readFavorites(tx, [code, ...chosen]));
-    const rows = await readCurrentRows(tx, chosen);
+    const rows = await readCodeRows(tx, chosen);
     const old = saved.get(code);
     if (!old || rows.size === 0 || rows.size < chosen.length || rows.has(code)) {
       throw new Error(attentionWording.listChanged);

@@ -32,8 +32,8 @@ const noMatch = (
   />
 );
 
-/** `codes` and `chapters` are as `readList` gave them. */
-export function FavoritesList({codes, chapters, header, onEndReached}) {
+/** `codes`, `found` and `chapters` are as `readList` gave them. */
+export function FavoritesList({codes, found, chapters, header, onEndReached}) {
   const items = useMemo(
     () => codes.flatMap((code) => (chapters.has(code) ? [{code, chapter: chapters.get(code)}, {code}] : {code})),
     [codes, chapters],
@@ -51,7 +51,7 @@ export function FavoritesList({codes, chapters, header, onEndReached}) {
       onScrollBeginDrag={Keyboard.dismiss}
       contentContainerStyle={scrollContent}
       ListHeaderComponent={header}
-      ListEmptyComponent={noMatch}
+      ListEmptyComponent={found === 0 ? noMatch : null}
       ListFooterComponent={codes.length > 0 ? removalHint : null}
       onEndReachedThreshold={3}
       onEndReached={onEndReached}

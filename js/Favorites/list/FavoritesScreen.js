@@ -80,6 +80,7 @@ function FilteredList({navigation, params}) {
             // Another view starts at its top, and draws one screenful before the rest.
             key={JSON.stringify(view)}
             codes={codes}
+            found={found}
             chapters={chapters}
             header={<ListHeader view={view} found={found} marks={marks} onToggleMarked={toggleMarked} />}
             onEndReached={readMore}

@@ -5,6 +5,7 @@ export const LONGEST_FILTER = 200;
 
 // A code or its start. Some words have that shape too: A1c, T2DM.
 const CODE_START = /^(?:[a-z]\d|qa\d?)[0-9a-z]{0,5}$/i;
+const CATEGORY = /^[a-z]\d\d/i;
 const HAS_WORD = /[0-9a-z]/i;
 const PUNCTUATION = /^[!-~\u2010-\u2027]+$/;
 
@@ -30,15 +31,22 @@ async function createWordsTest(reader, words) {
   return (code, text) => isSaid(text) || isWritten(code, text);
 }
 
-/** Resolves to `matches(code, text)`: whether every typed word is in a favorite's code, description or note. */
+/**
+ * Resolves to `matches(code, text)`: whether every typed word is in a favorite's code, description or note.
+ * Of a list of codes, any one will do.
+ */
 export async function createFilter(reader, typed) {
   const words = typed.split(/[\s,;]+/).filter(Boolean);
   const codeWords = words.filter((word) => CODE_START.test(undotted(word)));
   const plainWords = words.filter((word) => HAS_WORD.test(word) && !codeWords.includes(word));
   const otherWords = words.filter((word) => !HAS_WORD.test(word) && (words.length === 1 || !PUNCTUATION.test(word)));
 
+  const codeTests = await Promise.all(codeWords.map((word) => createCodeTest(reader, word)));
+  if (words.every((word) => CATEGORY.test(word)) && codeWords.length === words.length) {
+    return (code, text) => codeTests.some((test) => test(code, text));
+  }
   const matches = allOf([
-    ...(await Promise.all(codeWords.map((word) => createCodeTest(reader, word)))),
+    ...codeTests,
     ...(plainWords.length > 0 ? [await createWordsTest(reader, plainWords)] : []),
     ...otherWords.map(createLiteralTest),
   ]);

@@ -1,6 +1,7 @@
 import {readCodeHistories} from '../../codes/CodeHistory.js';
+import {readCodeRows} from '../../codes/CodeRows.js';
 import {dotted} from '../../codes/CodeText.js';
-import {byCode, codesOf, newFavorite, readCurrentRows, readFavorites, splitCodes} from '../FavoriteQueries.js';
+import {byCode, codesOf, newFavorite, readFavorites, splitCodes} from '../FavoriteQueries.js';
 import {fitNote, joinNotes} from '../NoteText.js';
 import {readPastedList} from './PastedList.js';
 import {readDates} from './SavedDates.js';
@@ -60,7 +61,7 @@ function addNote(item, note) {
 
 async function lookUp(reader, entries) {
   const codes = [...new Set(codesOf(entries))];
-  const current = await readCurrentRows(reader, codes);
+  const current = await readCodeRows(reader, codes);
   const mayHaveChanged = ({code, description}) =>
     !current.get(code)?.billable || (description && description !== current.get(code).longDesc);
   return {

@@ -61,10 +61,13 @@ function readTable(text, {separator, above, headings}, read) {
   }
 
   const rows = [...readRows(text, separator)];
+  const filled = new Set();
+  rows.slice(above + 1).forEach(({cells}) => cells.forEach((cell, index) => cell && filled.add(index)));
+  const unused = [...filled].filter((index) => !Object.values(column).includes(index));
   return {
     title: rows.slice(0, above).map(({cells}) => cells.filter(Boolean).join(' ')),
     rows: rows.slice(above + 1).map(readRow),
-    unusedColumns: headings.filter((heading, index) => heading && !Object.values(column).includes(index)),
+    unusedColumns: unused.map((index) => headings[index] || `#${index + 1}`),
   };
 }
 
@@ -108,7 +111,7 @@ function readLoosely(text, read) {
  * Reads a pasted list of codes. `isCategory` is as for `readLine`. Returns:
  * - `entries`: each `code` with the texts `beside` it, and under a header its {note, description, date, isOurs}
  * - `unreadable`: {text, why} for what is 'noCode', or 'askew' from its columns
- * - what else it left out: the `title` lines, and the headings of `unusedColumns`
+ * - what else it left out: the `title` lines, and the headings or numbers of `unusedColumns`
  */
 export function readPastedList(pasted, isCategory) {
   const text = withPlainLineEnds(pasted.replace(/^\ufeff/, ''));

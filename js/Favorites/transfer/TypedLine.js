@@ -1,8 +1,9 @@
 import {undotted} from '../../codes/CodeText.js';
+import {cleanText} from '../../codes/typed/CleanText.js';
 
 const CODE = '(?:[a-z]\\d[0-9a-z]|qa\\d)[0-9a-z]*(?:\\.[0-9a-z]+)*';
 const CODE_OR_RANGE = new RegExp(`\\b${CODE}(?:[-\\u2013]${CODE})?`, 'gi');
-const SPACED_CODE = /^\s*[a-z]\d\d\.? \d[0-9a-z]{0,3}\s*$/i;
+const LONE_CODE = /^[a-z]\d\d[. ]{1,2}\d[0-9a-z]{0,3}$/i;
 const RANGE_DASH = /[-\u2013]/;
 const PUNCTUATION = '\\s,;|/&+:.*#>=_`"\'()[\\]{}\\u200b-\\u2015\\u2018-\\u201d\\u2022\\u00b7-';
 const BULLET = new RegExp(`^(?:\\d{1,5}(?=[.),;|\\s]))?[${PUNCTUATION}]*$`);
@@ -48,8 +49,9 @@ function listedOf(codes, line) {
  * `isCategory(characters)` tells a code from a word of the same shape, such as A1c or B12.
  */
 export function readLine(line, isCategory) {
-  if (SPACED_CODE.test(line)) {
-    return {entries: [{code: undotted(line), beside: []}], strays: []};
+  const cleaned = cleanText(line).trim();
+  if (LONE_CODE.test(cleaned)) {
+    return {entries: [{code: undotted(cleaned), beside: []}], strays: []};
   }
   const codes = codesIn(line, isCategory);
   if (codes.length === 0) {

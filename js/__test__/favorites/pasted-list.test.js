@@ -28,6 +28,7 @@ test.each([
   '\ufeffe11.9\r\n\r\n i10 \r\ns72001a\r\n',
   'E11.9\rI10\rS72.001A',
   'E119 I10 S72001A',
+  'E11\u200b.9\nI10\nＳ７２．００１Ａ',
   'E11.9,I10,S72.001A,',
   'e11.9; i10; s72.001a.',
   'E11.9 | I10 / S72.001A',
@@ -96,6 +97,7 @@ test('a title, a column and a date that are not used are named', async () => {
     unusedColumns: ['Provider'],
     unreadDate: 'last week',
   });
+  expect((await preview('Code\tDescription\nI10\tPressure\tmine')).unusedColumns).toEqual(['#3']);
 });
 
 test.each([
