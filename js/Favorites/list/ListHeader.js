@@ -18,7 +18,7 @@ export function ListHeader({view: {sort, onlyMarked}, found, marks = [], onToggl
         <AttentionBar
           testID="favorites-attention"
           title={attentionWording.needAttention(marks.length)}
-          marks={marks}
+          text={attentionWording.markCounts(marks)}
           action={onlyMarked ? attentionWording.showAll : attentionWording.showOnly(marks.length)}
           onPress={onToggleMarked}
         />

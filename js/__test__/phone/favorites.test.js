@@ -108,7 +108,7 @@ test('a full swipe removes its row, and one that is short or that the system can
   await expectListed(['E119', 'I10', 'J449']);
 });
 
-test('with the keyboard up, a filtered row opens at one tap, and a note is saved as the keyboard goes', async () => {
+test('with the keyboard up, a filtered row opens at one tap, and a paste over part of its note is cut to fit', async () => {
   const {relaunch} = await launchWithImported('E11.9\nI10 - check the cuff');
   const dismiss = jest.spyOn(Keyboard, 'dismiss').mockClear();
   await setKeyboard('keyboardDidShow');

@@ -31,11 +31,11 @@ export const attentionWording = {
       .map(([name, {inBrief}]) => [marks.filter(({mark}) => mark === name).length, inBrief])
       .filter(([count]) => count > 0)
       .map(([count, inBrief]) => `${withThousands(count)} ${inBrief}`)
-      .join(', '),
+      .join(', ') + '.',
   showOnly: (count) => (count === 1 ? 'Show it' : 'Show them'),
   showAll: 'Show all codes',
 
-  afterUpdate: (count) => `After the update, ${needing(count, 'saved code')}`,
+  afterUpdate: (count) => `After the update, ${needing(count, 'saved code')}.`,
   review: 'Review',
   dismiss: 'Dismiss this message',
 
