@@ -1,49 +1,130 @@
-import {memo, useCallback} from 'react';
-import {FlatList, Keyboard, StyleSheet} from 'react-native';
-import {RESULT_LIMIT} from '../codes/search/SearchCodes.js';
+import {memo, useCallback, useMemo} from 'react';
+import {FlatList, Keyboard, StyleSheet, View} from 'react-native';
+import {MOST_CONDITIONS} from '../codes/search/resolve/Conditions.js';
+import {MAX_QUERY_LENGTH} from '../codes/search/SearchCodes.js';
 import {Callout} from '../controls/Callout.js';
 import {EmptyState} from '../controls/EmptyState.js';
+import {Heading} from '../controls/Heading.js';
+import {ReleaseWarning} from '../controls/ReleaseWarning.js';
 import {scrollContent, space} from '../controls/Theme.js';
 import {useSpoken} from '../controls/UseSpoken.js';
-import {searchWording} from '../controls/wording/SearchWording.js';
-import {SearchRemarks} from './SearchRemarks.js';
+import {problemWording, searchWording as wording} from '../controls/wording/SearchWording.js';
+import {SavedMatches} from '../Favorites/SavedMatches.js';
+import {CodeProblem} from './CodeProblem.js';
+import {CodesTogether, Conflict, NotBillable, WrongOrder} from './CodesTogether.js';
+import {Condition} from './Condition.js';
+import {markDifferences} from './Differences.js';
+import {isProblemList, listAnswer} from './Listing.js';
+import {Skipped} from './Remarks.js';
 import {SearchResult} from './SearchResult.js';
 
-const codeOf = (row) => row.code;
+const FIRST_SCREENFUL = 6;
+// Each row that is kept drawn has to be taken down again before the next search shows.
+const SCREENFULS_KEPT = 7;
 
-export const SearchResults = memo(function Results({answer, onUsed}) {
-  const {query, results, problems, capped, tooLong} = answer;
-  const onRowUsed = useCallback(() => onUsed(query), [onUsed, query]);
+function whyEmpty({tooLong, skipped, conditions}) {
+  if (tooLong) {
+    return wording.tooLong(MAX_QUERY_LENGTH);
+  }
+  return skipped.length > 0 && conditions.length === 0 ? wording.allSkipped : wording.noMatch;
+}
 
-  useSpoken(tooLong ? searchWording.tooLong : searchWording.found(results.length, query));
+function spokenOf(answer) {
+  const {query, results, reported, conditions} = answer;
+  if (isProblemList(answer)) {
+    return wording.foundForList(reported.length, conditions.length);
+  }
+  return results.length > 0 ? wording.found(results.length, query) : whyEmpty(answer).title;
+}
+
+const Item = memo(function ListedItem({item, answer, chooserOf, onChoose, ...resultProps}) {
+  switch (item.kind) {
+    case 'row':
+      return (
+        <SearchResult
+          row={item.rows[item.index]}
+          marks={markDifferences(item.rows, item.index)}
+          condition={item.condition}
+          accessory={chooserOf?.(item.rows[item.index])}
+          {...resultProps}
+        />
+      );
+    case 'condition':
+      return <Condition condition={item.condition} onChoose={onChoose} {...resultProps} />;
+    case 'skipped':
+      return <Skipped skipped={answer.skipped} />;
+    case 'problem':
+      return <CodeProblem problem={item.problem} isBrief={item.isBrief} style={styles.card} />;
+    case 'offered':
+      return (
+        <Heading testID="search-offered" style={styles.heading}>
+          {problemWording.offered[item.offeredAs]}
+        </Heading>
+      );
+    case 'matches':
+      return <Heading style={styles.heading}>{problemWording[item.areAll ? 'matches' : 'otherMatches']}</Heading>;
+    case 'conflict':
+      return <Conflict finding={item.finding} style={styles.card} />;
+    case 'misordered':
+      return <WrongOrder finding={item.finding} style={styles.card} />;
+    case 'notBillable':
+      return <NotBillable findings={answer.checks.notBillable} style={styles.card} />;
+    case 'together':
+      return <CodesTogether answer={answer} style={[styles.card, styles.together]} />;
+    case 'tooMany':
+      return (
+        <Callout testID="search-too-many" tone="warning" text={wording.tooMany(MOST_CONDITIONS)} style={styles.card} />
+      );
+    case 'capped': {
+      const text = wording[answer.trimmed ? 'trimmed' : 'capped'](answer.results.length);
+      return <Callout testID="search-capped" text={text} style={styles.capped} />;
+    }
+    case 'empty':
+      return <EmptyState testID="search-empty" icon="search" {...whyEmpty(answer)} />;
+  }
+});
+
+/**
+ * A `useCodeSearch`'s answer. `onUsed(answer)` is called when a row is opened or starred, `onSearch(query)` by a chip,
+ * and `onChoose(key, null)` when a choice is taken back. With `chooserOf(row)`, that control takes each star's place.
+ */
+export const SearchResults = memo(function Results({answer, release, chooserOf, onUsed, ...actions}) {
+  const isChoosing = Boolean(chooserOf);
+  const items = useMemo(() => listAnswer(answer, {isChoosing}), [answer, isChoosing]);
+  const onRowUsed = useCallback(() => onUsed?.(answer), [onUsed, answer]);
+  useSpoken(spokenOf(answer));
 
   return (
     <FlatList
-      // A new list starts at its top, and draws one screenful before the rest.
-      key={query}
+      // A new search starts at its top, but a problem list keeps its place while a later condition is completed.
+      key={isProblemList(answer) && !isChoosing ? `list ${answer.conditions[0].text}` : answer.query}
       testID="search-results"
-      data={problems[0] && results.length === 0 ? problems[0].offered : results}
-      keyExtractor={codeOf}
-      renderItem={({item}) => <SearchResult row={item} onUsed={onRowUsed} />}
+      data={items}
+      renderItem={({item}) => (
+        <Item item={item} answer={answer} chooserOf={chooserOf} onUsed={onRowUsed} {...actions} />
+      )}
+      initialNumToRender={FIRST_SCREENFUL}
+      maxToRenderPerBatch={FIRST_SCREENFUL}
+      windowSize={SCREENFULS_KEPT}
+      tabIndex={0}
       keyboardShouldPersistTaps="handled"
       onScrollBeginDrag={Keyboard.dismiss}
       contentContainerStyle={scrollContent}
-      ListHeaderComponent={<SearchRemarks answer={answer} />}
-      ListEmptyComponent={
-        <EmptyState
-          testID="search-empty"
-          icon="search"
-          title={tooLong ? searchWording.tooLong : searchWording.noMatch}
-          hint={tooLong ? searchWording.tooLongHint : searchWording.noMatchHint}
-        />
-      }
-      ListFooterComponent={
-        capped ? (
-          <Callout testID="search-capped" text={searchWording.capped(RESULT_LIMIT)} style={styles.capped} />
-        ) : null
+      ListHeaderComponent={
+        <View style={styles.header}>
+          {release ? <ReleaseWarning release={release} style={styles.release} /> : null}
+          {isChoosing ? null : <SavedMatches query={answer.query} />}
+        </View>
       }
     />
   );
 });
 
-const styles = StyleSheet.create({capped: {margin: space.l}});
+const styles = StyleSheet.create({
+  header: {paddingHorizontal: space.l},
+  release: {marginBottom: space.xs},
+  card: {marginHorizontal: space.l, marginVertical: space.xs},
+  together: {marginBottom: space.s},
+  heading: {marginHorizontal: space.l, marginTop: space.s},
+  capped: {margin: space.l},
+});

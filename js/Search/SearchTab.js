@@ -1,32 +1,49 @@
+import {useRoute} from '@react-navigation/native';
 import {useCallback} from 'react';
-import {Keyboard, View} from 'react-native';
+import {Keyboard, StyleSheet, View} from 'react-native';
 import {BrowseTiles} from '../Browse/BrowseTiles.js';
-import {EmptyState} from '../controls/EmptyState.js';
+import {AppText} from '../controls/AppText.js';
 import {Loaded} from '../controls/Loaded.js';
 import {PageScroll} from '../controls/PageScroll.js';
+import {ReleaseWarning} from '../controls/ReleaseWarning.js';
 import {useServices} from '../controls/Services.js';
-import {column} from '../controls/Theme.js';
+import {column, space} from '../controls/Theme.js';
+import {useStored} from '../controls/UseStored.js';
 import {searchWording} from '../controls/wording/SearchWording.js';
+import {readInstalled} from '../datasets/Install.js';
 import {RecentChips} from './RecentChips.js';
-import {rememberSearch} from './RecentSearches.js';
+import {hasSeveralLines, rememberSearch} from './RecentSearches.js';
+import {useArrivingParam} from './RouteParams.js';
 import {SearchBox} from './SearchBox.js';
 import {SearchResults} from './SearchResults.js';
-import {useCodeSearch} from './UseCodeSearch.js';
+import {useCodeSearch, useWarmUp} from './UseCodeSearch.js';
+
+const styles = StyleSheet.create({welcome: {gap: space.xs}, boxAlone: {paddingBottom: space.s}});
 
 const welcome = (
   <PageScroll>
-    <EmptyState testID="search-welcome" icon="search" title={searchWording.welcome} hint={searchWording.welcomeHint} />
+    <ReleaseWarning />
+    <View testID="search-welcome" style={styles.welcome}>
+      <AppText variant="heading" centered>
+        {searchWording.welcome}
+      </AppText>
+      <AppText tone="secondary" centered>
+        {searchWording.welcomeHint}
+      </AppText>
+    </View>
     <BrowseTiles />
   </PageScroll>
 );
 
+/** Another screen can start a search here, by the route's parameter `query`. */
 export function SearchTab() {
   const {db, now, changes} = useServices();
-  const {text, setText, searchNow, answer} = useCodeSearch();
+  // Read here, so that a warning does not arrive after each list and push it down.
+  const release = useStored(readInstalled, ['datasets']).data?.codes;
 
   const remember = useCallback(
-    (query) =>
-      rememberSearch(db, query, now()).then(
+    (answer) =>
+      rememberSearch(db, answer, now()).then(
         () => changes.announce('searches'),
         // On a full disk a missing chip is not worth a message after every search.
         () => {},
@@ -34,20 +51,39 @@ export function SearchTab() {
     [db, now, changes],
   );
 
-  function submit(query) {
+  const search = useCodeSearch(useRoute().params?.query ?? '', remember);
+  useWarmUp(search);
+  useArrivingParam('query', search.searchNow);
+  useArrivingParam('choice', ({key, row}) => search.choose(key, row));
+
+  function searchAgain(query) {
     Keyboard.dismiss();
-    searchNow(query);
-    remember(query);
+    search.searchNow(query);
+    search.submit(query);
   }
 
+  // A pasted list needs the room, and one slip onto a recent search would lose it.
+  const isList = hasSeveralLines(search.text);
   return (
     <>
-      <View style={column}>
-        <SearchBox text={text} onChangeText={setText} onSubmit={() => submit(text)} onClear={() => searchNow('')} />
-        <RecentChips onSelect={submit} />
+      <View style={[column, isList && styles.boxAlone]}>
+        <SearchBox search={search} />
+        {isList ? null : <RecentChips onSelect={searchAgain} />}
       </View>
-      <Loaded stored={answer}>
-        {(found) => (found ? <SearchResults answer={found} onUsed={remember} /> : welcome)}
+      <Loaded stored={search.answer}>
+        {(answer) =>
+          answer ? (
+            <SearchResults
+              answer={answer}
+              release={release}
+              onUsed={remember}
+              onSearch={search.refine}
+              onChoose={search.choose}
+            />
+          ) : (
+            welcome
+          )
+        }
       </Loaded>
     </>
   );

@@ -1,31 +1,86 @@
-import {useCallback, useEffect, useState} from 'react';
+import {useCallback, useEffect, useRef, useState} from 'react';
 import {isTooShort, searchCodes} from '../codes/search/SearchCodes.js';
+import {useServices} from '../controls/Services.js';
 import {useStored} from '../controls/UseStored.js';
+import {isEditOf, withChoices} from './Choices.js';
 
 const TYPING_PAUSE_MS = 200;
+const IDLE_MS = 300;
+const NO_CHOICES = {};
+// It passes through every stage of a search by words.
+const WARM_UP_QUERY = 'htn with heart failure';
+
+const afresh = (text) => ({text, query: text.trim(), choices: NO_CHOICES});
 
 /**
- * Searches for `text` once typing pauses, or at once through `searchNow`.
+ * Searches for `text` once typing pauses, or at once: `searchNow` starts afresh, and `refine` keeps the rows that
+ * `choose(key, row)` took for conditions. `submit` is `refine`, and then calls `onSubmitted(answer)`.
  * The stored answer names its `query`, and is null while there is too little to search for.
  */
-export function useCodeSearch() {
-  const [text, setText] = useState('');
-  const [query, setQuery] = useState('');
+export function useCodeSearch(firstText, onSubmitted) {
+  const [{text, query, choices}, setSearch] = useState(() => afresh(firstText));
+  const [submitted] = useState(() => new Set());
+
+  const [actions] = useState(() => {
+    const change = (changesTo) => setSearch((last) => ({...last, ...changesTo(last)}));
+    return {
+      setText: (next) =>
+        change((last) => ({text: next, choices: isEditOf(last.text, next) ? last.choices : NO_CHOICES})),
+      searchNow: (next) => setSearch(afresh(next)),
+      refine: (next) => change(() => ({text: next, query: next.trim()})),
+      choose: (key, row) => change((last) => ({choices: {...last.choices, [key]: row}})),
+    };
+  });
 
   useEffect(() => {
-    const timer = setTimeout(() => setQuery(text.trim()), TYPING_PAUSE_MS);
-    return () => clearTimeout(timer);
-  }, [text]);
-
-  const searchNow = useCallback((newText) => {
-    setText(newText);
-    setQuery(newText.trim());
-  }, []);
+    if (text.trim() !== query) {
+      const timer = setTimeout(() => setSearch((last) => ({...last, query: last.text.trim()})), TYPING_PAUSE_MS);
+      return () => clearTimeout(timer);
+    }
+  }, [text, query]);
 
   const search = useCallback(
-    async (db) => (isTooShort(query) ? null : {query, ...(await searchCodes(db, query))}),
-    [query],
+    async (db) => {
+      if (isTooShort(query)) {
+        return null;
+      }
+      const found = {query, ...(await withChoices(db, await searchCodes(db, query), choices))};
+      if (submitted.delete(query)) {
+        onSubmitted?.(found);
+      }
+      return found;
+    },
+    [query, choices, submitted, onSubmitted],
   );
+  const answer = useStored(search, ['datasets']);
 
-  return {text, setText, searchNow, answer: useStored(search, ['datasets'])};
+  function submit(next) {
+    actions.refine(next);
+    if (answer.data?.query === next.trim()) {
+      onSubmitted?.(answer.data);
+    } else {
+      submitted.add(next.trim());
+    }
+  }
+
+  return {text, answer, submit, ...actions};
+}
+
+/** The first search by words builds the word lists and compiles the engine, so one is made while nobody waits for it. */
+export function useWarmUp({text, answer: {data}}) {
+  const {db} = useServices();
+  const isWarm = useRef(false);
+  const isIdle = data ? data.query === text.trim() : text === '';
+
+  useEffect(() => {
+    isWarm.current ||= data?.conditions.length > 0;
+    if (isIdle && !isWarm.current) {
+      const timer = setTimeout(() => {
+        isWarm.current = true;
+        // Whatever fails here fails again, and is shown, in the user's own search.
+        searchCodes(db, WARM_UP_QUERY).catch(() => {});
+      }, IDLE_MS);
+      return () => clearTimeout(timer);
+    }
+  }, [db, data, isIdle]);
 }

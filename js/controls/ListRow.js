@@ -2,10 +2,13 @@ import {Pressable, StyleSheet, View} from 'react-native';
 import {Icon} from './Icon.js';
 import {colors, space, TOUCH_TARGET} from './Theme.js';
 
-/** A row that opens something. An `accessory` is a control of its own beside it, in place of the arrow. */
-export function ListRow({leading, accessory, children, ...props}) {
+/**
+ * A row that opens something. An `accessory` is a control of its own beside it, in place of the arrow. Where more
+ * follows beneath the row, `isRuled={false}` leaves the hairline to the caller.
+ */
+export function ListRow({leading, accessory, isRuled = true, children, ...props}) {
   return (
-    <View style={styles.row}>
+    <View style={[styles.row, isRuled && styles.ruled]}>
       <Pressable role="button" style={({pressed}) => [styles.target, pressed && styles.pressed]} {...props}>
         {leading}
         <View style={styles.body}>{children}</View>
@@ -21,10 +24,9 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     paddingRight: space.xs,
-    borderBottomWidth: StyleSheet.hairlineWidth,
-    borderColor: colors.divider,
     backgroundColor: colors.page,
   },
+  ruled: {borderBottomWidth: StyleSheet.hairlineWidth, borderColor: colors.divider},
   target: {
     flex: 1,
     minHeight: TOUCH_TARGET,

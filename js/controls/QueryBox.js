@@ -1,11 +1,18 @@
 import {useRef, useState} from 'react';
 import {StyleSheet, TextInput, View} from 'react-native';
+import {growingInputStyle} from '../platform/GrowingInput';
 import {Icon} from './Icon.js';
 import {IconButton} from './IconButton.js';
 import {codeFonts, colors, OUTLINE_WIDTH, radii, space, textSize, TOUCH_TARGET} from './Theme.js';
 
-/** A box to search or filter in. Its testIDs are `name`-box and `name`-clear; other props go to its TextInput. */
-export function QueryBox({name, label, clearLabel, text, onSubmit, onClear, onFocus, style, ...props}) {
+// Enter still submits. A phone goes by submitBehavior, and react-native-web by blurOnSubmit.
+const MULTILINE = {multiline: true, submitBehavior: 'blurAndSubmit', blurOnSubmit: true};
+
+/**
+ * A box to search or filter in. One that `keepsLines` keeps the line ends of what is pasted, and grows to show a few.
+ * Its testIDs are `name`-box and `name`-clear; other props go to its TextInput.
+ */
+export function QueryBox({name, label, clearLabel, text, keepsLines, onSubmit, onClear, onFocus, style, ...props}) {
   const input = useRef(null);
   const [isFocused, setIsFocused] = useState(false);
 
@@ -38,10 +45,11 @@ export function QueryBox({name, label, clearLabel, text, onSubmit, onClear, onFo
         enterKeyHint="search"
         // Android's landscape editor would cover the results.
         disableFullscreenUI
-        style={styles.input}
+        style={[styles.input, keepsLines && styles.lines]}
         onSubmitEditing={onSubmit}
         onFocus={focus}
         onBlur={() => setIsFocused(false)}
+        {...(keepsLines && MULTILINE)}
         {...props}
       />
       {text ? <IconButton testID={`${name}-clear`} icon="close" label={clearLabel} onPress={clear} /> : null}
@@ -71,5 +79,18 @@ const styles = StyleSheet.create({
     // The box around it shows the focus.
     outlineWidth: 0,
     outlineStyle: 'solid',
+  },
+  lines: {
+    ...textSize(18),
+    ...growingInputStyle,
+    // Three lines: with more, a small phone would have no room for a result.
+    maxHeight: 98,
+    // A clear border, since padding scrolls away with the text and lets it touch the outline.
+    borderTopWidth: 10,
+    borderBottomWidth: 10,
+    borderColor: 'transparent',
+    paddingTop: 1.5,
+    paddingBottom: 1.5,
+    textAlignVertical: 'top',
   },
 });

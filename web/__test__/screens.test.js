@@ -38,8 +38,6 @@ async function coderTour(app, stop) {
   await stop('code-range', 'range-title');
   await app.tap('back');
   await app.tap('back');
-  await app.search('T81.4XXA');
-  await stop('search-unknown-code', 'search-nearest');
 
   await app.tap('open-favorites');
   await stop('favorites', 'code-E1122');
@@ -51,6 +49,29 @@ async function coderTour(app, stop) {
   await app.tap('back');
   await app.tap('remove-E1122');
   await stop('favorites-undo', 'undo-action');
+}
+
+async function searchTour(app, stop) {
+  for (const [name, query, testID] of [
+    ['retired', 'S06.0X2A', 'search-old-title'],
+    ['bad-codes', 'M54.5, E11.99, 401.9', 'search-icd9-code'],
+    ['conflict', 'M54.50 S39.012A N18.30 I12.9 E11', 'check-conflict'],
+    ['chips', 'tylenol overdose', 'add-assault'],
+    ['manifestation', 'alzheimer dementia', 'then-G309'],
+    ['skipped', 'denies shortness of breath', 'search-skipped'],
+    ['list', '1. Knee pain\n2. HTN\n3. CKD 3a\n4. pnuemonia\n5. zzqqxx', 'condition'],
+  ]) {
+    await app.search(query);
+    await stop(`search-${name}`, testID);
+  }
+  await app.id('other-codes').first().tap();
+  await app.id('in-use').waitFor();
+  await app.tap('add-left');
+  await stop('other-codes', 'use-M25562');
+  await app.tap('use-M25562');
+  await stop('search-choice', 'your-choice');
+  await app.tap('checked-toggle');
+  await stop('search-reminders', 'checked');
 }
 
 async function learnerTour(app, stop) {
@@ -66,6 +87,9 @@ async function learnerTour(app, stop) {
   await stop('section-picker', 'section-all');
   await app.tap('start-quiz');
   await stop('quiz-case', 'scenario');
+  await app.tap('look-up');
+  await stop('look-up', 'look-up-screen');
+  await app.tap('back');
   await learner.choose(false);
   await app.tap('submit');
   await stop('quiz-feedback', 'feedback');
@@ -73,7 +97,9 @@ async function learnerTour(app, stop) {
   await learner.start('sequencing');
   await stop('quiz-sequence', 'sequence-row-0');
   await learner.quit();
-  await learner.start('mock');
+  await app.tap('mode-mock');
+  await stop('exam-start', 'exam-start-screen');
+  await app.tap('start-quiz');
   await stop('quiz-mock', 'timer');
   await app.tap('quit');
   await stop('quiz-quit', 'quit-dialog');
@@ -103,6 +129,7 @@ async function newcomerTour(app, stop) {
 describe.each(DEVICES)('on the %s screen, nothing is clipped, too small or unlabelled', (device, size) => {
   test.each([
     ['coder', coderTour],
+    ['searcher', searchTour],
     ['learner', learnerTour],
   ])("in a %s's full app, and the console is silent", async (_, tour) => {
     const database = await seededDatabase((db) => seedFavorites(db, FAVORITES).then(() => addHistory(db, 24)));
