@@ -76,7 +76,10 @@ test('the checks and Copy all follow a code that is taken for a condition, and i
   await app.shows('to-review', '1 without a code');
   await app.shows('condition-uncoded', 'No code was found');
   await take(app, 1, 'S39.012A', 'S39012A');
-  await app.shows('check-conflict', /M54.50 conflicts with S39.012A[^]*low back strain[^]*unless the conditions are unr/);
+  await app.shows(
+    'check-conflict',
+    /M54.50 conflicts with S39.012A[^]*low back strain[^]*unless the conditions are unr/,
+  );
   await app.gone('to-review');
   expect(await copiedBy(app, 'copy-all')).toBe('M54.50, S39.012A');
   expect([await app.id('search-box').inputValue(), app.page.url()]).toEqual(['low back pain\nzzqqxx', app.url]);

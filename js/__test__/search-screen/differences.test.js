@@ -12,7 +12,10 @@ test.each([
   ['with and without', ['Migraine *with* aura', 'Migraine *without* aura']],
   [
     'a word that the other lacks',
-    ['Malignant neoplasm of *unspecified site* of left *female* breast', 'Malignant *inflammatory* neoplasm of left breast'],
+    [
+      'Malignant neoplasm of *unspecified site* of left *female* breast',
+      'Malignant *inflammatory* neoplasm of left breast',
+    ],
   ],
   [
     'the one of a repeated word that differs',
@@ -43,7 +46,13 @@ test('marks a 7th character only against others of the same title', () => {
     {shortDesc: 'Sprain of ankle', seventh: 'sequela'},
     {shortDesc: 'Sprain of wrist', seventh: 'initial encounter'},
   ];
-  expect(marked(rows, 'seventh')).toEqual(['', '*initial* encounter', '*subsequent* encounter', '*sequela*', 'initial encounter']);
+  expect(marked(rows, 'seventh')).toEqual([
+    '',
+    '*initial* encounter',
+    '*subsequent* encounter',
+    '*sequela*',
+    'initial encounter',
+  ]);
 });
 
 test('across the code set, no text is changed and no title is marked whole', async () => {
