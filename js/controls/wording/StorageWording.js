@@ -12,7 +12,7 @@ function describeUserData({counts, damagedTables}) {
   return Object.entries(USER_DATA).flatMap(([title, tables]) => {
     const count = counts[tables[0]];
     if (tables.some((table) => damagedTables.includes(table))) {
-      return {title, isLoss: true, text: `${withThousands(count)} recovered. Part of this data could not be read.`};
+      return {title, isLoss: true, text: `${withThousands(count)} recovered. Any in the damaged part are lost.`};
     }
     return count > 0 ? {title, text: `All recovered: ${withThousands(count)}.`} : [];
   });

@@ -1,6 +1,5 @@
 const SNAPSHOT = 'snapshot';
 const JOURNAL = 'journal';
-const PAGE_BYTES = 4096;
 
 function openIndexedDb() {
   return new Promise((resolve, reject) => {
@@ -11,23 +10,9 @@ function openIndexedDb() {
   });
 }
 
-// The browser refuses the whole of a blob whose file was cut short or removed.
-async function readUpToFault(blob) {
-  const parts = [];
-  for (let [offset, length] = [0, 256 * PAGE_BYTES]; offset < blob.size && length >= PAGE_BYTES;) {
-    try {
-      parts.push(await blob.slice(offset, offset + length).arrayBuffer());
-      offset += length;
-    } catch (error) {
-      // A file that is there, but gives nothing, may only be locked for the moment.
-      if (offset === 0 && length === PAGE_BYTES && error.name !== 'NotFoundError') {
-        throw error;
-      }
-      length /= 2;
-    }
-  }
-  return new Blob(parts).arrayBuffer();
-}
+// A blob whose file was cut short or removed refuses to be read. What is left of it, if anything, goes to be repaired.
+const readBlob = (blob) =>
+  blob.arrayBuffer().catch((error) => (error.name === 'NotFoundError' ? [] : new Response(blob).arrayBuffer()));
 
 /**
  * Where the browser keeps the database: a snapshot of the file, and a journal of the transactions since.
@@ -55,7 +40,7 @@ export async function openIndexedDbStore() {
     },
     async readSnapshot() {
       const [blob] = await transact('readonly', (snapshot) => [snapshot.get('file')]);
-      return new Uint8Array(await blob.arrayBuffer().catch(() => readUpToFault(blob)));
+      return new Uint8Array(await readBlob(blob));
     },
     append: (entry) => transact('readwrite', (_, journal) => [journal.add(entry, entry.number)]),
     saveSnapshot: (bytes, number) =>
