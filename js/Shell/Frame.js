@@ -1,9 +1,9 @@
 import {KeyboardAvoidingView, StatusBar, StyleSheet} from 'react-native';
-import {GestureHandlerRootView} from 'react-native-gesture-handler';
 import {MenuProvider} from 'react-native-popup-menu';
 import {initialWindowMetrics, SafeAreaProvider, SafeAreaView} from 'react-native-safe-area-context';
 import {TapShield} from '../controls/TapShield.js';
 import {colors} from '../controls/Theme.js';
+import {GestureRoot} from '../platform';
 
 // The tab bar's colour runs to the bottom edge, so it and each page keep clear of the home bar themselves.
 const SAFE_EDGES = ['top', 'left', 'right'];
@@ -11,7 +11,7 @@ const SAFE_EDGES = ['top', 'left', 'right'];
 /** Keeps every screen clear of the status bar, notches and the keyboard. */
 export function Frame({children}) {
   return (
-    <GestureHandlerRootView style={styles.fill}>
+    <GestureRoot style={styles.fill}>
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>
         <StatusBar barStyle="dark-content" />
         <TapShield>
@@ -24,7 +24,7 @@ export function Frame({children}) {
           </MenuProvider>
         </TapShield>
       </SafeAreaProvider>
-    </GestureHandlerRootView>
+    </GestureRoot>
   );
 }
 

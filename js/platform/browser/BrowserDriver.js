@@ -1,3 +1,5 @@
+import {loadRestWhenQuiet} from './LazyModule.js';
+
 // Another tab may write many times in a row; this tab need only hear of the last.
 const QUIET_AFTER_OUTSIDE_WRITE_MS = 150;
 
@@ -34,6 +36,8 @@ function startDriver() {
       waiting.get(id).reject(new Error(failure));
     }
     waiting.delete(id);
+    // When the page has stopped asking, it has drawn what it was opened for.
+    loadRestWhenQuiet();
   };
 
   return {
