@@ -1,4 +1,5 @@
 import {insertFavorite} from '../../js/Favorites/FavoriteQueries.js';
+import {auditScreen} from './support/Audit.js';
 import {openApp, seededDatabase} from './support/OpenApp.js';
 
 const onDay = (day) => ({beforeLoad: (page) => page.clock.install({time: new Date(day)})});
@@ -6,7 +7,7 @@ const onDay = (day) => ({beforeLoad: (page) => page.clock.install({time: new Dat
 async function openCode(code, options) {
   const app = await openApp(options);
   await app.search(code);
-  await app.tap(`code-${code}`);
+  await app.id(`code-${code}`).first().tap();
   await app.id('detail-release').waitFor();
   return app;
 }
@@ -186,14 +187,7 @@ test.each([
   expect(await app.id('release-warning').allInnerTexts()).toEqual(warnings);
 });
 
-test('nothing runs off a small screen with large text', async () => {
-  const app = await openCode('S52001B', {width: 320, height: 568, textScale: 2});
-  const overflowing = await app
-    .id('code-detail-screen')
-    .evaluate((screen) =>
-      [...screen.querySelectorAll('*')]
-        .filter((element) => element.getBoundingClientRect().right > screen.getBoundingClientRect().right + 1)
-        .map((element) => element.textContent),
-    );
-  expect(overflowing).toEqual([]);
+test.each(['S52001B', 'M722'])("%s's page fits a small screen with large text, and is accessible", async (code) => {
+  const app = await openCode(code, {width: 320, height: 568, textScale: 2});
+  expect(await auditScreen(app, 'code-detail', code)).toEqual([]);
 });
