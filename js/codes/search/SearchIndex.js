@@ -1,5 +1,5 @@
 import tables from '../../../json/search/tables.json' with {type: 'json'};
-import {DRUGS, NEOPLASMS} from '../index/Books.js';
+import {DRUGS, EXTERNAL_CAUSES, NEOPLASMS} from '../index/Books.js';
 import {addDrugNames} from './indexing/DrugNames.js';
 import {addIndexNames} from './indexing/IndexNames.js';
 import {countUses, fullTextOf} from './indexing/FullText.js';
@@ -24,13 +24,20 @@ async function collectNames(staging, vocabulary) {
   const readName = createNameReader(vocabulary);
   const byLength = [];
 
+  const unsaid = new RegExp(`[ch]([${readName(tables.unsaidInCauses).phrase.replace(/\w/g, '')}])`, 'g');
+
   function addName(name) {
+    // Nobody says "car occupant injured in transport accident".
+    if (name.source === EXTERNAL_CAUSES || (name.code > 'V' && name.code < 'Y')) {
+      name.phrase = name.phrase.replace(unsaid, `${ROLE.light}$1`);
+    }
     const length = countUses(name.phrase, families);
     // A medicine has an adverse effect and an underdosing, where a poison's last cells are empty.
     if (name.source === DRUGS && length === 1 && !name.code.endsWith(',')) {
       families[name.phrase.charCodeAt(name.phrase.search(/[cspx]/) + 1)].drugUses++;
     }
     (byLength[length] ??= []).push(name);
+    return name;
   }
 
   const headOf = ({head}) =>

@@ -3,6 +3,7 @@ import {stem} from '../text/Stem.js';
 import {rivalsOf} from '../text/WordKinds.js';
 import {guessesFor, needsGuessing} from './Guesses.js';
 import {defaults, wordsIn} from './Meanings.js';
+import {addSynonyms} from './Synonyms.js';
 import {withTerms} from './Terms.js';
 import {learnStems} from './Vocabulary.js';
 
@@ -11,7 +12,7 @@ const MOST_GUESSED = 8;
 
 // Query.js can imply these, and Chips.js offers some.
 const ALWAYS_NEEDED =
-  'drug poisoning adverse effect long term therapy use gestation right left bilateral first second third trimester';
+  'due induced caused drug poisoning adverse effect long term therapy use gestation right left bilateral first second third trimester';
 
 const stemsIn = (readings) => readings.flatMap(({words}) => words.map((word) => word.stem));
 const usualStems = lazy(() => stemsIn([...defaults(), {words: wordsIn(ALWAYS_NEEDED)}]));
@@ -22,6 +23,7 @@ const usualStems = lazy(() => stemsIn([...defaults(), {words: wordsIn(ALWAYS_NEE
  */
 export async function expand(reader, parsed) {
   const clauses = parsed.map(withTerms);
+  addSynonyms(clauses);
   const vocabulary = new Map();
   const stemsOf = ({terms, readings, framing}) => [
     ...stemsIn([...readings, ...(framing?.readings ?? [])]),

@@ -5,7 +5,8 @@ import {framingOf} from './Meanings.js';
 const isCondition = ({kind, sense}) => sense === 'present' && (kind === 'content' || kind === 'setting');
 
 /** A drug named alone is one that is taken or, after "due to", one that caused something. Nothing typed says so. */
-function impliedByDrug({isCause}) {
+function impliedByDrug({isCause: follows, terms}) {
+  const isCause = follows || terms.some(({word}) => word === 'reaction' || word === 'induced');
   const {term, readings} = framingOf(isCause ? 'adverse' : 'taking');
   const cue = {term, weight: 0, readings: readings.slice(0, 4).map((each) => ({...each, cost: READING.synonym}))};
   return {cues: [cue], frame: term.word, governing: term};

@@ -22,17 +22,21 @@ export const wordsIn = memoize((meaning) => {
   );
 });
 
-/** One way to read some typed `terms`: as these `words` of the books, at a `cost`. A `guess` is shown to the user. */
-export const reading = (terms, words, cost, {guess, isExact = false} = {}) => ({terms, words, cost, guess, isExact});
+/**
+ * One way to read some typed `terms`: as these `words` of the books, at a `cost`. Its marks say that it is a `guess`,
+ * `isAlternative` to an abbreviation's usual meaning, must be found in just this form (`isExact`), or takes in a denial
+ * (`isPositive`).
+ */
+export const reading = (terms, words, cost, marks) => ({terms, words, cost, ...marks});
 
 /** The readings for listed meanings, each a little less likely than the one before. "~" marks a broader one. */
-export const readingsOf = (terms, meanings, {cost = 0, guess} = {}) =>
+export const readingsOf = (terms, meanings, {cost = 0, ...marks} = {}) =>
   meanings.map((meaning, rank) =>
     reading(
       terms,
       wordsIn(meaning),
       cost + (meaning[0] === '~' ? READING.broader : READING.synonym) + rank * READING.form,
-      {guess},
+      marks,
     ),
   );
 

@@ -38,7 +38,11 @@ function isRepeat(term, {typed, clause}) {
 /** A word that is denied or in doubt matches only a name that denies it too, or that has its cue: "Rh negative". */
 function inItsSense(each) {
   const [{sense, cue}] = each.terms;
-  if (each.terms.some((term) => term.sense === 'present') || each.words.some(({isNegated}) => isNegated)) {
+  if (
+    each.isPositive ||
+    each.terms.some((term) => term.sense === 'present') ||
+    each.words.some(({isNegated}) => isNegated)
+  ) {
     return each;
   }
   const negated = {...each, words: each.words.map((word) => ({...word, isNegated: true}))};
@@ -48,7 +52,7 @@ function inItsSense(each) {
 }
 
 /** The readings that no word asks for: the defaults, and what a drug or a count of weeks can stand for. */
-function impliedReadings(typed, listed, frame) {
+function impliedReadings({typed, listed, frame, clauses}) {
   const says = (wanted) => listed.some(({words}) => words.some((word) => word.stem === wanted && !word.isNegated));
   const assumed = defaults().filter(
     ({beside, rivals}) =>
@@ -60,8 +64,9 @@ function impliedReadings(typed, listed, frame) {
   return [
     ...assumed.map(({words}) => reading([], words, 0)),
     ...(isListedDrug ? [reading([], wordsIn('poisoning'), 0)] : []),
-    ...typed
-      .filter((term) => term.isDrug && isTelling(term) && !isListedDrug && frame !== 'adverse')
+    ...clauses
+      .flatMap((clause) => (clause.frame || isListedDrug || frame === 'adverse' ? [] : clause.terms))
+      .filter((term) => term.isDrug && isTelling(term))
       .map((term) =>
         reading(
           typed.filter(({start}) => start === term.start),
@@ -74,7 +79,7 @@ function impliedReadings(typed, listed, frame) {
 }
 
 /** A reading with the `places` of its terms and the release's symbols for its words, if the release has them all. */
-function inRelease({terms, words: all, cost, guess, isExact}, typed, vocabulary) {
+function inRelease({terms, words: all, cost, guess, isAlternative, isExact}, typed, vocabulary) {
   const needed = all.length > 1 ? all.filter(({kind}) => !SLIGHT.has(kind)) : all;
   const words = (needed.length > 0 ? needed : all).map(({word, stem: text, kind, isNegated}) => {
     const entry = vocabulary.get(text);
@@ -94,7 +99,15 @@ function inRelease({terms, words: all, cost, guess, isExact}, typed, vocabulary)
     );
   });
   const places = terms.map((term) => typed.indexOf(term));
-  return words.length > 0 && words.every(Boolean) && !places.includes(-1) ? {places, words, cost, guess} : [];
+  return words.length > 0 && words.every(Boolean) && !places.includes(-1)
+    ? {
+        places,
+        words,
+        cost: cost + (terms.length === 1 && terms[0].isInIdiom ? 2 * READING.form : 0),
+        guess,
+        isAlternative,
+      }
+    : [];
 }
 
 /**
@@ -143,7 +156,7 @@ export function createQuery(clauses, vocabulary) {
     .flatMap((each) => each.readings)
     .filter((each) => !isRuledOut(each))
     .flatMap(inItsSense);
-  const readings = [...listed, ...impliedReadings(typed, listed, frame)].flatMap((each) =>
+  const readings = [...listed, ...impliedReadings({typed, listed, frame, clauses})].flatMap((each) =>
     inRelease(each, typed, vocabulary),
   );
   const bySymbol = new Map();

@@ -132,7 +132,10 @@ function doubtOf(typed, word) {
     return part && otherPart && part !== otherPart;
   });
   const asCompound = typed.endsWith(word) ? DOUBT.compound - word.length / typed.length : Infinity;
-  return changesMeaning || startsUnlike(typed, word)
+  // "Afebrile" is no slip for "febrile".
+  return changesMeaning ||
+    (/^(an?|un|in|non)$/.test(typed.replace(word, '')) && typed.endsWith(word)) ||
+    startsUnlike(typed, word)
     ? Infinity
     : Math.min(doubtAsShortened(typed, word), doubtAsMisspelt(typed, word), asCompound);
 }

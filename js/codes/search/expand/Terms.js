@@ -1,7 +1,7 @@
 import {READING} from '../score/Weights.js';
 import {isArticle, isNumber, kindOf, SCALES} from '../text/WordKinds.js';
 import {standardWords} from '../text/Words.js';
-import {abbreviationAt, synonymsAmong} from './Lexicon.js';
+import {abbreviationAt} from './Lexicon.js';
 import {asWord, counted, framingOf, isSearched, reading, readingsOf, wordsIn} from './Meanings.js';
 
 // The week at which each ends, from the note that opens chapter 15.
@@ -77,30 +77,16 @@ function spellOut(words) {
     readings.push(...added.flatMap(ownReadings));
     if (abbreviation && added.length > 0) {
       readings.push(reading(added, literally(typed.map((each) => each.word)), READING.form, {isExact: true}));
-      readings.push(...readingsOf(added, abbreviation.meanings.slice(1)));
+      readings.push(
+        ...readingsOf(added, abbreviation.meanings.slice(1), {
+          cost: READING.synonym + READING.form,
+          isAlternative: true,
+        }),
+      );
     }
     at += typed.length;
   }
   return {terms, readings};
-}
-
-/** The lexicon's phrases. One can take in the frame's cue, "former smoker", or a denial, "without severe features". */
-function synonymReadings(terms, clause, framing) {
-  const marked = terms.flatMap((term, index) => {
-    const opensDenial = term.sense === 'denied' && terms[index - 1]?.sense !== 'denied';
-    return [...(opensDenial ? [{word: 'without'}] : []), {word: term.word, term}];
-  });
-  const cues = framing ? [...new Set([clause.frame, clause.cue[0].word])] : [];
-  return [marked, ...cues.map((word) => [{word, term: framing.term}, ...marked])].flatMap((words, variant) =>
-    synonymsAmong(words.map(({word}) => word))
-      .filter(({from, to}) => variant === 0 || (from === 0 && to > 1))
-      .flatMap(({from, to, meanings}) =>
-        readingsOf(
-          words.slice(from, to).flatMap(({term}) => term ?? []),
-          meanings,
-        ),
-      ),
-  );
 }
 
 /** "Heart burn" for the books' "heartburn". */
@@ -118,10 +104,5 @@ const joinedReadings = (terms) =>
 export function withTerms(clause) {
   const {terms, readings} = spellOut(clause.words);
   const framing = clause.frame && framingOf(clause.frame, clause.cue);
-  return {
-    ...clause,
-    terms,
-    framing,
-    readings: [...readings, ...synonymReadings(terms, clause, framing), ...joinedReadings(terms)],
-  };
+  return {...clause, terms, framing, readings: [...readings, ...joinedReadings(terms)]};
 }

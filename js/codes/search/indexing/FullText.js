@@ -1,6 +1,7 @@
 import {keyOf, ROLE, TELLING_ROLES} from '../text/Phrase.js';
 
 const NEGATED = ROLE.negated.charCodeAt(0);
+const LOWER_CASE = 'a'.charCodeAt(0);
 
 // By a role's character code: whether it starts something that a name needs, or offers another word for the same.
 const [STARTS, OFFERS] = [1, 2];
@@ -30,6 +31,7 @@ export function countUses(phrase, families) {
 export function fullTextOf(phrase, families) {
   let text = '';
   let choices = '';
+  let isTelling = false;
   let uses = 0;
   let rarest = '';
   let rarestUses = Infinity;
@@ -54,7 +56,8 @@ export function fullTextOf(phrase, families) {
     if (family) {
       text += `${family.token} `;
     }
-    if (family && NEEDS[role] && !choices.includes(family.token)) {
+    isTelling = role >= LOWER_CASE ? NEEDS[role] === STARTS : isTelling;
+    if (family && isTelling && NEEDS[role] && !choices.includes(family.token)) {
       choices += family.token;
       uses += family.uses;
     }

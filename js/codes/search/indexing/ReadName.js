@@ -6,7 +6,7 @@ import {standardWord, standardWords} from '../text/Words.js';
 
 const MEASURE = '§';
 const MARK = /([()[\],;:/§])/;
-const MAY_NEED_REWRITING = /[\d(]|not |than|or wi/;
+const MAY_NEED_REWRITING = /[\d(]|not |than|or wi|-up/;
 const CANNOT_LEAD = new Set(['generic', 'light', 'setting']);
 
 const REWRITES = [
@@ -17,6 +17,8 @@ const REWRITES = [
   [/\((?:e?s|ies)\)/g, ''],
   // "(Poly)neuropathy" is either word.
   [/\((\w+)\)(\w+)/g, '$2/$1$2'],
+  [/car, pick-up truck or van/g, 'car/pickup/truck/van'],
+  [/pick-up/gi, 'pickup'],
   [/1 through (stage )?4/g, '1/2/3/4'],
 ];
 
@@ -36,12 +38,12 @@ const areAlike = (a, b) => a.family === b.family || (a.word.length > 4 && a.word
 
 /** A comma parts choices in "Abdomen, abdominal" and "device, implant or graft", but inverts "Spur, bone". */
 function commaPartsChoices(tokens, index, previous) {
-  const [next, after, last] = [tokens[index + 1], tokens[index + 2], tokens[index + 3]];
+  const [next, after] = [tokens[index + 1], tokens[index + 2]];
   if (!previous || !next?.family) {
     return false;
   }
   const isList = after === ',' && (index + 4 === tokens.length || commaPartsChoices(tokens, index + 2, next));
-  const isLikeKind = next.kind === previous.kind || next.kind === last?.kind;
+  const isLikeKind = next.kind === previous.kind || previous.kind === 'generic';
   return areAlike(previous, next) || next.word === 'or' || (isLikeKind && (after?.word === 'or' || isList));
 }
 
@@ -74,6 +76,9 @@ function addWord(name, token) {
   const isNeeded =
     !name.mode || (name.mode === ROLE.open && (token.kind === 'side' || name.parent.includes(token.symbol)));
   name.phrase += (isNeeded ? neededRole(name, token) : name.mode) + token.symbol;
+  if (name.isTabular && (token.word === 'part' || token.word === 'site')) {
+    name.phrase = name.phrase.replace(/r(?=.(R.)?l.$)/, ROLE.anySite);
+  }
   name.isChoice &&= name.outerModes.length > 0;
   // "Of unspecified ear" leaves the ear open, where "with unspecified complications" still has complications.
   if (token.word === 'unspecified' && name.isTabular && !name.mode && !/^(|with|and)$/.test(name.previous)) {
@@ -120,7 +125,10 @@ export function createNameReader({entryOf}) {
         name.mode = undefined;
       }
       if (kind === 'joining') {
-        name.isChoice ||= name.outerModes.length === 0 && (word === 'or' || (word === 'and' && isTabular));
+        name.isChoice ||=
+          name.outerModes.length === 0 &&
+          (word === 'or' || (word === 'and' && isTabular)) &&
+          tokens[index - 1]?.kind !== 'joining';
       } else if (kind === 'negation' || word === 'including') {
         name.mode = kind === 'negation' ? ROLE.negated : ROLE.optional;
       } else if (scale && isNumber(word)) {

@@ -1,5 +1,6 @@
 import tables from '../../../../json/search/tables.json' with {type: 'json'};
 import {memoize} from '../Memoize.js';
+import {isAmong} from '../text/CodeRanges.js';
 import {INCLUSION, ROLE, TITLE} from '../text/Phrase.js';
 
 const POSITIONS_PER_STEP = 2000;
@@ -65,7 +66,8 @@ export async function addTabularNames(staging, {readName, addName}) {
       below: withNewWords('', meanings.map(([, phrase]) => phrase).join(''), ''),
     };
   });
-  const chapterContext = memoize((letter) => readName(tables.chapters[letter] ?? '').phrase);
+  const understoodOf = (category) =>
+    readName(Object.entries(tables.understood).find(([ranges]) => isAmong(category, ranges))?.[1] ?? '').phrase;
   const byPosition = new Map();
 
   function addCode({position, parentPosition, code, title: text, terms, sevenths: lines}) {
@@ -75,7 +77,7 @@ export async function addTabularNames(staging, {readName, addName}) {
     if (parent) {
       parent.inherited ??= withNewWords(parent.context, withoutChoices(parent.title), '');
     }
-    const context = withNewWords('', parent ? parent.inherited : chapterContext(code[0]), name.phrase);
+    const context = withNewWords('', parent ? parent.inherited : understoodOf(code), name.phrase);
     const {phrase: title, range} = name;
     const entry = {
       code,
@@ -91,7 +93,7 @@ export async function addTabularNames(staging, {readName, addName}) {
       isPlain: false,
     };
     byPosition.set(position, entry);
-    addName({source: TITLE, code, phrase: title, range});
+    entry.title = addName({source: TITLE, code, phrase: title, range}).phrase;
     for (const line of terms?.split('\n') ?? []) {
       const space = line.indexOf(' ');
       if (!citesCodes(line)) {

@@ -5,6 +5,7 @@ import {standingFor} from './Stretches.js';
 
 const SPREAD = new Set(chart.spread.split('|'));
 const TESTS = new Set(chart.tests.split('|'));
+const NEGATIVE_KINDS = new Set(chart.negativeKinds.split('|'));
 const AFTER_NEGATION = new Set(lists.afterNegation.split(' '));
 const SAYS_NOTHING = new Set(['joining', 'negation', 'light', 'remark']);
 
@@ -90,7 +91,7 @@ export function applyCue({sense, frame}, cue, clauses, words = clauses.flatMap((
 function readOpeningCue(reader, part) {
   // Both sides of "vs" are in doubt.
   if (/^v(ersu)?s$/.test(part.words[0].spelling)) {
-    applyCue(part.opens, [], [lastOf(reader.clauses)]);
+    applyCue(part.opens, part.words, [lastOf(reader.clauses)]);
   }
   openClause(Object.assign(reader, scopeOf(part)), 'cue', part.words[0].start);
   reader.senseCue?.forEach((word) => add(reader, word, true));
@@ -114,7 +115,9 @@ function readPart(reader, part, next) {
   const isRelatives = reader.frame === 'family' && part.opens?.frame && !hasWords(clause);
   // A plan needs something to be about: "refill lisinopril" alone is searched.
   const isIdlePlan = part.opens?.sense === 'planned' && reader.isFirst && !reader.clauses.some(hasWords);
-  if (part.closes && endsClause && hasWords(clause)) {
+  // "Gram negative" denies nothing.
+  const isKind = part.words[0].word.startsWith('neg') && NEGATIVE_KINDS.has(lastOf(clause.words)?.spelling);
+  if (part.closes && endsClause && hasWords(clause) && !isKind) {
     readClosingCue(reader, part);
   } else if (part.opens && next && !isDenied && !isRelatives && !isIdlePlan) {
     readOpeningCue(reader, part);

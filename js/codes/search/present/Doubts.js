@@ -5,6 +5,8 @@ import {stem} from '../text/Stem.js';
 import {splitWords} from '../text/Words.js';
 
 const RIVAL_WITHIN = 0.02;
+// Where nothing else that was typed picks between the meanings of an abbreviation.
+const OTHER_MEANING_WITHIN = 0.27;
 const MOST_WORDS = 3;
 
 const distinct = (words) => [...new Set(words)];
@@ -59,10 +61,13 @@ export async function doubtsAbout(reader, finding, row) {
   const assumed = await assumedWords(reader, best, row);
   const omitted = omittedWords(finding);
   const rival = answers.find(
-    ({code, total, name}) =>
+    ({code, total, name, readBy}) =>
       name.source !== EXTERNAL_CAUSES &&
       code.slice(0, 3) !== best.code.slice(0, 3) &&
-      total - best.total < RIVAL_WITHIN,
+      total - best.total <
+        (readBy.some((reading) => reading?.isAlternative && !best.readBy.includes(reading))
+          ? OTHER_MEANING_WITHIN
+          : RIVAL_WITHIN),
   );
   return [
     ...guessed,

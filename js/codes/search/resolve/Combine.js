@@ -1,17 +1,20 @@
 import {isTelling} from '../expand/Query.js';
 import {isFaithful, leftOut} from '../present/Order.js';
 import {askedForBy, withCompanions} from './Companions.js';
-import {clauseOf} from './Spans.js';
+import {spanOf} from './Spans.js';
 
 const tellingOf = ({query}) => query.terms.filter(isTelling);
-const partnersOf = ({readings}) => readings.flatMap(({words}) => words.map((word) => word.partners)).join('');
 const codeOf = ({answers}) => answers[0]?.code;
+const partnersOf = ({readings}) => readings.flatMap(({words}) => words.map((word) => word.partners)).join('');
+const isSame = (one) => (other) => one.start === other.start && one.word === other.word;
 
-/** Whether the Index lists a word of `other` under the "with" of a word of `host`. */
-function isListedUnder(host, other) {
+/** The telling terms of `other` that the Index lists under the "with" of a word of `host`. */
+function listedUnder(host, other) {
   const partners = tellingOf(host).map(partnersOf).join('');
   const isPartner = ({words}) => words.every(({symbols}) => [...symbols].some((symbol) => partners.includes(symbol)));
-  return tellingOf(other).some(({readings}) => readings.some(isPartner));
+  const listed = partners ? tellingOf(other).filter(({readings}) => readings.some(isPartner)) : [];
+  const isSubject = ({kind}) => kind === 'content';
+  return listed.some(isSubject) || !tellingOf(other).some(isSubject) ? listed : [];
 }
 
 /** The text can say that two conditions are unrelated, or give the second another cause. */
@@ -19,14 +22,13 @@ function isLinkDenied(host, other, findings) {
   const after = (finding) => findings.slice(findings.indexOf(finding) + 1);
   const mentionsOf = (finding) => findings.filter((each) => codeOf(each) === codeOf(finding));
   function disowns(one, two) {
-    const disowned = one.query.terms.filter(({sense}) => sense === 'disowned');
-    const isOpenEnded = one.query.clauses.some(
-      ({isUnrelated, terms}) => isUnrelated && terms.every(({kind}) => kind === 'light'),
+    const {terms, clauses} = one.query;
+    const isOpenEnded = clauses.some(
+      (clause) => clause.isUnrelated && clause.terms.every(({kind}) => kind === 'light'),
     );
-    const followsIt = one.query.clauses[0].link === 'unrelated' && after(two)[0] === one;
-    return (
-      isOpenEnded || followsIt || disowned.some(({symbols}) => tellingOf(two).some((term) => term.symbols === symbols))
-    );
+    const followsIt = clauses[0].link === 'unrelated' && after(two)[0] === one;
+    const namesIt = ({sense, word}) => sense === 'disowned' && tellingOf(two).some((term) => term.word === word);
+    return isOpenEnded || followsIt || terms.some(namesIt);
   }
   // "CKD due to diabetes and HTN" has two causes.
   const next = after(other);
@@ -40,40 +42,75 @@ function isLinkDenied(host, other, findings) {
   );
 }
 
-/** Whether the finding for some conditions together has a code of its own, which keeps what each of them says. */
-function isCombination({query, answers: [best], joined: [host, ...partners]}) {
-  if (!best || !isFaithful(best) || [host, ...partners].some((each) => codeOf(each) === best.code)) {
-    return false;
-  }
-  const lost = leftOut(query, best).map(({start}) => start);
-  const lostBy = (finding) =>
-    tellingOf(finding)
-      .filter(({start}) => lost.includes(start))
-      .filter((term) => !leftOut(finding.query, finding.answers[0]).includes(term));
-  // The second code goes on to say where it is, or which kind.
-  const isKept = (partner) =>
-    lostBy(partner).every(({kind}) => kind === 'site') && lostBy(partner).length < tellingOf(partner).length;
-  return lostBy(host).length === 0 && partners.every(isKept);
-}
-
 /** "Diabetes with neuropathy" is still a diabetes that another condition can join. */
-async function plainHost(finding, current, find) {
-  const {
-    query,
-    answers: [best],
-  } = finding;
-  if (best.name.mark !== 'link' || !current.some((other) => other !== finding && isListedUnder(finding, other))) {
+function plainHost(finding, find) {
+  if (finding.answers[0].name.mark !== 'link') {
     return finding;
   }
   const main = tellingOf(finding).reduce((most, term) =>
     partnersOf(term).length > partnersOf(most).length ? term : most,
   );
-  const isKept = ({start, word}) => (start === main.start && word === main.word) || /^(type|gestational)/.test(word);
-  return find(
-    query.clauses
-      .filter(({terms}) => terms.some(isKept))
-      .map((clause) => clauseOf(clause, clause.terms.filter(isKept))),
-  );
+  return find(spanOf(finding, (term) => isSame(main)(term) || /^(type|gestational)/.test(term.word)));
+}
+
+/** The finding for some conditions together, if it has a code of its own that keeps what each of them says. */
+async function findTogether({reader, find}, host, partners) {
+  const unlisted = (partner) => tellingOf(partner).filter((term) => !listedUnder(host, partner).includes(term));
+  const finding = await find([
+    ...host.query.clauses,
+    ...partners.flatMap((partner) => spanOf(partner, (term) => !unlisted(partner).some(isSame(term)))),
+  ]);
+  const [best] = finding.answers;
+  const lost =
+    best && leftOut(finding.query, best).filter((term) => !leftOut(host.query, host.answers[0]).some(isSame(term)));
+  if (!best || !isFaithful(best) || [host, ...partners].some((each) => codeOf(each) === best.code)) {
+    return undefined;
+  }
+  const asked = await askedForBy(reader, best.code, partners);
+  // A second code that is reported too goes on to say where the condition is, or which kind.
+  function isKept(partner) {
+    const gone = tellingOf(partner).filter((term) => [...lost, ...unlisted(partner)].some(isSame(term)));
+    return (
+      gone.length < tellingOf(partner).length && (asked.includes(partner) || gone.every(({kind}) => kind === 'site'))
+    );
+  }
+  const keepsHost = !tellingOf(host).some((term) => lost.some(isSame(term)));
+  return keepsHost && partners.every(isKept)
+    ? {
+        ...finding,
+        joined: [host, ...partners],
+        asked,
+        codedApart: asked.flatMap(({query}) => query.terms.map(({start}) => start)),
+      }
+    : undefined;
+}
+
+async function findCombinations(searcher, findings) {
+  const current = findings.filter((finding) => !finding.query.frame && codeOf(finding));
+  const combinations = [];
+  for (const finding of current) {
+    const isFree = (other) =>
+      other !== finding &&
+      other.beside !== finding.query &&
+      finding.beside !== other.query &&
+      !combinations.some(({of}) => of.includes(finding) && of.includes(other));
+    const others = current.filter(
+      (other) => isFree(other) && listedUnder(finding, other).length > 0 && !isLinkDenied(finding, other, findings),
+    );
+    const host = others.length > 0 && (await plainHost(finding, searcher.find));
+    const pairs = (
+      await Promise.all(others.map((other) => codeOf(host) && findTogether(searcher, host, [other])))
+    ).filter(Boolean);
+    const all =
+      pairs.length > 1 &&
+      (await findTogether(
+        searcher,
+        host,
+        pairs.map(({joined}) => joined[1]),
+      ));
+    combinations.push(...(all ? [all] : pairs).map((each) => ({...each, of: [finding, ...each.joined.slice(1)]})));
+  }
+  return combinations;
 }
 
 /**
@@ -82,35 +119,16 @@ async function plainHost(finding, current, find) {
  */
 export async function combine(reader, found, find) {
   const findings = (await Promise.all(found.map((finding) => withCompanions(reader, finding, find)))).flat();
-  const current = findings.filter((finding) => !finding.query.frame && codeOf(finding));
-  const together = async (...joined) => ({...(await find(joined.flatMap(({query}) => query.clauses))), joined});
-  const combinations = [];
-
-  for (const finding of current) {
-    const host = await plainHost(finding, current, find);
-    const isFree = (other) =>
-      other !== finding &&
-      other.beside !== finding.query &&
-      !combinations.some(({of}) => of.includes(finding) && of.includes(other));
-    const others = current.filter(
-      (other) => isFree(other) && isListedUnder(host, other) && !isLinkDenied(finding, other, findings),
-    );
-    const pairs = (await Promise.all(others.map((other) => together(host, other)))).filter(isCombination);
-    const all = pairs.length > 1 && (await together(host, ...pairs.map(({joined}) => joined[1])));
-    combinations.push(
-      ...(all && isCombination(all) ? [all] : pairs).map((each) => ({...each, of: [finding, ...each.joined.slice(1)]})),
-    );
-  }
-
-  const asked = (await Promise.all(combinations.map((each) => askedForBy(reader, codeOf(each), each.joined)))).flat();
-  const combined = [];
-  for (const finding of findings) {
-    const isJoined = combinations.some(({joined}) => joined.includes(finding));
-    const isHost = combinations.some(({joined}) => joined[0] === finding);
+  const combinations = await findCombinations({reader, find}, findings);
+  const combined = findings.flatMap((finding) => {
+    const own = combinations.filter(({joined}) => joined.includes(finding));
+    const stays = own.length === 0 || own.some(({asked}) => asked.includes(finding));
     // A combination stands at the first of its conditions, since its notes put it before the others.
-    combined.push(...combinations.filter(({of}) => findings.find((each) => of.includes(each)) === finding));
-    combined.push(...(!isJoined || (!isHost && asked.includes(finding)) ? [finding] : []));
-  }
+    return [
+      ...combinations.filter(({of}) => findings.find((each) => of.includes(each)) === finding),
+      ...(stays ? [finding] : []),
+    ];
+  });
   return combined.filter(
     (finding) => !codeOf(finding) || combined.find((each) => codeOf(each) === codeOf(finding)) === finding,
   );

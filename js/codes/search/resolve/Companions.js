@@ -3,8 +3,8 @@ import {readLevels} from '../../CodeLevels.js';
 import {DRUGS} from '../../index/Books.js';
 import {INSTRUCTION_KINDS} from '../../NoteKinds.js';
 import {isFaithful} from '../present/Order.js';
-import {isAmong} from './Placement.js';
-import {clauseOf} from './Spans.js';
+import {isAmong} from '../text/CodeRanges.js';
+import {spanOf} from './Spans.js';
 
 // These name the drug themselves, or are no effect of one.
 const NO_ADVERSE_EFFECT = 'F10-F19 O24 P04 R78 T36-T65 T8 V-Z';
@@ -43,13 +43,6 @@ function otherSide(finding) {
   return other ? [{...finding, answers: [other]}] : [];
 }
 
-/** Some terms of a finding as a span of their own. */
-const spanOf = ({query}, test, more) =>
-  query.clauses
-    .filter(({terms}) => terms.some(test))
-    .slice(0, 1)
-    .map((clause) => ({...clauseOf(clause, clause.terms.filter(test)), ...more}));
-
 /** The spans that a finding's code leaves for another: a pregnancy's weeks, or the drug that caused the condition. */
 function spansBeside(finding) {
   const {
@@ -70,7 +63,11 @@ function spansBeside(finding) {
     !query.terms.some(({word}) => /^(due|induced)$/.test(word));
   return [
     best.code.startsWith('O') ? spanOf(finding, ({quantity}) => quantity?.unit === 'weeks') : [],
-    hasEffect && !isNamed ? spanOf(finding, isDrug, {isCause: true}) : [],
+    hasEffect && !isNamed
+      ? spanOf(finding, isDrug)
+          .map((clause) => ({...clause, isCause: true}))
+          .slice(0, 1)
+      : [],
   ].filter((span) => span.length > 0);
 }
 

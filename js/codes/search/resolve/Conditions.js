@@ -1,6 +1,8 @@
 import {isTelling} from '../expand/Query.js';
 import {isFaithful, leftOut} from '../present/Order.js';
 import {SCORE} from '../score/Weights.js';
+import {ROLE, roleIn} from '../text/Phrase.js';
+import {CAUSAL_WORDS} from '../text/WordKinds.js';
 import {partsOf} from './Spans.js';
 
 export const MOST_CONDITIONS = 12;
@@ -22,6 +24,18 @@ const isWhole = (finding) => isSound(finding) && leftOut(finding.query, finding.
 const standsAlone = (finding) =>
   isSound(finding) &&
   leftOut(finding.query, finding.answers[0]).length * 3 <= finding.query.terms.filter(isTelling).length * 2;
+
+/** "Anxiety and insomnia" does not say that one is due to the other, and only the Index's "with" may be presumed. */
+function assumesCause({query, answers: [best]}, parts) {
+  const isListed = parts.slice(1).some(([{link}]) => link === 'and' || link === 'comma');
+  return (
+    isListed &&
+    Boolean(best) &&
+    best.name.mark !== 'link' &&
+    CAUSAL_WORDS.some((word) => roleIn(best.name.phrase, query.symbolsOf(word)) === ROLE.light) &&
+    !query.terms.some(({word}) => CAUSAL_WORDS.includes(word))
+  );
+}
 
 const costOf = (finding) =>
   isFramed(finding)
@@ -50,7 +64,8 @@ export async function splitConditions(clauses, find) {
   async function split(span) {
     const {parts, isList} = partsOf(span);
     const isTooLong = span.flatMap(({terms}) => terms.filter(isTelling)).length > MOST_TELLING_WORDS;
-    const whole = parts.length > 1 && (isList || isTooLong) ? null : await find(span);
+    const tried = parts.length > 1 && (isList || isTooLong) ? null : await find(span);
+    const whole = tried && assumesCause(tried, parts) ? null : tried;
     if (parts.length === 1 || (whole && (isWhole(whole) || costOf(whole) < SCORE.split))) {
       return [{...whole, parts}];
     }

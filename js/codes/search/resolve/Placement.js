@@ -1,19 +1,12 @@
 import circumstances from '../../../../json/search/circumstances.json' with {type: 'json'};
 import tables from '../../../../json/search/tables.json' with {type: 'json'};
 import {DRUGS, NEOPLASMS} from '../../index/Books.js';
-import {withCost} from '../score/Features.js';
+import {totalOf, withCost} from '../score/Features.js';
 import {OMITTED, READING, SCORE} from '../score/Weights.js';
+import {isAmong} from '../text/CodeRanges.js';
 import {stem} from '../text/Stem.js';
 
 const [PRIMARY, SECONDARY, ADVERSE_EFFECT] = [0, 1, 4];
-const STATUS_CODES = 'Z E89';
-
-/** Whether a code is in any of the ranges that a word list gives, such as "C22 C40-C41". */
-export const isAmong = (code, ranges) =>
-  ranges.split(' ').some((range) => {
-    const [first, last = first] = range.split('-');
-    return code >= first && code.slice(0, last.length) <= last;
-  });
 
 function neoplasmCell(cells, column, {says, isTyped}) {
   const {usualSitesOfMetastasis, skinCancers, illDefinedSites} = tables.neoplasms;
@@ -47,10 +40,10 @@ function cellOf(query, {name, readBy}, cells) {
   };
 }
 
-/** Whether the name has the frame's cue. The "status" of "status epilepticus" is no history. */
+/** Whether the name has the frame's cue, and means it: "status epilepticus" is no history, nor one's own a family's. */
 function hasCue(query, {readBy}, code) {
   const reading = readBy[query.cuePlace];
-  return Boolean(reading) && (!/^(status|presence)$/.test(reading.words[0]?.word) || isAmong(code, STATUS_CODES));
+  return Boolean(reading) && isAmong(code, circumstances.codesWith[reading.words[0]?.word] ?? 'A-Z');
 }
 
 /**
@@ -67,14 +60,13 @@ export function place(query, match) {
   const classes = circumstances.classes[query.frame === 'status' ? 'history' : query.frame];
   const classCode = Object.keys(classes).find((each) => isAmong(code, classes[each]));
   if (!classCode) {
-    return match.name.source === DRUGS
+    return match.name.source === DRUGS || query.frame === 'family'
       ? []
       : [withCost(placed, Math.min(READING.family, query.terms[query.cuePlace].weight))];
   }
-  const classed = withCost(
-    {...match, code: classCode, condition: code},
-    query.frame === 'pregnancy' ? OMITTED.qualifier : OMITTED.frame - query.terms[query.cuePlace].weight,
-  );
+  // The class's own title has the cue, so what that cost to leave out is now the cost of the way there.
+  const parts = {...match.parts, omitted: match.parts.omitted - query.terms[query.cuePlace].weight};
+  const classed = withCost({...match, code: classCode, condition: code, parts, total: totalOf(parts)}, OMITTED.frame);
   // Charts also say "history of" for a condition that goes on.
   return query.frame === 'history' ? [classed, withCost(placed, READING.synonym)] : [classed];
 }

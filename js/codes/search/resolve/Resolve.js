@@ -1,6 +1,7 @@
 import {CODES_AS_TEXT, readCodes} from '../retrieve/Rows.js';
 import {assumedCost, conflictCost, omittedCost, readingCost, totalOf, withCost} from '../score/Features.js';
-import {matchPhrase, matchRest} from '../score/Match.js';
+import {hasAll, matchPhrase, matchRest} from '../score/Match.js';
+import {takeOtherSites} from '../score/Score.js';
 import {READING, SCORE} from '../score/Weights.js';
 import {ROLE} from '../text/Phrase.js';
 import {place} from './Placement.js';
@@ -37,21 +38,24 @@ async function readFamilies(reader, starts) {
   return readCodes(text);
 }
 
-/** The words that a family's codes can have without adding anything to its `own`. */
-function givenIn(own, family) {
+/** The words that a family's codes can have without adding anything. */
+function sharedIn(family) {
   const titles = family.filter(({size}) => size === 0).map(({title}) => title);
   // "Of right shoulder" adds only the side, if every side is a shoulder's.
   const sided = titles.filter((title) => title.includes(ROLE.side));
-  const ofEachSide = (sided[0]?.match(/s./g) ?? []).filter((token) => sided.every((title) => title.includes(token[1])));
+  const ofEachSide = (sided[0]?.match(/s./g) ?? []).filter(
+    (token) => sided.filter((title) => title.includes(token[1])).length * 3 >= sided.length * 2,
+  );
   const leftOpen = titles.join('').match(/u./g) ?? [];
-  // "Other and unspecified" does not make "other" the default.
-  return own.title.replace(/r.(?:R.)?U./, '') + ofEachSide.join('') + leftOpen.join('');
+  return ofEachSide.join('') + leftOpen.join('');
 }
 
 /** The match at each code of its family that can be billed, at the cost of what that code adds. */
 function atEachLeaf(query, match, family) {
   const own = family.find(({code}) => code === match.code);
-  const given = givenIn(own, family);
+  const shared = sharedIn(family);
+  // "Other and unspecified" does not make "other" the default.
+  const given = own.title.replace(/r.(?:R.)?U./, '') + shared;
   const stated = own.title.match(/[cxsqb]./g) ?? [];
   const isBelow = ({code}) => code.startsWith(match.code);
   const saysTheSame = ({title, context}) =>
@@ -59,6 +63,11 @@ function atEachLeaf(query, match, family) {
   const siblings = family.filter((leaf) => leaf.size === 0 && (isBelow(leaf) || saysTheSame(leaf)));
   return siblings.map((leaf) => {
     const text = match.name.phrase + leaf.title + leaf.context + leaf.below;
+    // A reading may have counted on a word that only another code of the family has.
+    const readBy = match.settled.readBy.map((reading) =>
+      reading?.words.length > 1 && !hasAll(text + own.title, reading.words) ? null : reading,
+    );
+    const {prices} = match.settled;
     const state = matchPhrase(
       query,
       {
@@ -67,14 +76,16 @@ function atEachLeaf(query, match, family) {
         range: leaf.range,
         given: leaf.isPlain && parentOf(leaf.code) === match.code ? leaf.title : given,
       },
-      match.settled,
+      {prices, readBy},
     );
+    matchRest(query, state, shared.replace(/u./g, ''), text, 0);
     matchRest(query, state, leaf.context, text, READING.family);
     matchRest(query, state, leaf.below, text, 0);
+    const madeGood = own.title.includes(ROLE.anySite) ? 0 : takeOtherSites(query, leaf.title, state);
     const parts = {
       omitted: omittedCost(query, state),
       reading: readingCost(state),
-      assumed: assumedCost(match.untyped + state.assumed),
+      assumed: assumedCost(match.untyped + state.assumed - madeGood),
       conflict: Math.max(match.parts.conflict, leaf === own ? 0 : conflictCost(query, state, leaf.title, leaf.range)),
       order: match.parts.order,
       source: match.parts.source + (isBelow(leaf) ? 0 : READING.form),
@@ -139,7 +150,7 @@ export async function resolve(reader, query, matches) {
     if (!target.sevenths || target.code !== code) {
       return answer;
     }
-    const [first, ...variants] = rankSevenths(target).map((character) => code.padEnd(6, 'X') + character);
+    const [first, ...variants] = rankSevenths(answer).map((character) => code.padEnd(6, 'X') + character);
     return {...answer, code: first, variants};
   });
 }

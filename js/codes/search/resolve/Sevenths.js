@@ -32,8 +32,14 @@ export function createSeventhRanker(query) {
   });
   // The "fetal" of a title does not ask for "other fetus", nor a history for a sequela.
   const counts =
-    (title) =>
-    ({kind, symbols}) =>
-      Number(kind === 'qualifier' || (kind !== 'frame' && !roleIn(title, symbols)));
-  return ({sevenths, title}) => rank(`${sevenths}|${query.terms.map(counts(title)).join('')}`);
+    ({target, named}) =>
+    ({kind, symbols}, place) =>
+      Number(
+        kind === 'qualifier' ||
+          (kind !== 'frame' &&
+            kind !== 'site' &&
+            !(kind === 'setting' && named[place]) &&
+            !roleIn(target.title, symbols)),
+      );
+  return (answer) => rank(`${answer.target.sevenths}|${query.terms.map(counts(answer)).join('')}`);
 }

@@ -12,13 +12,17 @@ function couldBeCondition(clause) {
 }
 
 /** A clause of only these of its terms. */
-export const clauseOf = (clause, terms) => ({
+const clauseOf = (clause, terms) => ({
   ...clause,
   start: terms[0] === clause.terms[0] ? clause.start : terms[0].start,
   end: terms[terms.length - 1].end,
   terms,
   readings: clause.readings.filter((reading) => reading.terms.every((term) => terms.includes(term))),
 });
+
+/** Some terms of a finding as a span of their own. */
+export const spanOf = ({query}, test) =>
+  query.clauses.filter(({terms}) => terms.some(test)).map((clause) => clauseOf(clause, clause.terms.filter(test)));
 
 /** Items in runs, with a new one wherever `startsRun(item, previous)`. */
 function runsOf(items, startsRun) {

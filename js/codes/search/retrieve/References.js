@@ -2,7 +2,7 @@ import {NEOPLASMS} from '../../index/Books.js';
 import {isTelling} from '../expand/Query.js';
 import {omittedCost, readingCost} from '../score/Features.js';
 import {matchPhrase, unread} from '../score/Match.js';
-import {ASSUMED, SCORE} from '../score/Weights.js';
+import {ASSUMED, READING, SCORE} from '../score/Weights.js';
 import {asOptional, ROLE} from '../text/Phrase.js';
 import {readReference} from './Rows.js';
 
@@ -47,7 +47,11 @@ function throughReference(from, name, isBelow) {
     entryId: from.name.entryId,
     column: from.name.column || from.column || name.column,
     mark: from.name.mark === 'link' ? 'link' : name.mark,
-    detour: from.name.detour + ASSUMED.light / 4 + (isBelow ? 0 : SCORE.otherSite) + (isSuggested ? SCORE.seeAlso : 0),
+    detour:
+      from.name.detour +
+      (from.phrase === from.name.phrase ? ASSUMED.light / 4 : READING.anySite) +
+      (isBelow ? 0 : SCORE.otherSite) +
+      (isSuggested ? SCORE.seeAlso : 0),
   };
 }
 

@@ -14,6 +14,7 @@ export function priceRoles() {
     ...ASSUMED,
     open: TRIFLE,
     generic: light,
+    vague: 4 * light,
     anySite: residual,
     measure: lead,
     table: setting,
@@ -25,7 +26,7 @@ export function priceRoles() {
 }
 priceRoles();
 
-function hasAll(text, words) {
+export function hasAll(text, words) {
   for (let index = 0; index < words.length; index++) {
     if (!roleIn(text, words[index].symbols, words[index].isNegated)) {
       return false;
@@ -145,6 +146,7 @@ export function matchPhrase(query, name, start) {
     // One typed word should not pass for two: "leg" for both words of "lower leg", once as "lower limb".
     const isSecondUse =
       readings[index]?.cost >= READING.synonym &&
+      readings[index].cost < READING.broader &&
       !state.readBy.includes(readings[index]) &&
       !given.includes(symbols[index]);
     state.assumed += isSecondUse ? READING.synonym + READING.form : costs[index];

@@ -1,7 +1,7 @@
 import {isTelling, isTellingKind} from '../expand/Query.js';
-import {ROLE, roleIn} from '../text/Phrase.js';
+import {INCLUSION, ROLE, roleIn} from '../text/Phrase.js';
 import {assumedCost, conflictCost, omittedCost, readingCost, totalOf} from './Features.js';
-import {matchPhrase, matchRest, takeTerm, unread} from './Match.js';
+import {hasAll, matchPhrase, matchRest, takeTerm, unread} from './Match.js';
 import {ASSUMED, READING, SCORE} from './Weights.js';
 
 const ENDS_IN_OTHER = /r.(?:[l(].)*$/;
@@ -9,15 +9,22 @@ const ENDS_IN_OTHER = /r.(?:[l(].)*$/;
 const unreadOf = ({terms}, {readBy}, kind) =>
   terms.flatMap((term, place) => (term.kind === kind && isTelling(term) && !readBy[place] ? place : []));
 
-/**
- * The Index's NEC: "specified site" takes the typed sites that have no line of their own, and a site's "other disease"
- * a condition that has none. Gives the part of the name's cost that this makes good.
- */
+/** The Index's "specified site NEC" takes the typed sites that have no line of their own. Gives what that makes good. */
+export function takeOtherSites(query, phrase, state) {
+  if (!phrase.includes(ROLE.anySite)) {
+    return 0;
+  }
+  unreadOf(query, state, 'site').forEach((place) => takeTerm(state, place, READING.anySite));
+  const hasFinerSite = query.terms.some(
+    ({kind}, place) => kind === 'site' && state.readBy[place]?.cost >= READING.broader,
+  );
+  return hasFinerSite ? ASSUMED.residual + ASSUMED.light : 0;
+}
+
+/** Likewise, a site's "other disease" takes a condition that has no line. */
 function takeWhatHasNoLine(query, name, state) {
-  if (name.phrase.includes(ROLE.anySite) && !name.reference) {
-    const sites = unreadOf(query, state, 'site');
-    sites.forEach((place) => takeTerm(state, place, READING.anySite));
-    return sites.length > 0 ? ASSUMED.residual : 0;
+  if (name.phrase.includes(ROLE.anySite)) {
+    return name.reference ? 0 : takeOtherSites(query, name.phrase, state);
   }
   const hasSubject = query.terms.some(({kind}, place) => kind === 'content' && state.readBy[place]);
   return !hasSubject && ENDS_IN_OTHER.test(name.phrase) && unreadOf(query, state, 'content').length > 0
@@ -41,18 +48,40 @@ function sourceCost(query, name, state) {
   ) {
     cost += ASSUMED.setting;
   }
+  // An inclusion term can lean on its title: "Pyelonephritis", below "in diseases classified elsewhere".
+  if (name.source === INCLUSION && target.title.includes(ROLE.setting) && !name.phrase.includes(ROLE.setting)) {
+    cost += READING.family;
+  }
   // An external cause does not say where the injury is.
   if (target.code > 'V' && target.code < 'Z' && unreadOf(query, state, 'site').length > 0) {
     cost += SCORE.noSubject;
   }
+  // Whoever is named first in a transport accident is the one hurt.
+  if (target.code[0] === 'V') {
+    const [victim = ''] = target.title.match(/c./) ?? [];
+    const first = state.readBy.find((reading) =>
+      reading?.words.some(
+        ({symbols, word}) =>
+          !/^(driver|passenger)$/.test(word) && roleIn(target.title, symbols)?.toLowerCase() === ROLE.content,
+      ),
+    );
+    cost += first?.words[0].symbols.includes(victim[1]) ? 0 : READING.synonym;
+  }
   // After "Ulcer, heel - see Ulcer, lower limb", the line for the heel is the one meant, and none that denies a typed word.
   for (let place = 0; name.place.includes(' ') && place < query.terms.length; place++) {
     const term = query.terms[place];
-    if (isTelling(term) && state.readBy[place] && !roleIn(reached + target.title, term.symbols)) {
+    if (
+      isTelling(term) &&
+      state.readBy[place] &&
+      !term.readings.some(
+        ({words, cost: price}) =>
+          price < state.readBy[place].cost + READING.broader && hasAll(reached + target.title, words),
+      )
+    ) {
       cost +=
         roleIn(target.title, term.symbols, true) && state.readBy[place].places.length === 1
           ? SCORE.conflict
-          : READING.form / 2;
+          : READING.form;
     }
   }
   return cost;
@@ -70,7 +99,7 @@ function scoreName(query, name, start, given) {
   matchRest(query, state, target.context, stated + target.context, READING.family);
   const untyped = state.assumed - takeWhatHasNoLine(query, name, state);
   const settled = target.below ? {readBy: state.readBy.slice(), prices: state.prices.slice()} : state;
-  matchRest(query, state, target.below, text, READING.family);
+  matchRest(query, state, target.below, text, target.size > 0 ? READING.family : 0);
   const parts = {
     omitted: omittedCost(query, state),
     reading: readingCost(state),

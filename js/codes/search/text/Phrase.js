@@ -12,6 +12,7 @@ export const ROLE = {
   side: 'b',
   residual: 'r',
   generic: 'g',
+  vague: 'v',
   light: 'l',
   open: 'u',
   /** The first word of a main term of the Index. */

@@ -14,7 +14,7 @@ const ENDINGS = [
 const ENDING = new RegExp(`^([a-z]{4,}?)[ei]?(?:${ENDINGS.join('|')})$`);
 const DOUBLED = /([bgmnprt])\1(?:ing|ed)$/;
 
-const REMEMBERED_STEMS = 2000;
+export const REMEMBERED_WORDS = 2000;
 
 const byRule = (word) =>
   word
@@ -22,19 +22,19 @@ const byRule = (word) =>
     .replace(DOUBLED, '$1')
     .replace(ENDING, '$1');
 
-// A row's words share the stem of its first. A word alone in its row is kept from those that only look like it.
+const ROWS = lists.sameStem.map((row) => row.split(' '));
+
+// A row's words share the stem of its first. A stem of its own keeps "radiation" from "radius".
 const listedStems = lazy(
   () =>
-    new Map(
-      lists.sameStem.flatMap((row) => {
-        const words = row.split(' ').map(standardWord);
-        return words.map((word) => [word, words.length > 1 ? byRule(words[0]) : `${word}x`]);
-      }),
-    ),
+    new Map([
+      ...lists.ownStem.split(' ').map((word) => [word, `${word}x`]),
+      ...ROWS.flatMap((row) => row.map((word) => [standardWord(word), byRule(standardWord(row[0]))])),
+    ]),
 );
 
 /** What a standard word shares with its other forms: diabetes and diabetic, kidney and renal. */
-export const stem = memoize((word) => listedStems().get(word) ?? byRule(word), REMEMBERED_STEMS);
+export const stem = memoize((word) => listedStems().get(word) ?? byRule(word), REMEMBERED_WORDS);
 
 /** The words that are listed as sharing this one's stem. */
-export const formsLike = (word) => lists.sameStem.map((row) => row.split(' ')).find((row) => row.includes(word)) ?? [];
+export const formsLike = (word) => ROWS.find((row) => row.includes(word)) ?? [];

@@ -1,8 +1,13 @@
 import lists from '../../../../json/search/words.json' with {type: 'json'};
+import {lazy, memoize} from '../Memoize.js';
+import {REMEMBERED_WORDS, stem} from './Stem.js';
 
+const ADJECTIVE = /(al|ic|ac|ar|ary|ous|ine|ian|ile)$/;
 const KINDS = new Map(
   Object.entries(lists.kinds).flatMap(([kind, words]) => words.split(' ').map((word) => [word, kind])),
 );
+// These differ from the wider kind only in what they cost a name that has them untyped.
+const WIDER_KINDS = {part: 'site', vague: 'generic'};
 const RIVALS = lists.rivals.map((row) => row.split(' '));
 const RUNS_ON = new Set(lists.negationRunsOn.split(' '));
 const PLACE_WORDS = new Set(['of', 'in', 'for']);
@@ -10,6 +15,8 @@ const PLACE_WORDS = new Set(['of', 'in', 'for']);
 /** Words that a number counts. It is joined to them, so that the 1 of "stage 1" is never that of "type 1". */
 export const SCALES = lists.scales.split(' ');
 const NUMBER = new RegExp(`^(${SCALES.join('|')})?\\d+[a-c]?$`);
+
+export const CAUSAL_WORDS = lists.causal.split(' ');
 
 export const LISTED_WORDS = [...KINDS.keys()];
 
@@ -19,10 +26,15 @@ export const isArticle = (previous = '', next = '') =>
 
 export const isNumber = (word) => word[0] <= '9' && NUMBER.test(word);
 
-/** One of the kinds in words.json, or "content": a word that names a condition, or a kind or cause of one. */
-export const listedKindOf = (word) => KINDS.get(word) ?? (NUMBER.test(word) ? 'qualifier' : 'content');
+const siteStems = lazy(() => new Set(lists.kinds.site.split(' ').map(stem)));
 
-export const kindOf = (word) => listedKindOf(word).replace('part', 'site');
+/** One of the kinds in words.json, where an adjective has its site's, or "content": a condition, or a kind or cause of one. */
+export const listedKindOf = memoize((word) => {
+  const isSite = ADJECTIVE.test(word) && siteStems().has(stem(word));
+  return KINDS.get(word) ?? (NUMBER.test(word) ? 'qualifier' : isSite ? 'site' : 'content');
+}, REMEMBERED_WORDS);
+
+export const kindOf = (word) => WIDER_KINDS[listedKindOf(word)] ?? listedKindOf(word);
 
 /** The words that contradict `word`. */
 export const rivalsOf = (word) =>

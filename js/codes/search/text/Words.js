@@ -5,7 +5,7 @@ const PREFIX = `(?:${lists.prefixes.replaceAll(' ', '|')}|[a-z]{3,}o)-(?!induced
 
 // "w/o" and "s/p" are one word each, and so are "pre-eclampsia" and "non union".
 const WORD = new RegExp(
-  String.raw`\b[a-z]/[a-z](?![a-z0-9/])|\b2/2\b(?!/)|(?:${PREFIX}|non (?=[a-z]))*${LETTER}+(?:['’‘\x60´ʼ]${LETTER}+)*`,
+  String.raw`\b[a-z](?:/[a-z])+(?![a-z0-9/])|\b2/2\b(?!/)|(?:${PREFIX}|non (?=[a-z]))*${LETTER}+(?:['’‘\x60´ʼ]${LETTER}+)*`,
   'gi',
 );
 
