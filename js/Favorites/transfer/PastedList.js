@@ -28,12 +28,17 @@ const withPlainLineEnds = (text) => (/(?:^|[^\r])\n/.test(text) ? text : text.re
 // A header names one column of codes and something else that we know. It is the last such row before any code.
 function findHeader(text, separator, read) {
   let [header, above] = [null, 0];
-  for (const {cells} of readRows(text, separator)) {
-    const roles = cells.map(roleOf).filter(Boolean);
-    if (roles.length > 1 && roles.filter((role) => role === 'code').length === 1) {
-      header = {separator, above, headings: cells};
-    } else if (above >= MOST_TITLE_ROWS || cells.some((cell) => isJustCodes(read(/[\w.]*/.exec(cell)[0])))) {
+  for (const {cells, text: written} of readRows(text, separator)) {
+    if (above > MOST_TITLE_ROWS || cells.some((cell) => isJustCodes(read(/[\w.]*/.exec(cell)[0])))) {
       break;
+    }
+    const roles = cells.map(roleOf).filter(Boolean);
+    if (
+      roles.length > 1 &&
+      roles.filter((role) => role === 'code').length === 1 &&
+      read(written).entries.length === 0
+    ) {
+      header = {separator, above, headings: cells};
     }
     above++;
   }
@@ -47,7 +52,7 @@ function readTable(text, {separator, above, headings}, read) {
 
   function readRow({cells, text: written, isCutShort}) {
     const cell = (role) => unguarded(cells[column[role]] ?? '');
-    if (roleOf(cell('code')) === 'code' || RULE.test(written)) {
+    if (plainHeading(written) === plainHeading(headings.join()) || RULE.test(written)) {
       return {entries: [], strays: []};
     }
     // Cells beyond the header's mean a separator that was not quoted, and a note that is not where it should be.

@@ -49,7 +49,7 @@ test.each([
   ['diabetes - insulin', 'E1122'],
   ['i10 insulin', ''],
   ['.*', ''],
-  ["' OR 1 --", ''],
+  ["'); DROP TABLE favorite; --", ''],
 ])('%j finds %j, by code, description or note', async (typed, codes) => {
   expect(await found(typed)).toBe(codes);
 });
