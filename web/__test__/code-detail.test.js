@@ -187,7 +187,9 @@ test.each([
   expect(await app.id('release-warning').allInnerTexts()).toEqual(warnings);
 });
 
-test.each(['S52001B', 'M722'])("%s's page fits a small screen with large text, and is accessible", async (code) => {
-  const app = await openCode(code, {width: 320, height: 568, textScale: 2});
+test.each(['S52.001B', 'M72.2'])("%s's page fits a small screen with large text, and is accessible", async (code) => {
+  const app = await openApp({width: 320, height: 568, textScale: 2});
+  await app.page.goto(`${app.url}?code=${code}`);
+  await app.id('detail-release').waitFor();
   expect(await auditScreen(app, 'code-detail', code)).toEqual([]);
 });
