@@ -1,5 +1,5 @@
-import {act, render, screen} from '@testing-library/react-native';
-import {AccessibilityInfo, DeviceEventEmitter, Platform} from 'react-native';
+import {act, fireEvent, render, screen} from '@testing-library/react-native';
+import {AccessibilityInfo, DeviceEventEmitter, KeyboardAvoidingView, Platform} from 'react-native';
 import {Loaded} from '../../controls/Loaded.js';
 import {launchApp, tap} from './support/LaunchApp.js';
 
@@ -8,9 +8,14 @@ const KEYBOARD = {endCoordinates: {screenX: 0, screenY: 500, width: 390, height:
 test('the tab bar gives way at the moment that the frame makes room for the keyboard', async () => {
   const event = Platform.OS === 'ios' ? 'keyboardWill' : 'keyboardDid';
   await launchApp();
+  const [frame] = screen.UNSAFE_getByType(KeyboardAvoidingView).findAllByType('View');
+  const layout = {x: 0, y: 0, width: 390, height: 844};
+  await act(async () => fireEvent(frame, 'layout', {persist() {}, nativeEvent: {layout}}));
   await act(async () => DeviceEventEmitter.emit(`${event}Show`, KEYBOARD));
+  expect(frame).toHaveStyle({paddingBottom: 344});
   expect(screen.queryAllByTestId('tab-search').length).toBe(0);
   await act(async () => DeviceEventEmitter.emit(`${event}Hide`, KEYBOARD));
+  expect(frame).toHaveStyle({paddingBottom: 0});
   expect(screen.getByTestId('tab-search')).toBeOnTheScreen();
 });
 
