@@ -13,6 +13,7 @@ import {ExamStartScreen} from '../Practice/ExamStartScreen.js';
 import {QuizScreen} from '../Practice/QuizScreen.js';
 import {ResultScreen} from '../Practice/ResultScreen.js';
 import {SectionPickerScreen} from '../Practice/SectionPickerScreen.js';
+import {OtherCodesScreen} from '../Search/OtherCodesScreen.js';
 import {SearchTab} from '../Search/SearchTab.js';
 import {SettingsScreen} from '../Settings/SettingsScreen.js';
 import {LessonScreen} from '../Study/LessonScreen.js';
@@ -40,6 +41,7 @@ const SCREENS = {
   examStart: ExamStartScreen,
   quiz: QuizScreen,
   lookUp: LookUpScreen,
+  otherCodes: OtherCodesScreen,
   result: ResultScreen,
   settings: SettingsScreen,
 };
