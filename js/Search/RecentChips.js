@@ -1,3 +1,4 @@
+import {memo} from 'react';
 import {ScrollView, StyleSheet} from 'react-native';
 import {AppText} from '../controls/AppText.js';
 import {space, TOUCH_TARGET} from '../controls/Theme.js';
@@ -7,7 +8,7 @@ import {Chip} from './Chip.js';
 import {readRecentSearches} from './RecentSearches.js';
 
 /** One line, as tall empty as full: starring a result adds a chip, and the list must not move under the finger. */
-export function RecentChips({onSelect}) {
+export const RecentChips = memo(function Chips({onSelect}) {
   const {data: queries} = useStored(readRecentSearches, ['searches']);
   return (
     <ScrollView
@@ -35,7 +36,7 @@ export function RecentChips({onSelect}) {
       ))}
     </ScrollView>
   );
-}
+});
 
 const styles = StyleSheet.create({
   line: {minHeight: TOUCH_TARGET, alignItems: 'center', gap: space.s, paddingHorizontal: space.l},

@@ -12,6 +12,9 @@ import {searchWording as wording} from '../controls/wording/SearchWording.js';
 import {StarButton} from '../Favorites/StarButton.js';
 import {Cautions, OpenDetails} from './Remarks.js';
 
+// Storing a recent search any sooner would hold up the reads of the page that opens.
+const OPENING_MS = 500;
+
 const withMarks = (parts) =>
   parts.map(({text, isMarked}, index) =>
     isMarked ? (
@@ -24,12 +27,13 @@ const withMarks = (parts) =>
   );
 
 function IndexPath({via: {source, text}, ...props}) {
-  const book = browseWording.books[source]?.title ?? browseWording.index;
+  // The Drug Table has no main term that would name it.
+  const path = source === 'drugs' ? `${browseWording.books.drugs.title} › ${text}` : text;
   return (
-    <Link aria-label={wording.openEntry(book, text)} style={[styles.beneath, styles.path]} {...props}>
+    <Link aria-label={wording.openEntry(path)} style={[styles.beneath, styles.path]} {...props}>
       <Icon name="book" size={18} />
       <AppText variant="small" tone="secondary" numberOfLines={1} ellipsizeMode="middle" style={styles.steps}>
-        {source === 'drugs' ? `${book} › ${text}` : text}
+        {path}
       </AppText>
     </Link>
   );
@@ -58,7 +62,7 @@ export function SearchResult({row, marks, condition, accessory, onUsed, onSearch
   const leaveBy = (open) => () => {
     Keyboard.dismiss();
     open();
-    onUsed();
+    setTimeout(onUsed, OPENING_MS);
   };
 
   return (
@@ -83,7 +87,7 @@ export function SearchResult({row, marks, condition, accessory, onUsed, onSearch
         <IndexPath
           testID={`via-${code}`}
           via={via}
-          onPress={leaveBy(() => push('indexEntry', {entryId: via.entryId}))}
+          onPress={leaveBy(() => push('indexEntry', {entryId: via.entryId, column: via.column}))}
         />
       ) : null}
       {condition ? <OpenDetails condition={condition} onSearch={onSearch} /> : null}

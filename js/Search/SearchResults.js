@@ -2,6 +2,7 @@ import {memo, useCallback, useMemo} from 'react';
 import {FlatList, Keyboard, StyleSheet, View} from 'react-native';
 import {MOST_CONDITIONS} from '../codes/search/resolve/Conditions.js';
 import {MAX_QUERY_LENGTH} from '../codes/search/SearchCodes.js';
+import {Afterwards} from '../controls/Afterwards.js';
 import {Callout} from '../controls/Callout.js';
 import {EmptyState} from '../controls/EmptyState.js';
 import {Heading} from '../controls/Heading.js';
@@ -18,9 +19,11 @@ import {isProblemList, listAnswer} from './Listing.js';
 import {Skipped} from './Remarks.js';
 import {SearchResult} from './SearchResult.js';
 
-const FIRST_SCREENFUL = 6;
+// These are painted first, and the rest of the screenful a moment later.
+const ABOVE_THE_KEYBOARD = 3;
+const SCREENFUL = 8;
 // Each row that is kept drawn has to be taken down again before the next search shows.
-const SCREENFULS_KEPT = 7;
+const SCREENFULS_KEPT = 5;
 
 function whyEmpty({tooLong, skipped, conditions}) {
   if (tooLong) {
@@ -94,17 +97,20 @@ export const SearchResults = memo(function Results({answer, release, chooserOf, 
   const onRowUsed = useCallback(() => onUsed?.(answer), [onUsed, answer]);
   useSpoken(spokenOf(answer));
 
+  function renderItem({item, index}) {
+    const drawn = <Item item={item} answer={answer} chooserOf={chooserOf} onUsed={onRowUsed} {...actions} />;
+    return index >= ABOVE_THE_KEYBOARD && index < SCREENFUL ? <Afterwards>{drawn}</Afterwards> : drawn;
+  }
+
   return (
     <FlatList
       // A new search starts at its top, but a problem list keeps its place while a later condition is completed.
       key={isProblemList(answer) && !isChoosing ? `list ${answer.conditions[0].text}` : answer.query}
       testID="search-results"
       data={items}
-      renderItem={({item}) => (
-        <Item item={item} answer={answer} chooserOf={chooserOf} onUsed={onRowUsed} {...actions} />
-      )}
-      initialNumToRender={FIRST_SCREENFUL}
-      maxToRenderPerBatch={FIRST_SCREENFUL}
+      renderItem={renderItem}
+      initialNumToRender={SCREENFUL}
+      maxToRenderPerBatch={SCREENFUL}
       windowSize={SCREENFULS_KEPT}
       tabIndex={0}
       keyboardShouldPersistTaps="handled"

@@ -56,11 +56,15 @@ export function SearchTab() {
   useArrivingParam('query', search.searchNow);
   useArrivingParam('choice', ({key, row}) => search.choose(key, row));
 
-  function searchAgain(query) {
-    Keyboard.dismiss();
-    search.searchNow(query);
-    search.submit(query);
-  }
+  const {searchNow, submit} = search;
+  const searchAgain = useCallback(
+    (query) => {
+      Keyboard.dismiss();
+      searchNow(query);
+      submit(query);
+    },
+    [searchNow, submit],
+  );
 
   // A pasted list needs the room, and one slip onto a recent search would lose it.
   const isList = hasSeveralLines(search.text);

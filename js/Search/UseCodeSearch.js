@@ -7,8 +7,8 @@ import {isEditOf, withChoices} from './Choices.js';
 const TYPING_PAUSE_MS = 200;
 const IDLE_MS = 300;
 const NO_CHOICES = {};
-// It passes through every stage of a search by words.
-const WARM_UP_QUERY = 'htn with heart failure';
+// Between them, these pass through every stage of a search by words.
+const WARM_UP_QUERIES = ['htn with heart failure', 'sprain of left ankle', 'copd with bronchitis'];
 
 const afresh = (text) => ({text, query: text.trim(), choices: NO_CHOICES});
 
@@ -20,6 +20,7 @@ const afresh = (text) => ({text, query: text.trim(), choices: NO_CHOICES});
 export function useCodeSearch(firstText, onSubmitted) {
   const [{text, query, choices}, setSearch] = useState(() => afresh(firstText));
   const [submitted] = useState(() => new Set());
+  const lastFound = useRef(null);
 
   const [actions] = useState(() => {
     const change = (changesTo) => setSearch((last) => ({...last, ...changesTo(last)}));
@@ -45,6 +46,7 @@ export function useCodeSearch(firstText, onSubmitted) {
         return null;
       }
       const found = {query, ...(await withChoices(db, await searchCodes(db, query), choices))};
+      lastFound.current = found;
       if (submitted.delete(query)) {
         onSubmitted?.(found);
       }
@@ -54,19 +56,29 @@ export function useCodeSearch(firstText, onSubmitted) {
   );
   const answer = useStored(search, ['datasets']);
 
-  function submit(next) {
-    actions.refine(next);
-    if (answer.data?.query === next.trim()) {
-      onSubmitted?.(answer.data);
-    } else {
-      submitted.add(next.trim());
-    }
-  }
+  const submit = useCallback(
+    (next) => {
+      actions.refine(next);
+      if (lastFound.current?.query === next.trim()) {
+        onSubmitted?.(lastFound.current);
+      } else {
+        submitted.add(next.trim());
+      }
+    },
+    [actions, submitted, onSubmitted],
+  );
 
   return {text, answer, submit, ...actions};
 }
 
-/** The first search by words builds the word lists and compiles the engine, so one is made while nobody waits for it. */
+// One at a time, so that a search of the user's waits for no more than one.
+async function warmUp(db) {
+  for (const query of WARM_UP_QUERIES) {
+    await searchCodes(db, query);
+  }
+}
+
+/** The first searches by words build the word lists and compile the engine, so they are made while nobody waits. */
 export function useWarmUp({text, answer: {data}}) {
   const {db} = useServices();
   const isWarm = useRef(false);
@@ -78,7 +90,7 @@ export function useWarmUp({text, answer: {data}}) {
       const timer = setTimeout(() => {
         isWarm.current = true;
         // Whatever fails here fails again, and is shown, in the user's own search.
-        searchCodes(db, WARM_UP_QUERY).catch(() => {});
+        warmUp(db).catch(() => {});
       }, IDLE_MS);
       return () => clearTimeout(timer);
     }

@@ -1,5 +1,5 @@
 import {useRef, useState} from 'react';
-import {StyleSheet, TextInput, View} from 'react-native';
+import {PixelRatio, StyleSheet, TextInput, View} from 'react-native';
 import {growingInputStyle} from '../platform/GrowingInput';
 import {Icon} from './Icon.js';
 import {IconButton} from './IconButton.js';
@@ -83,8 +83,8 @@ const styles = StyleSheet.create({
   lines: {
     ...textSize(18),
     ...growingInputStyle,
-    // Three lines: with more, a small phone would have no room for a result.
-    maxHeight: 98,
+    // Three lines, or two of large text: with more, a small phone would have no room for a result.
+    maxHeight: 23 + Math.max(75, 2 * textSize(18).lineHeight * PixelRatio.getFontScale()),
     // A clear border, since padding scrolls away with the text and lets it touch the outline.
     borderTopWidth: 10,
     borderBottomWidth: 10,

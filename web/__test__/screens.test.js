@@ -44,10 +44,11 @@ async function coderTour(app, stop) {
   await app.tap('sort');
   await stop('favorites-sort', 'sort-code');
   await app.tap('sort-code');
+  await app.tap('favorites-attention');
   await app.tap('code-S23420A');
   await stop('code-missing', 'favorite-status');
   await app.tap('back');
-  await app.tap('remove-E1122');
+  await app.tap('remove-S23420A');
   await stop('favorites-undo', 'undo-action');
 }
 

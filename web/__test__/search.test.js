@@ -36,8 +36,8 @@ test('rows mark how they differ, and show what is not billable and what a 7th ch
 
 test('a row shows the way to its code, and one tap opens the Index there, or its manifestation', async () => {
   const app = await openApp();
-  await app.search('INCLUSION');
-  await app.shows('search-results', 'Includes: ');
+  await app.search('musical keyboard playing');
+  await app.shows('code-Y93J1', 'Includes: Activity, musical keyboard');
   await app.search('biliary colic');
   await app.shows('via-K8050', /^Colic › biliary → Calculus.* › bile duct$/);
   await app.tap('via-K8050');

@@ -31,7 +31,7 @@ export const searchWording = {
     `Showing ${counted(count, 'code')}, without the deepest levels. Refine your search, or open a code, to see them.`,
 
   includes: (term) => `Includes: ${term}`,
-  openEntry: (book, path) => `Open the ${book} at ${path}`,
+  openEntry: (path) => `Open the Index at ${path}`,
   manifestation: 'Then add ',
   doubts: {
     guessed: ({typed, searched}) => `Searched for “${searched}” instead of “${typed}”`,
