@@ -33,9 +33,10 @@ export async function withChoices(db, answer, choices) {
     answer.conditions.flatMap((condition) => chosenFor(condition)?.code ?? []),
   );
   const conditions = answer.conditions.map((condition) => {
-    const isChosen = current.has(chosenFor(condition)?.code);
+    const chosen = chosenFor(condition);
+    const isChosen = current.has(chosen?.code) && chosen.code !== condition.code;
     const row = isChosen
-      ? {...chosenFor(condition), ...current.get(chosenFor(condition).code)}
+      ? {...chosen, ...current.get(chosen.code)}
       : answer.results.find(({code}) => code === condition.code);
     return {...condition, row: row ?? null, isChosen};
   });

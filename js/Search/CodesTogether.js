@@ -52,7 +52,7 @@ function Notes({title, findings}) {
 }
 
 function WhatWasChecked({count, checks: {conflicts, misordered, notBillable, reminders, unchecked}}) {
-  const hasFindings = conflicts.length + misordered.length + notBillable.length > 0;
+  const problems = conflicts.length + misordered.length + notBillable.length;
   const header = (
     <AppText variant="small" bold>
       {wording.checked(count, reminders.length + unchecked.length)}
@@ -62,7 +62,7 @@ function WhatWasChecked({count, checks: {conflicts, misordered, notBillable, rem
     <Fold
       testID="checked"
       header={header}
-      summary={hasFindings ? wording.checkedFor : wording.nothingFound}
+      summary={problems > 0 ? wording.problemsFound(problems) : wording.nothingFound}
       startsOpen={false}
       style={styles.checked}>
       <View style={styles.notes}>

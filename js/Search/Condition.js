@@ -23,7 +23,7 @@ export function Condition({condition, onChoose, ...resultProps}) {
         testID="other-codes"
         role="button"
         style={({pressed}) => [styles.band, pressed && pressedLook]}
-        onPress={() => askForCode({key, words, query, code: row?.code})}>
+        onPress={() => askForCode({key, words, query: joined?.join(' with ') ?? query, code: row?.code})}>
         <AppText testID="condition-words" variant="small" bold numberOfLines={3} style={styles.words}>
           {words}
         </AppText>

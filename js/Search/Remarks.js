@@ -3,7 +3,7 @@ import {dotted} from '../codes/CodeText.js';
 import {AppText} from '../controls/AppText.js';
 import {CodeLink} from '../controls/CodeLinks.js';
 import {Icon} from '../controls/Icon.js';
-import {colors, space} from '../controls/Theme.js';
+import {space} from '../controls/Theme.js';
 import {usePush} from '../controls/UsePush.js';
 import {searchWording as wording} from '../controls/wording/SearchWording.js';
 import {Chip, ChipGroup} from './Chip.js';
@@ -58,10 +58,10 @@ export function OpenDetails({condition: {chips}, onSearch}) {
 }
 
 /** What was not coded, and why. A search for it opens above this one, whose text may have been pasted. */
-export function Skipped({skipped}) {
+export function Skipped({skipped, style}) {
   const push = usePush();
   return (
-    <ChipGroup testID="search-skipped" name={wording.notCoded} style={styles.skipped}>
+    <ChipGroup testID="search-skipped" name={wording.notCoded} style={style}>
       {skipped.map((each) => (
         <Chip
           key={each.text}
@@ -81,5 +81,4 @@ const styles = StyleSheet.create({
   // Each part beneath a row reaches up into the padding of the one above it.
   cautions: {gap: space.xs, marginTop: -space.xs, paddingHorizontal: space.l, paddingBottom: space.m},
   details: {marginTop: -space.xs, paddingBottom: space.xs},
-  skipped: {borderBottomWidth: StyleSheet.hairlineWidth, borderColor: colors.divider},
 });

@@ -7,7 +7,7 @@ import {Callout} from '../controls/Callout.js';
 import {EmptyState} from '../controls/EmptyState.js';
 import {Heading} from '../controls/Heading.js';
 import {ReleaseWarning} from '../controls/ReleaseWarning.js';
-import {scrollContent, space} from '../controls/Theme.js';
+import {colors, scrollContent, space} from '../controls/Theme.js';
 import {useSpoken} from '../controls/UseSpoken.js';
 import {problemWording, searchWording as wording} from '../controls/wording/SearchWording.js';
 import {SavedMatches} from '../Favorites/SavedMatches.js';
@@ -55,7 +55,7 @@ const Item = memo(function ListedItem({item, answer, chooserOf, onChoose, ...res
     case 'condition':
       return <Condition condition={item.condition} onChoose={onChoose} {...resultProps} />;
     case 'skipped':
-      return <Skipped skipped={answer.skipped} />;
+      return <Skipped skipped={answer.skipped} style={answer.results.length > 0 ? styles.ruled : styles.centered} />;
     case 'problem':
       return <CodeProblem problem={item.problem} isBrief={item.isBrief} style={styles.card} />;
     case 'offered':
@@ -132,5 +132,7 @@ const styles = StyleSheet.create({
   card: {marginHorizontal: space.l, marginVertical: space.xs},
   together: {marginBottom: space.s},
   heading: {marginHorizontal: space.l, marginTop: space.s},
+  ruled: {borderBottomWidth: StyleSheet.hairlineWidth, borderColor: colors.divider},
+  centered: {justifyContent: 'center'},
   capped: {margin: space.l},
 });

@@ -125,7 +125,7 @@ test('typed codes are checked for order and billability, and a long list says wh
   const app = await openWithPasted('N18.30, I12.9, E11');
   await app.shows('check-order', /I12.9 goes before N18.30\s+Code first/);
   await app.shows('check-billable', 'Not billable: E11');
-  expect(await app.text('checked')).not.toMatch('No Excludes1');
+  await app.shows('checked', '2 problems found');
   expect(await copiedBy(app, 'copy-all')).toBe('N18.30, I12.9, E11');
 
   const conditions = 'gout asthma gerd acne cough insomnia anemia migraine eczema vertigo tinnitus scabies otalgia';

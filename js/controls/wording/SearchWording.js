@@ -91,7 +91,7 @@ export const togetherWording = {
   notBillable: (codes) => `Not billable: ${codes.join(', ')}`,
   checked: (codes, reminders) =>
     joinedBy(' · ', `${counted(codes, 'code')} checked`, reminders && counted(reminders, 'reminder')),
-  checkedFor: 'For Excludes1, order and billability',
+  problemsFound: (count) => `${counted(count, 'problem')} found: see above`,
   nothingFound: 'No Excludes1 or order conflict found',
   scope:
     'Checked against the Tabular List’s Excludes1, Code first and Use additional notes, and for codes that are not billable. Not checked against the chart, the Guidelines or a payer’s rules.',
