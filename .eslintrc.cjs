@@ -22,6 +22,14 @@ const layerZones = LAYERS.flatMap((row, depth) =>
 const appFolders = [...LAYERS.flat().map((folder) => `./js/${folder}`), './js/App.js', './database'];
 const toolZone = {target: appFolders, from: ['./scripts', './server', './web', './bench', './js/__test__']};
 
+// web/ imports from server/, and both from scripts/, never the other way. Only tests import from tests.
+const TESTS = ['./js/__test__', './scripts/__test__', './server/__test__', './web/__test__', './bench', './checks'];
+const toolZones = [
+  {target: './scripts', from: ['./server', './web']},
+  {target: './server', from: './web'},
+  {target: ['./scripts', './server', './web'], from: TESTS},
+];
+
 module.exports = {
   root: true,
   extends: '@react-native',
@@ -61,6 +69,11 @@ module.exports = {
     {
       files: ['{scripts,server,bench,checks,web}/**', '**/__test__/**', '*.cjs', '*.node.js'],
       env: {node: true},
+    },
+    {
+      files: ['{scripts,server,web}/**'],
+      excludedFiles: ['**/__test__/**'],
+      rules: {'import/no-restricted-paths': ['error', {zones: toolZones}]},
     },
     {files: ['**/__test__/**', 'checks/**'], env: {jest: true}},
     {files: ['*.web.js', 'js/platform/browser/**', '{web,bench,checks}/**'], env: {browser: true}},

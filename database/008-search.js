@@ -16,12 +16,13 @@ export const searchByIndex = [
   )`,
   // The stems and keys by which a name is found. The docid is the name's id.
   'CREATE VIRTUAL TABLE search_text USING fts4(words, content="", matchinfo=fts3)',
-  // The vocabulary. symbol is the word's character in a phrase, and uses counts the names that have its stem.
-  // partners are the symbols that the Index lists under its "with". letters and sound serve to correct spelling.
+  // The vocabulary. symbol is the word's character in a phrase, and token its stem's in search_text. uses counts the
+  // stem's, and partners are the symbols that the Index lists under its "with". letters and sound serve to respell.
   `CREATE TABLE search_word (
     word TEXT PRIMARY KEY,
     stem TEXT NOT NULL,
-    symbol TEXT NOT NULL,
+    symbol TEXT NOT NULL UNIQUE,
+    token TEXT NOT NULL,
     uses INTEGER NOT NULL,
     is_drug INTEGER NOT NULL,
     partners TEXT NOT NULL,

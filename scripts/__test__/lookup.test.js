@@ -27,8 +27,29 @@ test('--detail prints the fields of a code, or null', () => {
     billable: true,
     parentCode: 'E112',
     notes: expect.arrayContaining([{kind: 'excludes1', from: 'E11', text: 'type 1 diabetes mellitus (E10.-)'}]),
-    datasetVersion: '2027.0',
+    datasetVersion: '2027.0.1',
   });
+});
+
+test('--explain prints the clauses, the way to each result and its score, and what the screen would add', () => {
+  const input = 'no fever, athsma\nM54.50 S39.012A\nM54.5\n\n';
+  const [words, pair, retired, empty] = lookUp(input, '--explain').map((line) => JSON.parse(line));
+  expect(words.clauses.map(({terms}) => terms.map(({word, sense}) => `${word} ${sense}`))).toEqual([
+    ['fever denied'],
+    ['athsma present'],
+  ]);
+  expect(words.results[0]).toMatchObject({
+    code: 'J45909',
+    via: {source: 'index', text: 'Asthma'},
+    score: {conflict: 0},
+  });
+  expect(words.doubts).toEqual([{kind: 'guessed', typed: 'athsma', searched: 'asthma'}]);
+  expect(pair).toMatchObject({
+    conflicts: [['M5450', 'S39012A']],
+    results: [{via: {source: 'code'}}, {code: 'S39012A'}],
+  });
+  expect(retired.offered).toEqual(['M5450', 'M5451', 'M5459']);
+  expect(empty).toMatchObject({results: [], doubts: [], conflicts: [], offered: []});
 });
 
 test('an unknown option is refused', () => {

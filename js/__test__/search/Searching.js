@@ -1,3 +1,4 @@
+import {dotted} from '../../codes/CodeText.js';
 import {searchCodes} from '../../codes/search/SearchCodes.js';
 import {openBundled} from '../support/TestDatabase.js';
 
@@ -13,5 +14,6 @@ export function searchingBundled() {
     test.each(Object.entries(cases))(`${title}: %s gives %s`, async (text, code) => {
       expect((await codesFor(text))[0]).toBe(code);
     });
-  return {database: () => db, search, codesFor, findsFirst};
+  const conditionsOf = async (text) => (await search(text)).conditions.map(({code}) => code && dotted(code));
+  return {conditionsOf, database: () => db, search, codesFor, findsFirst};
 }

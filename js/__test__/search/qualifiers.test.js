@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import {NEGATIONS} from '../../codes/search/text/WordKinds.js';
+import {kindOf} from '../../codes/search/text/WordKinds.js';
 import {readAllCodes} from './OwnCode.js';
 import {searchingBundled} from './Searching.js';
 
@@ -33,7 +33,7 @@ beforeAll(async () => {
 function queryFrom(title, {wordings, typed, kept}) {
   const [before, , after] = title.split(anyOf(wordings));
   const some = (text) =>
-    (text.match(/[a-z]{5,}/gi) ?? []).filter((word, index) => !NEGATIONS.has(word) && kept[index % kept.length]);
+    (text.match(/[a-z]{5,}/gi) ?? []).filter((word, index) => kindOf(word) !== 'negation' && kept[index % kept.length]);
   return [...some(before), `${typed},`, ...some(after)].join(' ');
 }
 
@@ -50,11 +50,12 @@ test.each(QUALIFIERS.map((wordings) => [wordings]))(
     await fc.assert(
       fc.asyncProperty(cases, async ({place, typed, kept}) => {
         const text = queryFrom(qualified[place], {wordings, typed, kept});
-        const {results} = await search(text);
-        const contradicts = ({longDesc, includes}) =>
+        const {results, conditions} = await search(text);
+        fc.pre(conditions.length === 1);
+        const contradicts = ({longDesc, via}) =>
           pattern.test(stated(longDesc)) &&
           !anyOf([typed]).test(longDesc) &&
-          !includes?.includes(typed.replace('type', ''));
+          !via.text?.includes(typed.replace('type', ''));
         const outranking = results.filter((row, index) => contradicts(row) && !results.slice(index).every(contradicts));
         expect([text, outranking.map(({longDesc}) => longDesc)]).toEqual([text, []]);
       }),

@@ -19,7 +19,14 @@ export async function findConditions(reader, text, within = '') {
     const query = createQuery(span, vocabulary);
     const {names, isCut} = await retrieve(reader, query, within);
     const answers = await resolve(reader, query, score(query, names));
-    return {query, isCut, answers: order(answers.filter(({code}) => code.startsWith(within)))};
+    return {
+      query,
+      isCut,
+      answers: order(
+        query,
+        answers.filter(({code}) => code.startsWith(within)),
+      ),
+    };
   }
 
   const found = within ? [await find(clauses)] : await splitConditions(clauses, find);

@@ -23,8 +23,22 @@ function weightOf(term, {typed, clause, vocabulary}) {
   if (term.isDrug && !clause.frame) {
     return OMITTED.drug / typed.filter(({start}) => start === term.start).length;
   }
+  // Any code that has the range is the one meant.
+  if (term.quantity && term.quantity.unit !== 'plain') {
+    return OMITTED.content - READING.form;
+  }
+  if (word === 'bilateral') {
+    return OMITTED.side + READING.broader;
+  }
   const rarity = TELLING.has(kind) ? Math.log(NAMES / (vocabulary.get(stem(word))?.uses || Math.sqrt(NAMES))) : 0;
-  return (/^type\d/.test(word) ? OMITTED.setting : (OMITTED[kind] ?? OMITTED.light)) + OMITTED.rarity * rarity;
+  return (
+    (kind === 'setting' ||
+    (kind === 'side' && typed.some((other) => other.kind === kind && other.word !== word)) ||
+    /^type\d/.test(word)
+      ? OMITTED.content
+      : (OMITTED[kind] ?? OMITTED.light)) +
+    OMITTED.rarity * rarity
+  );
 }
 
 /** The second "pain" of "hip pain, knee pain" needs a name that has the word twice. So does a second "first". */

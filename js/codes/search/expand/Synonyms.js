@@ -8,7 +8,7 @@ const PUNCTUATION = new Set(['line', 'sentence']);
 function wordsOf(clauses, cueOf) {
   return clauses.flatMap((clause) => [
     ...(PUNCTUATION.has(clause.link) ? [{word: '.'}] : []),
-    ...(clause.frame && clause.cue[0].word !== 'on' ? [{word: cueOf(clause), term: clause.framing.term, clause}] : []),
+    ...(clause.frame && cueOf(clause) !== 'on' ? [{word: cueOf(clause), term: clause.framing.term, clause}] : []),
     ...clause.terms.flatMap((term, index) => [
       ...(term.sense === 'denied' && term.cue.length === 0 && clause.terms[index - 1]?.sense !== 'denied'
         ? [{word: 'without'}]

@@ -15,7 +15,7 @@ const literally = (words) => words.filter(isSearched).map((word) => asWord(word)
 
 /** What a measure says besides its number. Only a child's body mass is given as a percentile. */
 const meaningOf = ({unit, low}) =>
-  unit === 'percentile' ? 'pediatric' : unit === 'weeks' && TRIMESTERS.find(([end]) => low < end)?.[1];
+  ({percentile: 'pediatric', percent: 'body surface', weeks: TRIMESTERS.find(([end]) => low < end)?.[1]})[unit];
 
 /** The 3b of "CKD 3b" is also stage 3b, and more broadly stage 3. */
 function numberReadings(term) {

@@ -12,7 +12,7 @@ export async function learnStems(reader, vocabulary, stems) {
   wanted.forEach((stem) => vocabulary.set(stem, null));
   for (const chunk of inChunks(wanted, MAX_VARIABLES)) {
     const [{text}] = await reader.query(
-      `SELECT group_concat(stem || ' ' || word || ' ' || symbol || ' ' || uses || ' ' || is_drug || ' ' || partners) AS text
+      `SELECT group_concat(stem || ' ' || word || ' ' || symbol || token || ' ' || uses || ' ' || is_drug || ' ' || partners) AS text
       FROM search_word WHERE stem IN (${placeholders(chunk.length)})`,
       chunk,
     );

@@ -98,7 +98,14 @@ export async function addIndexNames(staging, {readName, addName, families, heads
   function add(entry) {
     const {id, book, phrase, range} = entry;
     const {last, column} = defaultOf(entry, entries);
-    const reference = entry.reference ? referenceOf(entry.reference) : '';
+    // "Anemia, in neoplastic disease - see also Neoplasm" points to a second code, not to a better one.
+    const isAside =
+      entry.code &&
+      entry.reference?.isAlso &&
+      !entry.reference.column &&
+      entries[entry.reference.id].book === NEOPLASMS &&
+      book !== NEOPLASMS;
+    const reference = entry.reference && !isAside ? referenceOf(entry.reference) : '';
     const isSuggested = last !== entry && !column && entry.reference.isAlso;
     const mark = entry.host ? 'link' : isSuggested ? 'also' : '';
     if (last.code || reference) {

@@ -6,12 +6,14 @@ import {standardWord, standardWords} from '../text/Words.js';
 
 const MEASURE = '§';
 const MARK = /([()[\],;:/§])/;
-const MAY_NEED_REWRITING = /[\d(]|not |than|or wi|-up/;
+const MAY_NEED_REWRITING = /[\d(]|not |than|or wi|-up|y to/;
 const CANNOT_LEAD = new Set(['generic', 'light', 'setting']);
 
 const REWRITES = [
   [/not elsewhere classified/g, 'NEC'],
   [/not otherwise specified/g, 'NOS'],
+  [/secondary to/g, 'due to'],
+  [/gestational age(?= \d| less)/g, '($&)'],
   [/other than/g, 'except'],
   [/(?:with or without|whether or not) ([^,()]+)/g, '($1)'],
   [/\((?:e?s|ies)\)/g, ''],

@@ -4,7 +4,7 @@ import {MOST_WORDS, ROLE, symbolOf} from '../text/Phrase.js';
 import {stem} from '../text/Stem.js';
 import {kindOf, LISTED_WORDS, listedKindOf} from '../text/WordKinds.js';
 
-export const WORD_COLUMNS = ['word', 'stem', 'symbol', 'uses', 'is_drug', 'partners', 'letters', 'sound'];
+export const WORD_COLUMNS = ['word', 'stem', 'symbol', 'token', 'uses', 'is_drug', 'partners', 'letters', 'sound'];
 
 /**
  * Gathers a release's words as its names are read. The words of one stem share a family, which counts their uses, and
@@ -37,7 +37,7 @@ export function createVocabulary() {
       // Iron and oxygen are in the Drug Table too, but are seldom meant as drugs.
       const isDrug = Number(family.drugUses * 4 > family.uses);
       const partners = [...new Set(family.partners.replace(/[ -~]/g, ''))].join('');
-      yield [word, family.stem, symbol + family.token, family.uses, isDrug, partners, lettersOf(word), soundOf(word)];
+      yield [word, family.stem, symbol, family.token, family.uses, isDrug, partners, lettersOf(word), soundOf(word)];
     }
   }
 

@@ -59,10 +59,15 @@ function readWord(reader, word, next) {
 }
 
 function readLink(reader, {link, words}) {
-  if (link !== 'and' && (reader.isBrief || reader.senseCue?.[0].word === 'never')) {
+  if (link !== 'and' && (link === 'anew' || reader.isBrief || reader.senseCue?.[0].word === 'never')) {
     endSense(reader);
   }
-  if (link !== 'and' && reader.frame === 'taking') {
+  // In "s/p CABG with chest pain" the pain is today's, but in "mother had diabetes with neuropathy" all is hers.
+  if (
+    link === 'anew' ||
+    (link === 'with' && reader.frame !== 'family') ||
+    (link === 'due' && reader.frame === 'taking')
+  ) {
     reader.frame = undefined;
   }
   openClause(reader, link, lastOf(words).end);
@@ -81,17 +86,28 @@ export function scopeOf({opens: {sense, frame}, words, literal = words}) {
 /** Gives what a cue says to the clauses before it, or to some of their `words`. */
 export function applyCue({sense, frame}, cue, clauses, words = clauses.flatMap((clause) => clause.words)) {
   if (frame) {
-    clauses.filter((clause) => clause.frame !== 'family').forEach((clause) => Object.assign(clause, {frame, cue}));
+    clauses
+      .filter((clause) => clause.frame !== 'family' && (frame !== 'history' || !clause.frame))
+      .forEach((clause) => Object.assign(clause, {frame, cue}));
   } else {
     words.forEach((word) => Object.assign(word, {sense, cue}));
     lastOf(clauses).words.push(...cue.map((word) => ({...word, sense: 'present', isCue: true})));
   }
 }
 
-function readOpeningCue(reader, part) {
+function readOpeningCue(reader, part, next) {
   // Both sides of "vs" are in doubt.
   if (/^v(ersu)?s$/.test(part.words[0].spelling)) {
     applyCue(part.opens, part.words, [lastOf(reader.clauses)]);
+  }
+  const clause = lastOf(reader.clauses);
+  // The x-ray of "x-ray negative for fracture" is no condition.
+  if (part.opens.sense && TESTS.has(lastOf(clause.words)?.spelling) && part.words[0].word.startsWith('neg')) {
+    lastOf(clause.words).isCue = true;
+  }
+  // In "osteoporosis screening DEXA" the cue looks both ways.
+  if (part.opens.frame === 'screening' && next.words[0].word !== 'for') {
+    applyCue(part.opens, part.words, [clause]);
   }
   openClause(Object.assign(reader, scopeOf(part)), 'cue', part.words[0].start);
   reader.senseCue?.forEach((word) => add(reader, word, true));
@@ -120,7 +136,7 @@ function readPart(reader, part, next) {
   if (part.closes && endsClause && hasWords(clause) && !isKind) {
     readClosingCue(reader, part);
   } else if (part.opens && next && !isDenied && !isRelatives && !isIdlePlan) {
-    readOpeningCue(reader, part);
+    readOpeningCue(reader, part, next);
   } else if (part.link) {
     readLink(reader, part);
   } else if (!part.isAside && !isRelatives) {

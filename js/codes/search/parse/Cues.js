@@ -17,6 +17,7 @@ const cues = lazy(() => {
   const add = (phrases, place, meaning) =>
     phrases?.split('|').forEach((phrase) => byWords.set(phrase, {...byWords.get(phrase), [place]: meaning}));
   Object.entries(chart.links).forEach(([link, phrases]) => add(phrases, 'link', link));
+  add(chart.asides, 'isAside', true);
   for (const [type, list] of Object.entries({sense: chart.senses, frame: chart.frames})) {
     for (const [name, {before, after}] of Object.entries(list)) {
       add(before, 'opens', {[type]: name});

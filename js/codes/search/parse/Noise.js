@@ -1,3 +1,5 @@
+import chart from '../../../../json/search/chart.json' with {type: 'json'};
+
 const NUMBER = String.raw`\d+(?:\.\d+)?`;
 const COUNT = String.raw`(?:${NUMBER}(?:-\d+)?\+?|an?|one|two|three|four|five|six|several|many|a few|few)`;
 const SEX = '(?: ?(?:m|f|wm|wf|male|female|man|woman|boy|girl|gentleman|lady|pt|patient))?';
@@ -6,10 +8,18 @@ const SEX = '(?: ?(?:m|f|wm|wf|male|female|man|woman|boy|girl|gentleman|lady|pt|
 const LINE_MARK = /^[ \t]*(?:[-*•·◦▪‣>]+|#+ ?\d{0,2}[.):]?|\(?\d{1,2}(?:\)|[.:](?!\d)\)?| ?- )|\(?[a-l]\))/gim;
 const NUMBERED = /(?:^|[\s,;])[#(]?(\d{1,2})(?:\)|\.(?!\d)\)?)/g;
 
+// "MI 5 years ago" is a history, but "diagnosed 5 years ago" goes on.
+const LONG_AGO = new RegExp(
+  String.raw`(?<!(?:diagnosed|dx'?d?|started|began|onset|since) )\b(?:${COUNT} ?(?:yrs?|years?) ago|in (?:19|20)\d\d)(?= *(?:[,;.\n]|$))`,
+  'gi',
+);
+
 // What has a number and never changes a code: an age, a duration, a date, a dose, a vital sign, a score or a parity.
 const NOISE = new RegExp(
   [
     String.raw`\d{1,3}[ -]?(?:y/?o|y\.o\.?|(?:y|yrs?|years?|mos?|months?)[ -]old|m/o)${SEX}`,
+    String.raw`(?<!(?:elevated|high|low|abnormal|reduced|preserved|decreased|supratherapeutic) )(?:${chart.findings})(?: of| was| is)?[ :=<>~-]+${NUMBER}(?:[-/+]\d+)? ?%?`,
+    String.raw`${COUNT} ?(?:d|days?|wks?|weeks?)(?= (?:post|s/p|pp))`,
     String.raw`\d\d ?[mf](?= )`,
     String.raw`(?:at )?aged? \d{1,3}(?! (?:completed|weeks))|at \d\d(?= *(?:[,;.]|$))`,
     String.raw`(?:x|for|since|over|past|last) ?(?:the (?:past|last) )?${COUNT} ?(?:d|days?|w|wks?|weeks?|mos?|months?|y|yrs?|years?)`,
@@ -26,6 +36,8 @@ const NOISE = new RegExp(
   'gi',
 );
 
+// It would otherwise be completed to "Wilson".
+const HALF_TYPED_WITH = / (wi|wit|witho|withou)$/i;
 const NO_DENIAL = /not (elsewhere classified|otherwise specified)/gi;
 
 const blank = (text) => ' '.repeat(text.length);
@@ -49,6 +61,9 @@ export function withoutNoise(text) {
   const hasDigit = /\d/.test(text);
   const lines = (hasDigit ? withItemsOnLines(text) : text)
     .replace(LINE_MARK, lineEnd)
+    .replace(HALF_TYPED_WITH, blank)
     .replace(NO_DENIAL, (phrase) => (/else/i.test(phrase) ? 'NEC' : 'NOS').padEnd(phrase.length));
-  return hasDigit || /day|week|month|year/i.test(text) ? lines.replace(NOISE, blank) : lines;
+  return hasDigit || /day|week|month|year/i.test(text)
+    ? lines.replace(LONG_AGO, (phrase) => 'hx'.padEnd(phrase.length)).replace(NOISE, blank)
+    : lines;
 }

@@ -8,7 +8,7 @@ const OPENS_A_LIST = /^(den|neg|ddx|differential)/;
 
 /**
  * Text to clauses: the least parts that could each be a condition. A clause has:
- * - `start`, `end`, and the `link` before it: line, sentence, comma, and, with, due, cue or unrelated;
+ * - `start`, `end`, and the `link` before it: line, sentence, comma, and, with, due, cue, anew or unrelated;
  * - any `frame` (family, history, screening…: see chart.json), with the words of its `cue`;
  * - `words`, each with its `sense` (present, denied, uncertain, planned, disowned as a cause, or another person's), the
  *   `cue` that gave it that sense, and for a measure its `quantity`. A word that `isCue` tells nothing by itself.

@@ -1,7 +1,8 @@
 import {DRUGS, NEOPLASMS} from '../../index/Books.js';
 import {roleIn} from '../text/Phrase.js';
+import {addsOnly, OPEN_DETAILS} from './Order.js';
 
-// Each chip's words, for the columns of the two tables in their order.
+// The words that pick each column of the two tables.
 const COLUMNS = {
   [NEOPLASMS]: {kind: 'behavior', words: ['malignant', 'secondary', 'in situ', 'benign', 'uncertain behavior']},
   [DRUGS]: {
@@ -11,35 +12,38 @@ const COLUMNS = {
 };
 const ENCOUNTERS = ['subsequent encounter', 'sequela'];
 
-/** The words of one kind that would each pick a sibling of a code that leaves that detail open. */
-export const OPEN_DETAILS = {
-  side: ['right', 'left', 'bilateral'],
-  trimester: ['first trimester', 'second trimester', 'third trimester'],
-};
+function openDetails({query, answers}) {
+  const [best] = answers;
+  const isSettled = (words) => best.readBy.some((reading) => reading?.words.some(({word}) => words.includes(word)));
+  const isOffered = (word) =>
+    roleIn(best.target.sevenths, query.symbolsOf(word)) ||
+    answers.some((answer) => addsOnly(query, best, answer, word));
+  const hasTrimester = roleIn(best.target.title, query.symbolsOf('trimester'));
+  return Object.entries(OPEN_DETAILS).map(([kind, words]) => ({
+    kind,
+    words:
+      isSettled(words) || (kind === 'trimester' && !hasTrimester)
+        ? []
+        : words.filter(isOffered).map((word) => (kind === 'side' ? word : `${word} ${kind}`)),
+  }));
+}
 
 /**
  * What the first code of a finding leaves open, as {kind, options}. An option has its `words`, and the `query` that
  * `withWords` makes of them.
  */
-export function chipsFor({query, answers: [best]}, row, withWords) {
-  const isTyped = (words) =>
-    query.terms.some(
-      ({word, quantity}) => words.endsWith(word) || (quantity?.unit === 'weeks' && words.endsWith('trimester')),
-    );
-  const has = ({title}, words) => words.split(' ').every((word) => roleIn(title, query.symbolsOf(word)));
-  const siblings = (best.siblings ?? []).filter(({code}) => code.startsWith(best.target.code.slice(0, -1)));
-  const details = Object.entries(OPEN_DETAILS).map(([kind, all]) => ({
-    kind,
-    words: all.some((words) => isTyped(words) || has(best.target, words))
-      ? []
-      : all.filter((words) => [...siblings, {title: best.target.sevenths}].some((sibling) => has(sibling, words))),
-  }));
+export function chipsFor(finding, row, withWords) {
+  const {
+    query,
+    answers: [best],
+  } = finding;
   const table = best.isColumnOpen && COLUMNS[best.name.source];
   const cells = best.name.target.code.split(',');
+  const isFirstVisit = row.seventh?.startsWith('initial') && !query.terms.some(({word}) => word === 'initial');
   return [
-    ...(table ? [{...table, words: table.words.filter((_, column) => cells[column])}] : []),
-    ...details,
-    {kind: 'encounter', words: row.seventh?.startsWith('initial') && !isTyped('initial') ? ENCOUNTERS : []},
+    ...(table ? [{...table, words: table.words.filter((_, column) => cells[column] && column !== best.column)}] : []),
+    ...openDetails(finding),
+    {kind: 'encounter', words: isFirstVisit ? ENCOUNTERS : []},
   ]
     .filter(({words}) => words.length > 0)
     .map(({kind, words}) => ({kind, options: words.map((each) => ({words: each, query: withWords(each)}))}));

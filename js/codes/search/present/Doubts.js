@@ -1,76 +1,95 @@
+import {placeholders} from '../../../storage/Rows.js';
 import {EXTERNAL_CAUSES} from '../../index/Books.js';
-import {counted} from '../expand/Meanings.js';
-import {learnStems} from '../expand/Vocabulary.js';
-import {stem} from '../text/Stem.js';
-import {splitWords} from '../text/Words.js';
+import {ROLE, roleIn} from '../text/Phrase.js';
+import {isFaithful} from './Order.js';
 
 const RIVAL_WITHIN = 0.02;
 // Where nothing else that was typed picks between the meanings of an abbreviation.
 const OTHER_MEANING_WITHIN = 0.27;
 const MOST_WORDS = 3;
 
-const distinct = (words) => [...new Set(words)];
+const categoryOf = ({code}) => code.slice(0, 3);
 
-/** The words that nobody typed, as the code's title or the way to it spells them. */
-async function assumedWords(reader, {missing}, row) {
-  const words = missing ? splitWords(`${row.shortDesc} ${row.via.text ?? ''}`) : [];
-  const standard = words.map(({word}, index) => counted(word, words[index - 1]?.word));
-  const vocabulary = new Map();
-  await learnStems(reader, vocabulary, standard.map(stem));
-  const untyped = standard.filter((word) => missing.includes(vocabulary.get(stem(word))?.forms.get(word)));
-  const written = (word) =>
-    /^\D+\d/.test(word) && !words.some((each) => each.word === word)
-      ? word.replace(/\d/, ' $&')
-      : words[standard.indexOf(word)].text.toLowerCase();
-  return distinct(untyped).slice(0, MOST_WORDS).map(written);
+/** The words that the answer needs and nobody typed. A site on the way that the code does not name is no matter. */
+async function assumedWords(reader, {query, answers: [{missing, name, target, readBy}]}) {
+  const symbols = [...new Set(missing)]
+    .filter((symbol) => roleIn(name.phrase, symbol) !== ROLE.site || !target.title || target.title.includes(symbol))
+    .slice(0, MOST_WORDS);
+  const rows =
+    symbols.length > 0
+      ? await reader.query(
+          `SELECT word, symbol FROM search_word WHERE symbol IN (${placeholders(symbols.length)})`,
+          symbols,
+        )
+      : [];
+  const words = symbols.flatMap(
+    (symbol) => rows.find((row) => row.symbol === symbol)?.word.replace(/^([a-z]{4,})(\d)/, '$1 $2') ?? 'a range',
+  );
+  // A site or a setting alone is no diagnosis.
+  const hasCondition =
+    target.code > 'V' ||
+    query.terms.some(({kind}, place) => readBy[place] && kind !== 'site' && kind !== 'side' && kind !== 'setting');
+  return hasCondition || words.length > 0 || name.mark === 'typed' ? words : ['a disorder'];
 }
 
-/** A site or a qualifier could change the code only if some other code has it, as well as all that this one has. */
+/** A site, a side or a qualifier could change the code only if a close one has it, as well as all that this one has. */
 function omittedWords({query, answers: [best, ...others], codedApart = []}) {
   const fuller = others.filter(({readBy}) =>
     best.readBy.every((reading, place) => !reading || readBy[place] || query.terms[place].kind === 'light'),
   );
+  const isClose = {
+    site: (other) => categoryOf(other) === categoryOf(best) || isFaithful(other),
+    qualifier: (other) => categoryOf(other) === categoryOf(best) || isFaithful(other),
+    side: (other) =>
+      other.target.code.slice(0, 4) === best.target.code.slice(0, 4) && other.missing.length <= best.missing.length + 1,
+  };
   const matters = ({kind, quantity, text}, place) =>
-    kind === 'content' ||
-    kind === 'setting' ||
-    (kind === 'frame' && !best.condition && text !== '') ||
-    ((kind === 'site' || kind === 'qualifier') && !quantity && fuller.some(({readBy}) => readBy[place]));
-  return distinct(
-    query.terms
-      .filter(
-        (term, place) =>
-          term.sense === 'present' && !best.readBy[place] && !codedApart.includes(term.start) && matters(term, place),
-      )
-      .map(({text}) => text),
+    kind === 'frame'
+      ? !best.condition && text !== ''
+      : kind === 'content' ||
+        (kind === 'setting' && !best.condition) ||
+        (!quantity && fuller.some((other) => other.readBy[place] && isClose[kind]?.(other)));
+  const omitted = query.terms.filter(
+    (term, place) =>
+      term.sense === 'present' && !best.readBy[place] && !codedApart.includes(term.start) && matters(term, place),
+  );
+  return [...new Set(omitted.map(({text}) => text))];
+}
+
+function rivalOf({answers}) {
+  const [best] = answers;
+  // "History of diabetes" may mean that it goes on.
+  const isOngoing = (other) => other.name === best.name && Boolean(best.condition) && !other.condition;
+  const marginOf = (other) =>
+    isOngoing(other) || other.readBy.some((reading) => reading?.isAlternative && !best.readBy.includes(reading))
+      ? OTHER_MEANING_WITHIN
+      : RIVAL_WITHIN;
+  return answers.find(
+    (other) =>
+      other.name.source !== EXTERNAL_CAUSES &&
+      categoryOf(other) !== categoryOf(best) &&
+      other.total - best.total < marginOf(other),
   );
 }
 
 /**
- * The cautions about a finding's first `row`, each of a `kind`:
+ * The cautions about a finding's first code, each of a `kind`:
  * - "guessed": a word that was `typed` was `searched` as another;
  * - "assumed": the code says `words` that were not typed, and are no default;
  * - "omitted": it leaves out typed `words` that could change it;
  * - "rival": an unrelated `code` is as good.
  */
-export async function doubtsAbout(reader, finding, row) {
-  const {query, answers} = finding;
-  const [best] = answers;
-  const guessed = query.terms.flatMap(({text}, place) =>
-    best.readBy[place]?.guess ? {kind: 'guessed', typed: text, searched: best.readBy[place].guess} : [],
+export async function doubtsAbout(reader, finding) {
+  const {
+    query,
+    answers: [best],
+  } = finding;
+  const guesses = new Map(
+    query.terms.flatMap(({text}, place) => (best.readBy[place]?.guess ? [[text, best.readBy[place].guess]] : [])),
   );
-  const assumed = await assumedWords(reader, best, row);
-  const omitted = omittedWords(finding);
-  const rival = answers.find(
-    ({code, total, name, readBy}) =>
-      name.source !== EXTERNAL_CAUSES &&
-      code.slice(0, 3) !== best.code.slice(0, 3) &&
-      total - best.total <
-        (readBy.some((reading) => reading?.isAlternative && !best.readBy.includes(reading))
-          ? OTHER_MEANING_WITHIN
-          : RIVAL_WITHIN),
-  );
+  const [assumed, omitted, rival] = [await assumedWords(reader, finding), omittedWords(finding), rivalOf(finding)];
   return [
-    ...guessed,
+    ...[...guesses].map(([typed, searched]) => ({kind: 'guessed', typed, searched})),
     ...(assumed.length > 0 ? [{kind: 'assumed', words: assumed}] : []),
     ...(omitted.length > 0 ? [{kind: 'omitted', words: omitted}] : []),
     ...(rival ? [{kind: 'rival', code: rival.code}] : []),

@@ -10,10 +10,15 @@ const ANSWERS_WITH_VARIANTS = 3;
 
 const variantsOf = (answer) => (answer.variants ?? []).map((code) => ({...answer, code}));
 
-function placeOf({query}) {
-  const own = query.clauses.filter(({isShared}) => !isShared);
-  const last = own.findLast(({terms}) => terms.some(({sense, kind}) => sense !== 'planned' && kind !== 'light'));
-  return {start: own[0].start, end: (last ?? own[0]).end};
+/** Where a condition's words `start` and `end`, without any heading or plan, and where more can be `added` to them. */
+function placeOf({query, answers: [best] = []}) {
+  const isRead = ({start}) => best?.readBy.some((reading, place) => reading && query.terms[place].start === start);
+  const tells = (term) => term.kind !== 'light' && (term.sense === 'present' || isRead(term));
+  const all = query.clauses.filter(({isShared}) => !isShared);
+  const own = all.some(({terms}) => terms.some(tells)) ? all.filter(({terms}) => terms.some(tells)) : all;
+  const {end} = own[own.length - 1];
+  const last = own.flatMap(({terms}) => terms).findLast(({sense, kind}) => sense === 'present' && kind !== 'light');
+  return {start: own[0].start, end, added: last?.end ?? end};
 }
 
 /** A condition's own words: "back pain", of "neck and back pain". */
@@ -28,7 +33,7 @@ function wordsOf(finding, text) {
 
 async function describe(reader, finding, row, text) {
   const joined = finding.joined?.map((each) => wordsOf(each, text)) ?? null;
-  const place = placeOf(finding.joined?.[0] ?? finding);
+  const {added, ...place} = placeOf(finding.joined?.[0] ?? finding);
   const words = joined?.[0] ?? wordsOf(finding, text);
   return {
     ...place,
@@ -37,7 +42,7 @@ async function describe(reader, finding, row, text) {
     code: row?.code ?? null,
     joined,
     doubts: row ? await doubtsAbout(reader, finding, row) : [],
-    chips: row ? chipsFor(finding, row, (added) => `${text.slice(0, place.end)} ${added}${text.slice(place.end)}`) : [],
+    chips: row ? chipsFor(finding, row, (more) => `${text.slice(0, added)} ${more}${text.slice(added)}`) : [],
   };
 }
 

@@ -74,6 +74,7 @@ export async function readRows(reader, answers) {
       source: SOURCES[name.place ? name.source : TITLE],
       text: path || (terms.get(`${name.target.code} ${name.place}`) ?? null),
       entryId: ids.length > 0 ? Number(ids[0]) : null,
+      column: answer.column,
     };
     const manifestation = (!answer.condition && rows.get(entries.get(ids[0])?.manifestation)) || null;
     return rows.has(code) ? {...rows.get(code), via, manifestation, score: {total, ...parts}} : [];

@@ -43,13 +43,12 @@ function isLinkDenied(host, other, findings) {
 }
 
 /** "Diabetes with neuropathy" is still a diabetes that another condition can join. */
-function plainHost(finding, find) {
+function plainHost(finding, other, find) {
   if (finding.answers[0].name.mark !== 'link') {
     return finding;
   }
-  const main = tellingOf(finding).reduce((most, term) =>
-    partnersOf(term).length > partnersOf(most).length ? term : most,
-  );
+  const main =
+    tellingOf(finding).find((term) => listedUnder({query: {terms: [term]}}, other).length > 0) ?? tellingOf(finding)[0];
   return find(spanOf(finding, (term) => isSame(main)(term) || /^(type|gestational)/.test(term.word)));
 }
 
@@ -85,6 +84,16 @@ async function findTogether({reader, find}, host, partners) {
     : undefined;
 }
 
+/** In "E coli UTI" the organism only says which kind, and its code follows the infection's. */
+function withAgentsSecond(findings) {
+  const isAgentOf = (finding, next) =>
+    next && /^B9[5-7]/.test(codeOf(finding)) && finding.query.clauses[0].words === next.query.clauses[0].words;
+  return findings.map((finding, index) => {
+    const [before, next] = [findings[index - 1], findings[index + 1]];
+    return isAgentOf(finding, next) ? next : before && isAgentOf(before, finding) ? before : finding;
+  });
+}
+
 async function findCombinations(searcher, findings) {
   const current = findings.filter((finding) => !finding.query.frame && codeOf(finding));
   const combinations = [];
@@ -97,7 +106,7 @@ async function findCombinations(searcher, findings) {
     const others = current.filter(
       (other) => isFree(other) && listedUnder(finding, other).length > 0 && !isLinkDenied(finding, other, findings),
     );
-    const host = others.length > 0 && (await plainHost(finding, searcher.find));
+    const host = others.length > 0 && (await plainHost(finding, others[0], searcher.find));
     const pairs = (
       await Promise.all(others.map((other) => codeOf(host) && findTogether(searcher, host, [other])))
     ).filter(Boolean);
@@ -118,16 +127,17 @@ async function findCombinations(searcher, findings) {
  * finding lists those that it has `joined`, and the second stays only if a note asks for its code too.
  */
 export async function combine(reader, found, find) {
-  const findings = (await Promise.all(found.map((finding) => withCompanions(reader, finding, find)))).flat();
+  const findings = (
+    await Promise.all(withAgentsSecond(found).map((finding) => withCompanions(reader, finding, find)))
+  ).flat();
   const combinations = await findCombinations({reader, find}, findings);
   const combined = findings.flatMap((finding) => {
     const own = combinations.filter(({joined}) => joined.includes(finding));
-    const stays = own.length === 0 || own.some(({asked}) => asked.includes(finding));
-    // A combination stands at the first of its conditions, since its notes put it before the others.
-    return [
-      ...combinations.filter(({of}) => findings.find((each) => of.includes(each)) === finding),
-      ...(stays ? [finding] : []),
-    ];
+    // A combination stands at the first of its conditions, and before the code that its note asks for.
+    const here = combinations.filter(({of}) => findings.find((each) => of.includes(each)) === finding);
+    return own.length === 0
+      ? [finding, ...here]
+      : [...here, ...(own.some(({asked}) => asked.includes(finding)) ? [finding] : [])];
   });
   return combined.filter(
     (finding) => !codeOf(finding) || combined.find((each) => codeOf(each) === codeOf(finding)) === finding,

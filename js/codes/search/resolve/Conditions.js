@@ -1,6 +1,6 @@
 import {isTelling} from '../expand/Query.js';
 import {isFaithful, leftOut} from '../present/Order.js';
-import {SCORE} from '../score/Weights.js';
+import {OMITTED, SCORE} from '../score/Weights.js';
 import {ROLE, roleIn} from '../text/Phrase.js';
 import {CAUSAL_WORDS} from '../text/WordKinds.js';
 import {partsOf} from './Spans.js';
@@ -19,7 +19,11 @@ const isFramed = ({query, answers: [best]}) =>
 const isSound = (finding) => isFramed(finding) && isFaithful(finding.answers[0]);
 
 /** Whether one code says all of a span, and no more. */
-const isWhole = (finding) => isSound(finding) && leftOut(finding.query, finding.answers[0]).length === 0;
+const isWhole = (finding) =>
+  isSound(finding) &&
+  finding.query.terms.every(
+    (term, place) => finding.answers[0].readBy[place] || (!isTelling(term) && term.weight < OMITTED.content),
+  );
 
 const standsAlone = (finding) =>
   isSound(finding) &&
@@ -62,18 +66,18 @@ export async function splitConditions(clauses, find) {
   }
 
   async function split(span) {
-    const {parts, isList} = partsOf(span);
+    const {parts, isList, isBySite} = partsOf(span);
     const isTooLong = span.flatMap(({terms}) => terms.filter(isTelling)).length > MOST_TELLING_WORDS;
     const tried = parts.length > 1 && (isList || isTooLong) ? null : await find(span);
     const whole = tried && assumesCause(tried, parts) ? null : tried;
-    if (parts.length === 1 || (whole && (isWhole(whole) || costOf(whole) < SCORE.split))) {
+    if (parts.length === 1 || (whole && (isWhole(whole) || (!isBySite && costOf(whole) < SCORE.split)))) {
       return [{...whole, parts}];
     }
     const found = [];
     for (const part of parts) {
       found.push(...(found.length > MOST_CONDITIONS ? [] : await split(part)));
     }
-    const apart = found.reduce((sum, finding) => sum + costOf(finding), SCORE.split);
+    const apart = found.reduce((sum, finding) => sum + costOf(finding), isBySite ? 0 : SCORE.split);
     if (whole && isFramed(whole) && costOf(whole) < apart && leftOut(whole.query, whole.answers[0]).length < 2) {
       return [whole];
     }

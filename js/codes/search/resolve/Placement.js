@@ -14,11 +14,16 @@ function neoplasmCell(cells, column, {says, isTyped}) {
   const isSiteUnclear =
     column <= SECONDARY && isTyped('metastatic') && !['metastasis', 'secondary', 'disease', 'lesion'].some(isTyped);
   const meant = isSiteUnclear ? Number(isAmong(cells[PRIMARY], usualSitesOfMetastasis)) : column;
-  const code = cells[meant === PRIMARY && !cells[PRIMARY] ? SECONDARY : meant];
+  const cell = meant === PRIMARY && !cells[PRIMARY] ? SECONDARY : meant;
+  const code = cells[cell];
   const [, character] = Object.entries(skinCancers).find(([word]) => says(word)) ?? [];
   return character
-    ? {code: code.replace(/^(C44\d)0/, `$1${character}`), cost: isAmong(code, illDefinedSites) ? SCORE.otherSite : 0}
-    : {code};
+    ? {
+        column: cell,
+        code: code.replace(/^(C44\d)0/, `$1${character}`),
+        cost: isAmong(code, illDefinedSites) ? SCORE.otherSite : 0,
+      }
+    : {column: cell, code};
 }
 
 /** A table row's cell. Where the Index names a column, only a word that its line lacks overrules that. */
@@ -35,6 +40,7 @@ function cellOf(query, {name, readBy}, cells) {
   // What is no medicine has no adverse effect, only a toxic one.
   const drugCell = {code: cells[column] || (column === ADVERSE_EFFECT ? cells[0] : '')};
   return {
+    column,
     isColumnOpen: asked === undefined && !name.column,
     ...(name.source === NEOPLASMS ? neoplasmCell(cells, column, {says, isTyped}) : drugCell),
   };
@@ -52,7 +58,9 @@ function hasCue(query, {readBy}, code) {
  */
 export function place(query, match) {
   const cell = match.code.includes(',') && cellOf(query, match, match.code.split(','));
-  const placed = cell ? withCost({...match, code: cell.code, isColumnOpen: cell.isColumnOpen}, cell.cost) : match;
+  const placed = cell
+    ? withCost({...match, code: cell.code, column: cell.column, isColumnOpen: cell.isColumnOpen}, cell.cost)
+    : match;
   const {code} = placed;
   if (!code || !query.frame || hasCue(query, match, code)) {
     return code ? [placed] : [];
@@ -60,7 +68,7 @@ export function place(query, match) {
   const classes = circumstances.classes[query.frame === 'status' ? 'history' : query.frame];
   const classCode = Object.keys(classes).find((each) => isAmong(code, classes[each]));
   if (!classCode) {
-    return match.name.source === DRUGS || query.frame === 'family'
+    return match.name.source === DRUGS || query.frame === 'family' || query.frame === 'adverse'
       ? []
       : [withCost(placed, Math.min(READING.family, query.terms[query.cuePlace].weight))];
   }

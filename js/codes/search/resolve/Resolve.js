@@ -1,5 +1,13 @@
 import {CODES_AS_TEXT, readCodes} from '../retrieve/Rows.js';
-import {assumedCost, conflictCost, omittedCost, readingCost, totalOf, withCost} from '../score/Features.js';
+import {
+  assumedCost,
+  conflictCost,
+  omittedCost,
+  readingCost,
+  totalOf,
+  unconfirmedCost,
+  withCost,
+} from '../score/Features.js';
 import {hasAll, matchPhrase, matchRest} from '../score/Match.js';
 import {takeOtherSites} from '../score/Score.js';
 import {READING, SCORE} from '../score/Weights.js';
@@ -54,8 +62,8 @@ function sharedIn(family) {
 function atEachLeaf(query, match, family) {
   const own = family.find(({code}) => code === match.code);
   const shared = sharedIn(family);
-  // "Other and unspecified" does not make "other" the default.
-  const given = own.title.replace(/r.(?:R.)?U./, '') + shared;
+  // "Suppurative and unspecified" does not make "suppurative" the default.
+  const given = own.title.replace(/[a-z].(?:R.)?U./, '') + shared;
   const stated = own.title.match(/[cxsqb]./g) ?? [];
   const isBelow = ({code}) => code.startsWith(match.code);
   const saysTheSame = ({title, context}) =>
@@ -64,10 +72,10 @@ function atEachLeaf(query, match, family) {
   return siblings.map((leaf) => {
     const text = match.name.phrase + leaf.title + leaf.context + leaf.below;
     // A reading may have counted on a word that only another code of the family has.
-    const readBy = match.settled.readBy.map((reading) =>
+    const readBy = match.named.map((reading) =>
       reading?.words.length > 1 && !hasAll(text + own.title, reading.words) ? null : reading,
     );
-    const {prices} = match.settled;
+    const prices = match.prices.map((price, at) => (readBy[at] ? price : 0));
     const state = matchPhrase(
       query,
       {
@@ -98,7 +106,6 @@ function atEachLeaf(query, match, family) {
       readBy: state.readBy,
       parts,
       total: totalOf(parts),
-      siblings,
     };
   });
 }
@@ -131,13 +138,14 @@ export async function resolve(reader, query, matches) {
     isSettled(match, starts[index]) ? [] : [match.code, starts[index]],
   );
   const codes = await readFamilies(reader, [...new Set(wanted)]);
-  const answers = leaders.flatMap((match, index) =>
+  let answers = leaders.flatMap((match, index) =>
     settle(
       query,
       match,
       codes.filter(({code}) => code.startsWith(starts[index])),
     ),
   );
+  answers = answers.map((answer) => withCost(answer, unconfirmedCost(query, answer)));
   // What was not looked into must not overtake what was.
   const least = Math.min(...answers.map(({total}) => total));
   const others = placed

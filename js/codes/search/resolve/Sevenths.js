@@ -1,7 +1,7 @@
 import {memoize} from '../Memoize.js';
 import {conflictCost} from '../score/Features.js';
 import {matchPhrase, unread} from '../score/Match.js';
-import {roleIn} from '../text/Phrase.js';
+import {ROLE, roleIn} from '../text/Phrase.js';
 
 // The meanings are long and differ in a word, so one typed word outweighs several that are not: "nonunion" is enough.
 const ASSUMED_SHARE = 0.1;
@@ -11,9 +11,18 @@ export function createSeventhRanker(query) {
   const start = unread(query);
   const rank = memoize((key) => {
     const [sevenths, counted] = key.split('|');
-    const ranked = sevenths.split(' ').map((line) => {
+    const lines = sevenths.split(' ');
+    // Most meanings of a fracture's set say "fracture", which a flail chest need not.
+    const common = (sevenths.match(/c./g) ?? [])
+      .filter((token) => sevenths.split(token).length * 2 > lines.length + 2)
+      .join('');
+    const ranked = lines.map((line) => {
       const phrase = line.slice(1);
-      const {readBy, prices, assumed} = matchPhrase(query, {phrase, text: phrase}, start);
+      const {readBy, prices, assumed} = matchPhrase(
+        query,
+        {phrase, text: phrase, given: phrase.includes(ROLE.open) ? phrase : common},
+        start,
+      );
       const unmet = readBy.reduce(
         (sum, reading, place) => sum + Number(counted[place]) * (reading ? prices[place] : 1),
         0,

@@ -1,7 +1,7 @@
 // A span is some neighbouring clauses. These are the places where it could part into conditions.
 
 // From the loosest links to the tightest.
-const LEVELS = [['line'], ['unrelated'], ['sentence'], ['comma'], ['and', 'with', 'due', 'cue']];
+const LEVELS = [['line'], ['unrelated'], ['sentence', 'anew'], ['comma'], ['and', 'with', 'due', 'cue']];
 
 const kindsIn = ({terms}) => terms.filter(({sense}) => sense === 'present').map(({kind}) => kind);
 
@@ -91,5 +91,5 @@ export function partsOf(span) {
     }
   }
   const sited = atEachSite(span);
-  return {parts: sited.length > 1 ? sited : atShorthand(span)};
+  return sited.length > 1 ? {parts: sited, isBySite: true} : {parts: atShorthand(span)};
 }

@@ -42,7 +42,6 @@ function throughReference(from, name, isBelow) {
   return {
     ...name,
     phrase: from.phrase + reached,
-    reached,
     place: `${name.place.split(' ')[0]} ${from.name.entryId}`,
     entryId: from.name.entryId,
     column: from.name.column || from.column || name.column,

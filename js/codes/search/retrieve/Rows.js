@@ -58,7 +58,6 @@ export const readNames = (text) =>
       source: Number(fields[1]),
       place: fields[2],
       entryId: Number(fields[1]) === INCLUSION ? 0 : Number(fields[2].slice(fields[2].indexOf(' ') + 1)),
-      reached: '',
       phrase: fields[3] || target.title,
       range: fields[4],
       column: fields[5],

@@ -1,6 +1,6 @@
 import {ROLE, roleIn} from '../text/Phrase.js';
-import {measureIn} from './Match.js';
-import {SCORE} from './Weights.js';
+import {hasAll, measureIn} from './Match.js';
+import {OMITTED, READING, SCORE} from './Weights.js';
 
 const isStated = (role) => role !== undefined && role !== ROLE.optional && role !== ROLE.open;
 
@@ -55,6 +55,18 @@ export function readingCost({prices}) {
 /** The cost of untyped words. Past the first, they mostly spell out the same thing: "chronic lymphocytic, of B-cell type". */
 export const assumedCost = (cost) =>
   cost > SCORE.firstAssumed ? SCORE.firstAssumed + (cost - SCORE.firstAssumed) * SCORE.furtherAssumed : cost;
+
+/** The Tabular List confirms the Index: of codes that are otherwise equal, the one whose title has the words wins. */
+export function unconfirmedCost({terms}, {readBy, target}) {
+  const text = target.title + target.below;
+  const isConfirmed = ({readings, quantity}, place) =>
+    (quantity && target.range !== '') ||
+    readings.some(({cost, words}) => cost < readBy[place].cost + READING.family && hasAll(text, words));
+  const unconfirmed = terms.filter(
+    (term, place) => readBy[place] && term.weight > OMITTED.light && !isConfirmed(term, place),
+  );
+  return SCORE.unconfirmed * unconfirmed.length;
+}
 
 /** The one sum. */
 export const totalOf = (parts) =>

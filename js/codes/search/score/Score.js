@@ -1,7 +1,8 @@
 import {isTelling, isTellingKind} from '../expand/Query.js';
-import {INCLUSION, ROLE, roleIn} from '../text/Phrase.js';
+import {ROLE} from '../text/Phrase.js';
 import {assumedCost, conflictCost, omittedCost, readingCost, totalOf} from './Features.js';
-import {hasAll, matchPhrase, matchRest, takeTerm, unread} from './Match.js';
+import {matchPhrase, matchRest, takeTerm, unread} from './Match.js';
+import {sourceCost} from './Source.js';
 import {ASSUMED, READING, SCORE} from './Weights.js';
 
 const ENDS_IN_OTHER = /r.(?:[l(].)*$/;
@@ -32,61 +33,6 @@ function takeWhatHasNoLine(query, name, state) {
     : 0;
 }
 
-/** The cost of the way to the code. */
-function sourceCost(query, name, state) {
-  const {target, reached} = name;
-  // A drug that is listed by name wins over the Table's own row, which the Tabular List may have overtaken.
-  let cost =
-    SCORE.source[name.source] +
-    name.detour +
-    (name.mark === 'listed' ? -READING.form / 2 : name.mark === 'also' ? SCORE.seeAlso : 0);
-  // "Abnormal - see also Anomaly" does not make a finding congenital.
-  if (
-    (name.mark === 'also' || name.detour >= SCORE.seeAlso) &&
-    /^[OPQ]/.test(target.code) &&
-    !query.terms.some(({kind}) => kind === 'setting')
-  ) {
-    cost += ASSUMED.setting;
-  }
-  // An inclusion term can lean on its title: "Pyelonephritis", below "in diseases classified elsewhere".
-  if (name.source === INCLUSION && target.title.includes(ROLE.setting) && !name.phrase.includes(ROLE.setting)) {
-    cost += READING.family;
-  }
-  // An external cause does not say where the injury is.
-  if (target.code > 'V' && target.code < 'Z' && unreadOf(query, state, 'site').length > 0) {
-    cost += SCORE.noSubject;
-  }
-  // Whoever is named first in a transport accident is the one hurt.
-  if (target.code[0] === 'V') {
-    const [victim = ''] = target.title.match(/c./) ?? [];
-    const first = state.readBy.find((reading) =>
-      reading?.words.some(
-        ({symbols, word}) =>
-          !/^(driver|passenger)$/.test(word) && roleIn(target.title, symbols)?.toLowerCase() === ROLE.content,
-      ),
-    );
-    cost += first?.words[0].symbols.includes(victim[1]) ? 0 : READING.synonym;
-  }
-  // After "Ulcer, heel - see Ulcer, lower limb", the line for the heel is the one meant, and none that denies a typed word.
-  for (let place = 0; name.place.includes(' ') && place < query.terms.length; place++) {
-    const term = query.terms[place];
-    if (
-      isTelling(term) &&
-      state.readBy[place] &&
-      !term.readings.some(
-        ({words, cost: price}) =>
-          price < state.readBy[place].cost + READING.broader && hasAll(reached + target.title, words),
-      )
-    ) {
-      cost +=
-        roleIn(target.title, term.symbols, true) && state.readBy[place].places.length === 1
-          ? SCORE.conflict
-          : READING.form;
-    }
-  }
-  return cost;
-}
-
 function scoreName(query, name, start, given) {
   const {phrase, target} = name;
   const title = phrase === target.title ? '' : target.title;
@@ -98,7 +44,6 @@ function scoreName(query, name, start, given) {
   matchRest(query, state, title, stated, 2 * READING.form);
   matchRest(query, state, target.context, stated + target.context, READING.family);
   const untyped = state.assumed - takeWhatHasNoLine(query, name, state);
-  const settled = target.below ? {readBy: state.readBy.slice(), prices: state.prices.slice()} : state;
   matchRest(query, state, target.below, text, target.size > 0 ? READING.family : 0);
   const parts = {
     omitted: omittedCost(query, state),
@@ -113,7 +58,7 @@ function scoreName(query, name, start, given) {
     target,
     code: target.code,
     named,
-    settled,
+    prices: state.prices,
     untyped,
     missing: state.missing,
     readBy: state.readBy,
@@ -159,8 +104,8 @@ function createRelevanceTest({terms}) {
 
 /**
  * Scores the names that could be listed. A match has its `name`, its `target` code, the `parts` of its cost and their
- * `total`, and for each term the reading that it was `readBy`. `named` is the same for the name's own words, and
- * `settled` is the state before the codes below the target were counted on.
+ * `total`, and for each term the reading that it was `readBy`, at its price. `named` is the same for the name's own
+ * words, of which the `missing` ones were not typed, at the cost `untyped`.
  */
 export function score(query, names) {
   const start = unread(query);

@@ -2,10 +2,9 @@
 
 /** A typed word that the name lacks, by its kind. A telling word costs more the rarer it is. */
 export const OMITTED = {
-  content: 0.8,
+  content: 1,
   site: 0.45,
-  setting: 1,
-  qualifier: 0.4,
+  qualifier: 0.55,
   side: 0.15,
   light: 0.08,
   rarity: 0.08,
@@ -18,7 +17,7 @@ export const ASSUMED = {
   lead: 1.2,
   content: 0.9,
   site: 0.5,
-  part: 0.25,
+  part: 0.15,
   setting: 1.6,
   qualifier: 0.7,
   side: 1.2,
@@ -45,7 +44,7 @@ export const SCORE = {
   noSubject: 1,
   /** Untyped words cost in full up to this, and this share beyond. */
   firstAssumed: 1,
-  furtherAssumed: 0.5,
+  furtherAssumed: 0.4,
   /** Each time that neighbours in the name were typed apart. */
   order: 0.004,
   /** The name's source, in the order of SOURCES: the Index comes first. */
@@ -53,6 +52,8 @@ export const SCORE = {
   seeAlso: 0.1,
   /** A histology at a site outside the part of the Neoplasm Table that the Index sends it to. */
   otherSite: 0.35,
+  /** Each typed word that the code's own title lacks. */
+  unconfirmed: 0.035,
   heading: 0.15,
   /** Reading some clauses as several conditions, where one name nearly has them all. */
   split: 0.8,

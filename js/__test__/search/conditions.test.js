@@ -1,0 +1,79 @@
+import {searchingBundled} from './Searching.js';
+
+const {search, conditionsOf} = searchingBundled();
+
+const gives = (title, cases) =>
+  test.each(Object.entries(cases))(`${title}: %j gives %s`, async (text, codes) => {
+    expect((await conditionsOf(text)).join(' ')).toBe(codes);
+  });
+
+gives('each condition has its code, in the order typed', {
+  'breast cancer, family history of colon cancer': 'C50.919 Z80.0',
+  'pneumonia, history of stroke': 'J18.9 Z86.73',
+  'diabetes taking insulin': 'E11.9 Z79.4',
+  'FHx: DM, colon cancer\nGERD': 'Z83.3 Z80.0 K21.9',
+  's/p CABG with chest pain': 'Z95.1 R07.9',
+  'lung ca with mets to brain and liver': 'C34.90 C79.31 C78.7',
+  'pancreatic cancer with liver mets': 'C25.9 C78.7',
+  'neck and back pain': 'M54.2 M54.9',
+  'left knee pain, right knee pain': 'M25.562 M25.561',
+  'obesity BMI 42': 'E66.9 Z68.41',
+  'Assessment:\n1. GERD - continue omeprazole 20 mg\n2. Insomnia\n3. r/o OSA': 'K21.9 G47.00',
+});
+
+gives('commas within one name part nothing', {'pain, knee, right': 'M25.561', 'anemia, iron deficiency': 'D50.9'});
+
+gives('what the Index joins by "with" has its combination code', {
+  'HTN, CKD 3': 'I12.9 N18.30',
+  'CKD 4; gout; HTN': 'I12.9 N18.4 M10.9',
+  'htn chf ckd 3': 'I13.0 I50.9 N18.30',
+  'HTN, HFrEF, ESRD': 'I13.2 I50.20 N18.6',
+  'T2DM\nneuropathy\nGERD': 'E11.40 K21.9',
+  'T1DM with neuropathy, CKD 2': 'E10.40 E10.22 N18.2',
+  'CAD; angina': 'I25.119',
+});
+
+gives('nothing else is joined', {
+  'HTN, CKD 3 not due to HTN': 'I10 N18.30',
+  'HTN, CKD 3, unrelated': 'I10 N18.30',
+  'CKD 3 unrelated to HTN': 'N18.30 I10',
+  'pulmonary hypertension, CKD 3': 'I27.20 N18.30',
+  'HTN, AKI': 'I10 N17.9',
+  'diabetes, contact dermatitis': 'E11.9 L25.9',
+  'anxiety and insomnia': 'F41.9 G47.00',
+  'HTN, mother has CKD': 'I10 Z84.19',
+});
+
+gives('one condition can need a second code', {
+  'bilateral knee pain': 'M25.561 M25.562',
+  'preeclampsia 35 weeks': 'O14.93 Z3A.35',
+  'nausea due to metformin': 'R11.0 T38.3X5A',
+  'T2DM with CKD 3a': 'E11.22 N18.31',
+  'E coli UTI': 'N39.0 B96.20',
+});
+
+gives('a typed code stands for the words beside it', {'HTN (I10), gout\nE11.65 diabetes': 'I10 M10.9 E11.65'});
+
+test('the best codes lead the results, each under its own words, and a combination says why', async () => {
+  const {results, conditions} = await search('Assessment: 1. HTN 2. CKD 3, stable 3. gout');
+  expect(results.slice(0, 3).map(({code}) => code)).toEqual(['I129', 'N1830', 'M109']);
+  expect(conditions.map(({text, joined}) => [text, joined])).toEqual([
+    ['HTN', ['HTN', 'CKD 3']],
+    ['CKD 3', null],
+    ['gout', null],
+  ]);
+});
+
+test('past twelve conditions the answer says that there were more', async () => {
+  const twelve = 'gout, acne, asthma, GERD, insomnia, migraine, psoriasis, vertigo, obesity, anemia, scabies, glaucoma';
+  const answers = [await search(twelve), await search(`${twelve}, tinnitus`)];
+  expect(answers.map(({conditions, tooMany}) => [conditions.length, tooMany])).toEqual([
+    [12, false],
+    [12, true],
+  ]);
+});
+
+test('the codes of several conditions are checked against each other', async () => {
+  const {checks} = await search('low back pain; lumbar strain');
+  expect(checks.conflicts.map(({codes}) => codes)).toEqual([['M5450', 'S39012A']]);
+});

@@ -1,0 +1,57 @@
+import {isTelling} from '../expand/Query.js';
+import {INCLUSION, ROLE, roleIn} from '../text/Phrase.js';
+import {ASSUMED, READING, SCORE} from './Weights.js';
+
+// A drug that is listed by name wins over the Table's own row, which the Tabular List may have overtaken.
+const MARKS = {listed: -READING.form / 2, also: SCORE.seeAlso};
+
+/** The cost of a setting that the name leaves to its code's title. */
+function settingCost({terms}, {source, phrase, mark, detour, target}) {
+  // "Abnormal - see also Anomaly" does not make a finding congenital.
+  if ((mark === 'also' || detour >= SCORE.seeAlso) && /^[OPQ]/.test(target.code)) {
+    return terms.some(({kind}) => kind === 'setting') ? 0 : ASSUMED.setting;
+  }
+  // "Pyelonephritis" is also an inclusion term below "in diseases classified elsewhere".
+  return source === INCLUSION && target.title.includes(ROLE.setting) && !phrase.includes(ROLE.setting)
+    ? READING.family
+    : 0;
+}
+
+/** An external cause does not say where the injury is. In a transport accident, whoever is named first was hurt. */
+function causeCost({terms}, {code, title}, {readBy}) {
+  if (terms.some((term, place) => term.kind === 'site' && isTelling(term) && !readBy[place])) {
+    return SCORE.noSubject;
+  }
+  const isParty = ({symbols, word}) =>
+    !/^(driver|passenger)$/.test(word) && roleIn(title, symbols)?.toLowerCase() === ROLE.content;
+  const victim = title[title.indexOf(ROLE.content) + 1];
+  return code[0] !== 'V' || readBy.find((reading) => reading?.words.some(isParty))?.words[0].symbols.includes(victim)
+    ? 0
+    : READING.synonym;
+}
+
+/** The default of a reference may deny a word that led to it: "with angina - see Arteriosclerosis, coronary". */
+const referenceCost = ({terms}, {title}, {readBy}) =>
+  title.includes(ROLE.negated) &&
+  terms.some(
+    (term, place) =>
+      readBy[place]?.places.length === 1 &&
+      isTelling(term) &&
+      roleIn(title, term.symbols, true) &&
+      !roleIn(title, term.symbols),
+  )
+    ? SCORE.conflict
+    : 0;
+
+/** The cost of the way from a name to its code. */
+export function sourceCost(query, name, state) {
+  const {source, detour, mark, place, target} = name;
+  return (
+    SCORE.source[source] +
+    detour +
+    (MARKS[mark] ?? 0) +
+    settingCost(query, name) +
+    (target.code > 'V' && target.code < 'Z' ? causeCost(query, target, state) : 0) +
+    (place.includes(' ') ? referenceCost(query, target, state) : 0)
+  );
+}
