@@ -7,7 +7,7 @@ const BACKWARD = {order: 'DESC', ahead: '<', behind: '>'};
 // A text key is probed as a number: its first characters are digits, in the base of printable ASCII.
 const [FIRST_PRINTABLE, BASE] = [32, 95];
 const PLACES = [BASE ** 3, BASE ** 2, BASE, 1];
-const FARTHEST_PROBE = BASE ** PLACES.length;
+const LAST_POSITION = BASE ** PLACES.length;
 const PROBE_GROWTH = 1.02;
 
 const digitOf = (text, at) => Math.min(BASE - 1, Math.max(0, (text.charCodeAt(at) || 0) - FIRST_PRINTABLE));
@@ -15,13 +15,19 @@ const toNumber = (text) => PLACES.reduce((sum, place, at) => sum + place * digit
 const toText = (number) =>
   String.fromCharCode(...PLACES.map((place) => FIRST_PRINTABLE + (Math.floor(number / place) % BASE)));
 
-function* probesAfter(value) {
-  for (let distance = 1; distance < FARTHEST_PROBE; distance = Math.ceil(distance * PROBE_GROWTH)) {
-    const probe = typeof value === 'number' ? value + distance : toText(toNumber(value) + distance);
-    if (probe > value) {
-      yield probe;
-    }
+/** Keys to try between two, in order, and closest together near those. Without `high`, the end is open. */
+function probesBetween(low, high) {
+  const [toPosition, toKey] = typeof low === 'number' ? [Number, Number] : [toNumber, toText];
+  const start = toPosition(low);
+  const end = high === undefined ? LAST_POSITION : toPosition(high);
+  const positions = [];
+  for (let distance = 1; 2 * distance <= end - start; distance = Math.ceil(distance * PROBE_GROWTH)) {
+    positions.push(start + distance, end - distance);
   }
+  return positions
+    .sort((a, b) => a - b)
+    .map(toKey)
+    .filter((key) => key > low);
 }
 
 // SQLite 3.9 cannot compare several columns at once.
@@ -85,8 +91,9 @@ export async function salvageRows(reader, {table, columns, keys}, keep) {
   }
 
   async function findRowBetween(low, high) {
-    for (const probe of probesAfter(low?.[keys[0]] ?? (keys[0] === 'rowid' ? 0 : ''))) {
-      const rows = await read([{sql: `${keys[0]} >= ?`, params: [probe]}, comparedTo(high, '<', keys)], FORWARD, 1);
+    const [key] = keys;
+    for (const probe of probesBetween(low?.[key] ?? (key === 'rowid' ? 0 : ''), high?.[key])) {
+      const rows = await read([{sql: `${key} >= ?`, params: [probe]}, comparedTo(high, '<', keys)], FORWARD, 1);
       if (rows) {
         return rows[0];
       }

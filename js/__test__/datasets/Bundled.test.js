@@ -3,7 +3,7 @@ import {rebuildSearchTables, refuseStaleSearchTables} from '../../codes/SearchTa
 import {adoptBundledData, describeContents} from '../../datasets/Bundled.js';
 import {readInstalled} from '../../datasets/Install.js';
 import {saveManifest} from '../../datasets/refresh/Manifest.js';
-import {readRecentSearches, rememberSearch} from '../../Search/RecentSearches.js';
+import {readRecentSearches} from '../../Search/RecentSearches.js';
 import {DOWNLOAD_NEWER_CODES, releasedFile} from '../storage/support/StoredFiles.js';
 import {openBundled, openFreshInstall, openTestDatabase} from '../support/TestDatabase.js';
 
@@ -26,7 +26,7 @@ test('an ordinary launch does not open the bundled file', async () => {
 
 test("search tables of another version are replaced by the bundled ones, and the codes' date stays", async () => {
   const db = await openFreshInstall();
-  await rememberSearch(db, 'gout', 1);
+  await run(db, "INSERT INTO recent_search (query, used_at) VALUES ('gout', 1)");
   await run(db, 'UPDATE dataset_meta SET installed_at = 5');
   await run(db, "UPDATE setting SET value = 'earlier' WHERE name = 'searchVersion'");
   await adopt(db);

@@ -1,6 +1,6 @@
 import fs from 'node:fs';
 import path from 'node:path';
-import {screen} from '@testing-library/react-native';
+import {screen, waitFor} from '@testing-library/react-native';
 import {NativeModules, Platform} from 'react-native';
 import contents from '../../../build/bundled.json';
 import {SEARCH_TABLES} from '../../codes/search/SearchIndex.js';
@@ -105,8 +105,11 @@ describe('a damaged file', () => {
     return app;
   }
 
+  // Each launch replaces `screen`, so it is looked up anew.
   async function expectRepaired() {
-    expect(await screen.findByTestId('repair-card')).toHaveTextContent(/Saved codes, with their notesAll recovered: 2/);
+    expect(await waitFor(() => screen.getByTestId('repair-card'))).toHaveTextContent(
+      /Saved codes, with their notesAll recovered: 2/,
+    );
     await tap('repair-done');
   }
 
