@@ -22,7 +22,7 @@ export function CrashCard({title, error, onRetry}) {
       <AppText selectable centered variant="small" tone="secondary">
         {commonWording.cause(error)}
       </AppText>
-      <PillButton testID="crash-retry" label={commonWording.tryAgain} onPress={onRetry} />
+      {onRetry ? <PillButton testID="crash-retry" label={commonWording.tryAgain} onPress={onRetry} /> : null}
     </AlertPage>
   );
 }

@@ -64,11 +64,22 @@ async function prepareData(services, listeners) {
   smallSettings.lastUpdateCheck(profile.lastUpdateCheck);
 }
 
+async function takeInOutsideWrites({db, changes}, onOutdated) {
+  // Beginning a transaction is what takes in another browser tab's writes.
+  const version = await db.transaction(readSearchVersion);
+  if (version === contents.searchVersion || (await areSearchTablesStale(db))) {
+    changes.announceAll();
+  } else {
+    onOutdated();
+  }
+}
+
 /**
  * Opens and readies the database, and resolves to what `useServices` hands out. Then or later, `onBusy(text)` tells
- * of long work, and with null of its end; `onRepaired(report)` follows the repair of a damaged file.
+ * of long work, and with null of its end; `onRepaired(report)` follows the repair of a damaged file; and
+ * `onOutdated()` says that another browser tab has installed search tables that this one cannot read.
  */
-export async function startServices({notify, onBusy, onRepaired}) {
+export async function startServices({notify, onBusy, onRepaired, onOutdated}) {
   const driver = await openAppDriver();
   const changes = createChanges();
   const newId = () => uuid.v4();
@@ -104,10 +115,8 @@ export async function startServices({notify, onBusy, onRepaired}) {
   } finally {
     onBusy(null);
   }
-  // Beginning a transaction is what takes in another browser tab's writes.
-  const takeInOutsideWrites = () => db.transaction(async () => {});
   driver.onOutsideWrite?.(() =>
-    takeInOutsideWrites().then(changes.announceAll, (error) => notify(commonWording.cause(error))),
+    takeInOutsideWrites(services, onOutdated).catch((error) => notify(commonWording.cause(error))),
   );
   return services;
 }

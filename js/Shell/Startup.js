@@ -5,6 +5,7 @@ import {ServicesContext} from '../controls/Services.js';
 import {Spinner} from '../controls/Spinner.js';
 import {colors, space} from '../controls/Theme.js';
 import {commonWording} from '../controls/wording/CommonWording.js';
+import {storageWording} from '../controls/wording/StorageWording.js';
 import {CrashCard, RepairCard} from './CrashCard.js';
 import {startServices} from './StartServices.js';
 
@@ -27,11 +28,17 @@ export function Startup({notify, children}) {
   const [{services, error}, setOutcome] = useState({});
   const [busyText, setBusyText] = useState(null);
   const [report, setReport] = useState(null);
+  const [isOutdated, setIsOutdated] = useState(false);
   const [round, setRound] = useState(0);
   const [hasOpened, setHasOpened] = useState(false);
 
   useEffect(() => {
-    const starting = startServices({notify, onBusy: setBusyText, onRepaired: setReport});
+    const starting = startServices({
+      notify,
+      onBusy: setBusyText,
+      onRepaired: setReport,
+      onOutdated: () => setIsOutdated(true),
+    });
     starting.then(
       (started) => setOutcome({services: started}),
       (failure) => setOutcome({error: failure}),
@@ -49,6 +56,9 @@ export function Startup({notify, children}) {
   function chooseCover() {
     if (report) {
       return <RepairCard report={report} onDone={() => setReport(null)} />;
+    }
+    if (isOutdated) {
+      return <CrashCard title={storageWording.reload} error={storageWording.otherVersionOpen} />;
     }
     if (error) {
       return <CrashCard title={commonWording.couldNotStart} error={error} onRetry={retry} />;

@@ -14,6 +14,7 @@ import {
 import {scratchFile} from '../../js/__test__/support/TestDatabase.js';
 import {BUNDLED_DATABASE} from '../../scripts/support/Paths.js';
 import {
+  addToJournal,
   cutStoredFile,
   journalLength,
   openWithStore,
@@ -78,6 +79,16 @@ test.each([
   await expectFound(app, query, code);
   await expectNotes(app, {E119: RELEASED_NOTE, S23420A: 'From the journal'});
   expect([app.requests.filter((url) => url.endsWith('.sqlite')), app.complaints]).toEqual([[], []]);
+});
+
+test("a tab asks to be reloaded when another version's tab replaces the search tables", async () => {
+  const app = await openWithStore();
+  await app.openSettings();
+  // The launch's last write.
+  await app.shows('last-check', /\d/);
+  await addToJournal(app.page, [["UPDATE setting SET value = 'later' WHERE name = 'searchVersion'", []]]);
+  await app.page.evaluate(() => new BroadcastChannel('medical-coding-study').postMessage('written'));
+  await app.shows('crash-card', 'Reload this page');
 });
 
 describe('a damaged store', () => {

@@ -38,6 +38,8 @@ export const storageWording = {
   indexing: 'Preparing search for this version. This happens once, and can take a minute.',
   bundledDataNotInstalled: 'The newer data in this version of the app could not be installed.',
   searchNotPrepared: 'Search by words could not be prepared.',
+  reload: 'Reload this page',
+  otherVersionOpen: 'Another tab has opened a different version of the app.',
   repairing: 'The stored data is damaged. Repairing it…',
   notRepaired: 'The stored data is damaged, and could not be repaired yet.',
   repaired: 'Damaged data was repaired',

@@ -22,12 +22,17 @@ function installStoreAccess() {
     source.arrayBuffer().then((bytes) => window.inStore('snapshot', (store) => store.put(new Blob([bytes]), 'file')));
 }
 
+export async function addToJournal(page, statements) {
+  const snapshotNumber = await page.evaluate(() => window.inStore('snapshot', (store) => store.get('number')));
+  const add = (entry) => window.inStore('journal', (store) => store.add(entry, entry.number));
+  await page.evaluate(add, {number: snapshotNumber + (await journalLength({page})) + 1, statements});
+}
+
 async function fillStore(page, journal) {
   await page.evaluate((url) => fetch(url).then(window.storeFile), STORED_FILE);
   await page.evaluate(() => window.inStore('snapshot', (store) => store.put(0, 'number')));
-  for (const [index, statements] of journal.entries()) {
-    const add = (entry) => window.inStore('journal', (store) => store.add(entry, entry.number));
-    await page.evaluate(add, {number: index + 1, statements});
+  for (const statements of journal) {
+    await addToJournal(page, statements);
   }
 }
 
