@@ -45,9 +45,9 @@ function Miss({text}) {
   );
 }
 
-/** An outline, opened at `startId` if given, under a box in which to type where to go. `name` picks its wording. */
-export function Book({name, outline, startId, startColumn}) {
-  const {stored, actions} = useOutlineView(outline, startId);
+/** An outline, first shown as `firstView`, under a box in which to type where to go. `name` picks its wording. */
+export function Book({name, outline, firstView, startColumn}) {
+  const {stored, actions} = useOutlineView(outline, firstView);
   const {jump, topLevel, notFound} = wording.books[name];
   const miss = stored.data?.miss;
 
@@ -66,7 +66,7 @@ export function Book({name, outline, startId, startColumn}) {
             actions={actions}
             hasEarlier={view.startId > outline.firstId}
             topLevel={topLevel}
-            markedColumn={view.markedId === startId ? startColumn : undefined}
+            markedColumn={view.markedId === firstView.markedId ? startColumn : undefined}
           />
         )}
       </Loaded>

@@ -10,6 +10,7 @@ import {browseWording as wording} from '../controls/wording/BrowseWording.js';
 import {readInstalled} from '../datasets/Install.js';
 import {Book} from './Book.js';
 import {readIndexOutline} from './IndexOutline.js';
+import {openedAt} from './OutlineView.js';
 import {readTabularOutline} from './TabularOutline.js';
 
 const readOutline = (db, name) =>
@@ -23,7 +24,9 @@ function createLoader(book, entryId) {
     first ??= {release, entry: Number.isInteger(entryId) ? await locateEntry(db, entryId) : null};
     const name = first.entry ? BOOK_NAMES[first.entry.book - 1] : book;
     const startId = release === first.release ? first.entry?.id : undefined;
-    return {name, startId, outline: await readOutline(db, name), key: [release, name, startId].join()};
+    const outline = await readOutline(db, name);
+    const firstView = outline && (await openedAt(outline, {id: startId}));
+    return {name, outline, firstView, key: [release, name, startId].join()};
   };
 }
 

@@ -1,42 +1,39 @@
-import {useMemo, useState} from 'react';
-import {useStored} from '../controls/UseStored.js';
+import {useState} from 'react';
 import {extended, jumped, openedAt, steppedBack, toggled} from './OutlineView.js';
 
-// Each step starts from the view that the one before it gave, or, if that failed, from the last good one.
-function createSteps(outline, startId) {
-  let settled = Promise.resolve(undefined);
-  function run(step) {
-    const before = settled;
-    const next = before.then(async (view) => step(view ?? (await openedAt(outline, {id: startId}))));
-    settled = next.catch(() => before);
-    return next;
+function createActions(outline, firstView, show) {
+  let latest = Promise.resolve(firstView);
+  let lastTyped;
+
+  // Each step starts from the view that the one before it gave, or, if that failed, from the last good one.
+  function take(step) {
+    latest = latest.then(async (view) => {
+      try {
+        const data = await step(view);
+        show({data});
+        return data;
+      } catch (error) {
+        show({error, reload: () => take(step)});
+        return view;
+      }
+    });
   }
-  // A step starts at once, since React would drop the first of two that came before one render.
-  return (step) => {
-    const started = run(step);
-    return () => started.catch(() => run(step));
+
+  return {
+    extend: () => take((view) => (view.isComplete ? view : extended(outline, view))),
+    toggle: (id) => take((view) => toggled(outline, view, id)),
+    stepBack: () => take((view) => steppedBack(outline, view)),
+    open: (id) => take((view) => openedAt(outline, {id}, view)),
+    jump(typed) {
+      lastTyped = typed;
+      take((view) => (typed === lastTyped ? jumped(outline, view, typed) : view));
+    },
   };
 }
 
-/** Returns the `stored` view of an outline, first opened at `startId` if given, and the `actions` that change it. */
-export function useOutlineView(outline, startId) {
-  const [loadAfter] = useState(() => createSteps(outline, startId));
-  const [load, setLoad] = useState(() => loadAfter((view) => view));
-
-  const actions = useMemo(() => {
-    const take = (step) => setLoad(() => loadAfter(step));
-    let lastTyped;
-    return {
-      extend: () => take((view) => (view.isComplete ? view : extended(outline, view))),
-      toggle: (id) => take((view) => toggled(outline, view, id)),
-      stepBack: () => take((view) => steppedBack(outline, view)),
-      open: (id) => take((view) => openedAt(outline, {id}, view)),
-      jump(typed) {
-        lastTyped = typed;
-        take((view) => (typed === lastTyped ? jumped(outline, view, typed) : view));
-      },
-    };
-  }, [outline, loadAfter]);
-
-  return {stored: useStored(load), actions};
+/** Returns the view of an outline, `stored` as Loaded takes it, and the `actions` that change it. */
+export function useOutlineView(outline, firstView) {
+  const [stored, setStored] = useState({data: firstView});
+  const [actions] = useState(() => createActions(outline, firstView, setStored));
+  return {stored, actions};
 }

@@ -124,3 +124,14 @@ test.each([
   faults.push(...(await auditScreen(app, device, 'index-entries')));
   expect([...faults, ...app.complaints]).toEqual([]);
 });
+
+test("an entry's address opens it again, and one that names no entry says so", async () => {
+  const app = await openBook('diseases');
+  await jumpTo(app, 'abdominalgia', 'Abdominalgia');
+  await inMarked(app, 'reference-see').tap();
+  await app.shows('browse-path', 'Pain');
+  await app.page.reload();
+  await app.shows('entry-marked', /abdominal\s+R10.9/);
+  await app.page.goto(`${app.url}?screen=indexEntry&entryId=999999`);
+  await app.shows('book-missing', 'not in the installed code set');
+});
