@@ -1,5 +1,5 @@
 import {eventually, openApp} from './support/OpenApp.js';
-import {expectFirst, listedCodes} from './support/Results.js';
+import {expectFirst} from './support/Results.js';
 
 const chips = (app) => app.id('recent-search').allInnerTexts();
 const expectChips = (app, queries) => eventually(async () => expect(await chips(app)).toEqual(queries));
