@@ -41,7 +41,7 @@ async function catchUpWithApp({db, notify}, {onBusy, onRepaired}) {
   }
 
   if ((await readSearchVersion(db)) !== contents.searchVersion) {
-    onBusy(storageWording.indexing);
+    onBusy(storageWording.installing);
     try {
       await rebuildSearchTables(db, contents.searchVersion);
     } catch (error) {

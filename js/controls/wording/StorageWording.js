@@ -34,8 +34,7 @@ function describeOtherLosses({damagedTables, lostCodes, lostRelease}) {
 }
 
 export const storageWording = {
-  installing: 'Installing the data that came with this version…',
-  indexing: 'Preparing search for this version. This happens once, and can take a minute.',
+  installing: 'Installing the data for this version. This happens once, and can take a minute.',
   bundledDataNotInstalled: 'The newer data in this version of the app could not be installed.',
   searchNotPrepared: 'Search by words could not be prepared.',
   reload: 'Reload this page',
