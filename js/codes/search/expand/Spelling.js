@@ -143,7 +143,11 @@ function doubtOf(typed, word) {
 /** The likeliest of `candidates` ({word, uses}) for a word that is misspelt or shortened, each with its `doubt`. */
 export function bestGuesses(typed, candidates) {
   const ranked = candidates
-    .map(({word, uses}) => ({word, uses, doubt: doubtOf(typed, word)}))
+    .map(({word, uses}) => ({
+      word,
+      uses,
+      doubt: Math.min(doubtOf(typed, word), word.endsWith('es') ? doubtOf(`${typed}s`, word) : Infinity),
+    }))
     .filter(({doubt}) => doubt <= DOUBT.most)
     .map(({word, uses, doubt}) => ({word, doubt: doubt - Math.log(uses + 1) / 12}))
     .sort((a, b) => a.doubt - b.doubt);

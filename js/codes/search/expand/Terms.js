@@ -63,12 +63,12 @@ function spellOut(words) {
   const terms = [];
   const readings = [];
   for (let at = 0; at < words.length;) {
-    const {word, quantity} = words[at];
+    const {word, quantity, isCue} = words[at];
     const abbreviation = quantity ? undefined : abbreviationAt(words, at);
     const typed = words.slice(at, at + (abbreviation?.length ?? 1));
     // Alone, "in" is the start of "injury".
     const isDropped =
-      words.length > 1 &&
+      (words.length > 1 || isCue) &&
       !quantity &&
       (!isSearched(word) || (word === 'a' && isArticle(words[at - 1]?.word, words[at + 1]?.word)));
     const own = isDropped ? [] : [asWord(counted(word, terms[terms.length - 1]?.word))];

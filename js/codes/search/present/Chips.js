@@ -45,6 +45,6 @@ export function chipsFor(finding, row, withWords) {
     ...openDetails(finding),
     {kind: 'encounter', words: isFirstVisit ? ENCOUNTERS : []},
   ]
-    .filter(({words}) => words.length > 0)
+    .filter(({words}) => words.length > 1)
     .map(({kind, words}) => ({kind, options: words.map((each) => ({words: each, query: withWords(each)}))}));
 }

@@ -59,9 +59,8 @@ function omittedWords({query, answers: [best, ...others], codedApart = []}) {
 function rivalOf({answers}) {
   const [best] = answers;
   // "History of diabetes" may mean that it goes on.
-  const isOngoing = (other) => other.name === best.name && Boolean(best.condition) && !other.condition;
   const marginOf = (other) =>
-    isOngoing(other) || other.readBy.some((reading) => reading?.isAlternative && !best.readBy.includes(reading))
+    other.isPast || other.readBy.some((reading) => reading?.isAlternative && !best.readBy.includes(reading))
       ? OTHER_MEANING_WITHIN
       : RIVAL_WITHIN;
   return answers.find(

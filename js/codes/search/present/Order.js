@@ -24,7 +24,8 @@ export function order(query, answers) {
   const best = answers.reduce((least, answer) => (answer.total < least.total ? answer : least), answers[0]);
   const rankOf = (answer) =>
     OPEN_DETAILS.side.some((side) => addsOnly(query, best, answer, side)) ? best.total + READING.form : answer.total;
-  const isListed = ({parts, total}) =>
+  const isListed = ({parts, total, name, isPast}) =>
+    (!isPast || name === best.name) &&
     parts.conflict <= best.parts.conflict &&
     (parts.omitted <= best.parts.omitted + ASSUMED.site || total <= best.total + SCORE.listed);
   const seen = new Set();

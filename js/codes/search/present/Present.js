@@ -1,6 +1,5 @@
 import {distinctRows} from '../../CodeRows.js';
 import {isTelling, isTellingKind} from '../expand/Query.js';
-import {MOST_CONDITIONS} from '../resolve/Conditions.js';
 import {chipsFor} from './Chips.js';
 import {doubtsAbout} from './Doubts.js';
 import {readRows} from './Rows.js';
@@ -64,23 +63,34 @@ function skippedIn(findings, text) {
   return [...new Map(skipped.map((each) => [each.text, each])).values()];
 }
 
-/** Each condition's best code in the order typed, then the others of each in turn, then their other 7th characters. */
+const bare = (text) => text.toLowerCase().replace(/[^a-z0-9]+/g, '');
+
+/**
+ * Each condition's best code in the order typed, then the others of each in turn, then their other 7th characters.
+ * A code that was pasted as its whole description leads, even where a sibling has the same words.
+ */
 export async function present(reader, {clauses, findings: all, tooMany}, {text, limit}) {
-  const findings = all
-    .filter(({query, answers}) => answers.length > 0 || query.terms.some(isTelling))
-    .slice(0, 2 * MOST_CONDITIONS);
+  const findings = all.filter(({query, answers}) => answers.length > 0 || query.terms.some(isTelling));
   const firsts = findings.flatMap(({answers}) => answers.slice(0, 1));
   const others = findings.flatMap(({answers}) => answers.slice(1, Math.floor((limit + 1) / findings.length)));
   const variants = findings.flatMap(({answers}) => answers.slice(0, ANSWERS_WITH_VARIANTS).flatMap(variantsOf));
   const listed = distinctRows([...firsts, ...others, ...variants]);
-  const results = await readRows(reader, listed.slice(0, limit));
-  const rows = findings.map(({answers}) => results.find(({code}) => code === answers[0]?.code));
+  // A code that lacks its 7th character is listed only for its own description.
+  const unfinished = firsts.filter((first) => first.variants).map((first) => ({...first, code: first.target.code}));
+  const rows = await readRows(reader, [...unfinished, ...listed.slice(0, limit)]);
+  const typed = bare(text);
+  const quoted = rows.filter(({longDesc}) => Math.abs(longDesc.length - text.length) < 5 && bare(longDesc) === typed);
+  const meant = quoted.find(({billable}) => billable);
+  const isOverruled = meant && (findings.length > 1 || meant.code !== firsts[0].code);
+  const bests = isOverruled ? [meant] : findings.map(({answers}) => rows.find(({code}) => code === answers[0]?.code));
   return {
-    results,
+    results: distinctRows([...bests.filter(Boolean), ...quoted, ...rows.slice(unfinished.length)]).slice(0, limit),
     capped: listed.length > limit || findings.some(({isCut}) => isCut),
-    conditions: await Promise.all(findings.map((finding, index) => describe(reader, finding, rows[index], text))),
-    skipped: skippedIn(all, text),
-    reported: distinctRows(rows.flatMap((row) => [row, row?.manifestation].filter(Boolean))),
+    conditions: isOverruled
+      ? [{start: 0, end: text.length, text, query: text, code: meant.code, joined: null, doubts: [], chips: []}]
+      : await Promise.all(findings.map((finding, index) => describe(reader, finding, bests[index], text))),
+    skipped: isOverruled ? [] : skippedIn(all, text),
+    reported: distinctRows(bests.flatMap((row) => [row, row?.manifestation].filter(Boolean))),
     clauses,
     tooMany,
   };

@@ -13,7 +13,8 @@ function describes(condition, mention, text) {
 /** The answer for the words, with each typed code in its place. A typed code stands, whatever its words would find. */
 export function withTypedCodes(worded, {mentions, results, capped, trimmed}, {text, limit}) {
   const coded = mentions.filter(({row}) => row);
-  if (worded.results.length === 0) {
+  const isList = /[\n,;]/.test(text) && coded.length > 0 && worded.conditions.length > 0;
+  if (worded.results.length === 0 && !isList) {
     return {
       ...worded,
       conditions: results.length > 0 ? [] : worded.conditions,

@@ -41,7 +41,7 @@ function cellOf(query, {name, readBy}, cells) {
   const drugCell = {code: cells[column] || (column === ADVERSE_EFFECT ? cells[0] : '')};
   return {
     column,
-    isColumnOpen: asked === undefined && !name.column,
+    isColumnOpen: asked === undefined && column === table.default,
     ...(name.source === NEOPLASMS ? neoplasmCell(cells, column, {says, isTyped}) : drugCell),
   };
 }
@@ -76,5 +76,5 @@ export function place(query, match) {
   const parts = {...match.parts, omitted: match.parts.omitted - query.terms[query.cuePlace].weight};
   const classed = withCost({...match, code: classCode, condition: code, parts, total: totalOf(parts)}, OMITTED.frame);
   // Charts also say "history of" for a condition that goes on.
-  return query.frame === 'history' ? [classed, withCost(placed, READING.synonym)] : [classed];
+  return query.frame === 'history' ? [classed, withCost({...placed, isPast: true}, READING.synonym)] : [classed];
 }

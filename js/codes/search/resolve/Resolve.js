@@ -145,7 +145,7 @@ export async function resolve(reader, query, matches) {
       codes.filter(({code}) => code.startsWith(starts[index])),
     ),
   );
-  answers = answers.map((answer) => withCost(answer, unconfirmedCost(query, answer)));
+  answers = answers.map((answer) => withCost(answer, answer.condition ? 0 : unconfirmedCost(query, answer)));
   // What was not looked into must not overtake what was.
   const least = Math.min(...answers.map(({total}) => total));
   const others = placed

@@ -11,7 +11,8 @@ const MOST_FOLLOWED = 4;
 /** The references whose words were typed, the most promising first, each with the places of the terms `left` over. */
 export function referencesToFollow(query, names) {
   const start = unread(query);
-  const hasSite = query.terms.some((term) => isTelling(term) && term.kind === 'site');
+  // A word of "Sprain, calcaneofibular - see Sprain, ankle" also picks among the ankle's subterms.
+  const hasSubterm = query.terms.filter(isTelling).length > 1;
   return names
     .flatMap((name) => {
       // "Specified site" is met by the site that the reference leads to.
@@ -22,7 +23,7 @@ export function referencesToFollow(query, names) {
       }
       const left = query.terms.flatMap(({kind}, place) => (state.readBy[place] || kind === 'light' ? [] : place));
       const cost = omittedCost(query, state) + readingCost(state) + state.assumed + name.detour;
-      return left.length > 0 || hasSite || !name.target.code ? {name, phrase, left, cost} : [];
+      return left.length > 0 || hasSubterm || !name.target.code ? {name, phrase, left, cost} : [];
     })
     .sort((a, b) => a.cost - b.cost)
     .slice(0, MOST_FOLLOWED)

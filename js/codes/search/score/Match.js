@@ -75,7 +75,7 @@ function matchWord(query, state, {phrase, text}, at) {
     const {reading, word} = uses[index];
     const {places} = reading;
     const place = places.length > 0 ? places[0] : -1;
-    const isTaken = place >= 0 && query.terms[place].isRepeat && phrase.indexOf(symbol) > at;
+    const isTaken = place >= 0 && query.terms[place].isRepeat && phrase.indexOf(symbol) === at;
     if (
       isTaken ||
       word.isNegated !== (role === ROLE.negated) ||

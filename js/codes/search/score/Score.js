@@ -5,6 +5,7 @@ import {matchPhrase, matchRest, takeTerm, unread} from './Match.js';
 import {sourceCost} from './Source.js';
 import {ASSUMED, READING, SCORE} from './Weights.js';
 
+const OPTIONAL_WORDS = /\(./g;
 const ENDS_IN_OTHER = /r.(?:[l(].)*$/;
 
 const unreadOf = ({terms}, {readBy}, kind) =>
@@ -45,11 +46,14 @@ function scoreName(query, name, start, given) {
   matchRest(query, state, target.context, stated + target.context, READING.family);
   const untyped = state.assumed - takeWhatHasNoLine(query, name, state);
   matchRest(query, state, target.below, text, target.size > 0 ? READING.family : 0);
+  // A word that is optional, or that only led to a reference, does not excuse a title that says the opposite.
+  const asserted =
+    (name.place.includes(' ') || !title ? '' : phrase.replace(OPTIONAL_WORDS, '')) + (target.title || phrase);
   const parts = {
     omitted: omittedCost(query, state),
     reading: readingCost(state),
     assumed: assumedCost(untyped),
-    conflict: conflictCost(query, state, stated, range),
+    conflict: conflictCost(query, state, asserted, range),
     order: state.order,
     source: sourceCost(query, name, state),
   };

@@ -30,28 +30,14 @@ function causeCost({terms}, {code, title}, {readBy}) {
     : READING.synonym;
 }
 
-/** The default of a reference may deny a word that led to it: "with angina - see Arteriosclerosis, coronary". */
-const referenceCost = ({terms}, {title}, {readBy}) =>
-  title.includes(ROLE.negated) &&
-  terms.some(
-    (term, place) =>
-      readBy[place]?.places.length === 1 &&
-      isTelling(term) &&
-      roleIn(title, term.symbols, true) &&
-      !roleIn(title, term.symbols),
-  )
-    ? SCORE.conflict
-    : 0;
-
 /** The cost of the way from a name to its code. */
 export function sourceCost(query, name, state) {
-  const {source, detour, mark, place, target} = name;
+  const {source, detour, mark, target} = name;
   return (
     SCORE.source[source] +
     detour +
     (MARKS[mark] ?? 0) +
     settingCost(query, name) +
-    (target.code > 'V' && target.code < 'Z' ? causeCost(query, target, state) : 0) +
-    (place.includes(' ') ? referenceCost(query, target, state) : 0)
+    (target.code > 'V' && target.code < 'Z' ? causeCost(query, target, state) : 0)
   );
 }

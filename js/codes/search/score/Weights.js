@@ -5,7 +5,7 @@ export const OMITTED = {
   content: 1,
   site: 0.45,
   qualifier: 0.55,
-  side: 0.15,
+  side: 0.25,
   light: 0.08,
   rarity: 0.08,
   frame: 0.3,

@@ -5,7 +5,7 @@ const UNITS = [
   ['min(?:ute)?s?', 'minutes', 1],
   ['h(?:ou)?rs?', 'minutes', 60],
   ['days?', 'days', 1],
-  [String.raw`w ?\d ?d|(?:\+\d|\d/7)? ?(?:completed )?(?:w(?:ee)?ks?|wga|(?<=\d)w)`, 'weeks', 1],
+  [String.raw`w ?\d ?d|(?:\+\d|\d/7)? ?(?:completed )?(?:w(?:ee)?ks?|wga|(?<![ -])w(?!/))`, 'weeks', 1],
   ['g(?:m|ram)?s?', 'grams', 1],
   ['kg(?!/)', 'grams', 1000],
   // These are as often left out.
