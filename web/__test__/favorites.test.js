@@ -95,14 +95,16 @@ test('a downloaded update marks the favorites that it removes, and unmarks those
   await app.tap('back');
   await app.openSettings();
   await startUpdate(app);
-  await app.shows('dataset-codes', '9000.0');
+  await app.shows('attention-banner', 'After the update, 2 saved codes need attention');
+  await app.tap('attention-dismiss');
   await app.tap('back');
+  await app.gone('attention-banner');
 
   await app.tap('open-favorites');
   await app.shows('code-I10', /Essential \(primary\) hypertension\s+Code no longer in dataset\s+kept/);
   await app.shows('code-U99', /^U99\s+Back again$/);
-  await app.shows('code-E119', 'Diabetes, uncomplicated');
-  await app.shows('favorites-attention', '1 code needs attention');
+  await app.shows('code-E119', /Diabetes, uncomplicated\s+Title changed/);
+  await app.shows('favorites-attention', '1 no longer in dataset, 1 retitled');
 });
 
 test('a star and an Undo outlast a reload that comes before they are stored', async () => {

@@ -70,10 +70,11 @@ export function readLine(line, isCategory) {
     const before = codesLead ? '' : bare(line.slice(items[index - 1]?.end, start));
     const following = codesLead || isLast ? line.slice(end, items[index + 1]?.start).trim() : '';
     const isStray = items.length > 1 && LIST_MARK.test(following.charAt(0));
+    const after = isStray ? '' : bare(following);
     if (RANGE_DASH.test(written)) {
-      strays.push(written);
+      strays.push(`${before} ${written} ${after}`.trim());
     } else {
-      entries.push({code: undotted(written), beside: [before, isStray ? '' : bare(following)].filter(Boolean)});
+      entries.push({code: undotted(written), beside: [before, after].filter(Boolean)});
     }
     if (isStray && bare(following)) {
       strays.push(bare(following));
