@@ -4,7 +4,7 @@ import {space} from '../controls/Theme.js';
 import {searchWording} from '../controls/wording/SearchWording.js';
 
 /** The box for a `useCodeSearch`. */
-export function SearchBox({search: {text, setText, searchNow, submit}}) {
+export function SearchBox({search: {text, isSlow, setText, searchNow, submit}}) {
   function onSubmit() {
     Keyboard.dismiss();
     submit(text);
@@ -17,6 +17,7 @@ export function SearchBox({search: {text, setText, searchNow, submit}}) {
       clearLabel={searchWording.clear}
       placeholder={searchWording.placeholder}
       keepsLines
+      isBusy={isSlow}
       text={text}
       style={styles.box}
       onChangeText={setText}

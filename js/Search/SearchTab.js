@@ -16,7 +16,8 @@ import {hasSeveralLines, rememberSearch} from './RecentSearches.js';
 import {useArrivingParam} from './RouteParams.js';
 import {SearchBox} from './SearchBox.js';
 import {SearchResults} from './SearchResults.js';
-import {useCodeSearch, useWarmUp} from './UseCodeSearch.js';
+import {useCodeSearch} from './UseCodeSearch.js';
+import {useWarmUp} from './UseWarmUp.js';
 
 const styles = StyleSheet.create({welcome: {gap: space.xs}, boxAlone: {paddingBottom: space.s}});
 

@@ -1,21 +1,19 @@
 import {useCallback, useEffect, useRef, useState} from 'react';
 import {isTooShort, searchCodes} from '../codes/search/SearchCodes.js';
-import {useServices} from '../controls/Services.js';
 import {useStored} from '../controls/UseStored.js';
 import {isEditOf, withChoices} from './Choices.js';
 
 const TYPING_PAUSE_MS = 200;
-const IDLE_MS = 300;
+const SLOW_MS = 400;
 const NO_CHOICES = {};
-// Between them, these pass through every stage of a search by words.
-const WARM_UP_QUERIES = ['htn with heart failure', 'sprain of left ankle', 'copd with bronchitis'];
 
 const afresh = (text) => ({text, query: text.trim(), choices: NO_CHOICES});
 
 /**
  * Searches for `text` once typing pauses, or at once: `searchNow` starts afresh, and `refine` keeps the rows that
  * `choose(key, row)` took for conditions. `submit` is `refine`, and then calls `onSubmitted(answer)`.
- * The stored answer names its `query`, and is null while there is too little to search for.
+ * The stored answer names its `query`, and is null while there is too little to search for. The last one stays
+ * until the next comes, and must not be taken for it while that `isSlow`.
  */
 export function useCodeSearch(firstText, onSubmitted) {
   const [{text, query, choices}, setSearch] = useState(() => afresh(firstText));
@@ -56,6 +54,15 @@ export function useCodeSearch(firstText, onSubmitted) {
   );
   const answer = useStored(search, ['datasets']);
 
+  const isAwaited = !answer.error && !isTooShort(query) && answer.data?.query !== query;
+  const [slowQuery, setSlowQuery] = useState(null);
+  useEffect(() => {
+    if (isAwaited) {
+      const timer = setTimeout(() => setSlowQuery(query), SLOW_MS);
+      return () => clearTimeout(timer);
+    }
+  }, [isAwaited, query]);
+
   const submit = useCallback(
     (next) => {
       actions.refine(next);
@@ -68,31 +75,5 @@ export function useCodeSearch(firstText, onSubmitted) {
     [actions, submitted, onSubmitted],
   );
 
-  return {text, answer, submit, ...actions};
-}
-
-// One at a time, so that a search of the user's waits for no more than one.
-async function warmUp(db) {
-  for (const query of WARM_UP_QUERIES) {
-    await searchCodes(db, query);
-  }
-}
-
-/** The first searches by words build the word lists and compile the engine, so they are made while nobody waits. */
-export function useWarmUp({text, answer: {data}}) {
-  const {db} = useServices();
-  const isWarm = useRef(false);
-  const isIdle = data ? data.query === text.trim() : text === '';
-
-  useEffect(() => {
-    isWarm.current ||= data?.conditions.length > 0;
-    if (isIdle && !isWarm.current) {
-      const timer = setTimeout(() => {
-        isWarm.current = true;
-        // Whatever fails here fails again, and is shown, in the user's own search.
-        warmUp(db).catch(() => {});
-      }, IDLE_MS);
-      return () => clearTimeout(timer);
-    }
-  }, [db, data, isIdle]);
+  return {text, answer, isSlow: isAwaited && slowQuery === query, submit, ...actions};
 }

@@ -3,6 +3,7 @@ import {PixelRatio, StyleSheet, TextInput, View} from 'react-native';
 import {growingInputStyle} from '../platform/GrowingInput';
 import {Icon} from './Icon.js';
 import {IconButton} from './IconButton.js';
+import {Spinner} from './Spinner.js';
 import {codeFonts, colors, OUTLINE_WIDTH, radii, space, textSize, TOUCH_TARGET} from './Theme.js';
 
 // Enter still submits. A phone goes by submitBehavior, and react-native-web by blurOnSubmit.
@@ -12,7 +13,19 @@ const MULTILINE = {multiline: true, submitBehavior: 'blurAndSubmit', blurOnSubmi
  * A box to search or filter in. One that `keepsLines` keeps the line ends of what is pasted, and grows to show a few.
  * Its testIDs are `name`-box and `name`-clear; other props go to its TextInput.
  */
-export function QueryBox({name, label, clearLabel, text, keepsLines, onSubmit, onClear, onFocus, style, ...props}) {
+export function QueryBox({
+  name,
+  label,
+  clearLabel,
+  text,
+  keepsLines,
+  isBusy,
+  onSubmit,
+  onClear,
+  onFocus,
+  style,
+  ...props
+}) {
   const input = useRef(null);
   const [isFocused, setIsFocused] = useState(false);
 
@@ -28,9 +41,7 @@ export function QueryBox({name, label, clearLabel, text, keepsLines, onSubmit, o
 
   return (
     <View style={[styles.box, isFocused && styles.focused, style]}>
-      <View style={styles.icon}>
-        <Icon name="search" />
-      </View>
+      <View style={styles.icon}>{isBusy ? <Spinner /> : <Icon name="search" />}</View>
       <TextInput
         ref={input}
         testID={`${name}-box`}

@@ -149,6 +149,24 @@ test('the list is never empty between two searches', async () => {
   expect(await app.page.evaluate(() => window.fewestRows)).toBe(1);
 });
 
+test('the box shows that a slow search is still under way', async () => {
+  const app = await openApp();
+  await app.search('asthma');
+  await expectFirst(app, 'J45909');
+  await app.page.evaluate(() => {
+    const {postMessage} = Worker.prototype;
+    const released = new Promise((resolve) => (window.releaseDatabase = resolve));
+    Worker.prototype.postMessage = function (...message) {
+      released.then(() => postMessage.apply(this, message));
+    };
+  });
+  await app.search('I10');
+  await app.page.getByRole('progressbar').waitFor();
+  await app.page.evaluate(() => window.releaseDatabase());
+  await expectFirst(app, 'I10');
+  expect(await app.page.getByRole('progressbar').count()).toBe(0);
+});
+
 test('the query and scroll position outlast Code Detail and another tab; a new search starts at its top', async () => {
   const app = await openApp();
   await app.search('E11');
@@ -182,6 +200,7 @@ test('a search becomes recent on submit, open or star, and not on a pause', asyn
   await app.search('t2dm');
   await app.tap('code-E119');
   await app.tap('back');
+  await expectChips(app, ['t2dm', 'htn']);
   await app.search('gout');
   await app.id('search-box').press('Enter');
   await expectChips(app, ['gout', 't2dm', 'htn']);
