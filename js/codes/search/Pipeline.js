@@ -17,7 +17,7 @@ export async function findConditions(reader, text, within = '') {
 
   async function find(span) {
     const query = createQuery(span, vocabulary);
-    const {names, isCut} = await retrieve(reader, query, within);
+    const {names, isCut} = await retrieve(reader, query, {within, isBrief: span !== clauses});
     const answers = await resolve(reader, query, score(query, names));
     return {
       query,

@@ -1,8 +1,7 @@
-import {lazy} from '../Memoize.js';
 import {stem} from '../text/Stem.js';
-import {rivalsOf} from '../text/WordKinds.js';
+import {CAUSAL_WORDS, rivalsOf} from '../text/WordKinds.js';
 import {guessesFor, needsGuessing} from './Guesses.js';
-import {defaults, wordsIn} from './Meanings.js';
+import {defaultsBeside, wordsIn} from './Meanings.js';
 import {addSynonyms} from './Synonyms.js';
 import {withTerms} from './Terms.js';
 import {learnStems} from './Vocabulary.js';
@@ -10,41 +9,53 @@ import {learnStems} from './Vocabulary.js';
 // Each costs statements of its own, and a text with more is hardly medical.
 const MOST_GUESSED = 8;
 
-// Query.js can imply these, and Chips.js offers some.
-const ALWAYS_NEEDED =
-  'due induced caused drug poisoning adverse effect long term therapy use gestation right left bilateral first second third trimester';
+// Words that later stages can imply or offer: for any text, for one of several clauses, and for one with a drug.
+const IMPLIED = {
+  any: 'gestation right left bilateral first second third trimester',
+  several: CAUSAL_WORDS.join(' '),
+  drug: 'drug poisoning adverse effect long term therapy use',
+};
 
-const stemsIn = (readings) => readings.flatMap(({words}) => words.map((word) => word.stem));
-const usualStems = lazy(() => stemsIn([...defaults(), {words: wordsIn(ALWAYS_NEEDED)}]));
+function stemsIn(readings) {
+  const stems = [];
+  readings.forEach(({words}) => words.forEach((word) => stems.push(word.stem)));
+  return stems;
+}
+
+function stemsNeededBy(clauses) {
+  const terms = [].concat(...clauses.map((clause) => clause.terms));
+  const readings = [].concat(...clauses.map((clause) => clause.readings.concat(clause.framing?.readings ?? [])));
+  const hasDrug = terms.some(({isDrug}) => isDrug) || clauses.some(({frame}) => frame);
+  const implied = [IMPLIED.any, clauses.length > 1 ? IMPLIED.several : '', hasDrug ? IMPLIED.drug : ''];
+  return stemsIn([
+    ...readings,
+    ...defaultsBeside(readings),
+    ...implied.map((words) => ({words: wordsIn(words)})),
+  ]).concat(...terms.map(({word}) => rivalsOf(word).map(stem)));
+}
 
 /**
  * Gives each clause its `terms` and their `readings`: as typed, spelled out, in the books' words, or respelt.
  * Resolves to those `clauses`, and to the release's `vocabulary` for their words, by stem.
  */
 export async function expand(reader, parsed) {
+  const vocabulary = new Map();
   const clauses = parsed.map(withTerms);
   addSynonyms(clauses);
-  const vocabulary = new Map();
-  const stemsOf = ({terms, readings, framing}) => [
-    ...stemsIn([...readings, ...(framing?.readings ?? [])]),
-    ...terms.flatMap(({word}) => rivalsOf(word).map(stem)),
-  ];
-  await learnStems(reader, vocabulary, [...usualStems(), ...clauses.flatMap(stemsOf)]);
+  await learnStems(reader, vocabulary, stemsNeededBy(clauses));
 
-  const unsure = [];
+  let guessed = 0;
+  let hasNewDrug = false;
   for (const clause of clauses) {
     for (const term of clause.terms) {
-      term.isDrug ||= term.kind === 'content' && Boolean(vocabulary.get(stem(term.word))?.isDrug);
-      unsure.push(...(needsGuessing(term, clause, vocabulary) ? [{clause, term}] : []));
+      if (!term.isDrug && term.kind === 'content' && vocabulary.get(stem(term.word))?.isDrug) {
+        term.isDrug = hasNewDrug = true;
+      }
+      if (needsGuessing(term, clause, vocabulary) && guessed++ < MOST_GUESSED) {
+        clause.readings.push(...(await guessesFor(reader, term, vocabulary)));
+      }
     }
   }
-  for (const {clause, term} of unsure.slice(0, MOST_GUESSED)) {
-    clause.readings.push(...(await guessesFor(reader, term, vocabulary)));
-  }
-  await learnStems(
-    reader,
-    vocabulary,
-    unsure.flatMap(({clause}) => stemsIn(clause.readings)),
-  );
+  await learnStems(reader, vocabulary, guessed > 0 || hasNewDrug ? stemsNeededBy(clauses) : []);
   return {clauses, vocabulary};
 }

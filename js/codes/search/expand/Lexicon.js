@@ -44,27 +44,38 @@ const synonyms = lazy(() =>
   ),
 );
 
-/**
- * The longest abbreviation that starts at a word, as its `length` in words and its `meanings`, likeliest first.
- * One that is listed in capitals is also a word ("AS", "ALL"), so it must be typed in capitals, or with nothing but qualifiers.
- */
+/** One that is listed in capitals is also a word ("AS", "ALL"), so it must be typed so, or with nothing but qualifiers. */
+function isSetApart(words, at) {
+  const [{text, word}, next] = words.slice(at);
+  return text === text.toUpperCase()
+    ? !next || kindOf(word) !== 'joining' || /[a-z]/.test(next.text)
+    : !next && words.slice(0, at).every((each) => kindOf(each.word) === 'qualifier');
+}
+
+function meaningsOfSpelling(spelling, mayBePlural) {
+  const singular = mayBePlural && spelling.endsWith('s') ? spelling.slice(0, -1) : '';
+  return (
+    abbreviations().get(spelling) ??
+    (drugNames().has(spelling) ? spelling : singular && meaningsOfSpelling(singular, false))
+  );
+}
+
+/** The longest abbreviation or drug that starts at a word, as its `length` in words and its `meanings`, likeliest first. */
 export function abbreviationAt(words, from) {
-  for (let to = Math.min(words.length, from + LONGEST_ABBREVIATION); to > from; to--) {
-    const part = words.slice(from, to);
-    const spelling = part.map((word) => word.spelling).join(' ');
-    const isSetApart = /^[A-Z]+$/.test(part[0].text)
-      ? to === words.length || kindOf(part[0].word) !== 'joining' || /[a-z]/.test(words[to].text)
-      : to === words.length && words.slice(0, from).every(({word}) => kindOf(word) === 'qualifier');
-    const meanings =
-      (isSetApart && abbreviations().get(spelling.toUpperCase())) ||
-      abbreviations().get(spelling) ||
-      (/[A-Z]s$|\w{3}s$/.test(part[0].text) && to === from + 1 && abbreviations().get(spelling.slice(0, -1))) ||
-      [spelling, spelling.replace(/s$/, '')].find((name) => drugNames().has(name));
-    if (meanings) {
-      return {length: to - from, meanings: meanings.split('|'), isDrug: drugNames().has(meanings.replaceAll('-', ' '))};
-    }
+  const {text} = words[from];
+  let {spelling} = words[from];
+  const inCapitals = abbreviations().get(spelling.toUpperCase());
+  let meanings =
+    inCapitals && isSetApart(words, from) ? inCapitals : meaningsOfSpelling(spelling, /([A-Z]|\w{3})s$/.test(text));
+  let length = 1;
+  for (let to = from + 1; to < Math.min(words.length, from + LONGEST_ABBREVIATION); to++) {
+    spelling += ` ${words[to].spelling}`;
+    const longer = meaningsOfSpelling(spelling, true);
+    [meanings, length] = longer ? [longer, to - from + 1] : [meanings, length];
   }
-  return undefined;
+  return meanings
+    ? {length, meanings: meanings.split('|'), isDrug: drugNames().has(meanings.replaceAll('-', ' '))}
+    : undefined;
 }
 
 /** Each run of standard words that the lexicon can put in other words: {from, to, meanings}. */
@@ -72,7 +83,7 @@ export function synonymsAmong(words) {
   const found = [];
   for (let from = 0; from < words.length; from++) {
     for (let to = from + 1; to <= Math.min(words.length, from + LONGEST_PHRASE); to++) {
-      const meanings = synonyms().get(inAnyOrder(words.slice(from, to)));
+      const meanings = synonyms().get(to === from + 1 ? words[from] : inAnyOrder(words.slice(from, to)));
       if (meanings) {
         found.push({from, to, meanings: meanings.split('|')});
       }

@@ -41,13 +41,20 @@ export const readingsOf = (terms, meanings, {cost = 0, ...marks} = {}) =>
   );
 
 /** What a coder may assume: `words`, unless one of the stems of their `rivals` is typed, and if any stem `beside` is. */
-export const defaults = lazy(() =>
+const defaults = lazy(() =>
   guidelines.defaults.map(({assume, beside}) => ({
     words: wordsIn(assume),
     rivals: wordsIn(assume).flatMap(({word}) => rivalsOf(word).map(stem)),
     beside: beside && stem(beside),
   })),
 );
+
+/** The defaults that apply beside these readings. */
+export function defaultsBeside(readings) {
+  const stems = new Set();
+  readings.forEach(({words}) => words.forEach((word) => word.isNegated || stems.add(word.stem)));
+  return defaults().filter(({beside}) => !beside || stems.has(beside));
+}
 
 /** The `term` for a frame's cue, and its `readings`: as typed, and in the books' own words. */
 export function framingOf(frame, cue = []) {

@@ -2,7 +2,7 @@ import {OMITTED, READING} from '../score/Weights.js';
 import {stem} from '../text/Stem.js';
 import {rivalsOf} from '../text/WordKinds.js';
 import {framesOf} from './Frames.js';
-import {defaults, reading, wordsIn} from './Meanings.js';
+import {defaultsBeside, reading, wordsIn} from './Meanings.js';
 
 // About how many names a release has.
 const NAMES = 150000;
@@ -15,31 +15,33 @@ export const isTellingKind = (kind) => TELLING.has(kind);
 export const isTelling = ({kind, sense}) => sense === 'present' && TELLING.has(kind);
 
 function weightOf(term, {typed, clause, vocabulary}) {
-  const {kind, sense, word} = term;
+  const {kind, sense, word, quantity} = term;
   if (sense !== 'present') {
-    return sense === 'planned' || SLIGHT.has(kind) ? 0 : OMITTED.side;
+    return sense === 'planned' || SLIGHT.has(kind) ? 0 : OMITTED.denied;
   }
   // The effect of a drug is coded before the drug.
   if (term.isDrug && !clause.frame) {
     return OMITTED.drug / typed.filter(({start}) => start === term.start).length;
   }
-  // Any code that has the range is the one meant.
-  if (term.quantity && term.quantity.unit !== 'plain') {
-    return OMITTED.content - READING.form;
+  if (TELLING.has(kind)) {
+    const rarity = Math.log(NAMES / (vocabulary.get(stem(word))?.uses || Math.sqrt(NAMES)));
+    return (kind === 'site' ? OMITTED.site : OMITTED.content) + OMITTED.rarity * rarity;
   }
-  if (word === 'bilateral') {
-    return OMITTED.side + READING.broader;
+  // Each of these picks a code by itself: a measure, a type, and one of two sides.
+  const isOtherSide = (other) => kind === 'side' && other.kind === kind && other.word !== word;
+  if ((quantity && quantity.unit !== 'plain') || /^type\d/.test(word) || typed.some(isOtherSide)) {
+    return OMITTED.content;
   }
-  const rarity = TELLING.has(kind) ? Math.log(NAMES / (vocabulary.get(stem(word))?.uses || Math.sqrt(NAMES))) : 0;
-  return (
-    (kind === 'setting' ||
-    (kind === 'side' && typed.some((other) => other.kind === kind && other.word !== word)) ||
-    /^type\d/.test(word)
-      ? OMITTED.content
-      : (OMITTED[kind] ?? OMITTED.light)) +
-    OMITTED.rarity * rarity
-  );
+  return word === 'bilateral' ? OMITTED.qualifier : (OMITTED[kind] ?? OMITTED.light);
 }
+
+/** The words that contradict a term, unless they were typed too. Where no code is bilateral, each side is reported. */
+const rivalsIn = ({word, sense, kind}, typed) =>
+  sense === 'present' && kind !== 'frame'
+    ? rivalsOf(word).filter(
+        (rival) => !typed.some((term) => term.word === rival) && (word !== 'bilateral' || rival === 'unilateral'),
+      )
+    : [];
 
 /** The second "pain" of "hip pain, knee pain" needs a name that has the word twice. So does a second "first". */
 function isRepeat(term, {typed, clause}) {
@@ -51,8 +53,9 @@ function isRepeat(term, {typed, clause}) {
 
 /** A word that is denied or in doubt matches only a name that denies it too, or that has its cue: "Rh negative". */
 function inItsSense(each) {
-  const [{sense, cue}] = each.terms;
+  const {sense, cue} = each.terms[0];
   if (
+    sense === 'present' ||
     each.isPositive ||
     each.terms.some((term) => term.sense === 'present') ||
     each.words.some(({isNegated}) => isNegated)
@@ -67,120 +70,98 @@ function inItsSense(each) {
 
 /** The readings that no word asks for: the defaults, and what a drug or a count of weeks can stand for. */
 function impliedReadings({typed, listed, frame, clauses}) {
-  const says = (wanted) => listed.some(({words}) => words.some((word) => word.stem === wanted && !word.isNegated));
-  const assumed = defaults().filter(
-    ({beside, rivals}) =>
-      (!beside || says(beside)) && !typed.some(({word, sense}) => sense === 'present' && rivals.includes(stem(word))),
-  );
+  const said = typed.filter(({sense}) => sense === 'present').map(({word}) => stem(word));
+  const assumed = defaultsBeside(listed).filter(({rivals}) => !rivals.some((rival) => said.includes(rival)));
   // A drug that is taken, or not tolerated, is found by its row in the Drug Table.
-  const isListedDrug = frame === 'taking' || frame === 'allergy';
+  const findsRow = frame === 'taking' || frame === 'allergy';
+  const drugs =
+    findsRow || frame === 'adverse'
+      ? []
+      : typed.filter(
+          (term) => term.isDrug && isTelling(term) && !clauses.find(({terms}) => terms.includes(term)).frame,
+        );
   const weeks = typed.some(isTelling) ? [] : typed.filter(({quantity}) => quantity?.unit === 'weeks');
+  const nameOf = (drug) => typed.filter(({start}) => start === drug.start);
   return [
     ...assumed.map(({words}) => reading([], words, 0)),
-    ...(isListedDrug ? [reading([], wordsIn('poisoning'), 0)] : []),
-    ...clauses
-      .flatMap((clause) => (clause.frame || isListedDrug || frame === 'adverse' ? [] : clause.terms))
-      .filter((term) => term.isDrug && isTelling(term))
-      .map((term) =>
-        reading(
-          typed.filter(({start}) => start === term.start),
-          wordsIn('drug'),
-          READING.broader,
-        ),
-      ),
+    ...(findsRow ? [reading([], wordsIn('poisoning'), 0)] : []),
+    ...drugs.map((drug) => reading(nameOf(drug), wordsIn('drug'), READING.broader)),
     ...weeks.map((term) => reading([term], wordsIn('gestation'), 0)),
   ];
 }
 
+function wordInRelease({word, stem: text, kind, isNegated}, vocabulary) {
+  const {uses = 0, symbols, token, partners, forms} = vocabulary.get(text) ?? {};
+  return uses > 0 && {word, stem: text, kind, isNegated, exact: forms.get(word), symbols, token, partners};
+}
+
 /** A reading with the `places` of its terms and the release's symbols for its words, if the release has them all. */
-function inRelease({terms, words: all, cost, guess, isAlternative, isExact}, typed, vocabulary) {
+function inRelease({terms, words: all, cost: listed, guess, isAlternative, isExact}, typed, vocabulary) {
   const needed = all.length > 1 ? all.filter(({kind}) => !SLIGHT.has(kind)) : all;
-  const words = (needed.length > 0 ? needed : all).map(({word, stem: text, kind, isNegated}) => {
-    const entry = vocabulary.get(text);
-    const exact = entry?.forms.get(word);
-    return (
-      entry?.uses > 0 &&
-      (exact || !isExact) && {
-        word,
-        stem: text,
-        kind,
-        isNegated,
-        exact,
-        symbols: entry.symbols,
-        token: entry.token,
-        partners: entry.partners,
-      }
-    );
-  });
+  const words = (needed.length > 0 ? needed : all).map((word) => wordInRelease(word, vocabulary));
   const places = terms.map((term) => typed.indexOf(term));
-  return words.length > 0 && words.every(Boolean) && !places.includes(-1)
-    ? {
-        places,
-        words,
-        cost: cost + (terms.length === 1 && terms[0].isInIdiom ? 2 * READING.form : 0),
-        guess,
-        isAlternative,
+  const cost = listed + (terms.length === 1 && terms[0].isInIdiom ? 2 * READING.form : 0);
+  const isSynonym = cost >= READING.synonym && cost < READING.broader;
+  const isKnown = words.length > 0 && words.every((word) => word && (word.exact || !isExact));
+  return isKnown && !places.includes(-1) && {places, words, cost, guess, isAlternative, isSynonym};
+}
+
+/** By the character code of a name's word, each reading that has it, and its price there. */
+function indexBySymbol(readings, terms) {
+  const bySymbol = {};
+  readings.forEach((each) => {
+    const place = each.places[0] ?? -1;
+    each.words.forEach(({symbols, exact, isNegated}) => {
+      for (let at = 0; at < symbols.length; at++) {
+        const price = each.cost + (symbols[at] === exact ? 0 : READING.form);
+        (bySymbol[symbols.charCodeAt(at)] ??= []).push({
+          reading: each,
+          place,
+          price,
+          isNegated,
+          isRepeat: place >= 0 && terms[place].isRepeat,
+        });
       }
-    : [];
+    });
+  });
+  return bySymbol;
 }
 
 /**
  * What names are matched against, for clauses that are read as one condition:
  * - `terms`, each with its `weight` when left out, its `readings`, its own `symbols` and those of its `rivals`;
+ * - the places among them of the `sites`, and of the `subjects`, which name a condition;
  * - `readings`, with the `places` of their terms and the `symbols` of each word. A default has no place;
- * - `bySymbol`, from a word of a name to the readings that have it;
  * - the `frame` that governs all of it, if any, and the place of its cue.
  */
 export function createQuery(clauses, vocabulary) {
   const {cues, frame, governing} = framesOf(clauses);
-  const typed = [...cues.map(({term}) => term), ...clauses.flatMap((clause) => clause.terms)];
+  const typed = cues.map(({term}) => term).concat(...clauses.map((clause) => clause.terms));
+  // The 2 of "type 1 diabetes, CKD 2" is no type.
+  const otherTypes = typed.filter(({word}) => word.startsWith('type')).flatMap((term) => rivalsIn(term, typed));
+  const listed = []
+    .concat(...[...cues, ...clauses].map((each) => each.readings))
+    .filter(({words}) => !otherTypes.includes(words[0]?.word))
+    .flatMap(inItsSense);
+  const readings = [...listed, ...impliedReadings({typed, listed, frame, clauses})]
+    .map((each) => inRelease(each, typed, vocabulary))
+    .filter(Boolean);
   const symbolsOf = (word) => vocabulary.get(stem(word))?.symbols ?? '';
   const terms = typed.map((term, place) => {
     const setting = {typed, vocabulary, clause: clauses.find((clause) => clause.terms.includes(term))};
-    // Where no code is bilateral, each side is reported.
-    const rivals =
-      term.sense === 'present' && term.kind !== 'frame'
-        ? rivalsOf(term.word).filter(
-            (rival) => !typed.some(({word}) => word === rival) && (term.word !== 'bilateral' || rival === 'unilateral'),
-          )
-        : [];
-    const weight =
-      cues[place]?.weight ?? (frame === 'pregnancy' && term === governing ? OMITTED.light : weightOf(term, setting));
     return {
       ...term,
-      weight,
-      symbols: symbolsOf(term.word),
-      rivals: rivals.map(symbolsOf).join(''),
+      isTelling: isTelling(term),
       isRepeat: isRepeat(term, setting),
-      readings: [],
+      weight:
+        cues[place]?.weight ?? (frame === 'pregnancy' && term === governing ? OMITTED.light : weightOf(term, setting)),
+      symbols: symbolsOf(term.word),
+      rivals: rivalsIn(term, typed).map(symbolsOf).join(''),
+      readings: readings.filter(({places}) => places.includes(place)),
     };
   });
-
-  // The 2 of "type 1 diabetes, CKD 2" is no type.
-  const isRuledOut = (each) =>
-    each.cost > 0 &&
-    typed.some(
-      (term) =>
-        term.kind === 'qualifier' &&
-        !each.terms.includes(term) &&
-        /^type/.test(term.word) &&
-        rivalsOf(term.word).includes(each.words[0]?.word),
-    );
-  const listed = [...cues, ...clauses]
-    .flatMap((each) => each.readings)
-    .filter((each) => !isRuledOut(each))
-    .flatMap(inItsSense);
-  const readings = [...listed, ...impliedReadings({typed, listed, frame, clauses})].flatMap((each) =>
-    inRelease(each, typed, vocabulary),
-  );
-  const bySymbol = new Map();
-  for (const each of readings) {
-    each.places.forEach((place) => terms[place].readings.push(each));
-    for (const word of each.words) {
-      word.symbols
-        .split('')
-        .forEach((symbol) => bySymbol.set(symbol, (bySymbol.get(symbol) ?? []).concat({reading: each, word})));
-    }
-  }
-  return {clauses, terms, readings, bySymbol, symbolsOf, frame, cuePlace: typed.indexOf(governing)};
+  const placesOf = (kind) =>
+    terms.map((_, place) => place).filter((place) => terms[place].isTelling && terms[place].kind === kind);
+  const [sites, subjects, bySymbol] = [placesOf('site'), placesOf('content'), indexBySymbol(readings, terms)];
+  return {clauses, terms, sites, subjects, readings, bySymbol, symbolsOf, frame, cuePlace: typed.indexOf(governing)};
 }

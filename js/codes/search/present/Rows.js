@@ -57,12 +57,16 @@ function pathTo(id, entries) {
  * the name, its `text` unless it is the code's own title, and for the Index the `entryId` that has the code.
  */
 export async function readRows(reader, answers) {
-  const [entries, terms] = await Promise.all([
+  const [rows, entries, terms] = await Promise.all([
+    readCodeRows(
+      reader,
+      answers.map(({code}) => code),
+    ),
     readEntries(reader, [...new Set(answers.flatMap(idsOf))]),
     readTerms(reader, answers),
   ]);
   const secondCodes = [...entries.values()].map(({manifestation}) => manifestation).filter(Boolean);
-  const rows = await readCodeRows(reader, [...answers.map(({code}) => code), ...secondCodes]);
+  const seconds = await readCodeRows(reader, secondCodes);
   return answers.flatMap((answer) => {
     const {name, code, parts, total} = answer;
     const ids = idsOf(answer);
@@ -76,7 +80,7 @@ export async function readRows(reader, answers) {
       entryId: ids.length > 0 ? Number(ids[0]) : null,
       column: answer.column,
     };
-    const manifestation = (!answer.condition && rows.get(entries.get(ids[0])?.manifestation)) || null;
+    const manifestation = (!answer.condition && seconds.get(entries.get(ids[0])?.manifestation)) || null;
     return rows.has(code) ? {...rows.get(code), via, manifestation, score: {total, ...parts}} : [];
   });
 }

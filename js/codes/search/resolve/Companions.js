@@ -1,5 +1,5 @@
+import {placeholders} from '../../../storage/Rows.js';
 import {citationsIn} from '../../check/Citations.js';
-import {readLevels} from '../../CodeLevels.js';
 import {DRUGS} from '../../index/Books.js';
 import {INSTRUCTION_KINDS} from '../../NoteKinds.js';
 import {isFaithful} from '../present/Order.js';
@@ -11,21 +11,26 @@ const NO_ADVERSE_EFFECT = 'F10-F19 O24 P04 R78 T36-T65 T8 V-Z';
 
 /** Those of the findings whose codes a note over `code` asks for as well: a stage, a site or an infection. */
 export async function askedForBy(reader, code, findings) {
-  const [{levels = []} = {}] = findings.length > 0 ? await readLevels(reader, [code]) : [];
-  const notes = levels
-    .filter(({level}) => level === 'code')
-    .flatMap((level) => level.notes.map((note) => ({...note, isOwn: level === levels[0]})))
-    .filter(({kind}) => INSTRUCTION_KINDS.includes(kind))
-    .map(({text, isOwn}) => ({isOwn, cited: text.split('\n').flatMap(citationsIn)}));
-  const isCited =
-    (other) =>
-    ({code: first, lastCode = first}) =>
-      isAmong(other, `${first}-${lastCode}`);
-  const isAsked = (other) =>
-    notes.some(({isOwn, cited}) => (isOwn && cited.length === 0) || cited.some(isCited(other)));
-  return findings.filter(
-    ({answers: [best]}) => best && isFaithful(best) && best.code.slice(0, 3) !== code.slice(0, 3) && isAsked(best.code),
+  const others = findings.filter(
+    ({answers: [best]}) => best && isFaithful(best) && best.code.slice(0, 3) !== code.slice(0, 3),
   );
+  const notes =
+    others.length === 0
+      ? []
+      : await reader.query(
+          `SELECT code, text FROM code CROSS JOIN code_note USING (position)
+    WHERE code IN (?, ?, ?, ?, ?) AND kind IN (${placeholders(INSTRUCTION_KINDS.length)})`,
+          [...[3, 4, 5, 6, 7].map((length) => code.slice(0, length)), ...INSTRUCTION_KINDS],
+        );
+  const ranges = notes.flatMap((note) => {
+    const cited = note.text
+      .split('\n')
+      .flatMap(citationsIn)
+      .map((each) => `${each.code}-${each.lastCode ?? each.code}`);
+    // "Use additional code to identify the infection" names none.
+    return cited.length === 0 && note.code === code ? 'A-Z' : cited;
+  });
+  return others.filter(({answers: [best]}) => ranges.some((range) => isAmong(best.code, range)));
 }
 
 /** Where no code is bilateral, each side is reported (Guidelines I.B.13). */
@@ -34,12 +39,10 @@ function otherSide(finding) {
   const place = query.terms.findIndex(({word}) => word === 'bilateral');
   const sideOf = (answer) => answer.readBy[place]?.words[0]?.word;
   const [best] = answers;
-  const isOther = (answer) =>
-    answer.name === best.name && /right|left/.test(sideOf(answer)) && sideOf(answer) !== sideOf(best);
-  const isSibling = ({target}) => target.code.slice(0, -1) === best.target.code.slice(0, -1);
-  const other =
-    /right|left/.test(sideOf(best)) &&
-    answers.find((answer) => isOther(isSibling(answer) ? {...answer, name: best.name} : answer));
+  const isSibling = ({name, target}) =>
+    name === best.name || target.code.slice(0, -1) === best.target.code.slice(0, -1);
+  const wanted = {right: 'left', left: 'right'}[sideOf(best)];
+  const other = wanted && answers.find((answer) => sideOf(answer) === wanted && isSibling(answer));
   return other ? [{...finding, answers: [other]}] : [];
 }
 

@@ -22,7 +22,8 @@ const isSound = (finding) => isFramed(finding) && isFaithful(finding.answers[0])
 const isWhole = (finding) =>
   isSound(finding) &&
   finding.query.terms.every(
-    (term, place) => finding.answers[0].readBy[place] || (!isTelling(term) && term.weight < OMITTED.content),
+    (term, place) =>
+      finding.answers[0].readBy[place] || (!isTelling(term) && (term.quantity || term.weight < OMITTED.content)),
   );
 
 const standsAlone = (finding) =>

@@ -29,10 +29,10 @@ function neoplasmCell(cells, column, {says, isTyped}) {
 /** A table row's cell. Where the Index names a column, only a word that its line lacks overrules that. */
 function cellOf(query, {name, readBy}, cells) {
   const table = name.source === NEOPLASMS ? tables.neoplasms : tables.drugs;
-  const stems = readBy.flatMap(
-    (reading) => reading?.words.filter(({isNegated}) => !isNegated).map((word) => word.stem) ?? [],
-  );
-  const isTyped = (wanted) => query.terms.some(({word, sense}) => word === wanted && sense === 'present');
+  const stems = [];
+  readBy.forEach((reading) => reading?.words.forEach((word) => word.isNegated || stems.push(word.stem)));
+  const typed = query.terms.map(({word, sense}) => sense === 'present' && word);
+  const isTyped = (word) => typed.includes(word);
   const says = (word) => isTyped(word) || stems.includes(stem(word));
   const [asked] =
     table.columns.find(([column, word]) => (column === PRIMARY && name.column ? isTyped(word) : says(word))) ?? [];

@@ -68,46 +68,51 @@ function atEachLeaf(query, match, family) {
   const isBelow = ({code}) => code.startsWith(match.code);
   const saysTheSame = ({title, context}) =>
     stated.every((token) => title.includes(token[1]) || context.includes(token[1]));
-  const siblings = family.filter((leaf) => leaf.size === 0 && (isBelow(leaf) || saysTheSame(leaf)));
-  return siblings.map((leaf) => {
-    const text = match.name.phrase + leaf.title + leaf.context + leaf.below;
-    // A reading may have counted on a word that only another code of the family has.
-    const readBy = match.named.map((reading) =>
-      reading?.words.length > 1 && !hasAll(text + own.title, reading.words) ? null : reading,
-    );
-    const prices = match.prices.map((price, at) => (readBy[at] ? price : 0));
-    const state = matchPhrase(
-      query,
-      {
-        phrase: leaf.title,
-        text,
-        range: leaf.range,
-        given: leaf.isPlain && parentOf(leaf.code) === match.code ? leaf.title : given,
-      },
-      {prices, readBy},
-    );
-    matchRest(query, state, shared.replace(/u./g, ''), text, 0);
-    matchRest(query, state, leaf.context, text, READING.family);
-    matchRest(query, state, leaf.below, text, 0);
-    const madeGood = own.title.includes(ROLE.anySite) ? 0 : takeOtherSites(query, leaf.title, state);
-    const parts = {
-      omitted: omittedCost(query, state),
-      reading: readingCost(state),
-      assumed: assumedCost(match.untyped + state.assumed - madeGood),
-      conflict: Math.max(match.parts.conflict, leaf === own ? 0 : conflictCost(query, state, leaf.title, leaf.range)),
-      order: match.parts.order,
-      source: match.parts.source + (isBelow(leaf) ? 0 : READING.form),
-    };
-    return {
-      ...match,
-      code: leaf.code,
-      target: leaf,
-      missing: match.missing + state.missing,
-      readBy: state.readBy,
-      parts,
-      total: totalOf(parts),
-    };
-  });
+  const ofEachSide = shared.replace(/u./g, '');
+  const leaves = family.filter((leaf) => leaf.size === 0 && (isBelow(leaf) || saysTheSame(leaf)));
+  const conflicts = leaves.map((leaf) => (leaf === own ? 0 : conflictCost(query, match, leaf.title, leaf.range)));
+  const least = Math.min(...conflicts);
+  return leaves
+    .filter((_, index) => conflicts[index] === least)
+    .map((leaf) => {
+      const text = match.name.phrase + leaf.title + leaf.context + leaf.below;
+      // A reading may have counted on a word that only another code of the family has.
+      const readBy = match.named.map((reading) =>
+        reading?.words.length > 1 && !hasAll(text + own.title, reading.words) ? null : reading,
+      );
+      const prices = match.prices.map((price, at) => (readBy[at] ? price : 0));
+      const state = matchPhrase(
+        query,
+        {
+          phrase: leaf.title,
+          text,
+          range: leaf.range,
+          given: leaf.isPlain && parentOf(leaf.code) === match.code ? leaf.title : given,
+        },
+        {prices, readBy},
+      );
+      matchRest(query, state, ofEachSide, text, 0);
+      matchRest(query, state, leaf.context, text, READING.family);
+      matchRest(query, state, leaf.below, text, 0);
+      const madeGood = own.title.includes(ROLE.anySite) ? 0 : takeOtherSites(query, leaf.title, state);
+      const parts = {
+        omitted: omittedCost(query, state),
+        reading: readingCost(state),
+        assumed: assumedCost(match.untyped + state.assumed - madeGood),
+        conflict: Math.max(match.parts.conflict, least),
+        order: match.parts.order,
+        source: match.parts.source + (isBelow(leaf) ? 0 : READING.form),
+      };
+      return {
+        ...match,
+        code: leaf.code,
+        target: leaf,
+        missing: match.missing + state.missing,
+        readBy: state.readBy,
+        parts,
+        total: totalOf(parts),
+      };
+    });
 }
 
 /** The match's billable codes, and after the best of them any heading that it names. */
@@ -131,7 +136,14 @@ export async function resolve(reader, query, matches) {
     .flatMap((match) => place(query, match))
     .sort((a, b) => a.total - b.total)
     .filter(({code}) => !seen.has(code) && seen.add(code));
-  const leaders = placed.slice(0, MOST_RESOLVED).filter(({total}) => total <= placed[0].total + RESOLVED_WITHIN);
+  const leaders = placed
+    .slice(0, MOST_RESOLVED)
+    .filter(
+      ({total}) =>
+        total <=
+        placed[0].total +
+          (placed[0].target.size === 0 && !placed[0].named.includes(null) ? READING.family : RESOLVED_WITHIN),
+    );
   const starts = leaders.map((match) => familyOf(query, match));
   const isSettled = ({code, target}, start) => start === code && target.code === code && target.size === 0;
   const wanted = leaders.flatMap((match, index) =>

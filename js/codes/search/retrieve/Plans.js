@@ -3,7 +3,7 @@
 import {isTelling, isTellingKind} from '../expand/Query.js';
 import {keyOf} from '../text/Phrase.js';
 
-const LIMIT = {byKeys: 250, asTyped: 60, ofOneWord: 200, reworded: 15};
+const LIMIT = {byKeys: 250, asTyped: 100, ofOneWord: 200, reworded: 12};
 const MOST_TOKENS = 24;
 const MOST_REWORDINGS = 5;
 
@@ -47,32 +47,43 @@ export const planBelow = (query, {tokens, left}) => [
   LIMIT.reworded,
 ];
 
-/** For the names that have every telling word: first as typed, then with one part at a time in other words. */
-export function wordPlans(query) {
+/**
+ * For the names that have every telling word. The `first` plans take them as typed, with any qualifiers and without.
+ * `further()` gives those that put one part at a time in other words.
+ */
+export function wordPlans(query, isBrief) {
   const {terms, readings, cuePlace} = query;
-  const placesOf = (test) => terms.flatMap((term, place) => (term.sense === 'present' && test(term) ? place : []));
+  const placesOf = (test) =>
+    terms.map((_, place) => place).filter((place) => terms[place].sense === 'present' && test(terms[place]));
   const telling = placesOf(isTelling);
   const places = telling.length > 0 ? telling : placesOf(Boolean);
-  const qualified = placesOf(
-    ({kind, quantity}) => isTellingKind(kind) || kind === 'side' || (kind === 'qualifier' && !quantity),
-  );
-  const others = readings
-    .filter((reading) => reading.cost > 0 || reading.places[0] === cuePlace)
-    .filter((reading) => reading.places.some((place) => places.includes(place) || place === cuePlace));
-  // The rarest word alone finds "cleidocranial dysostosis" for "cleidocranial dysplasia".
-  const rarest = telling
-    .filter((place) => terms[place].readings.length > 0)
-    .sort((a, b) => terms[b].weight - terms[a].weight)
-    .slice(0, 1);
-  const reworded = others
-    .sort(byCost)
-    .slice(0, MOST_REWORDINGS)
-    .map((reading) => tokensFor(query, places, reading));
-  const [asTyped, ...rest] = new Set(
-    [places, qualified, rarest].map((each) => tokensFor(query, each)).concat(reworded),
-  );
-  return [
-    [asTyped, terms.length > 1 ? LIMIT.asTyped : LIMIT.ofOneWord],
-    ...rest.map((match) => [match, LIMIT.reworded]),
-  ];
+  const qualified = placesOf(({kind, quantity}) => kind === 'side' || (kind === 'qualifier' && !quantity));
+  const [asTyped, unqualified = ''] = new Set([tokensFor(query, [...places, ...qualified]), tokensFor(query, places)]);
+
+  function further() {
+    const others = readings.filter(
+      ({cost, places: own}) => own[0] === cuePlace || (cost > 0 && own.some((place) => places.includes(place))),
+    );
+    const reworded = others
+      .sort(byCost)
+      .slice(0, MOST_REWORDINGS)
+      .map((reading) => tokensFor(query, places, reading));
+    // The rarest word alone finds "cleidocranial dysostosis" for "cleidocranial dysplasia".
+    const rarest = telling
+      .filter((place) => terms[place].readings.length > 0)
+      .sort((a, b) => terms[b].weight - terms[a].weight);
+    const matches = [tokensFor(query, rarest.slice(0, 1)), ...reworded];
+    return matches
+      .filter((match) => match !== asTyped && match !== unqualified)
+      .map((match) => [match, LIMIT.reworded]);
+  }
+
+  const limit = isBrief ? LIMIT.reworded : terms.length > 1 ? LIMIT.asTyped : LIMIT.ofOneWord;
+  return {
+    first: [
+      [asTyped, limit],
+      [unqualified, LIMIT.reworded],
+    ],
+    further,
+  };
 }

@@ -1,10 +1,13 @@
-import {asOptional, roleIn, TITLE} from '../text/Phrase.js';
+import {hasAll} from '../score/Match.js';
+import {READING} from '../score/Weights.js';
+import {asOptional, ROLE, TELLING_ROLES, TITLE} from '../text/Phrase.js';
 import {keyPlan, keyTokens, planBelow, wordPlans} from './Plans.js';
 import {namesThrough, referencesToFollow} from './References.js';
 import {CODES_AS_TEXT, NAMES_AS_TEXT, readCodes, readNames} from './Rows.js';
 
 const LONGEST_CHAIN = 3;
-const MOST_NAMES = 500;
+const MOST_WITHIN = 300;
+const NEEDED_WORD = new RegExp(`[${TELLING_ROLES}${ROLE.table}${ROLE.qualifier}].`, 'g');
 
 /** Runs full-text queries as one statement. `within` is the start of the codes to keep. */
 async function fetchNames(reader, plans, within) {
@@ -12,14 +15,15 @@ async function fetchNames(reader, plans, within) {
   if (asked.length === 0) {
     return [];
   }
-  const selects = asked.map(
-    ([, limit]) => `SELECT * FROM (SELECT docid FROM search_text WHERE words MATCH ? LIMIT ${within ? -1 : limit})`,
+  const selects = asked.map(([, limit]) =>
+    within
+      ? `SELECT * FROM (SELECT id FROM search_text CROSS JOIN search_name ON id = docid WHERE words MATCH ? AND code GLOB ? LIMIT ${MOST_WITHIN})`
+      : `SELECT * FROM (SELECT docid FROM search_text WHERE words MATCH ? LIMIT ${limit})`,
   );
   const [{text}] = await reader.query(
-    `SELECT ${NAMES_AS_TEXT} AS text FROM (
-      SELECT * FROM search_name WHERE id IN (${selects.join(' UNION ALL ')}) AND code GLOB ? LIMIT ${MOST_NAMES}) n
-    LEFT JOIN search_code c ON c.code = n.code`,
-    [...asked.map(([match]) => match), `${within}*`],
+    `SELECT ${NAMES_AS_TEXT} AS text FROM search_name n LEFT JOIN search_code c ON c.code = n.code
+    WHERE n.id IN (${selects.join(' UNION ALL ')})`,
+    asked.flatMap(([match]) => (within ? [match, `${within}*`] : match)),
   );
   return readNames(text);
 }
@@ -33,40 +37,85 @@ async function headingAsName(reader, code) {
     phrase: asOptional(target.title),
     mark: 'typed',
     detour: 0,
+    lack: 0,
     target,
   }));
 }
 
-/**
- * Resolves to the official `names` worth scoring: those that the query has every word of, the shortest that have every
- * word of the query, and those that the Index's references lead to from there. `isCut` says that there were more.
- */
-export async function retrieve(reader, query, within = '') {
-  const tokens = keyTokens(query);
-  const plans = wordPlans(query);
-  const found = await fetchNames(reader, [keyPlan(tokens), ...plans], within);
-  const fetched = new Map(found.map((name) => [name.id, name]));
-  const names = [...found, ...(within ? await headingAsName(reader, within) : [])];
+/** Returns a function that gives names their `lack`: the least that the telling words which they lack must cost. */
+function createWeigher({terms}) {
+  const telling = terms
+    .filter(({isTelling}) => isTelling)
+    .map(({weight, readings, kind}) => ({
+      weight: kind === 'site' ? READING.anySite : weight,
+      symbols: [...new Set(readings.map(({words}) => words[0].symbols).join(''))],
+    }));
+  return (name) => {
+    const {title, context, below} = name.target;
+    const text = name.phrase + title + context + below;
+    name.lack = 0;
+    for (let index = 0; index < telling.length; index++) {
+      const {symbols, weight} = telling[index];
+      let at = 0;
+      while (at < symbols.length && !text.includes(symbols[at])) {
+        at++;
+      }
+      name.lack += at < symbols.length ? 0 : weight;
+    }
+    return name;
+  };
+}
 
-  for (let step = 0, latest = found; step < LONGEST_CHAIN && latest.length > 0; step++) {
+/** Whether a name with a code of its own has just the telling words that were typed, so that no detour can do better. */
+function isExact({terms, bySymbol}, {lack, phrase, reference, target}) {
+  const has = ({isTelling, kind, readings}) =>
+    (!isTelling && kind !== 'frame' && kind !== 'qualifier') ||
+    readings.some(
+      ({cost, words}) =>
+        cost < 2 * READING.form && hasAll(phrase + (isTelling ? '' : target.title + target.below), words),
+    );
+  return (
+    lack === 0 &&
+    !reference &&
+    terms.every(has) &&
+    (phrase.match(NEEDED_WORD) ?? []).every((token) => bySymbol[token.charCodeAt(1)])
+  );
+}
+
+/**
+ * Resolves to the official `names` worth scoring: those that the query has every word of, and the shortest that have
+ * every word of the query. Unless one is exact, also those that have it in other words, and those that the Index's
+ * references lead to. `isCut` says that there were more. A search that `isBrief` is only for the best.
+ */
+export async function retrieve(reader, query, {within = '', isBrief = false} = {}) {
+  const weigh = createWeigher(query);
+  const tokens = keyTokens(query);
+  const {first, further} = wordPlans(query, isBrief);
+  const names = (await fetchNames(reader, [keyPlan(tokens), ...first], within)).map(weigh);
+  const isCut = !isBrief && names.filter(({lack}) => lack === 0).length >= first[0][1];
+  const fetched = [...names];
+
+  for (
+    let step = 0, latest = fetched;
+    step < LONGEST_CHAIN && (step === 0 || latest.length > 0) && !latest.some((name) => isExact(query, name));
+    step++
+  ) {
     const references = referencesToFollow(query, latest);
     const leadingAway = references.filter((reference) => reference.tokens.some((token) => !tokens.includes(token)));
     const fresh = [...new Set(leadingAway.flatMap((reference) => reference.tokens))].filter(
       (token) => !tokens.includes(token),
     );
-    const more = await fetchNames(
-      reader,
-      [keyPlan(fresh, tokens), ...leadingAway.map((reference) => planBelow(query, reference))],
-      within,
-    );
-    more.forEach((name) => fetched.set(name.id, name));
+    const plans = [
+      keyPlan(fresh, tokens),
+      ...leadingAway.map((reference) => planBelow(query, reference)),
+      ...(step === 0 ? further() : []),
+    ];
+    const ids = new Set(fetched.map(({id}) => id));
+    const more = (await fetchNames(reader, plans, within)).filter(({id}) => !ids.has(id));
+    fetched.push(...more);
     tokens.push(...fresh);
-    const known = [...fetched.values()];
-    latest = references.flatMap((reference) => namesThrough(reference, known));
-    names.push(...latest);
+    latest = references.flatMap((reference) => namesThrough(reference, fetched)).map(weigh);
+    names.push(...(step === 0 ? more.map(weigh) : []), ...latest);
   }
-  const [match, limit] = plans[0];
-  const typed = query.readings.flatMap(({words}) => words).filter(({token}) => match.includes(token));
-  const hasAll = ({phrase}) => typed.every(({symbols}) => roleIn(phrase, symbols));
-  return {names, isCut: found.length >= limit && found.filter(hasAll).length >= limit};
+  return {names: within ? [...names, ...(await headingAsName(reader, within))] : names, isCut};
 }

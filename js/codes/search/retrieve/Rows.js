@@ -64,6 +64,7 @@ export const readNames = (text) =>
       reference: fields[6],
       mark: fields[7],
       detour: 0,
+      lack: 0,
       target,
     };
   });

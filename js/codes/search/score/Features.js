@@ -4,12 +4,9 @@ import {OMITTED, READING, SCORE} from './Weights.js';
 
 const isStated = (role) => role !== undefined && role !== ROLE.optional && role !== ROLE.open;
 
-function contradicts(stated, {symbols, rivals, sense, kind, word, cue}, terms) {
-  if (kind !== 'content' && kind !== 'qualifier' && rivals === '') {
-    return false;
-  }
+function contradicts(stated, {symbols, rivals, sense, word, cue}, terms) {
   if (sense === 'present') {
-    return !roleIn(stated, symbols) && (isStated(roleIn(stated, rivals)) || Boolean(roleIn(stated, symbols, true)));
+    return (isStated(roleIn(stated, rivals)) || Boolean(roleIn(stated, symbols, true))) && !roleIn(stated, symbols);
   }
   const isDenied =
     sense === 'denied' && cue.length === 0 && isStated(roleIn(stated, symbols)) && !roleIn(stated, symbols, true);
@@ -18,29 +15,28 @@ function contradicts(stated, {symbols, rivals, sense, kind, word, cue}, terms) {
 
 /** The cost of what `stated` says against the query: another side or stage, "without" for "with", another `range`. */
 export function conflictCost(query, {readBy}, stated, range) {
+  const {terms} = query;
   const measure = range ? measureIn(query, range) : undefined;
+  const hasDenial = stated.includes(ROLE.negated);
   let conflicts = measure?.place >= 0 && !measure.isHeld ? 1 : 0;
-  for (let place = 0; place < query.terms.length; place++) {
-    // In a phrase such as "white coat hypertension", a word need not mean what it does alone.
-    const isIdiom = readBy[place]?.places.length > 1 && query.terms[place].kind !== 'side';
-    conflicts += !isIdiom && contradicts(stated, query.terms[place], query.terms) ? 1 : 0;
+  for (let place = 0; place < terms.length; place++) {
+    const {rivals, kind, sense} = terms[place];
+    if (rivals !== '' || ((hasDenial || sense === 'denied') && (kind === 'content' || kind === 'qualifier'))) {
+      // In a phrase such as "white coat hypertension", a word need not mean what it does alone.
+      const isIdiom = readBy[place]?.places.length > 1 && kind !== 'side';
+      conflicts += !isIdiom && contradicts(stated, terms[place], terms) ? 1 : 0;
+    }
   }
   return SCORE.conflict * conflicts;
 }
 
 /** The cost of the terms that are left out. */
-export function omittedCost({terms}, {readBy}) {
+export function omittedCost({terms, subjects}, {readBy}) {
   let cost = 0;
-  let subjects = 0;
-  let subjectsRead = 0;
-  for (let place = 0; place < terms.length; place++) {
-    const term = terms[place];
-    const isSubject = term.kind === 'content' && term.sense === 'present' ? 1 : 0;
-    subjects += isSubject;
-    subjectsRead += readBy[place] ? isSubject : 0;
-    cost += readBy[place] ? 0 : term.weight;
+  for (let place = readBy.indexOf(null); place >= 0; place = readBy.indexOf(null, place + 1)) {
+    cost += terms[place].weight;
   }
-  return cost + (subjects > 0 && subjectsRead === 0 ? SCORE.noSubject : 0);
+  return cost > 0 && subjects.length > 0 && !subjects.some((place) => readBy[place]) ? cost + SCORE.noSubject : cost;
 }
 
 /** The cost of reading terms as something other than what was typed. */

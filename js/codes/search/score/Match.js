@@ -6,25 +6,31 @@ const DAYS_IN_A_WEEK = 7;
 // Only enough to part names that are otherwise equal.
 const TRIFLE = ASSUMED.light / 4;
 
-/** What each role costs where its word was not typed. */
-export const COSTS = {[ROLE.optional]: 0, [ROLE.negated]: TRIFLE};
-export function priceRoles() {
+const [OPTIONAL, NEGATED, MEASURE, FIRST_CHOICE, FIRST_NEED] = [
+  ROLE.optional,
+  ROLE.negated,
+  ROLE.measure,
+  'A',
+  'a',
+].map((role) => role.charCodeAt(0));
+
+/** By a role's character code, what it costs where its word was not typed. */
+const COSTS = Array(128).fill(0);
+for (const [kind, role] of Object.entries(ROLE)) {
   const {light, residual, lead, setting} = ASSUMED;
-  for (const [kind, cost] of Object.entries({
-    ...ASSUMED,
+  const others = {
     open: TRIFLE,
+    negated: TRIFLE,
+    optional: 0,
     generic: light,
     vague: 4 * light,
     anySite: residual,
     measure: lead,
     table: setting,
-  })) {
-    if (ROLE[kind]) {
-      COSTS[ROLE[kind]] = COSTS[ROLE[kind].toUpperCase()] = cost;
-    }
-  }
+    remark: ASSUMED.qualifier,
+  };
+  COSTS[role.charCodeAt(0)] = COSTS[role.toUpperCase().charCodeAt(0)] = ASSUMED[kind] ?? others[kind];
 }
-priceRoles();
 
 export function hasAll(text, words) {
   for (let index = 0; index < words.length; index++) {
@@ -37,11 +43,13 @@ export function hasAll(text, words) {
 
 function take(state, reading, price) {
   const {places} = reading;
+  const {readBy, prices} = state;
+  const share = price / places.length;
   for (let index = 0; index < places.length; index++) {
     const place = places[index];
-    if (!state.readBy[place] || price / places.length < state.prices[place]) {
-      state.prices[place] = price / places.length;
-      state.readBy[place] = reading;
+    if (readBy[place] === null || share < prices[place]) {
+      prices[place] = share;
+      readBy[place] = reading;
     }
   }
 }
@@ -65,48 +73,40 @@ export function measureIn({terms}, rangeText) {
   return {place, isHeld: place >= 0 && holds(range, terms[place].quantity)};
 }
 
-/** Takes each reading that has the word at `at`. Gives the cheapest, if any. */
-function matchWord(query, state, {phrase, text}, at) {
-  const role = phrase[at];
-  const symbol = phrase[at + 1];
-  const uses = query.bySymbol.get(symbol);
+/** Takes each of the `uses` of the word at `at` that the name bears out. Gives the cheapest reading, or null. */
+function matchWord(state, uses, phrase, text, at) {
+  const role = phrase.charCodeAt(at);
   let cheapest = null;
   for (let index = 0; index < uses.length; index++) {
-    const {reading, word} = uses[index];
-    const {places} = reading;
-    const place = places.length > 0 ? places[0] : -1;
-    const isTaken = place >= 0 && query.terms[place].isRepeat && phrase.indexOf(symbol) === at;
+    const {reading, isNegated, isRepeat, price, place} = uses[index];
     if (
-      isTaken ||
-      word.isNegated !== (role === ROLE.negated) ||
+      isNegated !== (role === NEGATED) ||
+      (isRepeat && phrase.indexOf(phrase[at + 1]) > at) ||
       (reading.words.length > 1 && !hasAll(text, reading.words))
     ) {
       continue;
     }
-    if (place >= 0 && !state.readBy[place] && role !== ROLE.optional) {
-      state.order +=
-        state.lastPlace < 0 || place === state.lastPlace + 1
-          ? 0
-          : SCORE.order * (place === state.lastPlace - 1 ? 0.5 : 1);
-      state.lastPlace = places[places.length - 1];
+    if (place >= 0) {
+      if (state.readBy[place] === null && role !== OPTIONAL) {
+        const step = place - state.lastPlace;
+        state.order += state.lastPlace < 0 || step === 1 ? 0 : step === -1 ? SCORE.order / 2 : SCORE.order;
+        state.lastPlace = reading.places[reading.places.length - 1];
+      }
+      take(state, reading, role === OPTIONAL ? price + READING.form : price);
     }
-    take(
-      state,
-      reading,
-      reading.cost + (symbol === word.exact ? 0 : READING.form) + (role === ROLE.optional ? READING.form : 0),
-    );
-    cheapest = cheapest && (cheapest.cost <= reading.cost || place < 0) ? cheapest : reading;
+    if (cheapest === null || (place >= 0 && reading.cost < cheapest.cost)) {
+      cheapest = reading;
+    }
   }
   return cheapest;
 }
 
 /**
  * Matches a `phrase` word by word, going on from the state `start`. Gives, for each term, the reading that it was
- * `readBy` and the price of that, and the costs of the words that are `assumed` (the `missing` ones) and of their `order`. A reading of
- * several words may have its others anywhere in `text`. Words that are `given` need not be typed.
+ * `readBy` and the price of that, and the costs of the words that are `assumed` (the `missing` ones) and of their
+ * `order`. A reading of several words may have its others anywhere in `text`. Words that are `given` need not be typed.
  */
-export function matchPhrase(query, name, start) {
-  const {phrase, range, given = ''} = name;
+export function matchPhrase(query, {phrase, text, range, given = ''}, start) {
   const state = {
     readBy: start.readBy.slice(),
     prices: start.prices.slice(),
@@ -115,54 +115,58 @@ export function matchPhrase(query, name, start) {
     order: 0,
     lastPlace: -1,
   };
-  // For each thing that the name needs, the cheapest of its choices, and what that was read by.
-  const costs = [];
-  const readings = [];
-  let symbols = '';
-  for (let at = 0; at < phrase.length; at += 2) {
-    const role = phrase[at];
-    const reading = query.bySymbol.has(phrase[at + 1]) ? matchWord(query, state, name, at) : null;
-    let cost = !reading ? COSTS[role] : reading.places.length > 0 ? 0 : Math.min(COSTS[role], 2 * TRIFLE);
-    if (role === ROLE.measure && range && measureIn(query, range).isHeld) {
+  const {bySymbol} = query;
+  const synonyms = [];
+  // Of the thing that the name needs just now: where it is, the cost of its cheapest choice, and what that was read by.
+  let needAt = 0;
+  let needCost = 0;
+  let needReading = null;
+  for (let at = 0; at <= phrase.length; at += 2) {
+    const role = at < phrase.length ? phrase.charCodeAt(at) : FIRST_NEED;
+    if (role >= FIRST_NEED) {
+      state.assumed += needCost;
+      if (needCost >= ASSUMED.site) {
+        state.missing += phrase[needAt + 1];
+      } else if (needReading !== null && needReading.isSynonym && !given.includes(phrase[needAt + 1])) {
+        synonyms.push(needReading);
+      }
+    }
+    if (at === phrase.length) {
+      break;
+    }
+    const uses = bySymbol[phrase.charCodeAt(at + 1)];
+    const reading = uses === undefined ? null : matchWord(state, uses, phrase, text, at);
+    let cost = reading === null ? COSTS[role] : reading.places.length > 0 ? 0 : Math.min(COSTS[role], 2 * TRIFLE);
+    if (role === MEASURE && range && measureIn(query, range).isHeld) {
       cost = 0;
       takeTerm(state, measureIn(query, range).place, -TRIFLE);
     } else if (cost > 0 && given !== '' && given.includes(phrase[at + 1])) {
       cost = TRIFLE / 4;
     }
-    if (role < 'A') {
-      state.assumed += cost;
-    } else if (role >= 'a' || costs.length === 0) {
-      costs.push(cost);
-      symbols += phrase[at + 1];
-      readings.push(reading);
+    if (role >= FIRST_NEED) {
+      needAt = at;
+      needCost = cost;
+      needReading = reading;
+    } else if (role >= FIRST_CHOICE) {
+      state.assumed += (reading === null) === (needReading === null) ? 0 : TRIFLE;
+      needCost = Math.min(needCost, cost);
+      needReading = needReading === null || reading?.cost < needReading.cost ? reading : needReading;
     } else {
-      const last = costs.length - 1;
-      state.assumed += Boolean(reading) === Boolean(readings[last]) ? 0 : TRIFLE;
-      costs[last] = Math.min(costs[last], cost);
-      readings[last] = readings[last] && !(reading?.cost < readings[last].cost) ? readings[last] : reading;
+      state.assumed += cost;
     }
   }
-  for (let index = 0; index < costs.length; index++) {
-    // One typed word should not pass for two: "leg" for both words of "lower leg", once as "lower limb".
-    const isSecondUse =
-      readings[index]?.cost >= READING.synonym &&
-      readings[index].cost < READING.broader &&
-      !state.readBy.includes(readings[index]) &&
-      !given.includes(symbols[index]);
-    state.assumed += isSecondUse ? READING.synonym + READING.form : costs[index];
-    state.missing += costs[index] >= ASSUMED.site ? symbols[index] : '';
+  // One typed word should not pass for two: "leg" for both words of "lower leg", once as "lower limb".
+  for (let index = 0; index < synonyms.length; index++) {
+    state.assumed += state.readBy.includes(synonyms[index]) ? 0 : READING.synonym + READING.form;
   }
   return state;
 }
 
 /** Reads the terms that a name lacks in the words of `extra`, wherever that is cheaper than leaving them out. */
 export function matchRest(query, state, extra, text, surcharge) {
-  for (let place = 0; extra !== '' && place < query.terms.length; place++) {
+  for (let place = extra ? state.readBy.indexOf(null) : -1; place >= 0; place = state.readBy.indexOf(null, place + 1)) {
     const term = query.terms[place];
-    if (state.readBy[place] || term.isRepeat) {
-      continue;
-    }
-    for (let index = 0; index < term.readings.length; index++) {
+    for (let index = 0; !term.isRepeat && index < term.readings.length; index++) {
       const reading = term.readings[index];
       const price = reading.cost + Math.min(surcharge, term.weight / 4);
       if (

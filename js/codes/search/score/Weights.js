@@ -6,6 +6,7 @@ export const OMITTED = {
   site: 0.45,
   qualifier: 0.55,
   side: 0.25,
+  denied: 0.15,
   light: 0.08,
   rarity: 0.08,
   frame: 0.3,

@@ -32,7 +32,7 @@ const RANGES = [
 ].map(([wording, ends]) => ({source: wording.replaceAll('#', QUANTITY), ends}));
 
 const WHOLE_RANGES = RANGES.map(({source, ends}) => ({pattern: new RegExp(`^${source}$`, 'i'), ends}));
-const ANY_RANGE = new RegExp(RANGES.map(({source}) => source).join('|'), 'gi');
+const ANY_RANGE = new RegExp(`(?=[\\d<>]|\\b[abglmuw])(?:${RANGES.map(({source}) => source).join('|')})`, 'gi');
 
 function readQuantity(text) {
   const [, amount, written] = PARTS.exec(text.trim());

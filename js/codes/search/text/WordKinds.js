@@ -37,8 +37,13 @@ export const listedKindOf = memoize((word) => {
 export const kindOf = (word) => WIDER_KINDS[listedKindOf(word)] ?? listedKindOf(word);
 
 /** The words that contradict `word`. */
-export const rivalsOf = (word) =>
-  RIVALS.filter((row) => row.includes(word)).flatMap((row) => row.filter((rival) => rival !== word));
+export const rivalsOf = memoize(
+  (word) =>
+    RIVALS.filter((row) => row.includes(word))
+      .flat()
+      .filter((rival) => rival !== word),
+  REMEMBERED_WORDS,
+);
 
 /** "Without foreign body of hand" ends at "of", while "without loss of consciousness" runs on. */
 export const endsNegation = (word, previous) =>
