@@ -86,6 +86,7 @@ test('Back asks each time before it ends a quiz, from however far above, and a r
   await asLearner(app).start('quick');
   await app.page.reload();
   await app.tap('resume-dialog-confirm');
+  await app.id('quiz-place').waitFor();
   await eventually(() => expect(app.page.url()).toMatch('screen=quiz'));
   const {search: quizQuery} = new URL(app.page.url());
   for (let round = 0; round < 2; round++) {
