@@ -25,13 +25,13 @@ function stemsIn(readings) {
 function stemsNeededBy(clauses) {
   const terms = [].concat(...clauses.map((clause) => clause.terms));
   const readings = [].concat(...clauses.map((clause) => clause.readings.concat(clause.framing?.readings ?? [])));
+  const defaults = defaultsBeside(readings);
   const hasDrug = terms.some(({isDrug}) => isDrug) || clauses.some(({frame}) => frame);
   const implied = [IMPLIED.any, clauses.length > 1 ? IMPLIED.several : '', hasDrug ? IMPLIED.drug : ''];
-  return stemsIn([
-    ...readings,
-    ...defaultsBeside(readings),
-    ...implied.map((words) => ({words: wordsIn(words)})),
-  ]).concat(...terms.map(({word}) => rivalsOf(word).map(stem)));
+  return stemsIn([...readings, ...defaults, ...implied.map((words) => ({words: wordsIn(words)}))]).concat(
+    ...terms.map(({word}) => rivalsOf(word).map(stem)),
+    ...defaults.map(({rivals}) => rivals),
+  );
 }
 
 /**

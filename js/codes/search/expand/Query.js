@@ -25,7 +25,9 @@ function weightOf(term, {typed, clause, vocabulary}) {
   }
   if (TELLING.has(kind)) {
     const rarity = Math.log(NAMES / (vocabulary.get(stem(word))?.uses || Math.sqrt(NAMES)));
-    return (kind === 'site' ? OMITTED.site : OMITTED.content) + OMITTED.rarity * rarity;
+    const next = clause.terms[clause.terms.indexOf(term) + 1];
+    const isNoun = !next || next.start > term.end + 1 || !TELLING.has(next.kind);
+    return (kind === 'site' ? OMITTED.site : OMITTED.content + (isNoun ? OMITTED.noun : 0)) + OMITTED.rarity * rarity;
   }
   // Each of these picks a code by itself: a measure, a type, and one of two sides.
   const isOtherSide = (other) => kind === 'side' && other.kind === kind && other.word !== word;
@@ -132,6 +134,7 @@ function indexBySymbol(readings, terms) {
  * - `terms`, each with its `weight` when left out, its `readings`, its own `symbols` and those of its `rivals`;
  * - the places among them of the `sites`, and of the `subjects`, which name a condition;
  * - `readings`, with the `places` of their terms and the `symbols` of each word. A default has no place;
+ * - the symbols of the words that go `againstDefaults`, such as "subsequent" and "nondisplaced";
  * - the `frame` that governs all of it, if any, and the place of its cue.
  */
 export function createQuery(clauses, vocabulary) {
@@ -163,5 +166,19 @@ export function createQuery(clauses, vocabulary) {
   const placesOf = (kind) =>
     terms.map((_, place) => place).filter((place) => terms[place].isTelling && terms[place].kind === kind);
   const [sites, subjects, bySymbol] = [placesOf('site'), placesOf('content'), indexBySymbol(readings, terms)];
-  return {clauses, terms, sites, subjects, readings, bySymbol, symbolsOf, frame, cuePlace: typed.indexOf(governing)};
+  const againstDefaults = defaultsBeside(listed)
+    .map(({rivals}) => rivals.map((rival) => vocabulary.get(rival)?.symbols).join(''))
+    .join('');
+  return {
+    clauses,
+    againstDefaults,
+    terms,
+    sites,
+    subjects,
+    readings,
+    bySymbol,
+    symbolsOf,
+    frame,
+    cuePlace: typed.indexOf(governing),
+  };
 }

@@ -8,6 +8,7 @@ const LONGEST_CHAIN = 5;
 
 const ADVICE = / ?--? ?(code|omit|see)\b.*|\((conditions?|any condition) (in|classif)[^)]*\)|Note:.*/gi;
 const ANY_SITE = /^(other )?specified (site|joint|organ|bone|part)s?\b/;
+const BARE_PART = /^(gland|bone)s?($| \(|, glandular)/;
 // The Guidelines presume a link between conditions that the Index joins by one of these (I.A.15).
 const LINK = /^(with|in)\b(?! (situ|remission))/;
 
@@ -96,7 +97,12 @@ export async function addIndexNames(staging, {readName, addName, families, heads
   }
 
   function add(entry) {
-    const {id, book, phrase, range} = entry;
+    const {id, book, range} = entry;
+    // As a line of its own, the "gland" of "Abscess, gland" is as telling as any site.
+    const phrase =
+      BARE_PART.test(entry.title) && book === DISEASES && entry.parent
+        ? entry.parent.phrase + ROLE.site + entry.phrase.slice(entry.parent.phrase.length + 1)
+        : entry.phrase;
     const {last, column} = defaultOf(entry, entries);
     // "Anemia, in neoplastic disease - see also Neoplasm" points to a second code, not to a better one.
     const isAside =

@@ -1,5 +1,9 @@
+import chart from '../../../../json/search/chart.json' with {type: 'json'};
 import {quantitiesIn} from '../text/Quantities.js';
+import {kindOf} from '../text/WordKinds.js';
 import {splitWords} from '../text/Words.js';
+
+const LETTERED = new Set(chart.lettered.split('|'));
 
 /** A word in the place of another, or of a mark. */
 export const standingFor = (word, meaning) => ({...word, spelling: meaning, word: meaning, quantity: undefined});
@@ -20,25 +24,42 @@ function wordsOf(text) {
   });
 }
 
-function breakIn(gap, previous) {
+function breakIn({gap, text}, previous, earlier) {
   if (gap === ' ' || gap === '-') {
     return undefined;
   }
   if (/[\n;|•]/.test(gap)) {
     return 'line';
   }
-  // Not the stop of "E. coli" or "St. Louis".
-  if (gap.includes('\t') || (/[.?!]\s/.test(gap) && !/^([a-z]|st|vs|dr)$/.test(previous.spelling))) {
-    return 'sentence';
+  // The stop of "Hep C." ends a sentence, but not that of "E. coli" or "St. Louis".
+  if (/[.?!]\s/.test(gap) && (!/^([a-z]|st|vs|dr)$/.test(previous.spelling) || LETTERED.has(earlier?.spelling))) {
+    // "Fx. femur" and "chr. kidney dis." are cut short, not ended.
+    return previous.text.length < 6 && /^[a-z]/.test(text) ? 'comma' : 'sentence';
   }
-  return /[,:()]|\s-|-\s|--/.test(gap) ? 'comma' : undefined;
+  return /[,:()\t]|\s-|-\s|--/.test(gap) ? 'comma' : undefined;
+}
+
+/** In "DHF (dengue hemorrhagic fever)" the writer says what the capitals mean, so they say nothing more. */
+function isSpelledOutBeside({words, gapAfter}, index, stretches) {
+  const [{text, gap}] = words;
+  const spellsIt = (mark, other) =>
+    /[(:-]/.test(mark) &&
+    other?.words
+      .map((each) => (kindOf(each.word) === 'joining' ? '' : each.text[0]))
+      .join('')
+      .toUpperCase() === text;
+  return (
+    words.length === 1 &&
+    text.length > 1 &&
+    (spellsIt(gap, stretches[index - 1]) || spellsIt(gapAfter, stretches[index + 1]))
+  );
 }
 
 /** The stretches of words between punctuation, each with the `link` before it and the `gapAfter` it. */
 export function stretchesOf(text) {
   const stretches = [];
   wordsOf(text).forEach((word, index, words) => {
-    const link = index === 0 ? 'line' : breakIn(word.gap, words[index - 1]);
+    const link = index === 0 ? 'line' : breakIn(word, words[index - 1], words[index - 2]);
     if (link) {
       stretches.push({link, words: [], gapAfter: ''});
     }
@@ -51,5 +72,10 @@ export function stretchesOf(text) {
       index + 1 === words.length ? /^\W*\?/.test(stretch.gapAfter) : /^(\?| ?\(\?\)| \?[,;\n])/.test(stretch.gapAfter);
     stretch.words.push(...doubt(isMarkedBefore), word, ...doubt(isMarkedAfter));
   });
-  return stretches;
+  const isDropped = stretches.map(isSpelledOutBeside);
+  return stretches
+    .map((each, index) =>
+      isDropped[index - 1] && each.link === 'comma' ? {...each, link: stretches[index - 1].link} : each,
+    )
+    .filter((_, index) => !isDropped[index]);
 }

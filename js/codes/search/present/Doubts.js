@@ -7,13 +7,18 @@ const RIVAL_WITHIN = 0.02;
 // Where nothing else that was typed picks between the meanings of an abbreviation.
 const OTHER_MEANING_WITHIN = 0.27;
 const MOST_WORDS = 3;
+const SITES = new RegExp(`[${ROLE.site}${ROLE.content}].`, 'gi');
 
 const categoryOf = ({code}) => code.slice(0, 3);
 
 /** The words that the answer needs and nobody typed. A site on the way that the code does not name is no matter. */
 async function assumedWords(reader, {query, answers: [{missing, name, target, readBy}]}) {
+  const typedSites = name.phrase.match(SITES)?.filter((token) => query.bySymbol[token.charCodeAt(1)]) ?? [];
+  const isOnTheWay = (symbol) =>
+    roleIn(name.phrase, symbol) === ROLE.site &&
+    typedSites.some((token) => name.phrase.lastIndexOf(token) > name.phrase.indexOf(symbol));
   const symbols = [...new Set(missing)]
-    .filter((symbol) => roleIn(name.phrase, symbol) !== ROLE.site || !target.title || target.title.includes(symbol))
+    .filter((symbol) => !isOnTheWay(symbol) || !target.title || target.title.includes(symbol))
     .slice(0, MOST_WORDS);
   const rows =
     symbols.length > 0
@@ -45,7 +50,7 @@ function omittedWords({query, answers: [best, ...others], codedApart = []}) {
   };
   const matters = ({kind, quantity, text}, place) =>
     kind === 'frame'
-      ? !best.condition && text !== ''
+      ? text !== ''
       : kind === 'content' ||
         (kind === 'setting' && !best.condition) ||
         (!quantity && fuller.some((other) => other.readBy[place] && isClose[kind]?.(other)));

@@ -1,7 +1,10 @@
 import {isTelling} from '../expand/Query.js';
 import {isFaithful, leftOut} from '../present/Order.js';
+import {ROLE} from '../text/Phrase.js';
 import {askedForBy, withCompanions} from './Companions.js';
 import {spanOf} from './Spans.js';
+
+const GENERIC_WORD = new RegExp(`${ROLE.generic}.(?![A-Z])`, 'g');
 
 const tellingOf = ({query}) => query.terms.filter(isTelling);
 const codeOf = ({answers}) => answers[0]?.code;
@@ -52,6 +55,12 @@ function plainHost(finding, other, find) {
   return find(spanOf(finding, (term) => isSame(main)(term) || /^(type|gestational)/.test(term.word)));
 }
 
+/** "Cataract, in eye disease" links no condition by name, so none is presumed. */
+const namesOnlyAClass = ({query, answers: [{name}]}) =>
+  (name.phrase.slice(2).match(GENERIC_WORD) ?? []).some(
+    (token) => !query.terms.some(({symbols}) => symbols.includes(token[1])),
+  );
+
 /** The finding for some conditions together, if it has a code of its own that keeps what each of them says. */
 async function findTogether({reader, find}, host, partners) {
   const unlisted = (partner) => tellingOf(partner).filter((term) => !listedUnder(host, partner).includes(term));
@@ -62,7 +71,12 @@ async function findTogether({reader, find}, host, partners) {
   const [best] = finding.answers;
   const lost =
     best && leftOut(finding.query, best).filter((term) => !leftOut(host.query, host.answers[0]).some(isSame(term)));
-  if (!best || !isFaithful(best) || [host, ...partners].some((each) => codeOf(each) === best.code)) {
+  if (
+    !best ||
+    !isFaithful(best) ||
+    namesOnlyAClass(finding) ||
+    [host, ...partners].some((each) => codeOf(each) === best.code)
+  ) {
     return undefined;
   }
   const asked = await askedForBy(reader, best.code, partners);

@@ -3,6 +3,7 @@ import {citationsIn} from '../../check/Citations.js';
 import {DRUGS} from '../../index/Books.js';
 import {INSTRUCTION_KINDS} from '../../NoteKinds.js';
 import {isFaithful} from '../present/Order.js';
+import {READING} from '../score/Weights.js';
 import {isAmong} from '../text/CodeRanges.js';
 import {spanOf} from './Spans.js';
 
@@ -62,7 +63,7 @@ function spansBeside(finding) {
     best.name.source !== DRUGS &&
     !isAmong(best.code, NO_ADVERSE_EFFECT);
   const isNamed =
-    query.terms.some((term, place) => isDrug(term) && best.readBy[place]?.cost === 0) &&
+    query.terms.some((term, place) => isDrug(term) && best.readBy[place]?.cost < READING.broader) &&
     !query.terms.some(({word}) => /^(due|induced)$/.test(word));
   return [
     best.code.startsWith('O') ? spanOf(finding, ({quantity}) => quantity?.unit === 'weeks') : [],

@@ -3,6 +3,7 @@ import {isFaithful, leftOut} from '../present/Order.js';
 import {OMITTED, SCORE} from '../score/Weights.js';
 import {ROLE, roleIn} from '../text/Phrase.js';
 import {CAUSAL_WORDS} from '../text/WordKinds.js';
+import {isOnlyCare, isPlan, withoutFarAnswers} from './Scraps.js';
 import {partsOf} from './Spans.js';
 
 export const MOST_CONDITIONS = 12;
@@ -11,10 +12,7 @@ const MOST_TELLING_WORDS = 22;
 
 /** Whether the best answer has each frame: a history is never given as the condition. */
 const isFramed = ({query, answers: [best]}) =>
-  Boolean(best) &&
-  query.terms.every(
-    ({kind}, place) => kind !== 'frame' || best.readBy[place] || (place === query.cuePlace && best.condition),
-  );
+  Boolean(best) && query.terms.every(({kind}, place) => kind !== 'frame' || best.readBy[place]);
 
 const isSound = (finding) => isFramed(finding) && isFaithful(finding.answers[0]);
 
@@ -75,15 +73,20 @@ export async function splitConditions(clauses, find) {
       return [{...whole, parts}];
     }
     const found = [];
-    for (const part of parts) {
-      found.push(...(found.length > MOST_CONDITIONS ? [] : await split(part)));
+    for (const part of isList && !parts.every(isOnlyCare) ? parts.filter((each) => !isOnlyCare(each)) : parts) {
+      found.push(...(found.filter((each) => !isPlan(each)).length > MOST_CONDITIONS ? [] : await split(part)));
+    }
+    if (isList) {
+      return found;
     }
     const apart = found.reduce((sum, finding) => sum + costOf(finding), isBySite ? 0 : SCORE.split);
     if (whole && isFramed(whole) && costOf(whole) < apart && leftOut(whole.query, whole.answers[0]).length < 2) {
       return [whole];
     }
-    return isList ? found : withWeakPartsJoined(found, whole);
+    return withWeakPartsJoined(found, whole);
   }
 
-  return clauses.length > 0 ? split(clauses) : [];
+  const all = clauses.length > 0 ? await split(clauses) : [];
+  const conditions = all.every(isPlan) ? all : all.filter((finding) => !isPlan(finding));
+  return conditions.map((finding, index) => (index > 0 ? withoutFarAnswers(finding) : finding));
 }

@@ -1,7 +1,7 @@
 import circumstances from '../../../../json/search/circumstances.json' with {type: 'json'};
 import tables from '../../../../json/search/tables.json' with {type: 'json'};
 import {DRUGS, NEOPLASMS} from '../../index/Books.js';
-import {totalOf, withCost} from '../score/Features.js';
+import {omittedCost, totalOf, withCost} from '../score/Features.js';
 import {OMITTED, READING, SCORE} from '../score/Weights.js';
 import {isAmong} from '../text/CodeRanges.js';
 import {stem} from '../text/Stem.js';
@@ -52,6 +52,26 @@ function hasCue(query, {readBy}, code) {
   return Boolean(reading) && isAmong(code, circumstances.codesWith[reading.words[0]?.word] ?? 'A-Z');
 }
 
+/** Whether an answer has the cue's word in another sense, which nobody typed. */
+export function mistakesCue(query, answer) {
+  const word = answer.readBy[query.cuePlace]?.words[0]?.word;
+  return (
+    Boolean(word) &&
+    !hasCue(query, answer, answer.code) &&
+    !query.terms.some((term) => term.kind !== 'frame' && term.word === word)
+  );
+}
+
+/** The match as it stands once a class's code says what the cue does. */
+function withCueRead(query, match) {
+  const cue = {places: [query.cuePlace], words: [], cost: 0};
+  const [named, readBy] = [match.named, match.readBy].map((readings) =>
+    readings.map((each, at) => (at === query.cuePlace ? cue : each)),
+  );
+  const parts = {...match.parts, omitted: omittedCost(query, {readBy})};
+  return {...match, named, readBy, parts, total: totalOf(parts)};
+}
+
 /**
  * The match with the `code` that it stands for, as yet perhaps a heading: a table row's by its column, and a history's
  * or a screening's by the class of its `condition`. Nothing, if there is no such code.
@@ -65,6 +85,9 @@ export function place(query, match) {
   if (!code || !query.frame || hasCue(query, match, code)) {
     return code ? [placed] : [];
   }
+  if (mistakesCue(query, placed)) {
+    return [];
+  }
   const classes = circumstances.classes[query.frame === 'status' ? 'history' : query.frame];
   const classCode = Object.keys(classes).find((each) => isAmong(code, classes[each]));
   if (!classCode) {
@@ -72,9 +95,7 @@ export function place(query, match) {
       ? []
       : [withCost(placed, Math.min(READING.family, query.terms[query.cuePlace].weight))];
   }
-  // The class's own title has the cue, so what that cost to leave out is now the cost of the way there.
-  const parts = {...match.parts, omitted: match.parts.omitted - query.terms[query.cuePlace].weight};
-  const classed = withCost({...match, code: classCode, condition: code, parts, total: totalOf(parts)}, OMITTED.frame);
+  const classed = withCost({...withCueRead(query, match), code: classCode, condition: code}, OMITTED.frame);
   // Charts also say "history of" for a condition that goes on.
   return query.frame === 'history' ? [classed, withCost({...placed, isPast: true}, READING.synonym)] : [classed];
 }

@@ -12,7 +12,7 @@ import {hasAll, matchPhrase, matchRest} from '../score/Match.js';
 import {takeOtherSites} from '../score/Score.js';
 import {READING, SCORE} from '../score/Weights.js';
 import {ROLE} from '../text/Phrase.js';
-import {place} from './Placement.js';
+import {mistakesCue, place} from './Placement.js';
 import {createSeventhRanker} from './Sevenths.js';
 
 // Only the best few matches are worth reading their families for.
@@ -117,12 +117,19 @@ function atEachLeaf(query, match, family) {
 
 /** The match's billable codes, and after the best of them any heading that it names. */
 function settle(query, match, family) {
-  const leaves = family.some(({code}) => code === match.code) ? atEachLeaf(query, match, family) : [];
+  const leaves = family.some(({code}) => code === match.code)
+    ? atEachLeaf(query, match, family).filter((leaf) => !mistakesCue(query, leaf))
+    : [];
   if (leaves.length === 0) {
     return match.target.code === match.code && match.target.size === 0 ? match : withCost(match, SCORE.heading);
   }
+  if (leaves.some(({code}) => code === match.code)) {
+    return leaves;
+  }
+  // Every code below "Blindness, both eyes" needs more words, which does not make another condition likelier.
   const behind = Math.max(0, Math.min(...leaves.map(({total}) => total)) - match.total);
-  return leaves.some(({code}) => code === match.code) ? leaves : [...leaves, withCost(match, behind + SCORE.heading)];
+  const forgiven = match.total < READING.broader ? Math.max(0, behind - SCORE.unsettled) : 0;
+  return [...leaves, withCost(match, behind + SCORE.heading)].map((answer) => withCost(answer, -forgiven));
 }
 
 /**

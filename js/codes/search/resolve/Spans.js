@@ -1,14 +1,23 @@
 // A span is some neighbouring clauses. These are the places where it could part into conditions.
 
 // From the loosest links to the tightest.
-const LEVELS = [['line'], ['unrelated'], ['sentence', 'anew'], ['comma'], ['and', 'with', 'due', 'cue']];
+const LEVELS = [['line'], ['unrelated'], ['sentence'], ['anew'], ['comma'], ['and', 'with', 'due', 'cue']];
 
 const kindsIn = ({terms}) => terms.filter(({sense}) => sense === 'present').map(({kind}) => kind);
 
 /** "Left knee", "stage 3" and "no fever" only add to a neighbour. */
 function couldBeCondition(clause) {
   const kinds = kindsIn(clause);
-  return kinds.includes('content') || (kinds.includes('site') && kinds.includes('generic'));
+  const isNamedByIdiom = ({terms, words}) =>
+    terms[0].isInIdiom &&
+    terms[0].sense === 'present' &&
+    !kinds.includes('site') &&
+    words.some(({kind}) => kind === 'content');
+  return (
+    kinds.includes('content') ||
+    (kinds.includes('site') && kinds.includes('generic')) ||
+    clause.readings.some((each) => !each.isExact && isNamedByIdiom(each))
+  );
 }
 
 /** A clause of only these of its terms. */
@@ -67,8 +76,10 @@ function atEachSite(span) {
 function atShorthand(span) {
   const pieces = span.flatMap((clause) => {
     const isShorthand = ({spelling, start, isDrug}) =>
-      !spelling && !isDrug && couldBeCondition({terms: clause.terms.filter((term) => term.start === start)});
-    const runs = runsOf(clause.terms, (term, previous) => term.start !== previous.start && isShorthand(term));
+      !spelling &&
+      !isDrug &&
+      couldBeCondition({terms: clause.terms.filter((term) => term.start === start), readings: []});
+    const runs = runsOf(clause.terms, (term, previous) => term.start === previous.end + 1 && isShorthand(term));
     return runs.length > 1 ? runs.map((terms) => clauseOf(clause, terms)) : clause;
   });
   return withFragmentsJoined(pieces.map((piece) => [piece]));
@@ -86,7 +97,7 @@ export function partsOf(span) {
     if (parts.length > 1) {
       return {
         parts,
-        isList: LEVELS.indexOf(links) < 2 || hasPrimaryAndSpread(parts) || span.some(({isUnrelated}) => isUnrelated),
+        isList: LEVELS.indexOf(links) < 3 || hasPrimaryAndSpread(parts) || span.some(({isUnrelated}) => isUnrelated),
       };
     }
   }

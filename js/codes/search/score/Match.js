@@ -92,7 +92,7 @@ function matchWord(state, uses, phrase, text, at) {
         state.order += state.lastPlace < 0 || step === 1 ? 0 : step === -1 ? SCORE.order / 2 : SCORE.order;
         state.lastPlace = reading.places[reading.places.length - 1];
       }
-      take(state, reading, role === OPTIONAL ? price + READING.form : price);
+      take(state, reading, role === OPTIONAL ? price + state.asModifier : price);
     }
     if (cheapest === null || (place >= 0 && reading.cost < cheapest.cost)) {
       cheapest = reading;
@@ -114,6 +114,7 @@ export function matchPhrase(query, {phrase, text, range, given = ''}, start) {
     missing: '',
     order: 0,
     lastPlace: -1,
+    asModifier: READING.form,
   };
   const {bySymbol} = query;
   const synonyms = [];
@@ -127,6 +128,8 @@ export function matchPhrase(query, {phrase, text, range, given = ''}, start) {
       state.assumed += needCost;
       if (needCost >= ASSUMED.site) {
         state.missing += phrase[needAt + 1];
+        // The "(septic)" of "Pneumonia" means little without the pneumonia.
+        state.asModifier = phrase[needAt] === ROLE.lead ? READING.anySite : state.asModifier;
       } else if (needReading !== null && needReading.isSynonym && !given.includes(phrase[needAt + 1])) {
         synonyms.push(needReading);
       }

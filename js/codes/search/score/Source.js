@@ -38,6 +38,9 @@ export function sourceCost(query, name, state) {
     detour +
     (MARKS[mark] ?? 0) +
     settingCost(query, name) +
+    (state.missing && [...state.missing].some((symbol) => query.againstDefaults.includes(symbol))
+      ? ASSUMED.residual
+      : 0) +
     (target.code > 'V' && target.code < 'Z' ? causeCost(query, target, state) : 0)
   );
 }

@@ -9,6 +9,8 @@ export const OMITTED = {
   denied: 0.15,
   light: 0.08,
   rarity: 0.08,
+  /** More for the noun that the others describe: the scabies of "crusted scabies". */
+  noun: 0.15,
   frame: 0.3,
   drug: 0.6,
 };
@@ -49,13 +51,15 @@ export const SCORE = {
   /** Each time that neighbours in the name were typed apart. */
   order: 0.004,
   /** The name's source, in the order of SOURCES: the Index comes first. */
-  source: [0.02, 0, 0.02, 0.01, 0.02, 0.06],
+  source: [0.02, 0, 0.045, 0.01, 0.02, 0.06],
   seeAlso: 0.1,
   /** A histology at a site outside the part of the Neoplasm Table that the Index sends it to. */
   otherSite: 0.35,
   /** Each typed word that the code's own title lacks. */
   unconfirmed: 0.035,
   heading: 0.15,
+  /** The most that it costs to pick a code below a heading that has all the words. */
+  unsettled: 0.4,
   /** Reading some clauses as several conditions, where one name nearly has them all. */
   split: 0.8,
   /** A code that lacks a word which the best has is listed only if it costs at most this much more. */
