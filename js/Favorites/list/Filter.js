@@ -10,10 +10,10 @@ const HAS_WORD = /[0-9a-z]/i;
 const PUNCTUATION = /^[!-~\u2010-\u2027]+$/;
 
 // A code is found by its own start, and in the notes that mention it.
-async function createCodeTest(reader, word) {
+function createCodeTest(word) {
   const start = undotted(word);
   const mention = new RegExp(`\\b${start.slice(0, 3)}\\.?${start.slice(3)}`, 'i');
-  const isSaid = word.includes('.') ? () => false : await createTextFilter(reader, word);
+  const isSaid = word.includes('.') ? () => false : createTextFilter(word);
   return (code, text) => code.startsWith(start) || mention.test(text) || isSaid(text);
 }
 
@@ -26,28 +26,28 @@ function createLiteralTest(word) {
 
 const allOf = (tests) => (code, text) => tests.every((test) => test(code, text));
 
-async function createWordsTest(reader, words) {
-  const [isSaid, isWritten] = [await createTextFilter(reader, words.join(' ')), allOf(words.map(createLiteralTest))];
+function createWordsTest(words) {
+  const [isSaid, isWritten] = [createTextFilter(words.join(' ')), allOf(words.map(createLiteralTest))];
   return (code, text) => isSaid(text) || isWritten(code, text);
 }
 
 /**
- * Resolves to `matches(code, text)`: whether every typed word is in a favorite's code, description or note.
+ * Returns `matches(code, text)`: whether every typed word is in a favorite's code, description or note.
  * Of a list of codes, any one will do.
  */
-export async function createFilter(reader, typed) {
+export function createFilter(typed) {
   const words = typed.split(/[\s,;]+/).filter(Boolean);
   const codeWords = words.filter((word) => CODE_START.test(undotted(word)));
   const plainWords = words.filter((word) => HAS_WORD.test(word) && !codeWords.includes(word));
   const otherWords = words.filter((word) => !HAS_WORD.test(word) && (words.length === 1 || !PUNCTUATION.test(word)));
 
-  const codeTests = await Promise.all(codeWords.map((word) => createCodeTest(reader, word)));
+  const codeTests = codeWords.map(createCodeTest);
   if (words.every((word) => CATEGORY.test(word)) && codeWords.length === words.length) {
     return (code, text) => codeTests.some((test) => test(code, text));
   }
   const matches = allOf([
     ...codeTests,
-    ...(plainWords.length > 0 ? [await createWordsTest(reader, plainWords)] : []),
+    ...(plainWords.length > 0 ? [createWordsTest(plainWords)] : []),
     ...otherWords.map(createLiteralTest),
   ]);
   const letter = typed.trim().toUpperCase();

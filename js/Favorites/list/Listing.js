@@ -18,7 +18,7 @@ export function createListing(db, openedOf) {
   }
 
   async function keepMatching(codes, typed) {
-    const [unopened, matches] = await Promise.all([readTexts(), db.read((reader) => createFilter(reader, typed))]);
+    const [unopened, matches] = [await readTexts(), createFilter(typed)];
     return codes.filter((code) => {
       const {longDesc = '', note = ''} = openedOf(code) ?? unopened.get(code) ?? {};
       return matches(code, `${longDesc}\n${note}`);

@@ -21,6 +21,40 @@ gives('each condition has its code, in the order typed', {
   'Assessment:\n1. GERD - continue omeprazole 20 mg\n2. Insomnia\n3. r/o OSA': 'K21.9 G47.00',
 });
 
+gives('tests, treatments and remarks get no code', {
+  'A/P: 1) Acute otitis media, right ear. Amoxicillin x 10 days. 2) Viral URI. Supportive care.': 'H66.91 J06.9',
+  'Laceration left index finger, repaired with 4 sutures. Tetanus updated.': 'S61.211A',
+  '#AKI\n- trend Cr\n- avoid nephrotoxins\n#Hyponatremia\n- recheck BMP in AM': 'N17.9 E87.1',
+  'Discharge diagnoses:\nFatty liver: repeat US in 1 yr\nGout. Labs today. RTC 3 months.': 'K76.0 M10.9',
+  'Dx: migraine. Plan: headache diary. Dx: gout. Plan: low purine diet': 'G43.909 M10.9',
+  'HTN\nPlan:\n- low salt\n- weight loss\nGout': 'I10 M10.9',
+});
+
+gives('a condition is kept though it has a word of care', {
+  'Gout. Hep C. Homelessness.': 'M10.9 B19.20 Z59.00',
+  'gout\nabnormal mammogram\nfluid overload\nexercise induced asthma': 'M10.9 R92.8 E87.70 J45.990',
+  'Well child, eczema': 'Z00.129 L30.9',
+  'metformin, warfarin': 'Z79.84 Z79.01',
+});
+
+test('words that are far from every code are shown without one, and not copied', async () => {
+  const {conditions, reported} = await search('Gout. Sliding scale overnight.');
+  expect([conditions.map(({code}) => code), reported.length]).toEqual([['M109', null], 1]);
+});
+
+gives('capitals that are spelled out beside them say nothing more', {
+  'DHF (dengue hemorrhagic fever)': 'A91',
+  'mitral stenosis (MS)': 'I05.0',
+});
+
+test.each([
+  ["Alzheimer's disease", 'G30.9 F02.80'],
+  ["late onset Alzheimer's disease with mild dementia", 'G30.1 F02.A0'],
+  ["moderate Alzheimer's dementia w/ behavioral disturbance", 'G30.9 F02.B18'],
+])('the words settle a manifestation code too: %s gives %s', async (text, codes) => {
+  expect((await search(text)).reported.map(({displayCode}) => displayCode).join(' ')).toBe(codes);
+});
+
 gives('commas within one name part nothing', {'pain, knee, right': 'M25.561', 'anemia, iron deficiency': 'D50.9'});
 
 gives('what the Index joins by "with" has its combination code', {
@@ -31,6 +65,9 @@ gives('what the Index joins by "with" has its combination code', {
   'T2DM\nneuropathy\nGERD': 'E11.40 K21.9',
   'T1DM with neuropathy, CKD 2': 'E10.40 E10.22 N18.2',
   'CAD; angina': 'I25.119',
+  'CHF, HTN': 'I11.0 I50.9',
+  'chronic diastolic heart failure\nhypertension\nCKD 4': 'I13.0 I50.32 N18.4',
+  'diabetes, left foot ulcer': 'E11.621 L97.529',
 });
 
 gives('nothing else is joined', {
@@ -39,6 +76,8 @@ gives('nothing else is joined', {
   'CKD 3 unrelated to HTN': 'N18.30 I10',
   'pulmonary hypertension, CKD 3': 'I27.20 N18.30',
   'HTN, AKI': 'I10 N17.9',
+  'cataract OD; glaucoma': 'H26.9 H40.9',
+  'insulin dependent diabetes': 'E11.9',
   'diabetes, contact dermatitis': 'E11.9 L25.9',
   'anxiety and insomnia': 'F41.9 G47.00',
   'HTN, mother has CKD': 'I10 Z84.19',

@@ -83,5 +83,5 @@ test.each([
   ['ckd 3', 'Chronic kidney disease, stage 4', false],
   ['.*', 'anything', true],
 ])('the filter %s, over "%s", gives %s', (typed, text, isMatch) => {
-  expect(createTextFilter(null, typed)(text)).toBe(isMatch);
+  expect(createTextFilter(typed)(text)).toBe(isMatch);
 });

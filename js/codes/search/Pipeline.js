@@ -11,25 +11,27 @@ import {score} from './score/Score.js';
 /**
  * Finds the codes for a text, among those that start with `within`. Resolves to its `clauses`, and to `findings`, one
  * for each condition: the `query` that some clauses make, its `answers` in order, and whether there were more (`isCut`).
+ * `findWithin(clauses, start)` gives one more.
  */
 export async function findConditions(reader, text, within = '') {
   const {clauses, vocabulary} = await expand(reader, parse(text));
 
-  async function find(span) {
+  async function findWithin(span, start) {
     const query = createQuery(span, vocabulary);
-    const {names, isCut} = await retrieve(reader, query, {within, isBrief: span !== clauses});
+    const {names, isCut} = await retrieve(reader, query, {within: start, isBrief: span !== clauses});
     const answers = await resolve(reader, query, score(query, names));
     return {
       query,
       isCut,
       answers: order(
         query,
-        answers.filter(({code}) => code.startsWith(within)),
+        answers.filter(({code}) => code.startsWith(start)),
       ),
     };
   }
 
+  const find = (span) => findWithin(span, within);
   const found = within ? [await find(clauses)] : await splitConditions(clauses, find);
   const findings = await combine(reader, found.slice(0, MOST_CONDITIONS), find);
-  return {clauses, findings, tooMany: found.length > MOST_CONDITIONS};
+  return {clauses, findings, findWithin, tooMany: found.length > MOST_CONDITIONS};
 }

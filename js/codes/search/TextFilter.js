@@ -15,7 +15,7 @@ function patternOf({spelling, word}) {
 const searched = (words) => words.filter(({word}) => kindOf(word) !== 'joining');
 
 /** A test of whether a text has every typed word: as typed, begun, or as search would read it. */
-export function createTextFilter(reader, typed) {
+export function createTextFilter(typed) {
   const all = splitWords(typed);
   const words = all.length > 1 ? searched(all) : all;
   const phrases = [

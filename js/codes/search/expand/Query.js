@@ -23,6 +23,12 @@ function weightOf(term, {typed, clause, vocabulary}) {
   if (term.isDrug && !clause.frame) {
     return OMITTED.drug / typed.filter(({start}) => start === term.start).length;
   }
+  // The "OD" of "cataract OD" need not be an overdose.
+  const mayOnlyLocate = ({terms, words, isAlternative}) =>
+    isAlternative && terms.includes(term) && words.some((each) => each.kind === 'side');
+  if (!term.spelling && clause?.readings.some(mayOnlyLocate)) {
+    return OMITTED.side;
+  }
   if (TELLING.has(kind)) {
     const rarity = Math.log(NAMES / (vocabulary.get(stem(word))?.uses || Math.sqrt(NAMES)));
     const next = clause.terms[clause.terms.indexOf(term) + 1];
@@ -45,11 +51,14 @@ const rivalsIn = ({word, sense, kind}, typed) =>
       )
     : [];
 
-/** The second "pain" of "hip pain, knee pain" needs a name that has the word twice. So does a second "first". */
+/**
+ * The second "pain" of "hip pain, knee pain" needs a name that has the word twice. So does a second "first", but not
+ * the last word of "initial encounter for fracture".
+ */
 function isRepeat(term, {typed, clause}) {
   const first = typed.find(({word, sense, kind}) => word === term.word && sense === term.sense && kind === term.kind);
   return term.kind === 'content'
-    ? !clause.terms.includes(first)
+    ? !clause.terms.some((each) => each === first || each.word === 'initial' || each.word === 'subsequent')
     : term.kind === 'qualifier' && first !== term && Boolean(first.spelling && term.spelling);
 }
 
@@ -103,9 +112,8 @@ function inRelease({terms, words: all, cost: listed, guess, isAlternative, isExa
   const words = (needed.length > 0 ? needed : all).map((word) => wordInRelease(word, vocabulary));
   const places = terms.map((term) => typed.indexOf(term));
   const cost = listed + (terms.length === 1 && terms[0].isInIdiom ? 2 * READING.form : 0);
-  const isSynonym = cost >= READING.synonym && cost < READING.broader;
   const isKnown = words.length > 0 && words.every((word) => word && (word.exact || !isExact));
-  return isKnown && !places.includes(-1) && {places, words, cost, guess, isAlternative, isSynonym};
+  return isKnown && !places.includes(-1) && {places, words, cost, guess, isAlternative};
 }
 
 /** By the character code of a name's word, each reading that has it, and its price there. */

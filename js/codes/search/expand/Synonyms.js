@@ -37,7 +37,7 @@ export function addSynonyms(clauses) {
       const identity = `${terms.map(({start, word}) => start + word)} ${meanings}`;
       if (!seen.has(identity) && terms.some(({kind}) => kind !== 'frame')) {
         seen.add(identity);
-        const isIdiom = terms.length > 1 && meanings[0][0] !== '~';
+        const isIdiom = terms.length > 1 && meanings[0][0] !== '~' && terms.some(({kind}) => kind !== 'site');
         terms.forEach((term) => (term.isInIdiom ||= isIdiom));
         part[0].clause.readings.push(
           ...readingsOf(terms, meanings, {

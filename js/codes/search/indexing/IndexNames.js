@@ -8,6 +8,7 @@ const LONGEST_CHAIN = 5;
 
 const ADVICE = / ?--? ?(code|omit|see)\b.*|\((conditions?|any condition) (in|classif)[^)]*\)|Note:.*/gi;
 const ANY_SITE = /^(other )?specified (site|joint|organ|bone|part)s?\b/;
+const GENERIC = new RegExp(`${ROLE.generic}(?!.[A-Z])`, 'g');
 const BARE_PART = /^(gland|bone)s?($| \(|, glandular)/;
 // The Guidelines presume a link between conditions that the Index joins by one of these (I.A.15).
 const LINK = /^(with|in)\b(?! (situ|remission))/;
@@ -17,7 +18,7 @@ function readReference([id, column, also, printed]) {
   const picked = !column && /by (?:site|type)[^,]*, (?!if |or )(.+)/.exec(printed)?.[1];
   // A mass of an organ is a disease of it, but not an unspecified one.
   const more = printed === 'Disease, by site' ? 'specified' : picked || '';
-  return {id: Number(id), column, isAlso: Boolean(also), more};
+  return {id: Number(id), column, isAlso: Boolean(also), hasManifestation: also.length > 'also'.length, more};
 }
 
 async function visitEntries(staging, visit) {
@@ -27,7 +28,7 @@ async function visitEntries(staging, visit) {
     const [{text}] = await staging.run(
       `SELECT group_concat(id || '|' || book || '|' || IFNULL(parent_id, 0) || '|' || last_id || '|' || title || '|' ||
         COALESCE(cells, code, '') || COALESCE('|' || see_id || '|' || IFNULL(see_column, '') || '||' || see,
-          '|' || see_also_id || '|' || IFNULL(see_also_column, '') || '|also|' || see_also, ''), char(10)) AS text
+          '|' || see_also_id || '|' || IFNULL(see_also_column, '') || '|also' || IFNULL(manifestation, '') || '|' || see_also, ''), char(10)) AS text
       FROM ${table} WHERE id >= ${from} AND id < ${from + ENTRIES_PER_STEP}`,
     );
     text.split('\n').forEach(visit);
@@ -53,7 +54,7 @@ export async function addIndexNames(staging, {readName, addName, families, heads
   const entries = [];
   const tokensOf = (phrase) => (phrase.match(TELLING_TOKEN) ?? []).map((token) => families[token.charCodeAt(1)]);
   const readSubterm = memoize((title) => {
-    const {phrase, range} = readName(title.replace(ADVICE, ''));
+    const {phrase, range} = readName(title.replace(ADVICE, '').replace(/^(\w+),? specified NEC$/, '$1 NEC'));
     return {
       phrase: ANY_SITE.test(title) ? ROLE.anySite + asOptional(phrase).slice(1) : phrase,
       range,
@@ -82,7 +83,8 @@ export async function addIndexNames(staging, {readName, addName, families, heads
       title,
       code: fields[5],
       reference: fields.length > 6 ? readReference(fields.slice(6)) : undefined,
-      phrase: (parent?.phrase ?? heads[book] ?? '') + own.phrase,
+      // "Cataract, in eye disease" needs a second disease, not just an eye.
+      phrase: (parent?.phrase ?? heads[book] ?? '') + (host ? own.phrase.replace(GENERIC, ROLE.qualifier) : own.phrase),
       range: own.range || parent?.range,
       host,
     };
@@ -109,8 +111,7 @@ export async function addIndexNames(staging, {readName, addName, families, heads
       entry.code &&
       entry.reference?.isAlso &&
       !entry.reference.column &&
-      entries[entry.reference.id].book === NEOPLASMS &&
-      book !== NEOPLASMS;
+      (entry.reference.hasManifestation || (entries[entry.reference.id].book === NEOPLASMS && book !== NEOPLASMS));
     const reference = entry.reference && !isAside ? referenceOf(entry.reference) : '';
     const isSuggested = last !== entry && !column && entry.reference.isAlso;
     const mark = entry.host ? 'link' : isSuggested ? 'also' : '';

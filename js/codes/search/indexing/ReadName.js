@@ -6,7 +6,7 @@ import {standardWord, standardWords} from '../text/Words.js';
 
 const MEASURE = '§';
 const MARK = /([()[\],;:/§])/;
-const MAY_NEED_REWRITING = /[\d(]|not |than|or wi|-up|y to/;
+const MAY_NEED_REWRITING = /[\d(]|not |than|or wi|-up|y to|, and /;
 const CANNOT_LEAD = new Set(['generic', 'light', 'setting']);
 
 const REWRITES = [
@@ -16,6 +16,7 @@ const REWRITES = [
   [/gestational age(?= \d| less)/g, '($&)'],
   [/other than/g, 'except'],
   [/(?:with or without|whether or not) ([^,()]+)/g, '($1)'],
+  [/without (?:[a-z ]+, ){2,}and /g, (list) => list.replaceAll(',', '')],
   [/\((?:e?s|ies)\)/g, ''],
   // "(Poly)neuropathy" is either word.
   [/\((\w+)\)(\w+)/g, '$2/$1$2'],
@@ -71,7 +72,10 @@ function neededRole(name, token) {
   if (!needed) {
     return name.isMainTerm && !CANNOT_LEAD.has(token.kind) ? ROLE.lead : token.role;
   }
-  return name.isChoice || needed.family === token.family ? token.role.toUpperCase() : token.role;
+  // "Cataract due to ocular disorders" needs a second disorder, not just an eye.
+  const role = token.kind === 'generic' && name.namesCause && needed.kind === 'site' ? ROLE.qualifier : token.role;
+  name.namesCause ||= token.word === 'due';
+  return name.isChoice || needed.family === token.family ? role.toUpperCase() : role;
 }
 
 function addWord(name, token) {
@@ -101,7 +105,10 @@ export function createNameReader({entryOf}) {
   );
 
   return function readName(written, {isTabular = false, isMainTerm = false, parent = ''} = {}) {
-    const {text, range} = prepared(written);
+    // To name a colostomy is to say that there is one.
+    const {text, range} = prepared(
+      written.endsWith(' status') && !written.startsWith('with') ? `${written.slice(0, -7)} condition/status` : written,
+    );
     const tokens = text.split(' ').flatMap(tokensOf);
     // `mode` is the role that words take from here on, whatever their kind, and `needed` the last word without one.
     const name = {
@@ -110,6 +117,7 @@ export function createNameReader({entryOf}) {
       outerModes: [],
       needed: undefined,
       isChoice: false,
+      namesCause: false,
       previous: '',
       isTabular,
       isMainTerm,

@@ -27,7 +27,7 @@ const NOISE = new RegExp(
     String.raw`${NUMBER} ?(?:months?|yrs?|years?|pack[ -]years?|ppd)`,
     String.raw`x ?\d+(?: ?(?:h|hrs?|hours?))?`,
     String.raw`(?:on |in |since )?(?:\d{1,2}/\d{1,2}/\d{2,4}|\d{1,2}/\d{4}|\d{4}-\d\d-\d\d)|(?:in|since) (?:19|20)\d\d`,
-    String.raw`${NUMBER} ?(?:mg(?!/(?:dl|100))|mcg|units?|meq|[cm]m|lbs?|pounds|l(?:pm)?(?= (?:o2|nc|oxygen)))(?: (?:po|daily|qd|bid|tid|qid|qhs|prn))*`,
+    String.raw`${NUMBER} ?(?:mg(?!/(?:dl|100))|mcg|units?|meq|[cm]m|lbs?|pounds|l(?:pm)?(?= (?:o2|nc|oxygen)))(?:/kg|/day| (?:po|daily|qd|bid|tid|qid|qhs|prn))*|q\d+h`,
     String.raw`\d{2,3}/\d{2,3}|\d/10`,
     String.raw`g\d{1,2} ?p\d{1,4}`,
   ]
@@ -36,8 +36,16 @@ const NOISE = new RegExp(
   'gi',
 );
 
-// It would otherwise be completed to "Wilson".
-const HALF_TYPED_WITH = / (wi|wit|witho|withou)$/i;
+const HEADING =
+  /(?<=^|[.\n])[a-z /&-]{0,24}(?:impression|diagnos[ie]s|\bdx|assessment|problem)s?(?: ?(?:and|[&/]) ?plan)?:/gi;
+// Such a part ends with its line, or if that is empty, with the bullets or the newly numbered lines below it.
+const CARE_PART = new RegExp(
+  String.raw`(?<=[.;\n] *)(?:${chart.careHeadings}):(?:\s*\n(?= *1[.)])(?: *\d.*\n?)+|\s*\n(?: *[-*•].*\n?)+|(?:(?!dx:| #?\d\d?[.)] [a-z]).)*)`,
+  'gi',
+);
+
+// A half-typed "with" would be completed to "Wilson", the plural of "muscle(s)" is no word, and nor is who the patient is.
+const IDLE_WORDS = / (?:wi|wit|witho|withou)$|\(e?s\)|^(?:toddler|teen|teenager|boy|girl|man|woman)(?= w)/gi;
 const NO_DENIAL = /not (elsewhere classified|otherwise specified)/gi;
 
 const blank = (text) => ' '.repeat(text.length);
@@ -59,9 +67,15 @@ function withItemsOnLines(text) {
 /** The text with its list marks made line ends and its noise made spaces, so that all else keeps its place. */
 export function withoutNoise(text) {
   const hasDigit = /\d/.test(text);
-  const lines = (hasDigit ? withItemsOnLines(text) : text)
+  const body = text.includes(':') ? text.replace(CARE_PART, lineEnd) : text;
+  const items = hasDigit ? withItemsOnLines(body) : body;
+  const lines = (
+    text.includes(':')
+      ? items.replace(HEADING, (heading) => (/diff|rule|family/i.test(heading) ? heading : lineEnd(heading)))
+      : items
+  )
     .replace(LINE_MARK, lineEnd)
-    .replace(HALF_TYPED_WITH, blank)
+    .replace(IDLE_WORDS, blank)
     .replace(NO_DENIAL, (phrase) => (/else/i.test(phrase) ? 'NEC' : 'NOS').padEnd(phrase.length));
   return hasDigit || /day|week|month|year/i.test(text)
     ? lines.replace(LONG_AGO, (phrase) => 'hx'.padEnd(phrase.length)).replace(NOISE, blank)

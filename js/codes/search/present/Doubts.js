@@ -6,6 +6,8 @@ import {isFaithful} from './Order.js';
 const RIVAL_WITHIN = 0.02;
 // Where nothing else that was typed picks between the meanings of an abbreviation.
 const OTHER_MEANING_WITHIN = 0.27;
+const CLOSE_WITHIN = 0.45;
+const WEIGHT_OF_A_RARE_WORD = 1.6;
 const MOST_WORDS = 3;
 const SITES = new RegExp(`[${ROLE.site}${ROLE.content}].`, 'gi');
 
@@ -44,15 +46,21 @@ function omittedWords({query, answers: [best, ...others], codedApart = []}) {
   );
   const isClose = {
     site: (other) => categoryOf(other) === categoryOf(best) || isFaithful(other),
-    qualifier: (other) => categoryOf(other) === categoryOf(best) || isFaithful(other),
+    qualifier: (other) =>
+      categoryOf(other) === categoryOf(best) || isFaithful(other) || other.total < best.total + CLOSE_WITHIN,
     side: (other) =>
       other.target.code.slice(0, 4) === best.target.code.slice(0, 4) && other.missing.length <= best.missing.length + 1,
   };
+  // So common a word as "infection" says little until its site is known.
+  const needsSite = query.terms.every(
+    ({kind, weight}, place) => !best.readBy[place] || (kind !== 'site' && weight < WEIGHT_OF_A_RARE_WORD),
+  );
   const matters = ({kind, quantity, text}, place) =>
     kind === 'frame'
       ? text !== ''
       : kind === 'content' ||
         (kind === 'setting' && !best.condition) ||
+        (kind === 'site' && needsSite) ||
         (!quantity && fuller.some((other) => other.readBy[place] && isClose[kind]?.(other)));
   const omitted = query.terms.filter(
     (term, place) =>

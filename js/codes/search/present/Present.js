@@ -2,6 +2,7 @@ import {distinctRows} from '../../CodeRows.js';
 import {isTelling, isTellingKind} from '../expand/Query.js';
 import {chipsFor} from './Chips.js';
 import {doubtsAbout} from './Doubts.js';
+import {settleManifestations} from './Manifestations.js';
 import {readRows} from './Rows.js';
 
 // Further down, a code's other 7th characters would only lengthen the list.
@@ -69,7 +70,7 @@ const bare = (text) => text.toLowerCase().replace(/[^a-z0-9]+/g, '');
  * Each condition's best code in the order typed, then the others of each in turn, then their other 7th characters.
  * A code that was pasted as its whole description leads, even where a sibling has the same words.
  */
-export async function present(reader, {clauses, findings: all, tooMany}, {text, limit}) {
+export async function present(reader, {clauses, findings: all, tooMany, findWithin}, {text, limit}) {
   const findings = all.filter(({query, answers}) => answers.length > 0 || query.terms.some(isTelling));
   const firsts = findings.flatMap(({answers}) => answers.slice(0, 1));
   const others = findings.flatMap(({answers}) => answers.slice(1, Math.floor((limit + 1) / findings.length)));
@@ -83,6 +84,7 @@ export async function present(reader, {clauses, findings: all, tooMany}, {text, 
   const meant = quoted.find(({billable}) => billable);
   const isOverruled = meant && (findings.length > 1 || meant.code !== firsts[0].code);
   const bests = isOverruled ? [meant] : findings.map(({answers}) => rows.find(({code}) => code === answers[0]?.code));
+  await settleManifestations(reader, isOverruled ? [] : findings, bests, findWithin);
   return {
     results: distinctRows([...bests.filter(Boolean), ...quoted, ...rows.slice(unfinished.length)]).slice(0, limit),
     capped: listed.length > limit || findings.some(({isCut}) => isCut),

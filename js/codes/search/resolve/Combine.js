@@ -1,10 +1,7 @@
 import {isTelling} from '../expand/Query.js';
 import {isFaithful, leftOut} from '../present/Order.js';
-import {ROLE} from '../text/Phrase.js';
 import {askedForBy, withCompanions} from './Companions.js';
 import {spanOf} from './Spans.js';
-
-const GENERIC_WORD = new RegExp(`${ROLE.generic}.(?![A-Z])`, 'g');
 
 const tellingOf = ({query}) => query.terms.filter(isTelling);
 const codeOf = ({answers}) => answers[0]?.code;
@@ -55,12 +52,6 @@ function plainHost(finding, other, find) {
   return find(spanOf(finding, (term) => isSame(main)(term) || /^(type|gestational)/.test(term.word)));
 }
 
-/** "Cataract, in eye disease" links no condition by name, so none is presumed. */
-const namesOnlyAClass = ({query, answers: [{name}]}) =>
-  (name.phrase.slice(2).match(GENERIC_WORD) ?? []).some(
-    (token) => !query.terms.some(({symbols}) => symbols.includes(token[1])),
-  );
-
 /** The finding for some conditions together, if it has a code of its own that keeps what each of them says. */
 async function findTogether({reader, find}, host, partners) {
   const unlisted = (partner) => tellingOf(partner).filter((term) => !listedUnder(host, partner).includes(term));
@@ -71,15 +62,10 @@ async function findTogether({reader, find}, host, partners) {
   const [best] = finding.answers;
   const lost =
     best && leftOut(finding.query, best).filter((term) => !leftOut(host.query, host.answers[0]).some(isSame(term)));
-  if (
-    !best ||
-    !isFaithful(best) ||
-    namesOnlyAClass(finding) ||
-    [host, ...partners].some((each) => codeOf(each) === best.code)
-  ) {
+  if (!best || !isFaithful(best) || [host, ...partners].some((each) => codeOf(each) === best.code)) {
     return undefined;
   }
-  const asked = await askedForBy(reader, best.code, partners);
+  const asked = await askedForBy(reader, best.code, [host, ...partners]);
   // A second code that is reported too goes on to say where the condition is, or which kind.
   function isKept(partner) {
     const gone = tellingOf(partner).filter((term) => [...lost, ...unlisted(partner)].some(isSame(term)));
@@ -111,7 +97,11 @@ function withAgentsSecond(findings) {
 async function findCombinations(searcher, findings) {
   const current = findings.filter((finding) => !finding.query.frame && codeOf(finding));
   const combinations = [];
-  for (const finding of current) {
+  // Hypertension joins both heart failure and kidney disease, whichever of the three was typed first.
+  const reach = new Map(
+    current.map((one) => [one, current.filter((other) => other !== one && listedUnder(one, other).length > 0).length]),
+  );
+  for (const finding of current.filter((each) => reach.get(each) > 0).sort((a, b) => reach.get(b) - reach.get(a))) {
     const isFree = (other) =>
       other !== finding &&
       other.beside !== finding.query &&

@@ -3,7 +3,7 @@ import {isFaithful, leftOut} from '../present/Order.js';
 import {OMITTED, SCORE} from '../score/Weights.js';
 import {ROLE, roleIn} from '../text/Phrase.js';
 import {CAUSAL_WORDS} from '../text/WordKinds.js';
-import {isOnlyCare, isPlan, withoutFarAnswers} from './Scraps.js';
+import {isOnlyCare, isPlan, withoutScraps} from './Scraps.js';
 import {partsOf} from './Spans.js';
 
 export const MOST_CONDITIONS = 12;
@@ -59,7 +59,7 @@ export async function splitConditions(clauses, find) {
       const both = [...new Set([...last.query.clauses, ...finding.query.clauses])];
       const joined = isWeak && ((findings.length === 2 && whole) || (await find(both)));
       const gain = joined && isFramed(joined) ? costOf(last) + costOf(finding) + SCORE.split - costOf(joined) : 0;
-      kept.splice(-1, 1, ...(gain > 0 ? [joined] : [last, finding]));
+      kept.splice(-1, 1, ...(gain > (isPlan(finding) ? 2 * SCORE.split : 0) ? [joined] : [last, finding]));
     }
     return kept;
   }
@@ -87,6 +87,5 @@ export async function splitConditions(clauses, find) {
   }
 
   const all = clauses.length > 0 ? await split(clauses) : [];
-  const conditions = all.every(isPlan) ? all : all.filter((finding) => !isPlan(finding));
-  return conditions.map((finding, index) => (index > 0 ? withoutFarAnswers(finding) : finding));
+  return all.length > 1 ? withoutScraps(all, clauses) : all;
 }

@@ -1,45 +1,67 @@
 // Between its diagnoses, a pasted assessment has tests, treatments and remarks. None of them should get a code.
 import chart from '../../../../json/search/chart.json' with {type: 'json'};
-import {isTelling} from '../expand/Query.js';
 import {isFaithful} from '../present/Order.js';
+import {OMITTED} from '../score/Weights.js';
+import {roleIn, TELLING_ROLES} from '../text/Phrase.js';
 
 const CARE = new Set(chart.care.split(' '));
+// A shorter word that was guessed could be anything.
+const SHORTEST_GUESSED = 6;
+const TEST_VALUE = /^\d[\d.,]+%?$/;
 
-const isOfCare = ({text, word}) => CARE.has(word) || CARE.has(text.toLowerCase());
+const saysWhat = ({sense, kind}) => sense === 'present' && /^(content|setting|generic)$/.test(kind);
 
-/** A drug with no "on" before it is being prescribed, and may be for a week. */
-const isPrescribed = (term, clause) => term.isDrug && !clause.frame && !clause.isCause;
-
-const saysWhat = (term) => term.sense === 'present' && /^(content|setting|generic)$/.test(term.kind);
+/** A clause's terms of care. A drug with no "on" before it is being prescribed, perhaps for a week. */
+const careIn = ({terms, frame, isCause}) =>
+  terms.filter(
+    ({text, word, isDrug}) => CARE.has(word) || CARE.has(text.toLowerCase()) || (isDrug && !frame && !isCause),
+  );
 
 /** Whether some clauses speak of care and of no condition: "MRI lumbar spine", "increase Lantus". */
 export function isOnlyCare(span) {
-  const isCare = (clause) => (term) => isOfCare(term) || isPrescribed(term, clause);
+  const care = span.flatMap(careIn);
   return (
-    span.some((clause) => clause.terms.some(isCare(clause))) &&
-    span.every((clause) => !clause.frame && clause.terms.filter(saysWhat).every(isCare(clause)))
+    care.length > 0 &&
+    span.every(({frame, terms}) => !frame && terms.every((term) => !saysWhat(term) || care.includes(term)))
   );
 }
 
-/** How many of the words that could name a finding's condition its best answer has `read`, and how many it has `lost`. */
-function countsOf({query, answers: [best]}) {
-  const readings = query.terms.flatMap((term, place) =>
-    isTelling(term) && saysWhat(term) && !isOfCare(term) && !term.isDrug ? [best?.readBy[place]] : [],
+/** Of the clause that opens a finding: whether it `hasCare`, and how many words are `read`, `lost` and `assumed`. */
+function accountOf({query, answers: [best]}) {
+  const opening = query.clauses.find(({terms}) => terms.some(saysWhat)) ?? query.clauses[0];
+  const isIn = (terms) => (term) => terms.some(({start}) => start === term.start);
+  const isCare = isIn(query.clauses.flatMap(careIn));
+  const found = query.terms.filter(
+    ({text}, place) => best?.readBy[place] && (!best.readBy[place].guess || text.length >= SHORTEST_GUESSED),
   );
-  const read = readings.filter((reading) => reading && !reading.guess).length;
-  return {read, lost: readings.filter((reading) => !reading).length};
+  const read = found.filter((term) => term.kind !== 'light' && !isCare(term));
+  const counts = (term) => (saysWhat(term) && term.weight > OMITTED.side) || TEST_VALUE.test(term.text);
+  const isLost = (term) => counts(term) && !found.includes(term) && (!isCare(term) || term.start < read[0]?.start);
+  return {
+    hasCare: !careIn(opening).every((term) => !term.isDrug && isIn(found)(term)),
+    read: read.length,
+    lost: query.terms.filter(isIn(opening.terms)).filter(isLost).length,
+    assumed: [...(best?.missing ?? '')].filter((symbol) => TELLING_ROLES.includes(roleIn(best.name.phrase, symbol)))
+      .length,
+  };
 }
 
 /** Whether a finding is of care, with other words that name no condition soundly: "sleep hygiene reviewed". */
 export function isPlan(finding) {
-  const {query, answers} = finding;
-  const {read, lost} = countsOf(finding);
-  const hasCare = query.terms.some((term, place) => isOfCare(term) && !answers[0]?.readBy[place]);
-  return isOnlyCare(query.clauses) || (hasCare && (lost >= read || !isFaithful(answers[0])));
+  const {hasCare, read, lost, assumed} = accountOf(finding);
+  return isOnlyCare(finding.query.clauses) || (hasCare && (lost + assumed >= read || !isFaithful(finding.answers[0])));
 }
 
-/** The finding, without its answers if they are too far from its words to be copied with a list's other codes. */
-export function withoutFarAnswers(finding) {
-  const {read, lost} = countsOf(finding);
-  return lost > read || (lost > 0 && !isFaithful(finding.answers[0])) ? {...finding, answers: []} : finding;
+/**
+ * The findings of a text that are no plan. One that loses or assumes as many words as it reads is left without answers,
+ * so that it is not copied with the others. Only within the line of a note do assumed words suffice for that.
+ */
+export function withoutScraps(findings, clauses) {
+  const isNote = clauses.some((clause) => careIn(clause).length > 0);
+  const conditions = findings.every(isPlan) ? findings : findings.filter((finding) => !isPlan(finding));
+  return conditions.map((finding, index) => {
+    const {read, lost, assumed} = accountOf(finding);
+    const mayBeRemark = isNote && finding.query.clauses[0].link !== 'line';
+    return index > 0 && lost + assumed >= read && (lost > 0 || mayBeRemark) ? {...finding, answers: []} : finding;
+  });
 }

@@ -57,8 +57,7 @@ function throughReference(from, name, isBelow) {
 
 /** Those of the names that a reference leads to. A histology can also be at a site that the Index did not expect. */
 export function namesThrough(from, names) {
-  const isBelow = ({entryId, reference}) =>
-    from.id <= entryId && entryId <= from.lastId && (entryId > from.id || reference !== '');
+  const isBelow = ({entryId}) => from.id <= entryId && entryId <= from.lastId;
   const isOtherSite = ({source, column}) => from.column !== '' && source === NEOPLASMS && column === '';
   return names
     .filter((name) => (isBelow(name) || isOtherSite(name)) && name.phrase.includes(from.more.slice(-1)))

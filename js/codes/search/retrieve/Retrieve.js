@@ -1,3 +1,4 @@
+import {EXTERNAL_CAUSES} from '../../index/Books.js';
 import {hasAll} from '../score/Match.js';
 import {READING} from '../score/Weights.js';
 import {asOptional, ROLE, TELLING_ROLES, TITLE} from '../text/Phrase.js';
@@ -67,7 +68,7 @@ function createWeigher({terms}) {
 }
 
 /** Whether a name with a code of its own has just the telling words that were typed, so that no detour can do better. */
-function isExact({terms, bySymbol}, {lack, phrase, reference, target}) {
+function isExact({terms, bySymbol}, {lack, phrase, reference, source, target}) {
   const has = ({isTelling, kind, readings}) =>
     (!isTelling && kind !== 'frame' && kind !== 'qualifier') ||
     readings.some(
@@ -77,6 +78,7 @@ function isExact({terms, bySymbol}, {lack, phrase, reference, target}) {
   return (
     lack === 0 &&
     !reference &&
+    source !== EXTERNAL_CAUSES &&
     terms.every(has) &&
     (phrase.match(NEEDED_WORD) ?? []).every((token) => bySymbol[token.charCodeAt(1)])
   );

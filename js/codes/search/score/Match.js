@@ -74,7 +74,7 @@ export function measureIn({terms}, rangeText) {
 }
 
 /** Takes each of the `uses` of the word at `at` that the name bears out. Gives the cheapest reading, or null. */
-function matchWord(state, uses, phrase, text, at) {
+function matchWord(state, uses, phrase, text, at, asModifier) {
   const role = phrase.charCodeAt(at);
   let cheapest = null;
   for (let index = 0; index < uses.length; index++) {
@@ -92,7 +92,7 @@ function matchWord(state, uses, phrase, text, at) {
         state.order += state.lastPlace < 0 || step === 1 ? 0 : step === -1 ? SCORE.order / 2 : SCORE.order;
         state.lastPlace = reading.places[reading.places.length - 1];
       }
-      take(state, reading, role === OPTIONAL ? price + state.asModifier : price);
+      take(state, reading, role === OPTIONAL ? price + asModifier : price);
     }
     if (cheapest === null || (place >= 0 && reading.cost < cheapest.cost)) {
       cheapest = reading;
@@ -114,7 +114,6 @@ export function matchPhrase(query, {phrase, text, range, given = ''}, start) {
     missing: '',
     order: 0,
     lastPlace: -1,
-    asModifier: READING.form,
   };
   const {bySymbol} = query;
   const synonyms = [];
@@ -128,17 +127,26 @@ export function matchPhrase(query, {phrase, text, range, given = ''}, start) {
       state.assumed += needCost;
       if (needCost >= ASSUMED.site) {
         state.missing += phrase[needAt + 1];
-        // The "(septic)" of "Pneumonia" means little without the pneumonia.
-        state.asModifier = phrase[needAt] === ROLE.lead ? READING.anySite : state.asModifier;
-      } else if (needReading !== null && needReading.isSynonym && !given.includes(phrase[needAt + 1])) {
-        synonyms.push(needReading);
+      } else if (needReading !== null && needReading.cost >= READING.synonym && !given.includes(phrase[needAt + 1])) {
+        synonyms.push(...(synonyms.includes(needReading) ? [] : [needReading]));
       }
     }
     if (at === phrase.length) {
       break;
     }
     const uses = bySymbol[phrase.charCodeAt(at + 1)];
-    const reading = uses === undefined ? null : matchWord(state, uses, phrase, text, at);
+    // The "(septic)" of "Pneumonia" means little without the pneumonia.
+    const reading =
+      uses === undefined
+        ? null
+        : matchWord(
+            state,
+            uses,
+            phrase,
+            text,
+            at,
+            needAt === 0 && needCost === ASSUMED.lead ? READING.anySite : READING.form,
+          );
     let cost = reading === null ? COSTS[role] : reading.places.length > 0 ? 0 : Math.min(COSTS[role], 2 * TRIFLE);
     if (role === MEASURE && range && measureIn(query, range).isHeld) {
       cost = 0;
@@ -160,7 +168,8 @@ export function matchPhrase(query, {phrase, text, range, given = ''}, start) {
   }
   // One typed word should not pass for two: "leg" for both words of "lower leg", once as "lower limb".
   for (let index = 0; index < synonyms.length; index++) {
-    state.assumed += state.readBy.includes(synonyms[index]) ? 0 : READING.synonym + READING.form;
+    const price = synonyms[index].cost < READING.broader ? READING.synonym + TRIFLE : TRIFLE;
+    state.assumed += state.readBy.includes(synonyms[index]) ? 0 : price;
   }
   return state;
 }

@@ -98,7 +98,8 @@ export function score(query, names) {
   coded.filter(({lack}) => lack === 0).forEach(add);
   for (
     let rank = 0;
-    rank < lacking.length && lacking[rank].lack <= best + (rank < MOST_LACKING ? SCORE.listed : READING.family);
+    rank < lacking.length &&
+    lacking[rank].lack <= best + (rank < MOST_LACKING || given ? SCORE.listed : READING.family);
     rank++
   ) {
     add(lacking[rank]);

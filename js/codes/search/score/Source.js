@@ -1,4 +1,6 @@
+import tables from '../../../../json/search/tables.json' with {type: 'json'};
 import {isTelling} from '../expand/Query.js';
+import {isAmong} from '../text/CodeRanges.js';
 import {INCLUSION, ROLE, roleIn} from '../text/Phrase.js';
 import {ASSUMED, READING, SCORE} from './Weights.js';
 
@@ -21,6 +23,9 @@ function settingCost({terms}, {source, phrase, mark, detour, target}) {
 function causeCost({terms}, {code, title}, {readBy}) {
   if (terms.some((term, place) => term.kind === 'site' && isTelling(term) && !readBy[place])) {
     return SCORE.noSubject;
+  }
+  if (isAmong(code, tables.vagueCauses)) {
+    return READING.broader;
   }
   const isParty = ({symbols, word}) =>
     !/^(driver|passenger)$/.test(word) && roleIn(title, symbols)?.toLowerCase() === ROLE.content;
