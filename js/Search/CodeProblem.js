@@ -1,6 +1,5 @@
 import {StyleSheet} from 'react-native';
 import {AppText} from '../controls/AppText.js';
-import {Callout} from '../controls/Callout.js';
 import {CodeLinks} from '../controls/CodeLinks.js';
 import {usePush} from '../controls/UsePush.js';
 import {codeDetailWording} from '../controls/wording/CodeDetailWording.js';
@@ -27,13 +26,17 @@ function Retirement({retired}) {
   );
 }
 
+export function problemTitle({typed, kind, history}) {
+  const isSplit = history?.retired?.change === 'split';
+  return ((kind === 'icd9' && wording.icd9) || (isSplit && wording.split) || wording.unknown)(typed);
+}
+
 /** Why a typed code cannot be used. If it `isBrief`, the codes offered for it are links here, and not rows below. */
-export function CodeProblem({problem: {typed, kind, history, offered, offeredAs}, isBrief, style}) {
+export function CodeProblem({problem: {kind, history, offered, offeredAs}, isBrief}) {
   const retired = history?.retired;
-  const title = (kind === 'icd9' && wording.icd9) || (retired?.change === 'split' && wording.split) || wording.unknown;
   const codes = offered.map(({displayCode}) => displayCode);
   return (
-    <Callout testID={`search-${kind}-code`} tone="warning" title={title(typed)} style={style}>
+    <>
       {kind === 'icd9' ? <AppText variant="small">{wording.icd9Hint}</AppText> : null}
       {retired ? <Retirement retired={retired} /> : null}
       {isBrief && codes.length > 0 ? (
@@ -41,7 +44,7 @@ export function CodeProblem({problem: {typed, kind, history, offered, offeredAs}
           <CodeLinks text={wording.offeredInBrief(offeredAs, codes)} />
         </AppText>
       ) : null}
-    </Callout>
+    </>
   );
 }
 

@@ -2,7 +2,6 @@ import {StyleSheet, View} from 'react-native';
 import {codeLine} from '../codes/CodeRows.js';
 import {dotted} from '../codes/CodeText.js';
 import {AppText} from '../controls/AppText.js';
-import {Callout} from '../controls/Callout.js';
 import {CopyButton} from '../controls/CopyButton.js';
 import {Fold} from '../controls/Fold.js';
 import {InCodeFont} from '../controls/InCodeFont.js';
@@ -10,28 +9,6 @@ import {QuotedNote} from '../controls/QuotedNote.js';
 import {colors, OUTLINE_WIDTH, radii, space} from '../controls/Theme.js';
 import {togetherWording as wording} from '../controls/wording/SearchWording.js';
 import {Remark} from './Remarks.js';
-
-export function Conflict({finding: {codes, notes}, style}) {
-  return (
-    <Callout testID="check-conflict" tone="error" title={wording.conflict(codes.map(dotted))} style={style}>
-      <QuotedNote note={notes[0]} />
-      <AppText variant="small">{wording.conflictRule}</AppText>
-    </Callout>
-  );
-}
-
-export function WrongOrder({finding: {codes, notes}, style}) {
-  return (
-    <Callout testID="check-order" tone="warning" title={wording.misordered(codes.map(dotted))} style={style}>
-      <QuotedNote note={notes[0]} />
-    </Callout>
-  );
-}
-
-export function NotBillable({findings, style}) {
-  const title = wording.notBillable(findings.map(({codes}) => dotted(codes[0])));
-  return <Callout testID="check-billable" tone="warning" title={title} style={style} />;
-}
 
 function Notes({title, findings}) {
   return findings.length > 0 ? (
@@ -62,7 +39,7 @@ function WhatWasChecked({count, checks: {conflicts, misordered, notBillable, rem
     <Fold
       testID="checked"
       header={header}
-      summary={problems > 0 ? wording.problemsFound(problems) : wording.nothingFound}
+      summary={problems > 0 ? wording.problemsFound : wording.nothingFound}
       startsOpen={false}
       style={styles.checked}>
       <View style={styles.notes}>

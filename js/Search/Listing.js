@@ -15,12 +15,16 @@ const rowItems = (rows, conditions = []) =>
 
 const single = (kind, isShown, fields) => (isShown ? [{kind, key: kind, ...fields}] : []);
 
-function checkItems({checks}) {
+function checkItems({checks, problems}) {
+  // A retired code has a warning of its own.
+  const codes = (checks?.notBillable ?? [])
+    .map((finding) => finding.codes[0])
+    .filter((code) => !problems.some((problem) => problem.kind === 'retired' && problem.code === code));
   const pairs = (kind, findings = []) => findings.map((finding) => ({kind, key: kind + finding.codes, finding}));
   return [
     ...pairs('conflict', checks?.conflicts),
     ...pairs('misordered', checks?.misordered),
-    ...single('notBillable', checks?.notBillable.length > 0),
+    ...single('notBillable', codes.length > 0, {codes}),
   ];
 }
 
@@ -62,10 +66,23 @@ function codeItems(answer, isChoosing) {
     : [...checked, first, ...others, ...notCoded];
 }
 
+const WARNINGS = ['problem', 'conflict', 'misordered', 'notBillable'];
+
+/** Several warnings in full would push the codes to be copied off a small screen. */
+function foldWarnings(items) {
+  const warnings = items.filter(({kind}) => WARNINGS.includes(kind));
+  if (warnings.length < 2 || !items.some(({kind}) => kind === 'together')) {
+    return items;
+  }
+  return items.flatMap((item) =>
+    warnings.includes(item) ? single('warnings', item === warnings[0], {warnings}) : item,
+  );
+}
+
 /** All that is shown of an answer, in order, as `{kind, key, …}`. While a code `isChoosing`, that is only its rows. */
 export function listAnswer(answer, {isChoosing = false} = {}) {
   const main = mainProblem(answer);
-  return [
+  return foldWarnings([
     ...answer.problems.map((problem) => ({
       kind: 'problem',
       key: `problem ${problem.typed}`,
@@ -75,5 +92,5 @@ export function listAnswer(answer, {isChoosing = false} = {}) {
     ...single('tooMany', answer.tooMany),
     ...(main ? offeredItems(main, answer) : codeItems(answer, isChoosing)),
     ...single('capped', answer.capped && answer.results.length > 0 && (isChoosing || !isProblemList(answer))),
-  ];
+  ]);
 }

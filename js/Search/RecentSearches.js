@@ -12,7 +12,7 @@ const readRows = (reader) => reader.query('SELECT id, query FROM recent_search O
 export const hasSeveralLines = (text) => cleanText(text).trim().includes('\n');
 
 // An assessment is a patient's data, also when it is pasted as one line.
-const isAssessment = ({query, conditions}) =>
+export const isAssessment = ({query, conditions}) =>
   query.length > LONGEST_KEPT || hasSeveralLines(query) || conditions.length > MOST_CONDITIONS_KEPT;
 
 /** Newest first. */

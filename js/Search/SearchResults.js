@@ -11,13 +11,13 @@ import {colors, scrollContent, space} from '../controls/Theme.js';
 import {useSpoken} from '../controls/UseSpoken.js';
 import {problemWording, searchWording as wording} from '../controls/wording/SearchWording.js';
 import {SavedMatches} from '../Favorites/SavedMatches.js';
-import {CodeProblem} from './CodeProblem.js';
-import {CodesTogether, Conflict, NotBillable, WrongOrder} from './CodesTogether.js';
+import {CodesTogether} from './CodesTogether.js';
 import {Condition} from './Condition.js';
 import {markDifferences} from './Differences.js';
 import {isProblemList, listAnswer} from './Listing.js';
 import {Skipped} from './Remarks.js';
 import {SearchResult} from './SearchResult.js';
+import {Warning, Warnings} from './Warnings.js';
 
 // These are painted first, and the rest of the screenful a moment later.
 const ABOVE_THE_KEYBOARD = 3;
@@ -56,8 +56,6 @@ const Item = memo(function ListedItem({item, answer, chooserOf, onChoose, ...res
       return <Condition condition={item.condition} onChoose={onChoose} {...resultProps} />;
     case 'skipped':
       return <Skipped skipped={answer.skipped} style={answer.results.length > 0 ? styles.ruled : styles.centered} />;
-    case 'problem':
-      return <CodeProblem problem={item.problem} isBrief={item.isBrief} style={styles.card} />;
     case 'offered':
       return (
         <Heading testID="search-offered" style={styles.heading}>
@@ -66,12 +64,13 @@ const Item = memo(function ListedItem({item, answer, chooserOf, onChoose, ...res
       );
     case 'matches':
       return <Heading style={styles.heading}>{problemWording[item.areAll ? 'matches' : 'otherMatches']}</Heading>;
+    case 'problem':
     case 'conflict':
-      return <Conflict finding={item.finding} style={styles.card} />;
     case 'misordered':
-      return <WrongOrder finding={item.finding} style={styles.card} />;
     case 'notBillable':
-      return <NotBillable findings={answer.checks.notBillable} style={styles.card} />;
+      return <Warning warning={item} style={styles.card} />;
+    case 'warnings':
+      return <Warnings warnings={item.warnings} style={styles.card} />;
     case 'together':
       return <CodesTogether answer={answer} style={[styles.card, styles.together]} />;
     case 'tooMany':

@@ -12,7 +12,7 @@ import {useStored} from '../controls/UseStored.js';
 import {searchWording} from '../controls/wording/SearchWording.js';
 import {readInstalled} from '../datasets/Install.js';
 import {RecentChips} from './RecentChips.js';
-import {hasSeveralLines, rememberSearch} from './RecentSearches.js';
+import {hasSeveralLines, isAssessment, rememberSearch} from './RecentSearches.js';
 import {useArrivingParam} from './RouteParams.js';
 import {SearchBox} from './SearchBox.js';
 import {SearchResults} from './SearchResults.js';
@@ -68,7 +68,7 @@ export function SearchTab() {
   );
 
   // A pasted list needs the room, and one slip onto a recent search would lose it.
-  const isList = hasSeveralLines(search.text);
+  const isList = hasSeveralLines(search.text) || Boolean(search.answer.data && isAssessment(search.answer.data));
   return (
     <>
       <View style={[column, isList && styles.boxAlone]}>

@@ -56,7 +56,7 @@ async function searchTour(app, stop) {
   for (const [name, query, testID] of [
     ['retired', 'S06.0X2A', 'search-old-title'],
     ['bad-codes', 'M54.5, E11.99, 401.9', 'search-icd9-code'],
-    ['conflict', 'M54.50 S39.012A N18.30 I12.9 E11', 'check-conflict'],
+    ['conflict', 'M54.50 S39.012A N18.30 I12.9 E11', 'warnings'],
     ['chips', 'tylenol overdose', 'add-assault'],
     ['manifestation', 'alzheimer dementia', 'then-G309'],
     ['skipped', 'denies shortness of breath', 'search-skipped'],

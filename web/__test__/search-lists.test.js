@@ -71,6 +71,17 @@ test('on a small phone the box keeps the lines, leaves room for the first code, 
   await eventually(async () => expect(await app.id('recent-search').allInnerTexts()).toEqual(['gout']));
 });
 
+test.each([
+  ['M54.50 S39.012A N18.30 I12.9 E11', 'M5450'],
+  ['low back pain\nlumbar strain\nE11\nE11.99', 'M5450'],
+])('on a small phone the warnings for %j leave room for the first code', async (text, first) => {
+  const app = await openWithPasted(text, {width: 320, height: 568});
+  await app.shows('warnings', /^3 warnings[^]*M54.50 conflicts with S39.012A/);
+  await expectFirst(app, first);
+  const [code, tabs] = await Promise.all([`code-${first}`, 'tab-search'].map((testID) => app.id(testID).boundingBox()));
+  expect(tabs.y - code.y).toBeGreaterThan(40);
+});
+
 test('the checks and Copy all follow a code that is taken for a condition, and its undoing', async () => {
   const app = await openWithPasted('low back pain\nzzqqxx');
   await app.shows('to-review', '1 without a code');
@@ -123,9 +134,11 @@ test('a search above another takes its own choices', async () => {
 
 test('typed codes are checked for order and billability, and a long list says where it was cut', async () => {
   const app = await openWithPasted('N18.30, I12.9, E11');
+  await app.shows('warnings', /^2 warnings\s+• I12.9 goes before N18.30\s+• Not billable: E11$/);
+  await app.tap('warnings-toggle');
   await app.shows('check-order', /I12.9 goes before N18.30\s+Code first/);
   await app.shows('check-billable', 'Not billable: E11');
-  await app.shows('checked', '2 problems found');
+  await app.shows('checked', 'See above before you copy');
   expect(await copiedBy(app, 'copy-all')).toBe('N18.30, I12.9, E11');
 
   const conditions = 'gout asthma gerd acne cough insomnia anemia migraine eczema vertigo tinnitus scabies otalgia';

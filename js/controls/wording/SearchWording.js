@@ -85,13 +85,14 @@ export const problemWording = {
 export const togetherWording = {
   copyAll: 'Copy all',
   copyLines: 'With descriptions',
+  warnings: (count) => counted(count, 'warning'),
   conflict: ([one, other]) => `${one} conflicts with ${other}`,
   conflictRule: 'Do not report together, unless the conditions are unrelated.',
   misordered: ([early, late]) => `${late} goes before ${early}`,
   notBillable: (codes) => `Not billable: ${codes.join(', ')}`,
   checked: (codes, reminders) =>
     joinedBy(' · ', `${counted(codes, 'code')} checked`, reminders && counted(reminders, 'reminder')),
-  problemsFound: (count) => `${counted(count, 'problem')} found: see above`,
+  problemsFound: 'See above before you copy',
   nothingFound: 'No Excludes1 or order conflict found',
   scope:
     'Checked against the Tabular List’s Excludes1, Code first and Use additional notes, and for codes that are not billable. Not checked against the chart, the Guidelines or a payer’s rules.',
