@@ -1,5 +1,5 @@
-import {useRoute} from '@react-navigation/native';
-import {useCallback} from 'react';
+import {useNavigation, usePreventRemove, useRoute} from '@react-navigation/native';
+import {useCallback, useEffect, useState} from 'react';
 import {EmptyState} from '../controls/EmptyState.js';
 import {Loaded} from '../controls/Loaded.js';
 import {Page} from '../controls/Page.js';
@@ -13,10 +13,27 @@ export function useAttempt(id) {
   return useStored(load, ['progress', 'answers']);
 }
 
-/** A page that shows `children(attempt)` for the route's `attemptId`. `titleFor(attempt)` is also asked while it loads. */
-export function AttemptPage({titleFor, children, ...props}) {
+/** A Back that comes while it `isHeld` takes effect afterwards. */
+function useHeldBack(isHeld) {
+  const navigation = useNavigation();
+  const [isWanted, setIsWanted] = useState(false);
+  usePreventRemove(isHeld, () => setIsWanted(true));
+  useEffect(() => {
+    if (isWanted && !isHeld) {
+      setIsWanted(false);
+      navigation.goBack();
+    }
+  }, [navigation, isWanted, isHeld]);
+}
+
+/**
+ * A page that shows `children(attempt)` for the route's `attemptId`. `titleFor(attempt)` is also asked while it loads.
+ * If it `asksBeforeLeaving`, Back waits for the children, which do the asking.
+ */
+export function AttemptPage({titleFor, asksBeforeLeaving = false, children, ...props}) {
   const {attemptId = null} = useRoute().params;
   const stored = useAttempt(attemptId);
+  useHeldBack(asksBeforeLeaving && stored.data === undefined && !stored.error);
   return (
     <Page title={titleFor(stored.data)} {...props}>
       <Loaded stored={stored}>

@@ -48,6 +48,7 @@ export function QuizScreen({navigation}) {
     <AttemptPage
       testID="quiz-screen"
       titleFor={titleFor}
+      asksBeforeLeaving
       left={<IconButton testID="quit" icon="close" label={quizWording.quit.confirm} onPress={leave} />}
       right={<IconButton testID="look-up" icon="search" label={quizWording.lookUp} onPress={() => push('lookUp')} />}>
       {(attempt) => <QuizRunner key={attempt.id} attempt={attempt} />}

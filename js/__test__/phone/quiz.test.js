@@ -1,6 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import {act, fireEvent, screen} from '@testing-library/react-native';
-import {AppState, Keyboard, Platform} from 'react-native';
+import {AppState, Keyboard, NativeModules, Platform} from 'react-native';
 import {PanGestureHandler, State} from 'react-native-gesture-handler';
 import {MINUTE} from '../practice/support/Quizzes.js';
 import {launchApp, pressBackButton, tap, typeInto} from './support/LaunchApp.js';
@@ -45,6 +45,24 @@ test("Android's back button and the iOS back swipe ask the same question as Quit
   await tap('tab-progress');
   expect(await screen.findByTestId('history-row')).toHaveTextContent(/Abandoned/);
   expect(await AsyncStorage.getItem('resumeAttemptId')).toBeNull();
+});
+
+test('a Back that comes before a resumed quiz is drawn asks too', async () => {
+  const {relaunch} = await launchApp();
+  await startQuiz('quick');
+  await relaunch();
+  await screen.findByTestId('resume-dialog');
+  const slowDisk = jest.spyOn(NativeModules.SQLite, 'backgroundExecuteSqlBatch').mockImplementation(() => {});
+  await tap('resume-dialog-confirm');
+  await screen.findByTestId('quiz-screen');
+  await goBackAsTheSystemDoes();
+  expect(screen.queryByTestId('quiz-place')).toBeNull();
+
+  const held = [...slowDisk.mock.calls];
+  slowDisk.mockRestore();
+  held.forEach((call) => NativeModules.SQLite.backgroundExecuteSqlBatch(...call));
+  await tap('quit-dialog-cancel');
+  expect(await screen.findByTestId('quiz-place')).toHaveTextContent('Question 1 of 10');
 });
 
 test('a sequence is reordered without dragging, and its answer survives the app being killed', async () => {
