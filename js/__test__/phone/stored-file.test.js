@@ -1,6 +1,6 @@
 import fs from 'node:fs';
 import path from 'node:path';
-import {screen, waitFor} from '@testing-library/react-native';
+import {screen} from '@testing-library/react-native';
 import {NativeModules, Platform} from 'react-native';
 import contents from '../../../build/bundled.json';
 import {SEARCH_TABLES} from '../../codes/search/SearchIndex.js';
@@ -25,10 +25,10 @@ const bytesOn = ({dataFolder}) =>
   fs.readdirSync(dataFolder).reduce((sum, name) => sum + fs.statSync(path.join(dataFolder, name)).size, 0);
 const asReleased = (statements) => async (file) => fs.copyFileSync(await releasedFile('1.0.0', statements), file);
 
-async function relaunchAfter(app, change) {
+async function relaunchAfter(app, change, testID) {
   await app.phone.killApp();
   await change(fileOn(app.phone));
-  await app.relaunch();
+  await app.relaunch(testID);
 }
 
 async function expectFound(query, code) {
@@ -105,17 +105,14 @@ describe('a damaged file', () => {
     return app;
   }
 
-  // Each launch replaces `screen`, so it is looked up anew.
   async function expectRepaired() {
-    expect(await waitFor(() => screen.getByTestId('repair-card'))).toHaveTextContent(
-      /Saved codes, with their notesAll recovered: 2/,
-    );
+    expect(await screen.findByTestId('repair-card')).toHaveTextContent(/Saved codes, with their notesAll recovered: 2/);
     await tap('repair-done');
   }
 
   test('that was cut short is repaired at launch', async () => {
-    const launching = relaunchAfter(await launchWithNote(), cutLastPage);
-    await Promise.all([expectRepaired(), launching]);
+    await relaunchAfter(await launchWithNote(), cutLastPage, 'repair-card');
+    await expectRepaired();
     await expectNote(RELEASED_NOTE);
   });
 

@@ -46,7 +46,10 @@ function layOutMenus() {
   fireEvent(frame, 'layout', {nativeEvent: {layout: {x: 0, y: 0, width: 390, height: 844}}});
 }
 
-/** Installs the whole app on a new phone, and resolves once its tabs show. `relaunch` kills it and starts it again. */
+/**
+ * Installs the whole app on a new phone, and resolves once its tabs show. `relaunch(testID)` kills it, starts it again,
+ * and waits for the tabs or for that element.
+ */
 export async function launchApp({online = false} = {}) {
   // Timers and SQLite are real, and answer between a test's steps, where React would ask for act().
   global.IS_REACT_ACT_ENVIRONMENT = false;
@@ -54,12 +57,12 @@ export async function launchApp({online = false} = {}) {
   await AsyncStorage.clear();
   setConnection(online);
 
-  async function start() {
+  async function start(testID = 'tab-search') {
     phone.onKill(render(<App />).unmount);
     layOutMenus();
-    await screen.findByTestId('tab-search');
+    await screen.findByTestId(testID);
   }
 
   await start();
-  return {phone, relaunch: () => phone.killApp().then(start)};
+  return {phone, relaunch: (testID) => phone.killApp().then(() => start(testID))};
 }
