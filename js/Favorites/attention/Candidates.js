@@ -15,5 +15,6 @@ export async function readCandidates(db, {code, savedAs}) {
   }
   const byTitle = billable((await searchCodes(db, savedAs.longDesc)).results).slice(0, GUESSES_BY_TITLE);
   const near = billable(await db.read((reader) => nearestFamily(reader, code)));
-  return {rows: distinctRows([...byTitle, ...near]), source: 'guessed'};
+  const below = near.filter((row) => row.code.startsWith(code));
+  return {rows: distinctRows([...below, ...byTitle, ...near]), source: 'guessed'};
 }

@@ -43,6 +43,7 @@ describe('the codes offered', () => {
 
   test('are named as guesses where no successor is known', async () => {
     expect((await offered('U991', 'Essential (primary) hypertension')).slice(0, 2)).toEqual(['guessed', 'I10']);
+    expect((await offered('I11', 'Essential (primary) hypertension')).slice(1, 4)).toEqual(['I110', 'I119', 'I10']);
   });
 });
 
