@@ -12,7 +12,9 @@ import {TableCells} from './TableCells.js';
 
 const ARROW_SIZE = 16;
 const ARROW_ROOM = ARROW_SIZE + space.xs;
-const LEAST_TITLE_WIDTH_IN_EMS = 7;
+
+// A short title asks for no more than its own width, so that its codes stay beside it.
+const leastWidthInEms = (title) => Math.min(7, 1.5 + 0.5 * title.length);
 
 // Paths run ten deep, so the steps narrow to leave room for the words.
 const indentOf = (depth) => space.s + ARROW_ROOM + 6 * (depth + Math.min(depth, 4));
@@ -39,7 +41,7 @@ export const OutlineRow = memo(function Row({row, isUnfolded, isMarked, markedCo
   const push = usePush();
   const openCode = (code) => push('codeDetail', {code});
   const indent = {paddingLeft: indentOf(row.path.length)};
-  const titleStyle = [styles.title, {flexBasis: LEAST_TITLE_WIDTH_IN_EMS * em}];
+  const titleStyle = [styles.title, {flexBasis: leastWidthInEms(row.title) * em}];
   const codeLink = ({code, label}, text, spoken) => (
     <Link testID={`entry-code-${code}`} aria-label={spoken?.(label)} onPress={() => openCode(code)}>
       <AppText tone="accent" style={[styles.code, underlined]}>

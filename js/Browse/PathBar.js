@@ -9,7 +9,7 @@ import {underlined} from './Link.js';
 export function PathBar({path, topLevel, onOpen}) {
   return (
     <View style={styles.bar}>
-      <AppText testID="browse-path" variant="tab" style={styles.text}>
+      <AppText testID="browse-path" variant="bar" style={styles.text}>
         {path.length === 0 ? topLevel : null}
         {path.map(({id, title}, place) => (
           <Text key={id}>

@@ -4,7 +4,7 @@ import {codeFonts, colors, OUTLINE_WIDTH, radii, space} from '../controls/Theme.
 import {browseWording as wording} from '../controls/wording/BrowseWording.js';
 import {Link} from './Link.js';
 
-const LEAST_WIDTH_IN_EMS = 5;
+const LEAST_WIDTH_IN_EMS = 5.5;
 
 /** A table row's six cells, three to a line, or fewer as the text grows. `em` is the body text's size. */
 export function TableCells({row, markedColumn, em, onOpen}) {
@@ -15,7 +15,7 @@ export function TableCells({row, markedColumn, em, onOpen}) {
         const heading = wording.columns[row.book][column];
         const contents = (
           <>
-            <AppText variant="tab" bold={column === markedColumn} centered>
+            <AppText variant="caption" bold={column === markedColumn} centered>
               {heading}
             </AppText>
             <AppText tone={cell ? 'accent' : 'secondary'} centered style={styles.code}>

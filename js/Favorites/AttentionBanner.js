@@ -37,6 +37,7 @@ export function AttentionBanner() {
     <View role="status" style={styles.margin}>
       <AttentionBar
         testID="attention-banner"
+        variant="bar"
         text={wording.afterUpdate(news.marks.length)}
         action={wording.review}
         accessory={<IconButton testID="attention-dismiss" icon="close" label={wording.dismiss} onPress={close} />}

@@ -1,7 +1,9 @@
+import {StyleSheet} from 'react-native';
 import {AppText} from '../controls/AppText.js';
 import {Callout} from '../controls/Callout.js';
 import {PillButton} from '../controls/PillButton.js';
 import {useTapShield} from '../controls/TapShield.js';
+import {space} from '../controls/Theme.js';
 import {usePush} from '../controls/UsePush.js';
 import {attentionWording as wording} from '../controls/wording/AttentionWording.js';
 import {useFavorite, useOpened, useShortlist} from './UseShortlist.js';
@@ -27,10 +29,23 @@ export function FavoriteStatus({code}) {
     <Callout testID="favorite-status" tone={tone} title={label} text={advice}>
       {favorite.mark === 'split' ? null : <AppText bold>{(favorite.savedAs ?? favorite).longDesc}</AppText>}
       {favorite.mark === 'retitled' ? (
-        <PillButton testID="accept-title" label={wording.acceptTitle} outlined onPress={acceptTitle} />
+        <PillButton
+          testID="accept-title"
+          label={wording.acceptTitle}
+          outlined
+          style={styles.action}
+          onPress={acceptTitle}
+        />
       ) : (
-        <PillButton testID="open-replace" label={wording.openReplace} onPress={() => push('replaceFavorite', {code})} />
+        <PillButton
+          testID="open-replace"
+          label={wording.openReplace}
+          style={styles.action}
+          onPress={() => push('replaceFavorite', {code})}
+        />
       )}
     </Callout>
   );
 }
+
+const styles = StyleSheet.create({action: {marginTop: space.s, paddingHorizontal: space.m}});

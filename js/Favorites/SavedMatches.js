@@ -36,7 +36,7 @@ function FoldedMatches({query, codes, found}) {
   const header = (
     <View style={styles.header}>
       <Icon name="star" filled size={18} />
-      <AppText bold tone="accent" style={styles.count}>
+      <AppText variant="small" bold tone="accent" style={styles.count}>
         {favoritesWording.savedMatches(found)}
       </AppText>
     </View>

@@ -21,8 +21,8 @@ export function UpdateBanner() {
           aria-label={settingsWording.bannerLabel}
           style={({pressed}) => [styles.target, pressed && pressedLook]}
           onPress={() => navigation.navigate('settings')}>
-          <AppText>{settingsWording.available}</AppText>
-          <AppText bold tone="accent">
+          <AppText variant="bar">{settingsWording.available}</AppText>
+          <AppText variant="bar" bold tone="accent">
             {settingsWording.view}
           </AppText>
         </Pressable>

@@ -2,10 +2,10 @@ import {StyleSheet, Text} from 'react-native';
 import {codeFonts, colors, textSize} from './Theme.js';
 
 // Bars have no room to grow as far as a page's text can.
-const MAX_SCALES = {title: 1.4, tab: 1.25, figure: 1.4};
+const MAX_SCALES = {title: 1.4, tab: 1.25, bar: 1.4, figure: 1.4};
 
 /**
- * `variant`: body, small, heading, title, figure, code or tab. `tone`: a name from the theme's colors.
+ * `variant`: body, small, caption, heading, title, figure, code, bar or tab. `tone`: a name from the theme's colors.
  * Inside it, use a bare Text, which inherits both.
  */
 export function AppText({variant = 'body', tone = 'text', bold, centered, style, ...props}) {
@@ -25,10 +25,12 @@ const styles = StyleSheet.create({
   any: {minWidth: 0},
   body: textSize(16),
   small: textSize(14),
+  caption: textSize(13),
   heading: {...textSize(18), fontWeight: '600'},
   title: {...textSize(20, MAX_SCALES.title), fontWeight: '600'},
   figure: {...textSize(32, MAX_SCALES.figure), fontFamily: codeFonts.bold},
   code: {...textSize(18), fontFamily: codeFonts.bold},
+  bar: textSize(14, MAX_SCALES.bar),
   tab: textSize(13, MAX_SCALES.tab),
   bold: {fontWeight: '600'},
   centered: {textAlign: 'center'},

@@ -9,6 +9,10 @@ import {codeFonts, colors, OUTLINE_WIDTH, radii, space, textSize, TOUCH_TARGET} 
 // Enter still submits. A phone goes by submitBehavior, and react-native-web by blurOnSubmit.
 const MULTILINE = {multiline: true, submitBehavior: 'blurAndSubmit', blurOnSubmit: true};
 
+// The box does not scroll away, so it cannot grow as far as the results can.
+const MAX_SCALE = 1.5;
+const TEXT = textSize(18, MAX_SCALE);
+
 /**
  * A box to search or filter in. One that `keepsLines` keeps the line ends of what is pasted, and grows to show a few.
  * Its testIDs are `name`-box and `name`-clear; other props go to its TextInput.
@@ -49,6 +53,7 @@ export function QueryBox({
         aria-label={label}
         placeholderTextColor={colors.secondary}
         value={text}
+        maxFontSizeMultiplier={MAX_SCALE}
         autoCorrect={false}
         spellCheck={false}
         autoCapitalize="none"
@@ -86,16 +91,16 @@ const styles = StyleSheet.create({
     color: colors.text,
     fontFamily: codeFonts.regular,
     // A line height would push one-line text off centre on iOS.
-    fontSize: textSize(18).fontSize,
+    fontSize: TEXT.fontSize,
     // The box around it shows the focus.
     outlineWidth: 0,
     outlineStyle: 'solid',
   },
   lines: {
-    ...textSize(18),
+    ...TEXT,
     ...growingInputStyle,
     // Three lines, or two of large text: with more, a small phone would have no room for a result.
-    maxHeight: 23 + Math.max(75, 2 * textSize(18).lineHeight * PixelRatio.getFontScale()),
+    maxHeight: 23 + Math.max(75, 2 * TEXT.lineHeight * Math.min(PixelRatio.getFontScale(), MAX_SCALE)),
     // A clear border, since padding scrolls away with the text and lets it touch the outline.
     borderTopWidth: 10,
     borderBottomWidth: 10,

@@ -142,6 +142,7 @@ test("a browser's share sheet gets the list as a file, and a paste past the limi
 });
 
 test.each([
+  ['small', {width: 320, height: 568}],
   ['large', {width: 430, height: 932}],
   ['double-text', {width: 320, height: 568, textScale: 2}],
 ])('these screens pass the audit: %s', async (folder, options) => {

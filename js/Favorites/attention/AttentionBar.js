@@ -4,7 +4,7 @@ import {Icon} from '../../controls/Icon.js';
 import {colors, fillFor, pressedLook, radii, space, TOUCH_TARGET} from '../../controls/Theme.js';
 
 /** A warning that is also a button, whose `action` says what it does. An `accessory` is a control beside it. */
-export function AttentionBar({title, text, action, accessory, ...props}) {
+export function AttentionBar({title, text, action, accessory, variant = 'small', ...props}) {
   return (
     <View style={styles.bar}>
       <Pressable role="button" style={({pressed}) => [styles.target, pressed && pressedLook]} {...props}>
@@ -15,7 +15,7 @@ export function AttentionBar({title, text, action, accessory, ...props}) {
               {title}
             </AppText>
           ) : null}
-          <AppText variant="small">
+          <AppText variant={variant}>
             {text} <Text style={styles.action}>{action}</Text>
           </AppText>
         </View>

@@ -23,7 +23,7 @@ const from = {code: 'From ', block: 'From block ', chapter: 'From '};
 export const codeDetailWording = {
   billable: 'Billable',
   copyCode: 'Copy code',
-  copyWithDescription: 'Copy with description',
+  copyWithDescription: 'With description',
   copied: 'Copied',
   notCopied: 'Nothing was copied.',
   sides: 'Side',
