@@ -17,6 +17,8 @@ gives('each condition has its code, in the order typed', {
   'pancreatic cancer with liver mets': 'C25.9 C78.7',
   'neck and back pain': 'M54.2 M54.9',
   'left knee pain, right knee pain': 'M25.562 M25.561',
+  'sepsis 2/2 pneumonia': 'A41.9 J18.9',
+  'denies chest pain, has palpitations': 'R00.2',
   'obesity BMI 42': 'E66.9 Z68.41',
   'Assessment:\n1. GERD - continue omeprazole 20 mg\n2. Insomnia\n3. r/o OSA': 'K21.9 G47.00',
 });
@@ -76,6 +78,9 @@ gives('nothing else is joined', {
   'CKD 3 unrelated to HTN': 'N18.30 I10',
   'pulmonary hypertension, CKD 3': 'I27.20 N18.30',
   'HTN, AKI': 'I10 N17.9',
+  'diabetes\nHTN\nBMI 42.3': 'E11.9 I10 Z68.41',
+  'cannabis abuse, anxiety disorder': 'F12.10 F41.9',
+  'alcohol dependence\ndepression': 'F10.20 F32.A',
   'cataract OD; glaucoma': 'H26.9 H40.9',
   'insulin dependent diabetes': 'E11.9',
   'diabetes, contact dermatitis': 'E11.9 L25.9',
@@ -89,6 +94,7 @@ gives('one condition can need a second code', {
   'nausea due to metformin': 'R11.0 T38.3X5A',
   'T2DM with CKD 3a': 'E11.22 N18.31',
   'E coli UTI': 'N39.0 B96.20',
+  'sepsis due to E. coli UTI': 'A41.51 N39.0 B96.20',
 });
 
 gives('a typed code stands for the words beside it', {'HTN (I10), gout\nE11.65 diabetes': 'I10 M10.9 E11.65'});

@@ -30,7 +30,13 @@ export async function findConditions(reader, text, within = '') {
     };
   }
 
-  const find = (span) => findWithin(span, within);
+  // Parting and joining conditions can ask twice for the same clauses.
+  const asked = [];
+  function find(span) {
+    const isSame = (each) => each.span.length === span.length && span.every((clause, at) => each.span[at] === clause);
+    return (asked.find(isSame) ?? asked[asked.push({span, finding: findWithin(span, within)}) - 1]).finding;
+  }
+
   const found = within ? [await find(clauses)] : await splitConditions(clauses, find);
   const findings = await combine(reader, found.slice(0, MOST_CONDITIONS), find);
   return {clauses, findings, findWithin, tooMany: found.length > MOST_CONDITIONS};

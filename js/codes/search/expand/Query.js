@@ -53,12 +53,14 @@ const rivalsIn = ({word, sense, kind}, typed) =>
 
 /**
  * The second "pain" of "hip pain, knee pain" needs a name that has the word twice. So does a second "first", but not
- * the last word of "initial encounter for fracture".
+ * the last word of "initial encounter for fracture", nor the diabetes that is part of "T2DM with HHS".
  */
 function isRepeat(term, {typed, clause}) {
   const first = typed.find(({word, sense, kind}) => word === term.word && sense === term.sense && kind === term.kind);
+  const isPartOfShorthand = clause?.link === 'with' && !term.spelling && term.text !== first.text;
   return term.kind === 'content'
-    ? !clause.terms.some((each) => each === first || each.word === 'initial' || each.word === 'subsequent')
+    ? !isPartOfShorthand &&
+        !clause.terms.some((each) => each === first || each.word === 'initial' || each.word === 'subsequent')
     : term.kind === 'qualifier' && first !== term && Boolean(first.spelling && term.spelling);
 }
 

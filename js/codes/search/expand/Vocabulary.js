@@ -2,6 +2,8 @@ import {inChunks, MAX_VARIABLES, placeholders} from '../../../storage/Rows.js';
 import {bestGuesses, lettersOf, otherStartsOf, slipsAllowed, soundOf} from './Spelling.js';
 
 const MOST_COMPLETIONS = 8;
+// Hundreds of words can be cut down to a few letters, and only the common ones are.
+const [SHORT_WORD, MOST_SHORTENED] = [6, 50];
 
 /**
  * Adds what the release has of these stems to `vocabulary`: for each, its `uses`, `isDrug`, `partners`, the `symbols`
@@ -49,9 +51,9 @@ export async function respellingsOf(reader, word) {
   const [extra, lacking] = [`(letters & ~${letters})`, `(~letters & ${letters})`];
   const otherStarts = otherStartsOf(word);
   const similar = await reader.query(
-    `SELECT word, uses FROM search_word WHERE word > ? AND word < ? AND (
+    `SELECT * FROM (SELECT word, uses FROM search_word WHERE word > ? AND word < ? AND (
       abs(length(word) - ${word.length}) <= ${slips} AND ${hasAtMostBits(extra, slips)} AND ${hasAtMostBits(lacking, slips)}
-      OR ${lacking} = 0 AND word GLOB ?)
+      OR ${lacking} = 0 AND word GLOB ?) ORDER BY uses DESC LIMIT ${word.length <= SHORT_WORD ? MOST_SHORTENED : -1})
     UNION SELECT word, uses FROM search_word WHERE sound = ?
     UNION SELECT word, uses FROM search_word WHERE word IN (${placeholders(otherStarts.length)})`,
     [word[0], `${word[0]}~`, `${[...word].join('*')}*`, soundOf(word), ...otherStarts],

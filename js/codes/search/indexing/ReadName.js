@@ -6,12 +6,13 @@ import {standardWord, standardWords} from '../text/Words.js';
 
 const MEASURE = '§';
 const MARK = /([()[\],;:/§])/;
-const MAY_NEED_REWRITING = /[\d(]|not |than|or wi|-up|y to|, and /;
+const MAY_NEED_REWRITING = /[\d(]|not |than|or wi|-up|[ys] to|, and /;
 const CANNOT_LEAD = new Set(['generic', 'light', 'setting']);
 
 const REWRITES = [
   [/not elsewhere classified/g, 'NEC'],
   [/not otherwise specified/g, 'NOS'],
+  [/as to \w+ versus \w+/g, ''],
   [/secondary to/g, 'due to'],
   [/gestational age(?= \d| less)/g, '($&)'],
   [/other than/g, 'except'],

@@ -5,6 +5,7 @@ import {stretchesOf} from './Stretches.js';
 
 // After these, a list goes on past its commas: "denies fever, chills".
 const OPENS_A_LIST = /^(den|neg|ddx|differential)/;
+const AFFIRMS = /^(has|having|reports|endorses|admits|positive|notes)$/;
 
 /**
  * Text to clauses: the least parts that could each be a condition. A clause has:
@@ -22,7 +23,7 @@ export function parse(text) {
   stretchesOf(withoutNoise(text)).forEach(({link, words, gapAfter}, index, stretches) => {
     const parts = findCues(words);
     const [cue] = parts.slice(1).every((part) => /^(of|for)$/.test(part.words[0].word)) ? parts : [{}];
-    scope = link === 'comma' || isUnderHeading ? scope : {};
+    scope = (link === 'comma' && !AFFIRMS.test(words[0].spelling)) || isUnderHeading ? scope : {};
     isUnderHeading = false;
     // A cue by itself tells of what comes before it, "colon cancer (father)", or after it, "FHx: colon cancer".
     if (cue.closes && link === 'comma' && previous.length > 0 && !gapAfter.includes(':')) {

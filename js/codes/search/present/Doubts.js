@@ -61,6 +61,7 @@ function omittedWords({query, answers: [best, ...others], codedApart = []}) {
       : kind === 'content' ||
         (kind === 'setting' && !best.condition) ||
         (kind === 'site' && needsSite) ||
+        (kind !== 'light' && best.parts.conflict > 0) ||
         (!quantity && fuller.some((other) => other.readBy[place] && isClose[kind]?.(other)));
   const omitted = query.terms.filter(
     (term, place) =>
@@ -69,7 +70,7 @@ function omittedWords({query, answers: [best, ...others], codedApart = []}) {
   return [...new Set(omitted.map(({text}) => text))];
 }
 
-function rivalOf({answers}) {
+function rivalOf({answers, beside}) {
   const [best] = answers;
   // "History of diabetes" may mean that it goes on.
   const marginOf = (other) =>
@@ -78,6 +79,7 @@ function rivalOf({answers}) {
       : RIVAL_WITHIN;
   return answers.find(
     (other) =>
+      !beside &&
       other.name.source !== EXTERNAL_CAUSES &&
       categoryOf(other) !== categoryOf(best) &&
       other.total - best.total < marginOf(other),

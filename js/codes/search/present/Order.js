@@ -16,22 +16,31 @@ export const addsOnly = (query, best, answer, word) =>
   answer.target.code.slice(0, -1) === best.target.code.slice(0, -1) &&
   query.symbolsOf(word).includes(answer.missing.replace(new RegExp(`[${best.missing}]`, 'g'), '') || ' ');
 
+const cheapestOf = (answers) =>
+  answers.reduce((least, answer) => (answer.total < least.total ? answer : least), answers[0]);
+
+/** Under a code for a history, the condition itself is listed only as the same words would have found it. */
+const isNear =
+  ({cuePlace}, best) =>
+  ({parts, total, name, readBy}) =>
+    (readBy[cuePlace] || !best.readBy[cuePlace] || name === best.name) &&
+    (parts.omitted <= best.parts.omitted + ASSUMED.site || total <= best.total + SCORE.listed);
+
 /**
  * The one ordering: each code's best answer by total cost, with the best one's sides straight after it. A code that
  * contradicts a word is listed only if all do.
  */
 export function order(query, answers) {
-  const best = answers.reduce((least, answer) => (answer.total < least.total ? answer : least), answers[0]);
-  const rankOf = (answer) =>
-    OPEN_DETAILS.side.some((side) => addsOnly(query, best, answer, side)) ? best.total + READING.form : answer.total;
-  const isListed = ({parts, total, name, isPast}) =>
-    (!isPast || name === best.name) &&
-    parts.conflict <= best.parts.conflict &&
-    (parts.omitted <= best.parts.omitted + ASSUMED.site || total <= best.total + SCORE.listed);
+  const near = answers.filter(isNear(query, cheapestOf(answers)));
+  const least = Math.min(...near.map(({parts}) => parts.conflict));
+  const listed = near.filter(({parts}) => parts.conflict === least);
+  const best = cheapestOf(listed);
+  const isSide = (answer) =>
+    answer.missing.length > best.missing.length &&
+    OPEN_DETAILS.side.some((side) => addsOnly(query, best, answer, side));
   const seen = new Set();
-  return answers
-    .filter(isListed)
-    .map((answer) => ({answer, rank: rankOf(answer)}))
+  return listed
+    .map((answer) => ({answer, rank: isSide(answer) ? best.total + READING.form : answer.total}))
     .sort((a, b) => a.rank - b.rank)
     .map(({answer}) => answer)
     .filter(({code}) => !seen.has(code) && seen.add(code));

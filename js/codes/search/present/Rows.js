@@ -6,7 +6,9 @@ import {INCLUSION, SOURCES, TITLE} from '../text/Phrase.js';
 // "Diabetes, diabetic" and "Ulcer, ulcerated, ulceration" are each one word on a path.
 const OTHER_FORMS = /^((\w{4})\w*)(, \2[\w-]*)+/i;
 
-const idsOf = ({name}) => (name.source === INCLUSION || !name.place ? [] : name.place.split(' '));
+// The path to a condition does not lead to the code for its history.
+const idsOf = ({name, condition}) =>
+  name.source === INCLUSION || !name.place || condition ? [] : name.place.split(' ');
 
 /** The Index entries with these ids and all above them, by id. The ids are numbers from the database. */
 async function readEntries(reader, ids) {
@@ -31,7 +33,7 @@ async function readEntries(reader, ids) {
 
 async function readTerms(reader, answers) {
   const keys = answers
-    .filter(({name}) => name.source === INCLUSION && name.place)
+    .filter(({name, condition}) => name.source === INCLUSION && name.place && !condition)
     .map(({name}) => [name.target.code, name.place]);
   const rows =
     keys.length === 0
@@ -75,7 +77,7 @@ export async function readRows(reader, answers) {
       .reverse()
       .join(' → ');
     const via = {
-      source: SOURCES[name.place ? name.source : TITLE],
+      source: SOURCES[name.place && !answer.condition ? name.source : TITLE],
       text: path || (terms.get(`${name.target.code} ${name.place}`) ?? null),
       entryId: ids.length > 0 ? Number(ids[0]) : null,
       column: answer.column,

@@ -1,7 +1,10 @@
-import {isTelling} from '../expand/Query.js';
+import {isTelling, isTellingKind} from '../expand/Query.js';
 import {isFaithful, leftOut} from '../present/Order.js';
 import {askedForBy, withCompanions} from './Companions.js';
+import {isInduced, isWhole} from './Conditions.js';
 import {spanOf} from './Spans.js';
+
+const AGENT = /^B9[5-7]/;
 
 const tellingOf = ({query}) => query.terms.filter(isTelling);
 const codeOf = ({answers}) => answers[0]?.code;
@@ -11,7 +14,9 @@ const isSame = (one) => (other) => one.start === other.start && one.word === oth
 /** The telling terms of `other` that the Index lists under the "with" of a word of `host`. */
 function listedUnder(host, other) {
   const partners = tellingOf(host).map(partnersOf).join('');
-  const isPartner = ({words}) => words.every(({symbols}) => [...symbols].some((symbol) => partners.includes(symbol)));
+  const isPartner = ({words}) =>
+    words.some(({kind}) => isTellingKind(kind)) &&
+    words.every(({symbols}) => [...symbols].some((symbol) => partners.includes(symbol)));
   const listed = partners ? tellingOf(other).filter(({readings}) => readings.some(isPartner)) : [];
   const isSubject = ({kind}) => kind === 'content';
   return listed.some(isSubject) || !tellingOf(other).some(isSubject) ? listed : [];
@@ -62,7 +67,12 @@ async function findTogether({reader, find}, host, partners) {
   const [best] = finding.answers;
   const lost =
     best && leftOut(finding.query, best).filter((term) => !leftOut(host.query, host.answers[0]).some(isSame(term)));
-  if (!best || !isFaithful(best) || [host, ...partners].some((each) => codeOf(each) === best.code)) {
+  if (
+    !best ||
+    !isFaithful(best) ||
+    (isInduced(finding.query, best) && !isInduced(finding.query, host.answers[0])) ||
+    [host, ...partners].some((each) => codeOf(each) === best.code)
+  ) {
     return undefined;
   }
   const asked = await askedForBy(reader, best.code, [host, ...partners]);
@@ -87,11 +97,20 @@ async function findTogether({reader, find}, host, partners) {
 /** In "E coli UTI" the organism only says which kind, and its code follows the infection's. */
 function withAgentsSecond(findings) {
   const isAgentOf = (finding, next) =>
-    next && /^B9[5-7]/.test(codeOf(finding)) && finding.query.clauses[0].words === next.query.clauses[0].words;
+    next && AGENT.test(codeOf(finding)) && finding.query.clauses[0].words === next.query.clauses[0].words;
   return findings.map((finding, index) => {
     const [before, next] = [findings[index - 1], findings[index + 1]];
     return isAgentOf(finding, next) ? next : before && isAgentOf(before, finding) ? before : finding;
   });
+}
+
+/** The organism of "sepsis due to E coli UTI" is that of the sepsis too, if the books have a code for both. */
+async function withAgentNamed(finding, next, find) {
+  const both =
+    next?.query.clauses[0].isCause &&
+    AGENT.test(codeOf(next)) &&
+    (await find([...finding.query.clauses, ...next.query.clauses]));
+  return both && isWhole(both) ? both : finding;
 }
 
 async function findCombinations(searcher, findings) {
@@ -131,8 +150,9 @@ async function findCombinations(searcher, findings) {
  * finding lists those that it has `joined`, and the second stays only if a note asks for its code too.
  */
 export async function combine(reader, found, find) {
+  const named = await Promise.all(found.map((finding, index) => withAgentNamed(finding, found[index + 1], find)));
   const findings = (
-    await Promise.all(withAgentsSecond(found).map((finding) => withCompanions(reader, finding, find)))
+    await Promise.all(withAgentsSecond(named).map((finding) => withCompanions(reader, finding, find)))
   ).flat();
   const combinations = await findCombinations({reader, find}, findings);
   const combined = findings.flatMap((finding) => {

@@ -17,7 +17,7 @@ const isFramed = ({query, answers: [best]}) =>
 const isSound = (finding) => isFramed(finding) && isFaithful(finding.answers[0]);
 
 /** Whether one code says all of a span, and no more. */
-const isWhole = (finding) =>
+export const isWhole = (finding) =>
   isSound(finding) &&
   finding.query.terms.every(
     (term, place) =>
@@ -28,17 +28,33 @@ const standsAlone = (finding) =>
   isSound(finding) &&
   leftOut(finding.query, finding.answers[0]).length * 3 <= finding.query.terms.filter(isTelling).length * 2;
 
+/** That a substance has induced a disorder is for the provider to say, even where the Index has it under "with". */
+export const isInduced = (query, {target}) => Boolean(roleIn(target.title, query.symbolsOf('induced')));
+
 /** "Anxiety and insomnia" does not say that one is due to the other, and only the Index's "with" may be presumed. */
 function assumesCause({query, answers: [best]}, parts) {
   const isListed = parts.slice(1).some(([{link}]) => link === 'and' || link === 'comma');
   return (
     isListed &&
     Boolean(best) &&
-    best.name.mark !== 'link' &&
-    CAUSAL_WORDS.some((word) => roleIn(best.name.phrase, query.symbolsOf(word)) === ROLE.light) &&
+    (best.name.mark === 'link'
+      ? isInduced(query, best)
+      : CAUSAL_WORDS.some((word) => roleIn(best.name.phrase, query.symbolsOf(word)) === ROLE.light)) &&
     !query.terms.some(({word}) => CAUSAL_WORDS.includes(word))
   );
 }
+
+/** The "(septic)" that a pneumonia may be does not make a sepsis part of it. */
+const hidesCondition = ({query, answers: [best]}) =>
+  query.subjects.some((place) => {
+    const {symbols, exact} = best?.readBy[place]?.words[0] ?? {};
+    return (
+      symbols &&
+      roleIn(best.name.phrase, symbols) === ROLE.optional &&
+      !best.name.phrase.includes(exact) &&
+      !roleIn(best.target.title, symbols)
+    );
+  });
 
 const costOf = (finding) =>
   isFramed(finding)
@@ -68,7 +84,7 @@ export async function splitConditions(clauses, find) {
     const {parts, isList, isBySite} = partsOf(span);
     const isTooLong = span.flatMap(({terms}) => terms.filter(isTelling)).length > MOST_TELLING_WORDS;
     const tried = parts.length > 1 && (isList || isTooLong) ? null : await find(span);
-    const whole = tried && assumesCause(tried, parts) ? null : tried;
+    const whole = tried && parts.length > 1 && (assumesCause(tried, parts) || hidesCondition(tried)) ? null : tried;
     if (parts.length === 1 || (whole && (isWhole(whole) || (!isBySite && costOf(whole) < SCORE.split)))) {
       return [{...whole, parts}];
     }

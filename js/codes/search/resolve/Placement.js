@@ -82,6 +82,13 @@ export function place(query, match) {
     ? withCost({...match, code: cell.code, column: cell.column, isColumnOpen: cell.isColumnOpen}, cell.cost)
     : match;
   const {code} = placed;
+  if (
+    query.frame === 'history' &&
+    isAmong(code, circumstances.codesWith.family) &&
+    !query.terms.some(({word}) => word === 'family')
+  ) {
+    return [];
+  }
   if (!code || !query.frame || hasCue(query, match, code)) {
     return code ? [placed] : [];
   }

@@ -11,11 +11,13 @@ const TEST_VALUE = /^\d[\d.,]+%?$/;
 
 const saysWhat = ({sense, kind}) => sense === 'present' && /^(content|setting|generic)$/.test(kind);
 
-/** A clause's terms of care. A drug with no "on" before it is being prescribed, perhaps for a week. */
+/** A clause's terms of care, unless it is what the encounter is for. A drug with no "on" before it is being prescribed. */
 const careIn = ({terms, frame, isCause}) =>
-  terms.filter(
-    ({text, word, isDrug}) => CARE.has(word) || CARE.has(text.toLowerCase()) || (isDrug && !frame && !isCause),
-  );
+  terms.some(({word}) => word === 'encounter')
+    ? []
+    : terms.filter(
+        ({text, word, isDrug}) => CARE.has(word) || CARE.has(text.toLowerCase()) || (isDrug && !frame && !isCause),
+      );
 
 /** Whether some clauses speak of care and of no condition: "MRI lumbar spine", "increase Lantus". */
 export function isOnlyCare(span) {

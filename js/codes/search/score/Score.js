@@ -7,7 +7,7 @@ import {ASSUMED, READING, SCORE} from './Weights.js';
 
 // Once some name has every word, this many that lack one are enough to fill the list.
 const MOST_LACKING = 8;
-const OPTIONAL_WORDS = /\(./g;
+const OPTIONAL_WORDS = /[(-]./g;
 const ENDS_IN_OTHER = /r.(?:[l(].)*$/;
 
 /** The Index's "specified site NEC" takes the typed sites that have no line of their own. Gives what that makes good. */
@@ -64,8 +64,9 @@ function scoreName(query, name, start, given) {
 /** Returns whether a match has a telling word in its name. If all of them are denied, it must have them all. */
 function createRelevanceTest({terms}) {
   const places = terms.map((_, place) => place);
-  const telling = places.filter((place) => isTellingKind(terms[place].kind));
-  const isAllDenied = telling.length > 0 && !terms.some((term) => term.isTelling);
+  const telling = places.filter((place) => isTellingKind(terms[place].kind) || terms[place].isInIdiom);
+  const isAllDenied =
+    telling.length > 0 && !terms.some((term) => term.isTelling || (term.isInIdiom && term.sense === 'present'));
   return ({name, named, readBy}) => {
     const isNamed = (place) =>
       name.mark === 'typed' ? readBy[place] : named[place] && !named[place].words[0]?.isNegated;

@@ -20,7 +20,7 @@ export const ASSUMED = {
   lead: 1.2,
   content: 0.9,
   site: 0.5,
-  part: 0.15,
+  part: 0.13,
   setting: 1.6,
   qualifier: 0.7,
   side: 1.2,
