@@ -19,6 +19,8 @@ gives('each condition has its code, in the order typed', {
   'left knee pain, right knee pain': 'M25.562 M25.561',
   'sepsis 2/2 pneumonia': 'A41.9 J18.9',
   'denies chest pain, has palpitations': 'R00.2',
+  'CKD with AKI': 'N18.9 N17.9',
+  'AKI on CKD 3': 'N17.9 N18.30',
   'obesity BMI 42': 'E66.9 Z68.41',
   'Assessment:\n1. GERD - continue omeprazole 20 mg\n2. Insomnia\n3. r/o OSA': 'K21.9 G47.00',
 });

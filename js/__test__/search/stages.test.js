@@ -163,6 +163,7 @@ test('present orders by total, once for each code, and drops what contradicts or
     code,
     total,
     missing: '',
+    readBy: [],
     target: {code},
     parts: {omitted: 0, conflict: 0, ...parts},
   });

@@ -7,6 +7,7 @@ import {createNameReader} from './indexing/ReadName.js';
 import {addTabularNames} from './indexing/TabularNames.js';
 import {createVocabulary, WORD_COLUMNS} from './indexing/Vocabulary.js';
 import {lexiconWords} from './expand/Lexicon.js';
+import {titleKey} from './retrieve/Descriptions.js';
 import {writeCodeDetails, writeName} from './retrieve/Rows.js';
 import {ROLE} from './text/Phrase.js';
 
@@ -72,7 +73,10 @@ export async function fillSearchTables(staging) {
   await staging.insert(
     'search_text',
     ['docid', 'words'],
-    rowsOf(names, ({phrase}, id) => [id, fullTextOf(phrase, vocabulary.families)]),
+    rowsOf(names, ({phrase, title}, id) => [
+      id,
+      fullTextOf(phrase, vocabulary.families) + (title ? titleKey(title) : ''),
+    ]),
   );
   await staging.insert('search_word', WORD_COLUMNS, vocabulary.rows());
   // Each step left a segment of its own, and a query would have to read them all.

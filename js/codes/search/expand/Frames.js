@@ -19,8 +19,9 @@ function impliedByDrug({isCause: follows, terms}) {
 export function framesOf(clauses) {
   const said = clauses.flatMap(({terms}) => terms).filter(({kind, sense}) => sense === 'present' && kind !== 'light');
   const first = clauses.find(({terms}) => terms.includes(said[0]));
-  // "On" frames only what it opens, as in "on insulin".
-  const framed = clauses.filter((clause) => clause.framing && (clause.cue[0].word !== 'on' || clause === first));
+  // "On" frames only what it opens, as in "on insulin", and never a disease, as in "AKI on CKD".
+  const isTaken = (clause) => clause === first && !clause.terms.some(({kind}) => kind === 'generic');
+  const framed = clauses.filter((clause) => clause.framing && (clause.cue[0].word !== 'on' || isTaken(clause)));
   if (framed.length > 0) {
     const distinct = framed.filter((clause) => framed.find(({frame}) => frame === clause.frame) === clause);
     const governing = distinct.find(({frame}) =>

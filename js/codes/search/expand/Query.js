@@ -20,7 +20,7 @@ function weightOf(term, {typed, clause, vocabulary}) {
     return sense === 'planned' || SLIGHT.has(kind) ? 0 : OMITTED.denied;
   }
   // The effect of a drug is coded before the drug.
-  if (term.isDrug && !clause.frame) {
+  if (term.isDrug && !clause.frame && typed.some((other) => isTelling(other) && !other.isDrug)) {
     return OMITTED.drug / typed.filter(({start}) => start === term.start).length;
   }
   // The "OD" of "cataract OD" need not be an overdose.
@@ -35,9 +35,11 @@ function weightOf(term, {typed, clause, vocabulary}) {
     const isNoun = !next || next.start > term.end + 1 || !TELLING.has(next.kind);
     return (kind === 'site' ? OMITTED.site : OMITTED.content + (isNoun ? OMITTED.noun : 0)) + OMITTED.rarity * rarity;
   }
-  // Each of these picks a code by itself: a measure, a type, and one of two sides.
-  const isOtherSide = (other) => kind === 'side' && other.kind === kind && other.word !== word;
-  if ((quantity && quantity.unit !== 'plain') || /^type\d/.test(word) || typed.some(isOtherSide)) {
+  // Each of these picks a code by itself: "well child", a measure, a type, and either opposite of "CKD with AKI".
+  const isOpposite = (other) =>
+    rivalsOf(word).includes(other.word) && (kind === 'side' || !clause?.terms.includes(other));
+  const isAllThereIs = term.isInIdiom && clause && !clause.terms.some(isTelling);
+  if (isAllThereIs || (quantity && quantity.unit !== 'plain') || /^type\d/.test(word) || typed.some(isOpposite)) {
     return OMITTED.content;
   }
   return word === 'bilateral' ? OMITTED.qualifier : (OMITTED[kind] ?? OMITTED.light);

@@ -93,7 +93,7 @@ export async function addTabularNames(staging, {readName, addName}) {
       isPlain: false,
     };
     byPosition.set(position, entry);
-    entry.title = addName({source: TITLE, code, phrase: title, range}).phrase;
+    entry.title = addName({source: TITLE, code, phrase: title, range, title: text}).phrase;
     for (const line of terms?.split('\n') ?? []) {
       const space = line.indexOf(' ');
       if (!citesCodes(line)) {

@@ -6,7 +6,7 @@ import {isFaithful} from './Order.js';
 const RIVAL_WITHIN = 0.02;
 // Where nothing else that was typed picks between the meanings of an abbreviation.
 const OTHER_MEANING_WITHIN = 0.27;
-const CLOSE_WITHIN = 0.45;
+const CLOSE_WITHIN = 0.25;
 const WEIGHT_OF_A_RARE_WORD = 1.6;
 const MOST_WORDS = 3;
 const SITES = new RegExp(`[${ROLE.site}${ROLE.content}].`, 'gi');

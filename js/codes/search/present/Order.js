@@ -1,5 +1,5 @@
 import {isTelling} from '../expand/Query.js';
-import {ASSUMED, READING, SCORE} from '../score/Weights.js';
+import {ASSUMED, SCORE} from '../score/Weights.js';
 
 /** The words that each settle a detail which a code can leave open. */
 export const OPEN_DETAILS = {side: ['right', 'left', 'bilateral'], trimester: ['first', 'second', 'third']};
@@ -40,7 +40,7 @@ export function order(query, answers) {
     OPEN_DETAILS.side.some((side) => addsOnly(query, best, answer, side));
   const seen = new Set();
   return listed
-    .map((answer) => ({answer, rank: isSide(answer) ? best.total + READING.form : answer.total}))
+    .map((answer) => ({answer, rank: isSide(answer) ? best.total + SCORE.order / 10 : answer.total}))
     .sort((a, b) => a.rank - b.rank)
     .map(({answer}) => answer)
     .filter(({code}) => !seen.has(code) && seen.add(code));

@@ -1,5 +1,6 @@
 import {distinctRows} from '../../CodeRows.js';
 import {isTelling, isTellingKind} from '../expand/Query.js';
+import {describedAs} from '../retrieve/Descriptions.js';
 import {chipsFor} from './Chips.js';
 import {doubtsAbout} from './Doubts.js';
 import {settleManifestations} from './Manifestations.js';
@@ -7,6 +8,7 @@ import {readRows} from './Rows.js';
 
 // Further down, a code's other 7th characters would only lengthen the list.
 const ANSWERS_WITH_VARIANTS = 3;
+const BY_TITLE = {source: 'title', text: null, entryId: null};
 
 const variantsOf = (answer) => (answer.variants ?? []).map((code) => ({...answer, code}));
 
@@ -64,8 +66,6 @@ function skippedIn(findings, text) {
   return [...new Map(skipped.map((each) => [each.text, each])).values()];
 }
 
-const bare = (text) => text.toLowerCase().replace(/[^a-z0-9]+/g, '');
-
 /**
  * Each condition's best code in the order typed, then the others of each in turn, then their other 7th characters.
  * A code that was pasted as its whole description leads, even where a sibling has the same words.
@@ -76,17 +76,14 @@ export async function present(reader, {clauses, findings: all, tooMany, findWith
   const others = findings.flatMap(({answers}) => answers.slice(1, Math.floor((limit + 1) / findings.length)));
   const variants = findings.flatMap(({answers}) => answers.slice(0, ANSWERS_WITH_VARIANTS).flatMap(variantsOf));
   const listed = distinctRows([...firsts, ...others, ...variants]);
-  // A code that lacks its 7th character is listed only for its own description.
-  const unfinished = firsts.filter((first) => first.variants).map((first) => ({...first, code: first.target.code}));
-  const rows = await readRows(reader, [...unfinished, ...listed.slice(0, limit)]);
-  const typed = bare(text);
-  const quoted = rows.filter(({longDesc}) => Math.abs(longDesc.length - text.length) < 5 && bare(longDesc) === typed);
+  const [rows, described] = await Promise.all([readRows(reader, listed.slice(0, limit)), describedAs(reader, text)]);
+  const quoted = described.map((row) => rows.find(({code}) => code === row.code) ?? {...row, via: BY_TITLE});
   const meant = quoted.find(({billable}) => billable);
-  const isOverruled = meant && (findings.length > 1 || meant.code !== firsts[0].code);
+  const isOverruled = meant && (findings.length > 1 || meant.code !== firsts[0]?.code);
   const bests = isOverruled ? [meant] : findings.map(({answers}) => rows.find(({code}) => code === answers[0]?.code));
   await settleManifestations(reader, isOverruled ? [] : findings, bests, findWithin);
   return {
-    results: distinctRows([...bests.filter(Boolean), ...quoted, ...rows.slice(unfinished.length)]).slice(0, limit),
+    results: distinctRows([...bests.filter(Boolean), ...quoted, ...rows]).slice(0, limit),
     capped: listed.length > limit || findings.some(({isCut}) => isCut),
     conditions: isOverruled
       ? [{start: 0, end: text.length, text, query: text, code: meant.code, joined: null, doubts: [], chips: []}]

@@ -47,18 +47,17 @@ function cellOf(query, {name, readBy}, cells) {
 }
 
 /** Whether the name has the frame's cue, and means it: "status epilepticus" is no history, nor one's own a family's. */
-function hasCue(query, {readBy}, code) {
+function hasCue(query, {readBy, code, name, isColumnOpen}) {
   const reading = readBy[query.cuePlace];
-  return Boolean(reading) && isAmong(code, circumstances.codesWith[reading.words[0]?.word] ?? 'A-Z');
+  const isDrugEvent = name.source === DRUGS && !isColumnOpen;
+  return Boolean(reading) && (isDrugEvent || isAmong(code, circumstances.codesWith[reading.words[0]?.word] ?? 'A-Z'));
 }
 
 /** Whether an answer has the cue's word in another sense, which nobody typed. */
 export function mistakesCue(query, answer) {
   const word = answer.readBy[query.cuePlace]?.words[0]?.word;
   return (
-    Boolean(word) &&
-    !hasCue(query, answer, answer.code) &&
-    !query.terms.some((term) => term.kind !== 'frame' && term.word === word)
+    Boolean(word) && !hasCue(query, answer) && !query.terms.some((term) => term.kind !== 'frame' && term.word === word)
   );
 }
 
@@ -89,7 +88,7 @@ export function place(query, match) {
   ) {
     return [];
   }
-  if (!code || !query.frame || hasCue(query, match, code)) {
+  if (!code || !query.frame || hasCue(query, placed)) {
     return code ? [placed] : [];
   }
   if (mistakesCue(query, placed)) {
