@@ -6,13 +6,15 @@ import {standardWord, standardWords} from '../text/Words.js';
 
 const MEASURE = '§';
 const MARK = /([()[\],;:/§])/;
-const MAY_NEED_REWRITING = /[\d(]|not |than|or wi|-up|[ys] to|, and /;
+const MAY_NEED_REWRITING = /[\d(]|not |than|or wi|-up|[ys] to|d as |d factor|, and /;
 const CANNOT_LEAD = new Set(['generic', 'light', 'setting']);
 
 const REWRITES = [
   [/not elsewhere classified/g, 'NEC'],
   [/not otherwise specified/g, 'NOS'],
-  [/as to \w+ versus \w+/g, ''],
+  [/as to \w+ versus \w+|(?<=unspecified) as \w+ or \w+/g, ''],
+  // Unlike other things that a condition is without, this is no default.
+  [/without rheumatoid factor/, 'seronegative'],
   [/secondary to/g, 'due to'],
   [/gestational age(?= \d| less)/g, '($&)'],
   [/other than/g, 'except'],

@@ -133,9 +133,12 @@ function readPart(reader, part, next) {
   const isIdlePlan = part.opens?.sense === 'planned' && reader.isFirst && !reader.clauses.some(hasWords);
   // "Gram negative" denies nothing.
   const isKind = part.words[0].word.startsWith('neg') && NEGATIVE_KINDS.has(lastOf(clause.words)?.spelling);
+  // "Known or suspected" is how the books name a reason for care.
+  const isChoice =
+    part.opens?.sense === 'uncertain' && lastOf(clause.words)?.word === 'or' && /^susp/.test(part.words[0].word);
   if (part.closes && endsClause && hasWords(clause) && !isKind) {
     readClosingCue(reader, part);
-  } else if (part.opens && next && !isDenied && !isRelatives && !isIdlePlan) {
+  } else if (part.opens && next && !isDenied && !isRelatives && !isIdlePlan && !isChoice) {
     readOpeningCue(reader, part, next);
   } else if (part.link) {
     readLink(reader, part);

@@ -45,7 +45,7 @@ const CARE_PART = new RegExp(
 );
 
 // A half-typed "with" would be completed to "Wilson", the plural of "muscle(s)" is no word, and nor is who the patient is.
-const IDLE_WORDS = / (?:wi|wit|witho|withou)$|\(e?s\)|^(?:toddler|teen|teenager|boy|girl|man|woman)(?= w)/gi;
+const IDLE_WORDS = / (?:wi|wit|witho|withou)$|\(e?s\)|\/b\/c\b|^(?:toddler|teen|teenager|boy|girl|man|woman)(?= w)/gi;
 const NO_DENIAL = /not (elsewhere classified|otherwise specified)/gi;
 
 const blank = (text) => ' '.repeat(text.length);

@@ -19,6 +19,7 @@ import {createSeventhRanker} from './Sevenths.js';
 const MOST_RESOLVED = 4;
 const RESOLVED_WITHIN = 0.6;
 const LARGEST_FAMILY = 70;
+const SUBCATEGORY = 4;
 
 const parentOf = (code) => (code.length > 3 ? code.slice(0, -1).replace(/(...)X+$/, '$1') : code);
 
@@ -115,10 +116,17 @@ function atEachLeaf(query, match, family) {
     });
 }
 
+/** A left eyelid is no unspecified one, though its codes must also say upper or lower. */
+function withSideKept({terms}, {code}, leaves) {
+  const place = terms.findIndex(({kind}) => kind === 'side');
+  const isOffered = code.length > SUBCATEGORY && leaves.some(({readBy}) => readBy[place]);
+  return isOffered ? leaves.map((leaf) => withCost(leaf, leaf.readBy[place] ? 0 : READING.broader)) : leaves;
+}
+
 /** The match's billable codes, and after the best of them any heading that it names. */
 function settle(query, match, family) {
   const leaves = family.some(({code}) => code === match.code)
-    ? atEachLeaf(query, match, family).filter((leaf) => !mistakesCue(query, leaf))
+    ? withSideKept(query, match, atEachLeaf(query, match, family)).filter((leaf) => !mistakesCue(query, leaf))
     : [];
   if (leaves.length === 0) {
     return match.target.code === match.code && match.target.size === 0 ? match : withCost(match, SCORE.heading);
