@@ -6,7 +6,7 @@ import {standardWord, standardWords} from '../text/Words.js';
 
 const MEASURE = '§';
 const MARK = /([()[\],;:/§])/;
-const MAY_NEED_REWRITING = /[\d(]|not |than|or wi|-up|[ys] to|d as |d factor|, and /;
+const MAY_NEED_REWRITING = /[\d(]|not |than|or wi|-up|[ys] to|d as |d factor|t of o|, and /;
 const CANNOT_LEAD = new Set(['generic', 'light', 'setting']);
 
 const REWRITES = [
@@ -15,6 +15,8 @@ const REWRITES = [
   [/as to \w+ versus \w+|(?<=unspecified) as \w+ or \w+/g, ''],
   // Unlike other things that a condition is without, this is no default.
   [/without rheumatoid factor/, 'seronegative'],
+  // Each of these words says little alone.
+  [/involvement of (?:other )?organs/, 'multisystem ($&)'],
   [/secondary to/g, 'due to'],
   [/gestational age(?= \d| less)/g, '($&)'],
   [/other than/g, 'except'],
