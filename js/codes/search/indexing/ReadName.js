@@ -16,7 +16,7 @@ const REWRITES = [
   // Unlike other things that a condition is without, this is no default.
   [/without rheumatoid factor/, 'seronegative'],
   // Each of these words says little alone.
-  [/involvement of (?:other )?organs/, 'multisystem ($&)'],
+  [/involvement of (?:other )?organs(?: and systems)?/, 'multisystem ($&)'],
   [/secondary to/g, 'due to'],
   [/gestational age(?= \d| less)/g, '($&)'],
   [/other than/g, 'except'],
