@@ -6,6 +6,7 @@ import {lookUpTypedCodes} from '../typed/LookUpTypedCodes.js';
 import {findConditions} from './Pipeline.js';
 import {present} from './present/Present.js';
 import {withTypedCodes} from './present/TypedCodes.js';
+import {describedAs} from './retrieve/Descriptions.js';
 
 export const RESULT_LIMIT = 100;
 const MIN_QUERY_LENGTH = 2;
@@ -24,17 +25,24 @@ const nothing = () => ({
   tooMany: false,
 });
 
-async function searchWords(reader, text, {words, mentions}) {
-  if (words.trim() === '') {
-    return nothing();
-  }
-  await refuseStaleSearchTables(reader);
+/** Words beside one heading are searched within it, if they find anything there. */
+async function findByWords(reader, text, {words, mentions}) {
   const [{row} = {}, ...others] = mentions;
   const within = row && !row.billable && others.length === 0 && !text.includes('\n') ? row.code : '';
   const inside = within && (await findConditions(reader, words, within));
   const isWithin = Boolean(inside) && inside.findings.some(({answers}) => answers.length > 0);
-  const found = isWithin ? inside : await findConditions(reader, words);
-  return {...(await present(reader, found, {text, limit: RESULT_LIMIT})), isWithin};
+  return {...(isWithin ? inside : await findConditions(reader, words)), isWithin};
+}
+
+async function searchWords(reader, text, typed) {
+  if (typed.words.trim() === '') {
+    return nothing();
+  }
+  const reads = [refuseStaleSearchTables(reader), describedAs(reader, text), findByWords(reader, text, typed)];
+  // None may run on past the database's turn, even if another has failed.
+  await Promise.allSettled(reads);
+  const [, described, found] = await Promise.all(reads);
+  return {...(await present(reader, {...found, described}, {text, limit: RESULT_LIMIT})), isWithin: found.isWithin};
 }
 
 async function search(reader, text) {

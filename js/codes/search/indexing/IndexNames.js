@@ -9,7 +9,7 @@ const LONGEST_CHAIN = 5;
 const ADVICE = / ?--? ?(code|omit|see)\b.*|\((conditions?|any condition) (in|classif)[^)]*\)|Note:.*/gi;
 const ANY_SITE = /^(other )?specified (site|joint|organ|bone|part)s?\b/;
 const GENERIC = new RegExp(`${ROLE.generic}(?!.[A-Z])`, 'g');
-const BARE_PART = /^(gland|bone)s?($| \(|, glandular)/;
+const BARE_PART = /^(gland|bone|reading|structure)s?($| \(|, glandular)/;
 // The Guidelines presume a link between conditions that the Index joins by one of these (I.A.15).
 const LINK = /^(with|in)\b(?! (situ|remission))/;
 

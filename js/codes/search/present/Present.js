@@ -1,6 +1,5 @@
 import {distinctRows} from '../../CodeRows.js';
 import {isTelling, isTellingKind} from '../expand/Query.js';
-import {describedAs} from '../retrieve/Descriptions.js';
 import {chipsFor} from './Chips.js';
 import {doubtsAbout} from './Doubts.js';
 import {settleManifestations} from './Manifestations.js';
@@ -70,13 +69,13 @@ function skippedIn(findings, text) {
  * Each condition's best code in the order typed, then the others of each in turn, then their other 7th characters.
  * A code that was pasted as its whole description leads, even where a sibling has the same words.
  */
-export async function present(reader, {clauses, findings: all, tooMany, findWithin}, {text, limit}) {
+export async function present(reader, {clauses, findings: all, tooMany, findWithin, described}, {text, limit}) {
   const findings = all.filter(({query, answers}) => answers.length > 0 || query.terms.some(isTelling));
   const firsts = findings.flatMap(({answers}) => answers.slice(0, 1));
   const others = findings.flatMap(({answers}) => answers.slice(1, Math.floor((limit + 1) / findings.length)));
   const variants = findings.flatMap(({answers}) => answers.slice(0, ANSWERS_WITH_VARIANTS).flatMap(variantsOf));
   const listed = distinctRows([...firsts, ...others, ...variants]);
-  const [rows, described] = await Promise.all([readRows(reader, listed.slice(0, limit)), describedAs(reader, text)]);
+  const rows = await readRows(reader, listed.slice(0, limit));
   const quoted = described.map((row) => rows.find(({code}) => code === row.code) ?? {...row, via: BY_TITLE});
   const meant = quoted.find(({billable}) => billable);
   const isOverruled = meant && (findings.length > 1 || meant.code !== firsts[0]?.code);

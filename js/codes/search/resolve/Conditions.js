@@ -7,8 +7,8 @@ import {isOnlyCare, isPlan, withoutScraps} from './Scraps.js';
 import {partsOf} from './Spans.js';
 
 export const MOST_CONDITIONS = 12;
-// The longest title has no more.
-const MOST_TELLING_WORDS = 22;
+// Hardly any one name has more.
+const [MOST_TELLING_WORDS, MOST_PARTS] = [22, 3];
 
 /** Whether the best answer has each frame: a history is never given as the condition. */
 const isFramed = ({query, answers: [best]}) =>
@@ -40,7 +40,7 @@ function assumesCause({query, answers: [best]}, parts) {
     (best.name.mark === 'link'
       ? isInduced(query, best)
       : CAUSAL_WORDS.some((word) => roleIn(best.name.phrase, query.symbolsOf(word)) === ROLE.light)) &&
-    !query.terms.some(({word}) => CAUSAL_WORDS.includes(word))
+    !query.terms.some(({word}) => CAUSAL_WORDS.includes(word) || /^(associated|related)$/.test(word))
   );
 }
 
@@ -82,7 +82,9 @@ export async function splitConditions(clauses, find) {
 
   async function split(span) {
     const {parts, isList, isBySite} = partsOf(span);
-    const isTooLong = span.flatMap(({terms}) => terms.filter(isTelling)).length > MOST_TELLING_WORDS;
+    const isTooLong =
+      (parts.length > MOST_PARTS && parts[1][0].link === 'comma') ||
+      span.flatMap(({terms}) => terms.filter(isTelling)).length > MOST_TELLING_WORDS;
     const tried = parts.length > 1 && (isList || isTooLong) ? null : await find(span);
     const whole = tried && parts.length > 1 && (assumesCause(tried, parts) || hidesCondition(tried)) ? null : tried;
     if (parts.length === 1 || (whole && (isWhole(whole) || (!isBySite && costOf(whole) < SCORE.split)))) {

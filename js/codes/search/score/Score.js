@@ -5,8 +5,8 @@ import {matchPhrase, matchRest, takeTerm, unread} from './Match.js';
 import {sourceCost} from './Source.js';
 import {ASSUMED, READING, SCORE} from './Weights.js';
 
-// Once some name has every word, this many that lack one are enough to fill the list.
-const MOST_LACKING = 8;
+// Of the names that cannot win for lack of the same words, this many are enough to fill the list.
+const MOST_LACKING = 5;
 const OPTIONAL_WORDS = /[(-]./g;
 const ENDS_IN_OTHER = /r.(?:[l(].)*$/;
 
@@ -97,13 +97,11 @@ export function score(query, names) {
   }
 
   coded.filter(({lack}) => lack === 0).forEach(add);
-  for (
-    let rank = 0;
-    rank < lacking.length &&
-    lacking[rank].lack <= best + (rank < MOST_LACKING || given ? SCORE.listed : READING.family);
-    rank++
-  ) {
-    add(lacking[rank]);
+  for (let rank = 0; rank < lacking.length && lacking[rank].lack <= best + SCORE.listed; rank++) {
+    const {lack} = lacking[rank];
+    if (lack <= best + READING.family || given || lacking[rank - MOST_LACKING]?.lack !== lack) {
+      add(lacking[rank]);
+    }
   }
   return matches;
 }
