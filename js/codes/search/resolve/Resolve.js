@@ -118,9 +118,9 @@ function atEachLeaf(query, match, family) {
 
 /** A left eyelid is no unspecified one, though its codes must also say upper or lower. */
 function withSideKept({terms}, {code}, leaves) {
-  const place = terms.findIndex(({kind}) => kind === 'side');
-  const isOffered = code.length > SUBCATEGORY && leaves.some(({readBy}) => readBy[place]);
-  return isOffered ? leaves.map((leaf) => withCost(leaf, leaf.readBy[place] ? 0 : READING.broader)) : leaves;
+  const side = terms.findIndex(({kind}) => kind === 'side');
+  const isOffered = code.length > SUBCATEGORY && leaves.some(({readBy}) => readBy[side]);
+  return isOffered ? leaves.map((leaf) => withCost(leaf, leaf.readBy[side] ? 0 : READING.broader)) : leaves;
 }
 
 /** The match's billable codes, and after the best of them any heading that it names. */
