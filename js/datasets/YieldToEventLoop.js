@@ -1,7 +1,7 @@
-/* global MessageChannel, requestIdleCallback */
+/* global requestIdleCallback */
 
 function afterMessage(resume) {
-  const {port1, port2} = new MessageChannel();
+  const {port1, port2} = new globalThis.MessageChannel();
   port1.onmessage = () => {
     port1.close();
     resume();
@@ -15,4 +15,4 @@ function afterMessage(resume) {
  * idle callback is a plain task of the JavaScript thread, which does not wait for a frame.
  */
 export const yieldToEventLoop = () =>
-  new Promise((resume) => (typeof MessageChannel === 'undefined' ? requestIdleCallback(resume) : afterMessage(resume)));
+  new Promise((resume) => (globalThis.MessageChannel ? afterMessage(resume) : requestIdleCallback(resume)));
