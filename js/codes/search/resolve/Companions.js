@@ -2,7 +2,7 @@ import {placeholders} from '../../../storage/Rows.js';
 import {citationsIn} from '../../check/Citations.js';
 import {DRUGS} from '../../index/Books.js';
 import {INSTRUCTION_KINDS} from '../../NoteKinds.js';
-import {isFaithful} from '../present/Order.js';
+import {isFaithful, leftOut} from '../present/Order.js';
 import {READING} from '../score/Weights.js';
 import {isAmong} from '../text/CodeRanges.js';
 import {spanOf} from './Spans.js';
@@ -56,7 +56,7 @@ function spansBeside(finding) {
   const isDrug = ({isDrug: is, sense}) => is && sense === 'present';
   const isCaused =
     query.terms.some(({word}) => /^(due|induced|related|associated|caused|after)$/.test(word)) ||
-    query.clauses.length === 1;
+    (query.clauses.length === 1 && leftOut(query, best).every(isDrug));
   const hasEffect =
     isCaused &&
     !query.clauses.some(({frame}) => frame) &&

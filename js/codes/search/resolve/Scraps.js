@@ -40,7 +40,7 @@ function accountOf({query, answers: [best]}) {
   const counts = (term) => (saysWhat(term) && term.weight > OMITTED.side) || TEST_VALUE.test(term.text);
   const isLost = (term) => counts(term) && !found.includes(term) && (!isCare(term) || term.start < read[0]?.start);
   return {
-    hasCare: !careIn(opening).every((term) => !term.isDrug && isIn(found)(term)),
+    hasCare: !careIn(opening).every((term) => (!term.isDrug || best?.isColumnOpen === false) && isIn(found)(term)),
     read: read.length,
     lost: query.terms.filter(isIn(opening.terms)).filter(isLost).length,
     assumed: [...(best?.missing ?? '')].filter((symbol) => TELLING_ROLES.includes(roleIn(best.name.phrase, symbol)))
