@@ -1,5 +1,4 @@
-import {View} from 'react-native';
-import Svg, {Path} from 'react-native-svg';
+import {Drawing} from '../platform/Drawing';
 import {colors} from './Theme.js';
 
 const circle = (x, y, r) => `M${x - r} ${y}a${r} ${r} 0 1 0 ${2 * r} 0a${r} ${r} 0 1 0 ${-2 * r} 0`;
@@ -50,17 +49,15 @@ const PATHS = {
 /** Decoration only: the control around it carries the label. */
 export function Icon({name, tone = 'accent', size = 24, filled = false}) {
   return (
-    <View aria-hidden>
-      <Svg width={size} height={size} viewBox="0 0 24 24">
-        <Path
-          d={PATHS[name]}
-          stroke={colors[tone]}
-          fill={filled ? colors[tone] : 'none'}
-          strokeWidth={1.8}
-          strokeLinecap="round"
-          strokeLinejoin="round"
-        />
-      </Svg>
-    </View>
+    <Drawing
+      size={size}
+      viewBox="0 0 24 24"
+      d={PATHS[name]}
+      stroke={colors[tone]}
+      fill={filled ? colors[tone] : 'none'}
+      strokeWidth={1.8}
+      strokeLinecap="round"
+      strokeLinejoin="round"
+    />
   );
 }
