@@ -50,8 +50,8 @@ const Stack = createStackNavigator();
 
 const linking = createLinking({pagePath, screens: Object.keys(SCREENS), tabs: TABS.map(({name}) => name)});
 
-// Without the flex, a card in the browser grows instead of scrolling.
-const SCREEN_OPTIONS = {headerShown: false, cardStyle: {flex: 1, backgroundColor: colors.page}};
+// In any other header mode, a browser's top card grows instead of scrolling, and each push lays out two cards again.
+const SCREEN_OPTIONS = {headerShown: false, headerMode: 'float', cardStyle: {backgroundColor: colors.page}};
 
 // The shield is drawn together with the new screen. The container's onStateChange comes too late for a waiting tap.
 function ShieldedStack({state, children}) {
