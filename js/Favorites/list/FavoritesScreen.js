@@ -15,6 +15,7 @@ import {useShortlist, useWatched} from '../UseShortlist.js';
 import {FavoritesList} from './FavoritesList.js';
 import {LONGEST_FILTER} from './Filter.js';
 import {ListHeader} from './ListHeader.js';
+import {SwipesAfterFirstFrame} from './SwipeToRemove.js';
 import {useListView} from './UseListView.js';
 
 function SortMenu() {
@@ -100,7 +101,9 @@ export function FavoritesScreen({navigation, route}) {
       {isEmpty ? (
         <NoFavorites navigation={navigation} />
       ) : (
-        <FilteredList navigation={navigation} params={route.params} />
+        <SwipesAfterFirstFrame>
+          <FilteredList navigation={navigation} params={route.params} />
+        </SwipesAfterFirstFrame>
       )}
     </Page>
   );

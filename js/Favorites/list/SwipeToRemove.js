@@ -1,4 +1,4 @@
-import {useMemo} from 'react';
+import {createContext, useContext, useEffect, useMemo, useState} from 'react';
 import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import {Gesture, GestureDetector} from 'react-native-gesture-handler';
 import Animated, {useAnimatedStyle, useSharedValue, withSpring, withTiming} from 'react-native-reanimated';
@@ -10,8 +10,24 @@ import {isRemovingSwipe, TAP_SLOP} from './SwipeRules.js';
 const SLIDE_AWAY = {duration: 120};
 const SPRING_BACK = {overshootClamping: true};
 
-/** Slides `children` to the left under the finger. A swipe to the right is left to iOS, where it means Back. */
-export function SwipeToRemove({onRemove, children, ...props}) {
+const CanSwipeContext = createContext(true);
+
+/** Gestures take long to set up, so the rows inside this get theirs just after its first frame. */
+export function SwipesAfterFirstFrame({children}) {
+  const [isPainted, setIsPainted] = useState(false);
+  // A deferred value could come late, and rows are mounted again when it does, which would drop a press.
+  useEffect(() => {
+    let timer;
+    const frame = requestAnimationFrame(() => (timer = setTimeout(() => setIsPainted(true))));
+    return () => {
+      cancelAnimationFrame(frame);
+      clearTimeout(timer);
+    };
+  }, []);
+  return <CanSwipeContext value={isPainted}>{children}</CanSwipeContext>;
+}
+
+function Sliding({onRemove, children}) {
   const {width} = useWindowDimensions();
   const offset = useSharedValue(0);
   const slid = useAnimatedStyle(() => ({transform: [{translateX: offset.value}]}));
@@ -35,13 +51,23 @@ export function SwipeToRemove({onRemove, children, ...props}) {
   );
 
   return (
-    <View style={styles.frame} {...props}>
+    <>
       <View style={styles.beneath}>
         <Icon name="trash" tone="inverse" />
       </View>
       <GestureDetector gesture={pan} touchAction="pan-y">
         <Animated.View style={slid}>{children}</Animated.View>
       </GestureDetector>
+    </>
+  );
+}
+
+/** Slides `children` to the left under the finger. A swipe to the right is left to iOS, where it means Back. */
+export function SwipeToRemove({onRemove, children, ...props}) {
+  const canSwipe = useContext(CanSwipeContext);
+  return (
+    <View style={styles.frame} {...props}>
+      {canSwipe ? <Sliding onRemove={onRemove}>{children}</Sliding> : children}
     </View>
   );
 }

@@ -93,8 +93,10 @@ test.each([
 test('a full swipe removes its row, and one that is short or that the system cancels does not', async () => {
   await launchWithImported('E11.9, I10, J44.9');
   await expectListed(['E119', 'I10', 'J449']);
+  const gestureOf = (code) => screen.getByTestId(`favorite-${code}`).findByType(GestureDetector).props.gesture;
+  await waitFor(() => gestureOf('E119'));
   function swipe(code, translationX, state) {
-    const {gesture} = screen.getByTestId(`favorite-${code}`).findByType(GestureDetector).props;
+    const gesture = gestureOf(code);
     const moved = {translationX, translationY: 0, velocityX: 0};
     fireGestureHandler(gesture, [{state: State.BEGAN}, {state: State.ACTIVE, ...moved}, moved, {state, ...moved}]);
   }

@@ -7,11 +7,14 @@ import {listedCodes} from './Results.js';
 /** As FY2026 would have saved them: FY2027 has removed the first and split the second. */
 export const OUTDATED = [BY_MARK.missing, {code: 'I420', wasBillable: true}];
 
+// Rows get their gesture, which sets this style, a frame after the screen opens.
+const swipesReady = (app) => app.id('favorites-list').locator('[style*="pan-y"]').first().waitFor();
+
 /** Opens the app at its Favorites screen, with these saved, oldest first. */
 export async function openFavorites(favorites, options) {
   const app = await openApp({database: await seededDatabase((db) => seedFavorites(db, favorites)), ...options});
   await app.tap('open-favorites');
-  await app.id('favorites-summary').waitFor();
+  await swipesReady(app);
   return app;
 }
 
@@ -26,6 +29,7 @@ export const expectNote = (app, text) =>
   eventually(async () => expect(await app.id('note-box').inputValue()).toBe(text));
 
 export async function swipe(app, code, dx, dy = 0) {
+  await swipesReady(app);
   const finger = await touchDown(app.id(`code-${code}`));
   await finger.move(dx, dy);
   await finger.lift();
