@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import {searchingBundled} from './Searching.js';
 
-const {search, codesFor, findsFirst} = searchingBundled();
+const {codesFor, findsFirst} = searchingBundled();
 
 findsFirst('a measure finds the range that holds it', {
   'BMI 42': 'Z68.41',
