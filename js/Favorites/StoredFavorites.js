@@ -11,10 +11,13 @@ export function createStoredFavorites(db) {
   // By code: its favorite, one of the UNREAD, or null if it was opened and is not saved.
   let known = new Map();
   let count;
+  // A reload reads these again, even one whose first answer is still on its way.
+  const wanted = new Set();
 
   const isOpened = (code) => known.has(code) && !known.get(code)?.isUnread;
 
   async function readSome(reader, codes) {
+    codes.forEach((code) => wanted.add(code));
     const found = await readFavorites(reader, codes);
     return [...codes.map((code) => [code, null]), ...found.map((favorite) => [favorite.code, favorite])];
   }
@@ -24,7 +27,7 @@ export function createStoredFavorites(db) {
     return [
       ...plain.map((code) => [code, UNREAD]),
       ...noted.map((code) => [code, UNREAD_WITH_NOTE]),
-      ...(await readSome(reader, [...known.keys()].filter(isOpened))),
+      ...(await readSome(reader, [...wanted])),
     ];
   }
 

@@ -1,12 +1,24 @@
 import {isDamage} from './StorageErrors.js';
 
-/** Returns `queue(work)`, which starts `work` once all earlier work has ended, however it ended. */
+/**
+ * `queue(work)` starts `work` once all earlier work has ended, however it ended. `overlap(work)` waits only for what
+ * was given to `queue`. Both answer in the order in which they were called.
+ */
 function createQueue() {
-  let lastTurn = Promise.resolve();
-  return function queue(work) {
-    const turn = lastTurn.then(work);
-    lastTurn = turn.catch(() => {});
-    return turn;
+  let allEnded = Promise.resolve();
+  let queuedEnded = allEnded;
+  return {
+    queue(work) {
+      const turn = allEnded.then(work);
+      allEnded = turn.catch(() => {});
+      queuedEnded = allEnded;
+      return turn;
+    },
+    overlap(work) {
+      const turn = queuedEnded.then(work);
+      allEnded = Promise.allSettled([allEnded, turn]).then(() => {});
+      return allEnded.then(() => turn);
+    },
   };
 }
 
@@ -20,7 +32,7 @@ function createQueue() {
  */
 export function createDatabase(driver, {repair, onTablesReplaced} = {}) {
   const handle = {query: (sql, params = []) => driver.execute(sql, params)};
-  const queue = createQueue();
+  const {queue, overlap} = createQueue();
   const replaceFile = (fill) => driver.replaceFile((draft, old) => fill(createDatabase(draft), old));
 
   const inTurn = (work) =>
@@ -35,6 +47,11 @@ export function createDatabase(driver, {repair, onTablesReplaced} = {}) {
         return work();
       }
     });
+
+  // A repair needs the file to itself, so a read that meets damage beside others starts again alone.
+  const besideOtherReads = (work) =>
+    overlap(work).catch((error) => (isDamage(error) ? inTurn(work) : Promise.reject(error)));
+  const asRead = driver.canOverlapReads ? besideOtherReads : inTurn;
 
   async function allOrNothing(work, stagingStep) {
     await handle.query('BEGIN');
@@ -51,9 +68,9 @@ export function createDatabase(driver, {repair, onTablesReplaced} = {}) {
 
   return {
     /** One statement that only reads. Resolves to its rows. */
-    query: (sql, params) => inTurn(() => handle.query(sql, params)),
+    query: (sql, params) => asRead(() => handle.query(sql, params)),
     /** Several reads that must see the same data. */
-    read: (work) => inTurn(() => work(handle)),
+    read: (work) => asRead(() => work(handle)),
     /** The only way to write. */
     transaction: (work, {stagingStep} = {}) => inTurn(() => allOrNothing(work, stagingStep)),
     /** Puts a copy of the bundled file in the stored one's place, if `fill(copy, {path, unapplied})` succeeds. */

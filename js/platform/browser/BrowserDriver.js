@@ -41,6 +41,8 @@ function startDriver() {
   };
 
   return {
+    // One at a time, each read would wait for the page to draw the answer to the last.
+    canOverlapReads: true,
     isInMemory: true,
     execute: (sql, params, stagingStep) => call('execute', sql, params, stagingStep),
     close: async () => worker.terminate(),
