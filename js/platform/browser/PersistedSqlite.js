@@ -77,8 +77,11 @@ export function createPersistedSqlite(store, {openBytes, openBundled}) {
 
   /** Returns false if the entry does not fit the file, which it did when it was written. */
   function replay(entry) {
-    const start = performance.now();
+    let start;
     try {
+      // The first statement reads the schema and compiles much of SQLite, which no new snapshot would spare.
+      run('SELECT 1 FROM sqlite_master LIMIT 1');
+      start = performance.now();
       [['BEGIN'], ...entry.statements, ['COMMIT']].forEach(([sql, params]) => run(sql, params));
     } catch {
       rollBack();

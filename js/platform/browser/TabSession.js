@@ -50,15 +50,19 @@ export function createTabSession(sqlite, {openBundled, onWritten}) {
       await Promise.resolve(sqlite.isSlowToReplay() && sqlite.compact()).finally(release);
     });
 
-  function finish() {
-    unlock?.();
-    unlock = null;
-    writes = null;
+  function compactWhenIdle() {
     clearTimeout(compactTimer);
     if (sqlite.isSlowToReplay()) {
       // If there is no room for a snapshot, the journal still holds everything.
       compactTimer = setTimeout(() => compact().catch(() => {}), IDLE_BEFORE_COMPACTING_MS);
     }
+  }
+
+  function finish() {
+    unlock?.();
+    unlock = null;
+    writes = null;
+    compactWhenIdle();
   }
 
   async function open() {
@@ -119,6 +123,7 @@ export function createTabSession(sqlite, {openBundled, onWritten}) {
         await transactionSteps[sql](stagingStep);
         return [];
       }
+      compactWhenIdle();
       const start = performance.now();
       const rows = sqlite.run(sql, params);
       if (writes && !/^\s*SELECT\b/.test(sql)) {
