@@ -53,4 +53,4 @@ function BookScreen({route}) {
   );
 }
 
-export const browseScreens = {book: BookScreen, indexEntry: BookScreen};
+export const browseScreens = {book: () => BookScreen, indexEntry: () => BookScreen};

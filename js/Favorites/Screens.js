@@ -4,8 +4,8 @@ import {ImportScreen} from './transfer/ImportScreen.js';
 import {ShareScreen} from './transfer/ShareScreen.js';
 
 export const favoritesScreens = {
-  favorites: FavoritesScreen,
-  replaceFavorite: ReplaceScreen,
-  shareFavorites: ShareScreen,
-  importFavorites: ImportScreen,
+  favorites: () => FavoritesScreen,
+  replaceFavorite: () => ReplaceScreen,
+  shareFavorites: () => ShareScreen,
+  importFavorites: () => ImportScreen,
 };

@@ -30,20 +30,20 @@ function LookUpScreen() {
   );
 }
 
-// Every screen that can lie above the tabs.
+// Every screen that can lie above the tabs. As functions, they leave a launch to run none of their modules.
 const SCREENS = {
-  codeDetail: CodeDetailScreen,
-  codeRange: CodeRangeScreen,
+  codeDetail: () => CodeDetailScreen,
+  codeRange: () => CodeRangeScreen,
   ...browseScreens,
   ...favoritesScreens,
-  lesson: LessonScreen,
-  sectionPicker: SectionPickerScreen,
-  examStart: ExamStartScreen,
-  quiz: QuizScreen,
-  lookUp: LookUpScreen,
-  otherCodes: OtherCodesScreen,
-  result: ResultScreen,
-  settings: SettingsScreen,
+  lesson: () => LessonScreen,
+  sectionPicker: () => SectionPickerScreen,
+  examStart: () => ExamStartScreen,
+  quiz: () => QuizScreen,
+  lookUp: () => LookUpScreen,
+  otherCodes: () => OtherCodesScreen,
+  result: () => ResultScreen,
+  settings: () => SettingsScreen,
 };
 
 const Stack = createStackNavigator();
@@ -67,8 +67,8 @@ export function Routes() {
     <NavigationContainer linking={linking} documentTitle={{enabled: false}}>
       <Stack.Navigator screenOptions={SCREEN_OPTIONS} layout={layOutStack} screenLayout={layOutScreen}>
         <Stack.Screen name="home" component={HomeScreen} />
-        {Object.entries(SCREENS).map(([name, component]) => (
-          <Stack.Screen key={name} name={name} component={component} />
+        {Object.entries(SCREENS).map(([name, getComponent]) => (
+          <Stack.Screen key={name} name={name} getComponent={getComponent} />
         ))}
       </Stack.Navigator>
     </NavigationContainer>

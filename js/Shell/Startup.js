@@ -9,6 +9,9 @@ import {storageWording} from '../controls/wording/StorageWording.js';
 import {CrashCard, RepairCard} from './CrashCard.js';
 import {startServices} from './StartServices.js';
 
+// Most launches end sooner, and a spinner would only flash and hold them up.
+const SPINNER_AFTER_MS = 400;
+
 function Waiting({text}) {
   return (
     <View testID="starting" role="main" style={styles.waiting}>
@@ -31,14 +34,16 @@ export function Startup({notify, children}) {
   const [isOutdated, setIsOutdated] = useState(false);
   const [round, setRound] = useState(0);
   const [hasOpened, setHasOpened] = useState(false);
+  const [isSlow, setIsSlow] = useState(false);
 
   useEffect(() => {
+    const spinnerTimer = setTimeout(() => setIsSlow(true), SPINNER_AFTER_MS);
     const starting = startServices({
       notify,
       onBusy: setBusyText,
       onRepaired: setReport,
       onOutdated: () => setIsOutdated(true),
-    });
+    }).finally(() => clearTimeout(spinnerTimer));
     starting.then(
       (started) => setOutcome({services: started}),
       (failure) => setOutcome({error: failure}),
@@ -50,6 +55,7 @@ export function Startup({notify, children}) {
 
   function retry() {
     setOutcome({});
+    setIsSlow(true);
     setRound(round + 1);
   }
 
@@ -63,12 +69,12 @@ export function Startup({notify, children}) {
     if (error) {
       return <CrashCard title={commonWording.couldNotStart} error={error} onRetry={retry} />;
     }
-    return busyText || !services ? <Waiting text={busyText} /> : null;
+    return busyText || (isSlow && !services) ? <Waiting text={busyText} /> : null;
   }
 
   const cover = chooseCover();
   const isCovered = cover !== null;
-  if (!isCovered && !hasOpened) {
+  if (services && !isCovered && !hasOpened) {
     setHasOpened(true);
   }
   return (
