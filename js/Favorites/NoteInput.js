@@ -6,8 +6,8 @@ export function NoteInput({onEdit, ...props}) {
   const lastSelection = useRef(undefined);
   const [forcedSelection, setForcedSelection] = useState(undefined);
 
-  // A selection that stayed set would hold the cursor there.
-  useEffect(() => setForcedSelection(undefined), [forcedSelection]);
+  // A selection that stayed set would hold the cursor there. A later key may have set another by now.
+  useEffect(() => setForcedSelection((latest) => (latest === forcedSelection ? undefined : latest)), [forcedSelection]);
 
   function edit(edited) {
     const {isShortened, cursor} = onEdit(edited, lastSelection.current);
