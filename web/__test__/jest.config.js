@@ -4,6 +4,6 @@ export default {
   testEnvironment: 'node',
   testMatch: ['<rootDir>/web/__test__/*.test.js'],
   testTimeout: 180000,
-  maxWorkers: 1,
+  maxWorkers: 2,
   verbose: true,
 };
