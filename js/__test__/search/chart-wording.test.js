@@ -184,3 +184,15 @@ findsFirst('the other words pick a spelling or a meaning', {
   'severe AS': 'I35.0',
   'acute febrile illness': 'R50.9',
 });
+
+findsFirst('a near name does not pass for the typed one', {
+  'chronic prednisone use': 'Z79.52',
+  'bipolar I manic severe with psychosis': 'F31.2',
+  'low blood pressure': 'I95.9',
+  'left foot ulcer': 'L97.529',
+  'asymptomatic HIV': 'Z21',
+  'bacterial sepsis': 'A41.9',
+  'pulmonary emphysema': 'J43.9',
+  'peptic ulcer w/o hemorrhage or perforation': 'K27.9',
+  'personal history of epilepsy': 'Z86.69',
+});

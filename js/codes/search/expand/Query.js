@@ -89,8 +89,10 @@ function impliedReadings({typed, listed, frame, clauses}) {
   const assumed = defaultsBeside(listed).filter(({rivals}) => !rivals.some((rival) => said.includes(rival)));
   // A drug that is taken, or not tolerated, is found by its row in the Drug Table.
   const findsRow = frame === 'taking' || frame === 'allergy';
+  // "Prednisone use" is not what the books call drug use.
+  const isOnlyUsed = said.includes(stem('use')) && !said.includes(stem('disorder'));
   const drugs =
-    findsRow || frame === 'adverse'
+    findsRow || frame === 'adverse' || isOnlyUsed
       ? []
       : typed.filter(
           (term) => term.isDrug && isTelling(term) && !clauses.find(({terms}) => terms.includes(term)).frame,
