@@ -1,12 +1,12 @@
 import {BOOK_NAMES, CELLS_PER_ROW, isTable} from '../codes/index/Books.js';
 import {inChunks} from '../storage/Rows.js';
+import {forEachInTurns} from '../storage/YieldToEventLoop.js';
 import {checkFields, listOf, rule, text, wholeNumber} from './Shape.js';
-import {yieldToEventLoop} from './YieldToEventLoop.js';
 
 // An entry is one string, "depth|title|codes|see|see also|printed", because a phone hashes every byte that it downloads.
 export const FIELD_SEPARATOR = '|';
 const ENTRY = /^(\d\d?)\|[^|]+(?:\|([^|]*)(?:\|[^|]*){0,3})?$/;
-const ENTRIES_PER_TURN = 4000;
+const ENTRIES_PER_STEP = 4000;
 
 // Binding values is most of the cost of an install, and three entries in four need only these columns.
 const PLAIN_COLUMNS = ['id', 'book', 'parent_id', 'last_id', 'title', 'code'];
@@ -25,10 +25,10 @@ function faultOfCodes(field, book, codes) {
   return unknown && `${unknown} is not a code of this release`;
 }
 
-async function checkBook(lines, book, codes) {
+function checkBook(lines, book, codes) {
   let deepest = 0;
-  for (let place = 0; place < lines.length; place++) {
-    const match = typeof lines[place] === 'string' && ENTRY.exec(lines[place]);
+  return forEachInTurns(lines, (line, place) => {
+    const match = typeof line === 'string' && ENTRY.exec(line);
     let fault;
     if (!match) {
       fault = 'it must be text that starts with a depth and a title';
@@ -41,10 +41,7 @@ async function checkBook(lines, book, codes) {
       throw new Error(`Index entry ${place + 1} of ${BOOK_NAMES[book - 1]}: ${fault}`);
     }
     deepest = Number(match[1]) + 1;
-    if (place % ENTRIES_PER_TURN === ENTRIES_PER_TURN - 1) {
-      await yieldToEventLoop();
-    }
-  }
+  });
 }
 
 /** Checks a dataset's Index, if it has one, against `codes`, the set of its codes. */
@@ -112,7 +109,7 @@ async function fillBook(staging, {lines, book, firstId, references}) {
     return row;
   }
 
-  for (const places of inChunks(lines.keys(), ENTRIES_PER_TURN)) {
+  for (const places of inChunks(lines.keys(), ENTRIES_PER_STEP)) {
     const rows = places.map(rowAt);
     for (const columns of [PLAIN_COLUMNS, ALL_COLUMNS]) {
       await staging.insert(

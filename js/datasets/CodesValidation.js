@@ -1,12 +1,10 @@
 import {isStoredCode} from '../codes/CodeText.js';
 import {NOTE_KINDS} from '../codes/NoteKinds.js';
+import {forEachInTurns} from '../storage/YieldToEventLoop.js';
 import {validateHistory} from './CodesHistory.js';
 import {validateIndex} from './CodesIndex.js';
 import {createLineage, PARENT_TITLE} from './CodesRecords.js';
-import {yieldToEventLoop} from './YieldToEventLoop.js';
 import {absent, checkFields, filledList, listOf, rule, text} from './Shape.js';
-
-const RECORDS_PER_TURN = 4000;
 
 export const calendarDate = rule(
   'a date, such as 2026-10-01',
@@ -66,8 +64,7 @@ export async function validateCodes(dataset) {
   const blocksToCome = checkGroups(dataset.groups);
   const seen = new Set();
   const parentOf = createLineage();
-  for (let index = 0; index < records.length; index++) {
-    const record = records[index];
+  await forEachInTurns(records, (record, index) => {
     if (!Array.isArray(record) || !isStoredCode(record[0])) {
       throw new Error(`Code number ${index + 1} must be a list that starts with an undotted code`);
     }
@@ -85,10 +82,7 @@ export async function validateCodes(dataset) {
       throw new Error(`Code ${code}: it must be in a block`);
     }
     seen.add(code);
-    if (seen.size % RECORDS_PER_TURN === 0) {
-      await yieldToEventLoop();
-    }
-  }
+  });
   if (blocksToCome.length > 0) {
     throw new Error(`Group ${blocksToCome[0].name}: firstCode must be a code that follows the previous block's`);
   }

@@ -1,6 +1,6 @@
+import {yieldToEventLoop} from '../../storage/YieldToEventLoop.js';
 import {installDatasets} from '../Install.js';
 import {listsIn} from '../Kinds.js';
-import {yieldToEventLoop} from '../YieldToEventLoop.js';
 import {totalOf} from './Manifest.js';
 import {MAX_DATASET_BYTES, tooLarge, wrongBody} from './Protocol.js';
 import {sha256OfText} from './Sha256.js';

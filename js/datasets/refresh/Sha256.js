@@ -1,6 +1,6 @@
 /* eslint-disable no-bitwise */
 /* global TextEncoder */
-import {yieldToEventLoop} from '../YieldToEventLoop.js';
+import {yieldToEventLoop} from '../../storage/YieldToEventLoop.js';
 
 const BLOCK_BYTES = 64;
 const SLICE_BYTES = 16 * BLOCK_BYTES;

@@ -1,3 +1,4 @@
+import {forEachInTurns} from '../../../storage/YieldToEventLoop.js';
 import {DISEASES, DRUGS, isTable, NEOPLASMS} from '../../index/Books.js';
 import {memoize} from '../Memoize.js';
 import {writeReference} from '../retrieve/Rows.js';
@@ -31,7 +32,7 @@ async function visitEntries(staging, visit) {
           '|' || see_also_id || '|' || IFNULL(see_also_column, '') || '|also' || IFNULL(manifestation, '') || '|' || see_also, ''), char(10)) AS text
       FROM ${table} WHERE id >= ${from} AND id < ${from + ENTRIES_PER_STEP}`,
     );
-    text.split('\n').forEach(visit);
+    await forEachInTurns(text.split('\n'), visit);
   }
 }
 
@@ -141,6 +142,6 @@ export async function addIndexNames(staging, {readName, addName, families, heads
       add(entry);
     }
   });
-  referring.forEach(add);
+  await forEachInTurns(referring, add);
   return entries;
 }

@@ -1,4 +1,5 @@
 import tables from '../../../../json/search/tables.json' with {type: 'json'};
+import {forEachInTurns} from '../../../storage/YieldToEventLoop.js';
 import {memoize} from '../Memoize.js';
 import {isAmong} from '../text/CodeRanges.js';
 import {INCLUSION, ROLE, TITLE} from '../text/Phrase.js';
@@ -15,7 +16,7 @@ async function readCodes(staging, from) {
   const [codes, notes] = ['code', 'code_note'].map(staging.twinOf);
   const inStep = `position >= ${from} AND position < ${from + POSITIONS_PER_STEP}`;
   return staging.run(
-    `SELECT position, parent_position AS parentPosition, code, billable, long_desc AS title,
+    `SELECT position, parent_position AS parentPosition, code, long_desc AS title,
       (SELECT group_concat(ordinal || ' ' || text, char(10)) FROM ${notes}
         WHERE position = c.position AND kind IN ('inclusionTerm', 'includes')) AS terms,
       CASE WHEN (SELECT seventh FROM ${codes} WHERE position = c.position + 1) IS NOT NULL THEN
@@ -41,16 +42,13 @@ function withNewWords(known, phrase, skipped) {
 // "Dislocation and sprain of ankle" does not make each code below it a dislocation.
 const withoutChoices = (phrase) => phrase.replace(/[a-z].(?:\(.)*(?:[A-Z].(?:\(.)*)+|[-ru]./g, '');
 
-/** What each heading's descendants add to it: their words, and the unit of any range. */
-function gatherBelow(codes) {
-  for (let index = codes.length - 1; index >= 0; index--) {
-    const entry = codes[index];
-    const {parent} = entry;
-    entry.below = entry.size > MOST_CODES_BELOW ? '' : entry.below;
-    if (parent) {
-      parent.size += entry.size + 1;
-      parent.below = withNewWords(parent.below, entry.title + entry.below, parent.title);
-    }
+/** Adds a code, and all that its descendants have passed up to it, to its parent's `size` and words `below`. */
+function passUp(entry) {
+  const {parent} = entry;
+  entry.below = entry.size > MOST_CODES_BELOW ? '' : entry.below;
+  if (parent) {
+    parent.size += entry.size + 1;
+    parent.below = withNewWords(parent.below, entry.title + entry.below, parent.title);
   }
 }
 
@@ -112,9 +110,9 @@ export async function addTabularNames(staging, {readName, addName}) {
 
   const [{last}] = await staging.run(`SELECT MAX(position) AS last FROM ${staging.twinOf('code')}`);
   for (let from = 0; from <= last; from += POSITIONS_PER_STEP) {
-    (await readCodes(staging, from)).forEach(addCode);
+    await forEachInTurns(await readCodes(staging, from), addCode);
   }
   const codes = [...byPosition.values()];
-  gatherBelow(codes);
+  await forEachInTurns([...codes].reverse(), passUp);
   return codes;
 }

@@ -1,5 +1,7 @@
 /* global requestIdleCallback */
 
+const ITEMS_PER_TURN = 1000;
+
 function afterMessage(resume) {
   const {port1, port2} = new globalThis.MessageChannel();
   port1.onmessage = () => {
@@ -16,3 +18,13 @@ function afterMessage(resume) {
  */
 export const yieldToEventLoop = () =>
   new Promise((resume) => (globalThis.MessageChannel ? afterMessage(resume) : requestIdleCallback(resume)));
+
+/** Calls `visit(item, index)` for each of a long list, yielding between slices of it. */
+export async function forEachInTurns(items, visit) {
+  for (let index = 0; index < items.length; index++) {
+    visit(items[index], index);
+    if (index % ITEMS_PER_TURN === ITEMS_PER_TURN - 1) {
+      await yieldToEventLoop();
+    }
+  }
+}
