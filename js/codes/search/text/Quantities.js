@@ -59,7 +59,10 @@ function readRange(text) {
  * or the 2 of "2/2". A lone amount is a range with both ends the same.
  */
 export function quantitiesIn(text) {
-  return (/\d/.test(text) ? [...text.matchAll(ANY_RANGE)] : []).flatMap((found) => {
+  if (!/\d/.test(text)) {
+    return [];
+  }
+  return [...text.matchAll(ANY_RANGE)].flatMap((found) => {
     const written = found[0].replace(/[ -]$/, '');
     const [start, end] = [found.index, found.index + written.length];
     const isJoined = /\w[-/.]$/.test(text.slice(Math.max(0, start - 2), start)) || /^[-/]\w/.test(text.slice(end));

@@ -35,7 +35,11 @@ const IRREGULAR = new Map([
   }),
 ]);
 
-const rewritten = (text, [pattern, replacement]) => text.replace(pattern, replacement);
+// Destructuring a list is slow without a JIT.
+const applyRule = (text, rule) => text.replace(rule[0], rule[1]);
+
+/** The text after each rule, `[pattern, replacement]`, in turn. */
+export const rewritten = (text, rules) => rules.reduce(applyRule, text);
 
 /** A word without its case, accents, hyphens and possessive. */
 export const spellingOf = (text) =>
@@ -55,9 +59,9 @@ export function standardWord(spelling) {
   if (IRREGULAR.has(spelling)) {
     return IRREGULAR.get(spelling);
   }
-  const american = ANY_BRITISH_SPELLING.test(spelling) ? BRITISH_SPELLINGS.reduce(rewritten, spelling) : spelling;
-  const plural = /[se]$/.test(american) && PLURALS.find(([pattern]) => pattern.test(american));
-  return IRREGULAR.get(american) ?? (plural ? rewritten(american, plural) : american);
+  const american = ANY_BRITISH_SPELLING.test(spelling) ? rewritten(spelling, BRITISH_SPELLINGS) : spelling;
+  const plural = /[se]$/.test(american) && PLURALS.find((rule) => rule[0].test(american));
+  return IRREGULAR.get(american) ?? (plural ? applyRule(american, plural) : american);
 }
 
 /** Each word of a text: its `text` from `start` to `end`, its `spelling`, its standard `word`, and the `gap` before it. */
