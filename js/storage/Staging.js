@@ -2,7 +2,7 @@ import {inChunks, insertRows} from './Rows.js';
 
 const STAGING_PREFIX = 'staging_';
 // Each step is its own transaction, short enough that a search or a star waiting behind it is not felt.
-const ROWS_PER_STEP = 1000;
+const ROWS_PER_STEP = 4000;
 const PAGES_FREED_PER_STEP = 500;
 
 // No reader sees a twin, so a host need not store these steps before the swap.
@@ -58,7 +58,8 @@ export async function replaceTables(db, tables, {fill, finish, onStep = () => {}
 
   async function insert(table, columns, rows) {
     for (const step of inChunks(rows, ROWS_PER_STEP)) {
-      await onTwins(db, (tx) => insertRows(tx, prefix + table, columns, step));
+      // A failure undoes the whole step, so SQLite need not keep a journal for each statement too.
+      await onTwins(db, (tx) => insertRows(tx, prefix + table, columns, step, 'INSERT OR FAIL'));
       onStep(step.length);
     }
   }

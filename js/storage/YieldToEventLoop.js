@@ -1,6 +1,7 @@
-/* global requestIdleCallback */
+/* global performance, requestIdleCallback */
 
-const ITEMS_PER_TURN = 1000;
+const MS_PER_TURN = 30;
+const ITEMS_PER_CLOCK_READING = 100;
 
 function afterMessage(resume) {
   const {port1, port2} = new globalThis.MessageChannel();
@@ -19,12 +20,14 @@ function afterMessage(resume) {
 export const yieldToEventLoop = () =>
   new Promise((resume) => (globalThis.MessageChannel ? afterMessage(resume) : requestIdleCallback(resume)));
 
-/** Calls `visit(item, index)` for each of a long list, yielding between slices of it. */
+/** Calls `visit(item, index)` for each of a long list. It yields by the clock, so a slow phone pauses no longer. */
 export async function forEachInTurns(items, visit) {
+  let resumedAt = performance.now();
   for (let index = 0; index < items.length; index++) {
-    visit(items[index], index);
-    if (index % ITEMS_PER_TURN === ITEMS_PER_TURN - 1) {
+    if (index % ITEMS_PER_CLOCK_READING === 0 && performance.now() - resumedAt > MS_PER_TURN) {
       await yieldToEventLoop();
+      resumedAt = performance.now();
     }
+    visit(items[index], index);
   }
 }
