@@ -1,4 +1,5 @@
 import tables from '../../../json/search/tables.json' with {type: 'json'};
+import {forEachInTurns} from '../../storage/YieldToEventLoop.js';
 import {DRUGS, EXTERNAL_CAUSES, NEOPLASMS} from '../index/Books.js';
 import {addDrugNames} from './indexing/DrugNames.js';
 import {addIndexNames} from './indexing/IndexNames.js';
@@ -55,21 +56,16 @@ async function collectNames(staging, vocabulary) {
     ['code', 'title', 'details'],
     rowsOf(codes, (entry) => [entry.code, entry.title, writeCodeDetails(entry)]),
   );
-  addDrugNames({codes, entries: await addIndexNames(staging, builder)}, builder);
-  return byLength.flat();
+  const entries = await addIndexNames(staging, builder);
+  await addDrugNames({codes, entries}, builder);
+  return [].concat(...byLength.filter(Boolean));
 }
 
 /** Fills SEARCH_TABLES from the code set and its Index. */
 export async function fillSearchTables(staging) {
   const vocabulary = createVocabulary();
   const names = await collectNames(staging, vocabulary);
-  lexiconWords().forEach(vocabulary.entryOf);
   // With the shortest names at the lowest ids, a full-text query can stop after its first matches.
-  await staging.insert(
-    'search_name',
-    ['id', 'code', 'body'],
-    rowsOf(names, (name, id) => [id, name.code, writeName(name)]),
-  );
   await staging.insert(
     'search_text',
     ['docid', 'words'],
@@ -78,6 +74,12 @@ export async function fillSearchTables(staging) {
       fullTextOf(phrase, vocabulary.families) + (title ? titleKey(title) : ''),
     ]),
   );
+  await staging.insert(
+    'search_name',
+    ['id', 'code', 'body'],
+    rowsOf(names, (name, id) => [id, name.code, writeName(name)]),
+  );
+  await forEachInTurns(lexiconWords(), vocabulary.entryOf);
   await staging.insert('search_word', WORD_COLUMNS, vocabulary.rows());
   // Each step left a segment of its own, and a query would have to read them all.
   const text = staging.twinOf('search_text');

@@ -1,4 +1,5 @@
 import drugs from '../../../../json/search/drugs.json' with {type: 'json'};
+import {forEachInTurns} from '../../../storage/YieldToEventLoop.js';
 import {CELLS_PER_ROW, DISEASES, DRUGS} from '../../index/Books.js';
 import {essentialText} from '../../index/Titles.js';
 
@@ -24,27 +25,27 @@ function cellsBelow(heading, codes) {
  * Calls `addName` for each drug that drugs.json puts in a class, as if it had that class's row in the Drug Table, or
  * its line under "Long-term drug therapy". A class that the release lacks is passed over.
  */
-export function addDrugNames({entries, codes}, {readName, addName, heads}) {
+export async function addDrugNames({entries, codes}, {readName, addName, heads}) {
   const therapy = entries.find((entry) => entry && !entry.parent && /^Long-term .*drug therapy/.test(entry.title));
   const listed = codes.filter(({code}) => /^(T[345]|Z79)/.test(code));
   const rows = byPath(entries.filter(({book}) => book === DRUGS));
   const lines = byPath(therapy ? entries.slice(therapy.id + 1, therapy.lastId + 1) : [], therapy);
 
   function addEach(classes, {source, head, find}) {
-    for (const [key, names] of Object.entries(classes)) {
+    return forEachInTurns(Object.entries(classes), ([key, names]) => {
       const entry = find(key.toLowerCase());
       for (const name of entry ? names.split('|') : []) {
         addName({source, code: entry.code, phrase: head + readName(name).phrase, place: entry.id, mark: 'listed'});
       }
-    }
+    });
   }
 
-  addEach(drugs.classes, {
+  await addEach(drugs.classes, {
     source: DRUGS,
     head: heads[DRUGS],
     find: (key) => rows.get(key) ?? cellsBelow(titled(listed, 'underdosing of ', key), listed),
   });
-  addEach(drugs.longTermUse, {
+  await addEach(drugs.longTermUse, {
     source: DISEASES,
     head: readName('long term (current) (drug therapy) (use)').phrase,
     find: (key) => lines.get(key) ?? titled(listed, 'use of ', key),

@@ -30,36 +30,36 @@ export function countUses(phrase, families) {
  */
 export function fullTextOf(phrase, families) {
   let text = '';
-  let choices = '';
-  let isTelling = false;
-  let uses = 0;
   let rarest = '';
   let rarestUses = Infinity;
   let second = '';
   let secondUses = Infinity;
-  for (let at = 0; at <= phrase.length; at += 2) {
-    const role = at < phrase.length ? phrase.charCodeAt(at) : 0;
-    if (choices !== '' && (role === 0 || NEEDS[role] === STARTS)) {
-      if (uses < rarestUses) {
-        second = rarest;
-        secondUses = rarestUses;
-        rarest = choices;
-        rarestUses = uses;
-      } else if (uses < secondUses && choices !== rarest) {
-        second = choices;
-        secondUses = uses;
+  let role = phrase.charCodeAt(0);
+  for (let at = 0; at < phrase.length;) {
+    // A needed word, with the alternative, optional and negated words that follow it.
+    const isTelling = NEEDS[role] === STARTS;
+    let choices = '';
+    let uses = 0;
+    do {
+      const family = families[phrase.charCodeAt(at + 1)];
+      if (family && role !== NEGATED) {
+        text += family.term;
+        if (isTelling && (choices === '' || (NEEDS[role] === OFFERS && !choices.includes(family.token)))) {
+          choices += family.token;
+          uses += family.uses;
+        }
       }
-      choices = '';
-      uses = 0;
-    }
-    const family = role !== 0 && role !== NEGATED && families[phrase.charCodeAt(at + 1)];
-    if (family) {
-      text += `${family.token} `;
-    }
-    isTelling = role >= LOWER_CASE ? NEEDS[role] === STARTS : isTelling;
-    if (family && isTelling && NEEDS[role] && !choices.includes(family.token)) {
-      choices += family.token;
-      uses += family.uses;
+      at += 2;
+      role = phrase.charCodeAt(at);
+    } while (role < LOWER_CASE);
+    if (isTelling && uses < rarestUses) {
+      second = rarest;
+      secondUses = rarestUses;
+      rarest = choices;
+      rarestUses = uses;
+    } else if (isTelling && uses < secondUses && choices !== rarest) {
+      second = choices;
+      secondUses = uses;
     }
   }
   rarest ||= text.slice(0, 1);

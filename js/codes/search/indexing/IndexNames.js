@@ -65,7 +65,9 @@ export async function addIndexNames(staging, {readName, addName, families, heads
 
   function readEntry(line) {
     const fields = line.split('|');
-    const [book, parent, title] = [Number(fields[1]), entries[Number(fields[2])], fields[4]];
+    const book = Number(fields[1]);
+    const parent = entries[Number(fields[2])];
+    const title = fields[4];
     const isRoot = !parent && book === NEOPLASMS;
     const own =
       parent || heads[book]

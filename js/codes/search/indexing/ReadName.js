@@ -2,11 +2,10 @@ import {memoize} from '../Memoize.js';
 import {ROLE, writeRange} from '../text/Phrase.js';
 import {quantitiesIn} from '../text/Quantities.js';
 import {endsNegation, isArticle, isNumber, SCALES} from '../text/WordKinds.js';
-import {standardWord, standardWords} from '../text/Words.js';
+import {rewritten, standardWord, standardWords} from '../text/Words.js';
 
 const MEASURE = '§';
 const MARK = /([()[\],;:/§])/;
-const MAY_NEED_REWRITING = /[\d(]|not |than|or wi|-up|[ys] to|d as |d factor|t of o|, and /;
 const CANNOT_LEAD = new Set(['generic', 'light', 'setting']);
 
 const REWRITES = [
@@ -29,14 +28,16 @@ const REWRITES = [
   [/pick-up/gi, 'pickup'],
   [/1 through (stage )?4/g, '1/2/3/4'],
 ];
+// Each pattern above needs a piece of it here. Most names have none, and are spared them all.
+const MAY_NEED_REWRITING =
+  / (?:else|otherwise|than|or (?:wi|not)|versus|as |factor|organs|age |through)|y to|-up|\)\w|\(i?e?s\)|, and /;
+
+const isRange = ({low, high, unit}) => unit === 'weeks' || low < high;
 
 /** The text in the forms that its reader knows, with its first `range` of a measure marked. */
 function prepared(written) {
-  if (!MAY_NEED_REWRITING.test(written)) {
-    return {text: written, range: undefined};
-  }
-  const text = REWRITES.reduce((rest, [pattern, replacement]) => rest.replace(pattern, replacement), written);
-  const range = quantitiesIn(text).find(({low, high, unit}) => unit === 'weeks' || low < high);
+  const text = MAY_NEED_REWRITING.test(written) ? rewritten(written, REWRITES) : written;
+  const range = quantitiesIn(text).find(isRange);
   const marked =
     range && `${text.slice(0, range.start)} ${MEASURE} (${text.slice(range.start, range.end)})${text.slice(range.end)}`;
   return {text: marked ?? text, range};
@@ -86,7 +87,8 @@ function neededRole(name, token) {
 function addWord(name, token) {
   const isNeeded =
     !name.mode || (name.mode === ROLE.open && (token.kind === 'side' || name.parent.includes(token.symbol)));
-  name.phrase += (isNeeded ? neededRole(name, token) : name.mode) + token.symbol;
+  const role = isNeeded ? neededRole(name, token) : name.mode;
+  name.phrase += role === token.role ? token.inOwnRole : role + token.symbol;
   if (name.isTabular && (token.word === 'part' || token.word === 'site')) {
     name.phrase = name.phrase.replace(/r(?=.(R.)?l.$)/, ROLE.anySite);
   }
@@ -103,18 +105,23 @@ function addWord(name, token) {
  * "Pain in unspecified knee" still needs the knee.
  */
 export function createNameReader({entryOf}) {
-  const tokensOf = memoize((chunk) =>
-    /^[a-z]+$/i.test(chunk)
-      ? entryOf(standardWord(chunk.toLowerCase()))
-      : chunk.split(MARK).flatMap((part, index) => (index % 2 ? part : standardWords(part).map(entryOf))),
-  );
+  const tokensOf = memoize((chunk) => {
+    if (/^[a-z]+$/.test(chunk)) {
+      return [entryOf(standardWord(chunk))];
+    }
+    const parts = chunk.split(MARK);
+    return parts.length === 1
+      ? standardWords(chunk).map(entryOf)
+      : parts.flatMap((part, index) => (index % 2 ? part : tokensOf(part)));
+  });
 
   return function readName(written, {isTabular = false, isMainTerm = false, parent = ''} = {}) {
     // To name a colostomy is to say that there is one.
     const {text, range} = prepared(
       written.endsWith(' status') && !written.startsWith('with') ? `${written.slice(0, -7)} condition/status` : written,
     );
-    const tokens = text.split(' ').flatMap(tokensOf);
+    // Without a JIT, concat is faster than flatMap.
+    const tokens = [].concat(...text.toLowerCase().split(' ').map(tokensOf));
     // `mode` is the role that words take from here on, whatever their kind, and `needed` the last word without one.
     const name = {
       phrase: '',

@@ -4,7 +4,7 @@ import {memoize} from '../Memoize.js';
 import {isAmong} from '../text/CodeRanges.js';
 import {INCLUSION, ROLE, TITLE} from '../text/Phrase.js';
 
-const POSITIONS_PER_STEP = 2000;
+const POSITIONS_PER_STEP = 4000;
 // A wider family has nearly any word somewhere, so that it says nothing of the heading.
 const MOST_CODES_BELOW = 60;
 
@@ -43,12 +43,10 @@ function withNewWords(known, phrase, skipped) {
 const withoutChoices = (phrase) => phrase.replace(/[a-z].(?:\(.)*(?:[A-Z].(?:\(.)*)+|[-ru]./g, '');
 
 /** Adds a code, and all that its descendants have passed up to it, to its parent's `size` and words `below`. */
-function passUp(entry) {
-  const {parent} = entry;
-  entry.below = entry.size > MOST_CODES_BELOW ? '' : entry.below;
+function passUp({parent, title, below, size}) {
   if (parent) {
-    parent.size += entry.size + 1;
-    parent.below = withNewWords(parent.below, entry.title + entry.below, parent.title);
+    parent.size += size + 1;
+    parent.below = parent.size > MOST_CODES_BELOW ? '' : withNewWords(parent.below, title + below, parent.title);
   }
 }
 

@@ -13,20 +13,19 @@ export const WORD_COLUMNS = ['word', 'stem', 'symbol', 'token', 'uses', 'is_drug
 export function createVocabulary() {
   const entries = [];
   const families = [];
-  const familyOf = memoize((text) => ({
-    stem: text,
-    token: symbolOf(entries.length),
-    uses: 0,
-    drugUses: 0,
-    partners: '',
-  }));
+  // Joining two characters is slow without a JIT, so a family's `term` and a word's `inOwnRole` are joined once.
+  const familyOf = memoize((text) => {
+    const token = symbolOf(entries.length);
+    return {stem: text, token, term: `${token} `, uses: 0, drugUses: 0, partners: ''};
+  });
 
   const entryOf = memoize((word) => {
     if (entries.length === MOST_WORDS) {
       throw new Error(`The code set has more than ${MOST_WORDS} different words`);
     }
     const symbol = symbolOf(entries.length);
-    const entry = {word, symbol, kind: kindOf(word), role: ROLE[listedKindOf(word)], family: familyOf(stem(word))};
+    const role = ROLE[listedKindOf(word)];
+    const entry = {word, symbol, kind: kindOf(word), role, inOwnRole: role + symbol, family: familyOf(stem(word))};
     families[symbol.charCodeAt(0)] = entry.family;
     entries.push(entry);
     return entry;
