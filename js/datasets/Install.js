@@ -15,12 +15,10 @@ export async function readInstalled(reader, schema = 'main') {
 }
 
 /** Resolves to those of the `offered` releases that this device may install at `time`: see chooseReplacements. */
-export const findReplacements = async (reader, offered, time) =>
-  chooseReplacements(offered, {
-    installed: await readInstalled(reader),
-    manifest: await readSavedManifest(reader),
-    today: localDay(time),
-  });
+export async function findReplacements(reader, offered, time) {
+  const [installed, manifest] = await Promise.all([readInstalled(reader), readSavedManifest(reader)]);
+  return chooseReplacements(offered, {installed, manifest, today: localDay(time)});
+}
 
 function obstacleTo(release, installed, time) {
   if (!isNewerVersion(release.version, installed.version)) {
