@@ -58,13 +58,14 @@ async function downloadAndInstall(entries, options) {
   const {db, now, signal, report} = options;
   const texts = await downloadAll(entries, options);
   report('verifying', 0);
-  await yieldToEventLoop();
 
   // Hashing takes seconds without a JIT, so it runs while SQLite fills the staging tables. The swap waits for it.
   const verified = Promise.all(entries.map((entry, index) => verifyChecksum(entry, texts[index], signal)));
   let damage = null;
   verified.catch((error) => (damage = error));
   try {
+    // Parsing is the longest pause, so it gets a turn of its own.
+    await yieldToEventLoop();
     const files = entries.map((entry) => parseAsAnnounced(entry, texts.shift()));
     const shareAfter = createRowMeter(files);
     const onStep = (rows) => {

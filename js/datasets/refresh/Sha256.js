@@ -24,9 +24,10 @@ const ROUND_CONSTANTS = firstPrimes(64).map(Math.cbrt).map(fractionBits);
 // of its rotations nested in one term, and the left shifts in the other. Unrolling and lookup tables measured no faster.
 function absorb(state, words, bytes) {
   const constants = ROUND_CONSTANTS;
+  const view = new DataView(bytes.buffer, bytes.byteOffset);
   for (let at = 0; at < bytes.length;) {
     for (let round = 0; round < 16; round++, at += 4) {
-      words[round] = (bytes[at] << 24) | (bytes[at + 1] << 16) | (bytes[at + 2] << 8) | bytes[at + 3];
+      words[round] = view.getInt32(at);
     }
     for (let round = 16; round < 64; round++) {
       const x = words[round - 15];
