@@ -1,31 +1,37 @@
-import {inChunks, MAX_VARIABLES, placeholders} from '../storage/Rows.js';
+import {inChunks} from '../storage/Rows.js';
+import {asList, asText, fieldsOf, LIST, queryAsText} from '../storage/TextRows.js';
 import {dotted} from './CodeText.js';
 
-const SELECT_ROWS = `
-  SELECT c.position, c.code, c.billable, c.long_desc, c.seventh,
-    CASE WHEN c.seventh IS NULL THEN c.title
-      ELSE (SELECT COALESCE(p.title, p.long_desc) FROM code p WHERE p.position = c.parent_position) END AS title
-  FROM code c`;
+const CODES_PER_QUERY = 250;
 
-/** What a list shows of each code that `clause` picks from the table `c`. */
+const TITLE = `CASE WHEN c.seventh IS NULL THEN c.title
+  ELSE (SELECT COALESCE(p.title, p.long_desc) FROM code p WHERE p.position = c.parent_position) END`;
+const ROWS = asText('position', 'code', 'billable', 'long_desc', "IFNULL(seventh, '')", `IFNULL(${TITLE}, '')`);
+
+function readRow(row) {
+  const fields = fieldsOf(row);
+  return {
+    position: Number(fields[0]),
+    code: fields[1],
+    displayCode: dotted(fields[1]),
+    shortDesc: fields[5] || fields[3],
+    longDesc: fields[3],
+    seventh: fields[4] || null,
+    billable: fields[2] === '1',
+  };
+}
+
+/** What a list shows of each code that `clause` picks from the table `c`, in Tabular order. */
 export async function selectCodeRows(reader, clause, params) {
-  const rows = await reader.query(`${SELECT_ROWS} ${clause}`, params);
-  return rows.map((row) => ({
-    position: row.position,
-    code: row.code,
-    displayCode: dotted(row.code),
-    shortDesc: row.title ?? row.long_desc,
-    longDesc: row.long_desc,
-    seventh: row.seventh ?? null,
-    billable: Boolean(row.billable),
-  }));
+  const rows = await queryAsText(reader, `SELECT ${ROWS} FROM (SELECT * FROM code c ${clause}) c`, params);
+  return rows.map(readRow).sort((a, b) => a.position - b.position);
 }
 
 /** A Map from each of `codes` that exists to its row. */
 export async function readCodeRows(reader, codes) {
   const found = new Map();
-  for (const chunk of inChunks(new Set(codes), MAX_VARIABLES)) {
-    const rows = await selectCodeRows(reader, `WHERE c.code IN (${placeholders(chunk.length)})`, chunk);
+  for (const chunk of inChunks(new Set(codes), CODES_PER_QUERY)) {
+    const rows = await selectCodeRows(reader, `WHERE c.code IN (${LIST})`, [asList(chunk)]);
     rows.forEach((row) => found.set(row.code, row));
   }
   return found;

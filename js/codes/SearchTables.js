@@ -1,6 +1,7 @@
 // The search tables make sense only to the code that built them, so they carry its version, which the build derives.
 import {readSetting, writeSetting} from '../storage/Setting.js';
 import {replaceTables} from '../storage/Staging.js';
+import {queryAsText} from '../storage/TextRows.js';
 import {fillSearchTables, SEARCH_TABLES} from './search/SearchIndex.js';
 
 const SETTING = 'searchVersion';
@@ -25,11 +26,16 @@ export async function rebuildSearchTables(db, version) {
 
 export const areSearchTablesStale = async (reader) => (await readSearchVersion(reader)) === STALE;
 
-/** Stale tables would give wrong answers, or none, as if they were sure. */
-export async function refuseStaleSearchTables(reader) {
-  if (await areSearchTablesStale(reader)) {
+const STAMP = `SELECT IFNULL((SELECT value FROM setting WHERE name = '${SETTING}'), '') || ' ' ||
+  IFNULL((SELECT version || checksum FROM dataset_meta WHERE kind = 'codes'), '')`;
+
+/** A text that changes whenever the tables do. Stale ones are refused: they would give wrong answers as if they were sure. */
+export async function readSearchStamp(reader) {
+  const [stamp] = await queryAsText(reader, STAMP, []);
+  if (stamp.startsWith(STALE)) {
     throw new Error(
       'Search by words could not be prepared. Free some storage and open the app again. Search by code still works.',
     );
   }
+  return stamp;
 }

@@ -4,7 +4,7 @@ import {screen} from '@testing-library/react-native';
 import {NativeModules, Platform} from 'react-native';
 import contents from '../../../build/bundled.json';
 import {SEARCH_TABLES} from '../../codes/search/SearchIndex.js';
-import {readSearchVersion, refuseStaleSearchTables} from '../../codes/SearchTables.js';
+import {readSearchStamp, readSearchVersion} from '../../codes/SearchTables.js';
 import {describeContents} from '../../datasets/Bundled.js';
 import {installDataset} from '../../datasets/Install.js';
 import {startServices} from '../../Shell/StartServices.js';
@@ -87,7 +87,7 @@ describe('after an update from 1.0.0', () => {
     const full = fillDiskAt(/INTO (staging_|main\.)/);
     const {db, notify} = await start(phone);
     expect(notify).toHaveBeenLastCalledWith(expect.stringMatching(/^Search by words .* out of storage/));
-    await expect(refuseStaleSearchTables(db)).rejects.toThrow('could not be prepared');
+    await expect(readSearchStamp(db)).rejects.toThrow('could not be prepared');
     expect(await db.query('SELECT code FROM favorite')).toHaveLength(2);
 
     full.mockRestore();

@@ -34,7 +34,10 @@ export async function findConditions(reader, text, within = '') {
   const asked = [];
   function find(span) {
     const isSame = (each) => each.span.length === span.length && span.every((clause, at) => each.span[at] === clause);
-    return (asked.find(isSame) ?? asked[asked.push({span, finding: findWithin(span, within)}) - 1]).finding;
+    if (!asked.some(isSame)) {
+      asked.push({span, finding: findWithin(span, within)});
+    }
+    return asked.find(isSame).finding;
   }
 
   const found = within ? [await find(clauses)] : await splitConditions(clauses, find);

@@ -1,12 +1,10 @@
 import {checkCodes} from '../check/CheckCodes.js';
 import {undotted} from '../CodeText.js';
-import {refuseStaleSearchTables} from '../SearchTables.js';
 import {cleanText} from '../typed/CleanText.js';
 import {lookUpTypedCodes} from '../typed/LookUpTypedCodes.js';
 import {findConditions} from './Pipeline.js';
 import {present} from './present/Present.js';
 import {withTypedCodes} from './present/TypedCodes.js';
-import {describedAs} from './retrieve/Descriptions.js';
 
 export const RESULT_LIMIT = 100;
 const MIN_QUERY_LENGTH = 2;
@@ -38,11 +36,8 @@ async function searchWords(reader, text, typed) {
   if (typed.words.trim() === '') {
     return nothing();
   }
-  const reads = [refuseStaleSearchTables(reader), describedAs(reader, text), findByWords(reader, text, typed)];
-  // None may run on past the database's turn, even if another has failed.
-  await Promise.allSettled(reads);
-  const [, described, found] = await Promise.all(reads);
-  return {...(await present(reader, {...found, described}, {text, limit: RESULT_LIMIT})), isWithin: found.isWithin};
+  const found = await findByWords(reader, text, typed);
+  return {...(await present(reader, found, {text, limit: RESULT_LIMIT})), isWithin: found.isWithin};
 }
 
 async function search(reader, text) {

@@ -44,18 +44,22 @@ export async function expand(reader, parsed) {
   addSynonyms(clauses);
   await learnStems(reader, vocabulary, stemsNeededBy(clauses));
 
-  let guessed = 0;
+  const guessing = [];
   let hasNewDrug = false;
   for (const clause of clauses) {
     for (const term of clause.terms) {
       if (!term.isDrug && term.kind === 'content' && vocabulary.get(stem(term.word))?.isDrug) {
         term.isDrug = hasNewDrug = true;
       }
-      if (needsGuessing(term, clause, vocabulary) && guessed++ < MOST_GUESSED) {
-        clause.readings.push(...(await guessesFor(reader, term, vocabulary)));
+      if (guessing.length < MOST_GUESSED && needsGuessing(term, clause, vocabulary)) {
+        guessing.push({clause, term});
       }
     }
   }
-  await learnStems(reader, vocabulary, guessed > 0 || hasNewDrug ? stemsNeededBy(clauses) : []);
+  if (guessing.length > 0 || hasNewDrug) {
+    const guesses = await Promise.all(guessing.map(({term}) => guessesFor(reader, term, vocabulary)));
+    guessing.forEach(({clause}, index) => clause.readings.push(...guesses[index]));
+    await learnStems(reader, vocabulary, stemsNeededBy(clauses));
+  }
   return {clauses, vocabulary};
 }

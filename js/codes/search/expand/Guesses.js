@@ -42,8 +42,10 @@ const halved = (term) =>
 /** Readings of a term as the start of a word, as a misspelling and as two words. The names that match decide. */
 export async function guessesFor(reader, term, vocabulary) {
   const isWord = isKnown(term, vocabulary);
-  const completions = term.spelling.length > 1 ? await completionsOf(reader, term.spelling) : [];
-  const respellings = isWord || /\d|^[A-Z]{2,4}$/.test(term.text) ? [] : await respellingsOf(reader, term.word);
+  const [completions, respellings] = await Promise.all([
+    term.spelling.length > 1 ? completionsOf(reader, term.spelling) : [],
+    isWord || /\d|^[A-Z]{2,4}$/.test(term.text) ? [] : respellingsOf(reader, term.word),
+  ]);
   // Another form of a known word is likelier than a slip, but "prostrate cancer" shows that it is no proof.
   const least = vocabulary.get(stem(term.word))?.uses > 0 ? READING.guess : 0;
   return [

@@ -84,9 +84,9 @@ function inItsSense(each) {
 }
 
 /** The readings that no word asks for: the defaults, and what a drug or a count of weeks can stand for. */
-function impliedReadings({typed, listed, frame, clauses}) {
+function impliedReadings({typed, defaults, frame, clauses}) {
   const said = typed.filter(({sense}) => sense === 'present').map(({word}) => stem(word));
-  const assumed = defaultsBeside(listed).filter(({rivals}) => !rivals.some((rival) => said.includes(rival)));
+  const assumed = defaults.filter(({rivals}) => !rivals.some((rival) => said.includes(rival)));
   // A drug that is taken, or not tolerated, is found by its row in the Drug Table.
   const findsRow = frame === 'taking' || frame === 'allergy';
   // "Prednisone use" is not what the books call drug use.
@@ -160,14 +160,26 @@ export function createQuery(clauses, vocabulary) {
     .concat(...[...cues, ...clauses].map((each) => each.readings))
     .filter(({words}) => !otherTypes.includes(words[0]?.word))
     .flatMap(inItsSense);
-  const readings = [...listed, ...impliedReadings({typed, listed, frame, clauses})]
+  const defaults = defaultsBeside(listed);
+  const readings = [...listed, ...impliedReadings({typed, defaults, frame, clauses})]
     .map((each) => inRelease(each, typed, vocabulary))
     .filter(Boolean);
   const symbolsOf = (word) => vocabulary.get(stem(word))?.symbols ?? '';
   const terms = typed.map((term, place) => {
     const setting = {typed, vocabulary, clause: clauses.find((clause) => clause.terms.includes(term))};
+    const {text, start, end, word, spelling, kind, sense, cue, quantity, isDrug, isInIdiom} = term;
     return {
-      ...term,
+      text,
+      start,
+      end,
+      word,
+      spelling,
+      kind,
+      sense,
+      cue,
+      quantity,
+      isDrug,
+      isInIdiom,
       isTelling: isTelling(term),
       isRepeat: isRepeat(term, setting),
       weight:
@@ -180,7 +192,7 @@ export function createQuery(clauses, vocabulary) {
   const placesOf = (kind) =>
     terms.map((_, place) => place).filter((place) => terms[place].isTelling && terms[place].kind === kind);
   const [sites, subjects, bySymbol] = [placesOf('site'), placesOf('content'), indexBySymbol(readings, terms)];
-  const againstDefaults = defaultsBeside(listed)
+  const againstDefaults = defaults
     .map(({rivals}) => rivals.map((rival) => vocabulary.get(rival)?.symbols).join(''))
     .join('');
   return {

@@ -1,46 +1,68 @@
-import {inChunks, MAX_VARIABLES, placeholders} from '../../../storage/Rows.js';
+import {asList, asText, fieldsOf, LIST, queryAsText} from '../../../storage/TextRows.js';
+import {readSearchStamp} from '../../SearchTables.js';
+import {REMEMBERED_WORDS} from '../text/Stem.js';
 import {bestGuesses, lettersOf, otherStartsOf, slipsAllowed, soundOf} from './Spelling.js';
 
 const MOST_COMPLETIONS = 8;
 // Hundreds of words can be cut down to a few letters, and only the common ones are.
 const [SHORT_WORD, MOST_SHORTENED] = [6, 50];
 
+const WORDS = `SELECT ${asText('stem', 'word', 'symbol', 'token', 'uses', 'is_drug', 'partners')}
+  FROM search_word WHERE stem IN (${LIST})`;
+
+async function readStems(reader, stems) {
+  const entries = new Map(stems.map((stem) => [stem, null]));
+  (await queryAsText(reader, WORDS, [asList([...entries.keys()])])).map(fieldsOf).forEach((fields) => {
+    const entry = entries.get(fields[0]) ?? {
+      token: fields[3],
+      uses: Number(fields[4]),
+      isDrug: fields[5] === '1',
+      partners: fields[6],
+      symbols: '',
+      forms: new Map(),
+    };
+    entry.symbols += fields[2];
+    entry.forms.set(fields[1], fields[2]);
+    entries.set(fields[0], entry);
+  });
+  return entries;
+}
+
+// For each database, the `entries` of the stems that were searched for lately, and the `stamp` of the tables then.
+const remembered = new WeakMap();
+
 /**
  * Adds what the release has of these stems to `vocabulary`: for each, its `uses`, `isDrug`, `partners`, the `symbols`
  * of all of its words, and each word's own in `forms`. One that it lacks is null.
  */
 export async function learnStems(reader, vocabulary, stems) {
-  const wanted = [...new Set(stems)].filter((stem) => !vocabulary.has(stem));
-  wanted.forEach((stem) => vocabulary.set(stem, null));
-  for (const chunk of inChunks(wanted, MAX_VARIABLES)) {
-    const [{text}] = await reader.query(
-      `SELECT group_concat(stem || ' ' || word || ' ' || symbol || token || ' ' || uses || ' ' || is_drug || ' ' || partners) AS text
-      FROM search_word WHERE stem IN (${placeholders(chunk.length)})`,
-      chunk,
-    );
-    for (const row of text?.split(',') ?? []) {
-      const [stem, word, [symbol, token], uses, isDrug, partners] = row.split(' ');
-      const entry = vocabulary.get(stem) ?? {
-        token,
-        uses: Number(uses),
-        isDrug: isDrug === '1',
-        partners,
-        symbols: '',
-        forms: new Map(),
-      };
-      entry.symbols += symbol;
-      entry.forms.set(word, symbol);
-      vocabulary.set(stem, entry);
-    }
+  const last = remembered.get(reader);
+  const known = last?.entries.size < REMEMBERED_WORDS ? last.entries : new Map();
+  const wanted = stems.filter((stem) => !known.has(stem));
+  const [stamp, read] = await Promise.all([readSearchStamp(reader), readStems(reader, wanted)]);
+  if (known === last?.entries && stamp !== last.stamp) {
+    remembered.delete(reader);
+    return learnStems(reader, vocabulary, stems);
   }
+  read.forEach((entry, stem) => known.set(stem, entry));
+  remembered.set(reader, {stamp, entries: known});
+  stems.forEach((stem) => vocabulary.set(stem, known.get(stem)));
+}
+
+async function readWords(reader, select, params) {
+  const rows = await queryAsText(reader, `SELECT ${asText('word', 'uses')} FROM (${select})`, params);
+  return rows.map(fieldsOf).map((fields) => ({word: fields[0], uses: Number(fields[1])}));
 }
 
 /** The commonest words that start with `start`. */
-export const completionsOf = (reader, start) =>
-  reader.query(
-    `SELECT word FROM search_word WHERE word > ? AND word < ? ORDER BY uses DESC, length(word) LIMIT ${MOST_COMPLETIONS}`,
+export async function completionsOf(reader, start) {
+  const words = await readWords(
+    reader,
+    `SELECT word, uses FROM search_word WHERE word > ? AND word < ? ORDER BY uses DESC, length(word) LIMIT ${MOST_COMPLETIONS}`,
     [start, `${start}~`],
   );
+  return words.sort((a, b) => b.uses - a.uses || a.word.length - b.word.length);
+}
 
 const withoutLowestBit = (bits) => `(${bits} & (${bits} - 1))`;
 const hasAtMostBits = (bits, count) => (count === 0 ? `${bits} = 0` : hasAtMostBits(withoutLowestBit(bits), count - 1));
@@ -49,14 +71,14 @@ const hasAtMostBits = (bits, count) => (count === 0 ? `${bits} = 0` : hasAtMostB
 export async function respellingsOf(reader, word) {
   const [letters, slips] = [lettersOf(word), slipsAllowed(word)];
   const [extra, lacking] = [`(letters & ~${letters})`, `(~letters & ${letters})`];
-  const otherStarts = otherStartsOf(word);
-  const similar = await reader.query(
+  const similar = await readWords(
+    reader,
     `SELECT * FROM (SELECT word, uses FROM search_word WHERE word > ? AND word < ? AND (
       abs(length(word) - ${word.length}) <= ${slips} AND ${hasAtMostBits(extra, slips)} AND ${hasAtMostBits(lacking, slips)}
       OR ${lacking} = 0 AND word GLOB ?) ORDER BY uses DESC LIMIT ${word.length <= SHORT_WORD ? MOST_SHORTENED : -1})
     UNION SELECT word, uses FROM search_word WHERE sound = ?
-    UNION SELECT word, uses FROM search_word WHERE word IN (${placeholders(otherStarts.length)})`,
-    [word[0], `${word[0]}~`, `${[...word].join('*')}*`, soundOf(word), ...otherStarts],
+    UNION SELECT word, uses FROM search_word WHERE word IN (${LIST})`,
+    [word[0], `${word[0]}~`, `${[...word].join('*')}*`, soundOf(word), asList(otherStartsOf(word))],
   );
   return bestGuesses(word, similar);
 }

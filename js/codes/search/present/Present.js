@@ -1,5 +1,7 @@
 import {distinctRows} from '../../CodeRows.js';
 import {isTelling, isTellingKind} from '../expand/Query.js';
+import {describedAs} from '../retrieve/Descriptions.js';
+import {revised} from '../score/Features.js';
 import {chipsFor} from './Chips.js';
 import {doubtsAbout} from './Doubts.js';
 import {settleManifestations} from './Manifestations.js';
@@ -9,7 +11,7 @@ import {readRows} from './Rows.js';
 const ANSWERS_WITH_VARIANTS = 3;
 const BY_TITLE = {source: 'title', text: null, entryId: null};
 
-const variantsOf = (answer) => (answer.variants ?? []).map((code) => ({...answer, code}));
+const variantsOf = (answer) => (answer.variants ?? []).map((code) => revised(answer, {code}));
 
 /** Where a condition's words `start` and `end`, without any heading or plan, and where more can be `added` to them. */
 function placeOf({query, answers: [best] = []}) {
@@ -69,13 +71,13 @@ function skippedIn(findings, text) {
  * Each condition's best code in the order typed, then the others of each in turn, then their other 7th characters.
  * A code that was pasted as its whole description leads, even where a sibling has the same words.
  */
-export async function present(reader, {clauses, findings: all, tooMany, findWithin, described}, {text, limit}) {
+export async function present(reader, {clauses, findings: all, tooMany, findWithin}, {text, limit}) {
   const findings = all.filter(({query, answers}) => answers.length > 0 || query.terms.some(isTelling));
   const firsts = findings.flatMap(({answers}) => answers.slice(0, 1));
   const others = findings.flatMap(({answers}) => answers.slice(1, Math.floor((limit + 1) / findings.length)));
   const variants = findings.flatMap(({answers}) => answers.slice(0, ANSWERS_WITH_VARIANTS).flatMap(variantsOf));
   const listed = distinctRows([...firsts, ...others, ...variants]);
-  const rows = await readRows(reader, listed.slice(0, limit));
+  const [rows, described] = await Promise.all([readRows(reader, listed.slice(0, limit)), describedAs(reader, text)]);
   const quoted = described.map((row) => rows.find(({code}) => code === row.code) ?? {...row, via: BY_TITLE});
   const meant = quoted.find(({billable}) => billable);
   const isOverruled = meant && (findings.length > 1 || meant.code !== firsts[0]?.code);

@@ -1,4 +1,4 @@
-import {placeholders} from '../../../storage/Rows.js';
+import {asList, asText, fieldsOf, LIST, queryAsText} from '../../../storage/TextRows.js';
 import {readCodeRows} from '../../CodeRows.js';
 import {essentialText} from '../../index/Titles.js';
 import {INCLUSION, SOURCES, TITLE} from '../text/Phrase.js';
@@ -10,40 +10,30 @@ const OTHER_FORMS = /^((\w{4})\w*)(, \2[\w-]*)+/i;
 const idsOf = ({name, condition}) =>
   name.source === INCLUSION || !name.place || condition ? [] : name.place.split(' ');
 
-/** The Index entries with these ids and all above them, by id. The ids are numbers from the database. */
+const ENTRIES = `WITH RECURSIVE above(id) AS (
+    SELECT id FROM index_entry WHERE id IN (${LIST}) UNION SELECT parent_id FROM index_entry JOIN above USING (id))
+  SELECT ${asText('id', "IFNULL(parent_id, '')", "IFNULL(manifestation, '')", 'title')} FROM above JOIN index_entry USING (id)`;
+
+const TERMS = `SELECT ${asText("code || ':' || ordinal", 'text')} FROM code CROSS JOIN code_note USING (position)
+  WHERE code IN (${LIST}) AND code || ':' || ordinal IN (${LIST})`;
+
+const termKey = ({target, place}) => `${target.code}:${place}`;
+
+/** The Index entries with these ids and all above them, by id. */
 async function readEntries(reader, ids) {
-  const [{text}] =
-    ids.length === 0
-      ? [{}]
-      : await reader.query(
-          `WITH RECURSIVE above(id) AS (
-            SELECT id FROM index_entry WHERE id IN (${placeholders(ids.length)})
-            UNION SELECT parent_id FROM index_entry JOIN above USING (id))
-          SELECT group_concat(id || '|' || IFNULL(parent_id, '') || '|' || IFNULL(manifestation, '') || '|' || title, char(10)) AS text
-          FROM above JOIN index_entry USING (id)`,
-          ids,
-        );
-  return new Map(
-    text
-      ?.split('\n')
-      .map((line) => line.split('|'))
-      .map(([id, parentId, manifestation, title]) => [id, {parentId, manifestation, title}]),
-  );
+  const entries = new Map();
+  for (const row of await queryAsText(reader, ENTRIES, [asList(ids)])) {
+    const fields = fieldsOf(row);
+    entries.set(fields[0], {parentId: fields[1], manifestation: fields[2], title: fields[3], path: undefined});
+  }
+  return entries;
 }
 
-async function readTerms(reader, answers) {
-  const keys = answers
-    .filter(({name, condition}) => name.source === INCLUSION && name.place && !condition)
-    .map(({name}) => [name.target.code, name.place]);
-  const rows =
-    keys.length === 0
-      ? []
-      : await reader.query(
-          `SELECT code || ' ' || ordinal AS name, text FROM code CROSS JOIN code_note USING (position)
-          WHERE code IN (${placeholders(keys.length)}) AND code || ' ' || ordinal IN (${placeholders(keys.length)})`,
-          [...keys.map(([code]) => code), ...keys.map((key) => key.join(' '))],
-        );
-  return new Map(rows.map(({name, text}) => [name, text]));
+/** The text of those names that are inclusion terms, by their keys. */
+async function readTerms(reader, names) {
+  const terms = names.filter(({source}) => source === INCLUSION);
+  const lists = [asList(terms.map(({target}) => target.code)), asList(terms.map(termKey))];
+  return new Map((await queryAsText(reader, TERMS, lists)).map(fieldsOf));
 }
 
 function pathTo(id, entries) {
@@ -59,30 +49,41 @@ function pathTo(id, entries) {
  * the name, its `text` unless it is the code's own title, and for the Index the `entryId` that has the code.
  */
 export async function readRows(reader, answers) {
+  if (answers.length === 0) {
+    return [];
+  }
+  const idsByAnswer = answers.map(idsOf);
   const [rows, entries, terms] = await Promise.all([
     readCodeRows(
       reader,
       answers.map(({code}) => code),
     ),
-    readEntries(reader, [...new Set(answers.flatMap(idsOf))]),
-    readTerms(reader, answers),
+    readEntries(reader, [].concat(...idsByAnswer)),
+    readTerms(
+      reader,
+      answers.filter(({condition}) => !condition).map(({name}) => name),
+    ),
   ]);
-  const secondCodes = [...entries.values()].map(({manifestation}) => manifestation).filter(Boolean);
-  const seconds = await readCodeRows(reader, secondCodes);
-  return answers.flatMap((answer) => {
-    const {name, code, parts, total} = answer;
-    const ids = idsOf(answer);
-    const path = ids
-      .map((id) => pathTo(id, entries))
-      .reverse()
-      .join(' → ');
-    const via = {
-      source: SOURCES[name.place && !answer.condition ? name.source : TITLE],
-      text: path || (terms.get(`${name.target.code} ${name.place}`) ?? null),
-      entryId: ids.length > 0 ? Number(ids[0]) : null,
-      column: answer.column,
-    };
-    const manifestation = (!answer.condition && seconds.get(entries.get(ids[0])?.manifestation)) || null;
-    return rows.has(code) ? {...rows.get(code), via, manifestation, score: {total, ...parts}} : [];
-  });
+  const secondCodes = idsByAnswer.map((ids) => entries.get(ids[0])?.manifestation);
+  const seconds = await readCodeRows(reader, secondCodes.filter(Boolean));
+  return answers
+    .map(({name, code, column, condition, parts, total}, index) => {
+      const [row, ids] = [rows.get(code), idsByAnswer[index]];
+      if (row) {
+        const path = ids
+          .map((id) => pathTo(id, entries))
+          .reverse()
+          .join(' → ');
+        row.via = {
+          source: SOURCES[name.place && !condition ? name.source : TITLE],
+          text: path || (terms.get(termKey(name)) ?? null),
+          entryId: ids.length > 0 ? Number(ids[0]) : null,
+          column,
+        };
+        row.manifestation = seconds.get(secondCodes[index]) ?? null;
+        row.score = Object.assign({total}, parts);
+      }
+      return row;
+    })
+    .filter(Boolean);
 }

@@ -89,7 +89,8 @@ export async function withCompanions(reader, finding, find) {
   const isPartial = query.terms.some(
     ({kind, sense}, place) => sense === 'present' && kind !== 'light' && !best.readBy[place],
   );
-  const rest = best.name.mark === 'link' || isPartial ? await Promise.all(parts.length > 1 ? parts.map(find) : []) : [];
+  const mayAskForParts = parts.length > 1 && (best.name.mark === 'link' || isPartial);
+  const rest = mayAskForParts ? await Promise.all(parts.map(find)) : [];
   const beside = await Promise.all(spansBeside(finding).map(find));
   const companions = [
     ...(await askedForBy(reader, best.code, rest)),

@@ -1,7 +1,7 @@
 import circumstances from '../../../../json/search/circumstances.json' with {type: 'json'};
 import tables from '../../../../json/search/tables.json' with {type: 'json'};
 import {DRUGS, NEOPLASMS} from '../../index/Books.js';
-import {omittedCost, totalOf, withCost} from '../score/Features.js';
+import {omittedCost, revised, withCost} from '../score/Features.js';
 import {OMITTED, READING, SCORE} from '../score/Weights.js';
 import {isAmong} from '../text/CodeRanges.js';
 import {stem} from '../text/Stem.js';
@@ -68,7 +68,7 @@ function withCueRead(query, match) {
     readings.map((each, at) => (at === query.cuePlace ? cue : each)),
   );
   const parts = {...match.parts, omitted: omittedCost(query, {readBy})};
-  return {...match, named, readBy, parts, total: totalOf(parts)};
+  return revised(match, {named, readBy, parts});
 }
 
 /**
@@ -78,7 +78,7 @@ function withCueRead(query, match) {
 export function place(query, match) {
   const cell = match.code.includes(',') && cellOf(query, match, match.code.split(','));
   const placed = cell
-    ? withCost({...match, code: cell.code, column: cell.column, isColumnOpen: cell.isColumnOpen}, cell.cost)
+    ? withCost(revised(match, {code: cell.code, column: cell.column, isColumnOpen: cell.isColumnOpen}), cell.cost)
     : match;
   const {code} = placed;
   if (
@@ -101,7 +101,7 @@ export function place(query, match) {
       ? []
       : [withCost(placed, Math.min(READING.family, query.terms[query.cuePlace].weight))];
   }
-  const classed = withCost({...withCueRead(query, match), code: classCode, condition: code}, OMITTED.frame);
+  const classed = withCost(revised(withCueRead(query, match), {code: classCode, condition: code}), OMITTED.frame);
   // Charts also say "history of" for a condition that goes on.
-  return query.frame === 'history' ? [classed, withCost({...placed, isPast: true}, READING.synonym)] : [classed];
+  return query.frame === 'history' ? [classed, withCost(revised(placed, {isPast: true}), READING.synonym)] : [classed];
 }

@@ -1,10 +1,11 @@
+import {queryAsText} from '../../../storage/TextRows.js';
 import {CODES_AS_TEXT, readCodes} from '../retrieve/Rows.js';
 import {
   assumedCost,
   conflictCost,
   omittedCost,
   readingCost,
-  totalOf,
+  revised,
   unconfirmedCost,
   withCost,
 } from '../score/Features.js';
@@ -40,11 +41,12 @@ async function readFamilies(reader, starts) {
     return [];
   }
   const select = `SELECT * FROM (SELECT code FROM search_code WHERE code >= ? AND code < ? ORDER BY length(code) LIMIT ${LARGEST_FAMILY})`;
-  const [{text}] = await reader.query(
-    `SELECT ${CODES_AS_TEXT} AS text FROM search_code c WHERE code IN (${starts.map(() => select).join(' UNION ALL ')})`,
+  const rows = await queryAsText(
+    reader,
+    `SELECT ${CODES_AS_TEXT} FROM search_code c WHERE code IN (${starts.map(() => select).join(' UNION ALL ')})`,
     starts.flatMap((start) => [start, `${start}~`]),
   );
-  return readCodes(text);
+  return readCodes(rows);
 }
 
 /** The words that a family's codes can have without adding anything. */
@@ -104,15 +106,13 @@ function atEachLeaf(query, match, family) {
         order: match.parts.order,
         source: match.parts.source + (isBelow(leaf) ? 0 : READING.form),
       };
-      return {
-        ...match,
+      return revised(match, {
         code: leaf.code,
         target: leaf,
         missing: match.missing + state.missing,
         readBy: state.readBy,
         parts,
-        total: totalOf(parts),
-      };
+      });
     });
 }
 
@@ -186,6 +186,6 @@ export async function resolve(reader, query, matches) {
       return answer;
     }
     const [first, ...variants] = rankSevenths(answer).map((character) => code.padEnd(6, 'X') + character);
-    return {...answer, code: first, variants};
+    return revised(answer, {code: first, variants});
   });
 }

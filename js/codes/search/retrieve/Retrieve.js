@@ -1,3 +1,4 @@
+import {queryAsText} from '../../../storage/TextRows.js';
 import {EXTERNAL_CAUSES} from '../../index/Books.js';
 import {hasAll} from '../score/Match.js';
 import {READING} from '../score/Weights.js';
@@ -21,18 +22,19 @@ async function fetchNames(reader, plans, within) {
       ? `SELECT * FROM (SELECT id FROM search_text CROSS JOIN search_name ON id = docid WHERE words MATCH ? AND code GLOB ? LIMIT ${MOST_WITHIN})`
       : `SELECT * FROM (SELECT docid FROM search_text WHERE words MATCH ? LIMIT ${limit})`,
   );
-  const [{text}] = await reader.query(
-    `SELECT ${NAMES_AS_TEXT} AS text FROM search_name n LEFT JOIN search_code c ON c.code = n.code
+  const rows = await queryAsText(
+    reader,
+    `SELECT ${NAMES_AS_TEXT} FROM search_name n LEFT JOIN search_code c ON c.code = n.code
     WHERE n.id IN (${selects.join(' UNION ALL ')})`,
     asked.flatMap(([match]) => (within ? [match, `${within}*`] : match)),
   );
-  return readNames(text);
+  return readNames(rows);
 }
 
 /** The heading that was typed, as a name that needs no word: those typed with it pick among the codes below. */
 async function headingAsName(reader, code) {
-  const [{text}] = await reader.query(`SELECT ${CODES_AS_TEXT} AS text FROM search_code c WHERE code = ?`, [code]);
-  return readCodes(text).map((target) => ({
+  const rows = await queryAsText(reader, `SELECT ${CODES_AS_TEXT} FROM search_code c WHERE code = ?`, [code]);
+  return readCodes(rows).map((target) => ({
     source: TITLE,
     place: '',
     phrase: asOptional(target.title),

@@ -1,10 +1,8 @@
-// How the rows of search_name and search_code are written and read. A query takes its rows as one text, which crosses
-// a phone's bridge far faster than as many rows.
-
+// How the rows of search_name and search_code are written and read.
+import {asText} from '../../../storage/TextRows.js';
 import {INCLUSION, TITLE} from '../text/Phrase.js';
 
 const FIELD = '|';
-const ROW = '\n';
 const PART = ';';
 
 export const writeCodeDetails = ({context, below, range, sevenths, size, isPlain}) =>
@@ -19,10 +17,11 @@ export const writeName = ({source, place = '', column = '', reference = '', mark
 const CODE_TEXT = `c.title || '${FIELD}' || c.details`;
 
 /** For the names `n`, each joined to any code `c`. */
-export const NAMES_AS_TEXT = `group_concat(
-  n.id || '${FIELD}' || n.body || '${FIELD}' || n.code || '${FIELD}' || IFNULL(${CODE_TEXT}, '|||||0'), char(10))`;
+export const NAMES_AS_TEXT = asText(
+  `n.id || '${FIELD}' || n.body || '${FIELD}' || n.code || '${FIELD}' || IFNULL(${CODE_TEXT}, '|||||0')`,
+);
 
-export const CODES_AS_TEXT = `group_concat(c.code || '${FIELD}' || ${CODE_TEXT}, char(10))`;
+export const CODES_AS_TEXT = asText(`c.code || '${FIELD}' || ${CODE_TEXT}`);
 
 /**
  * A code of the Tabular List. Its `title`, the `context` that its ancestors add, and the words `below` it are phrases.
@@ -40,17 +39,15 @@ const readCode = (fields, at) => ({
   isPlain: fields.length > at + 7,
 });
 
-const rowsOf = (text) => (text ? text.split(ROW) : []);
-
-export const readCodes = (text) => rowsOf(text).map((row) => readCode(row.split(FIELD), 0));
+export const readCodes = (rows) => rows.map((row) => readCode(row.split(FIELD), 0));
 
 /**
  * Official names, each with its `phrase` and the `target` code that it gives, which for a table's row lists six.
  * `place` is an inclusion term's ordinal, or the id of the Index entry that has the code and then of any that refers
  * to it. `mark` is "link" below the Index's "with", and "listed" for a drug from drugs.json.
  */
-export const readNames = (text) =>
-  rowsOf(text).map((row) => {
+export const readNames = (rows) =>
+  rows.map((row) => {
     const fields = row.split(FIELD);
     const target = readCode(fields, 8);
     return {

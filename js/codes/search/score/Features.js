@@ -65,9 +65,35 @@ export function unconfirmedCost({terms}, {readBy, target}) {
 }
 
 /** The one sum. */
-export const totalOf = (parts) =>
-  parts.omitted + parts.reading + parts.assumed + parts.conflict + parts.order + parts.source;
+const totalOf = (parts) => parts.omitted + parts.reading + parts.assumed + parts.conflict + parts.order + parts.source;
+
+/** Every match is made here, so that all have one shape. A search makes hundreds, and spreading them took a tenth of it. */
+export const createMatch = (match) => ({
+  name: match.name,
+  target: match.target,
+  code: match.code,
+  named: match.named,
+  prices: match.prices,
+  untyped: match.untyped,
+  missing: match.missing,
+  readBy: match.readBy,
+  parts: match.parts,
+  total: totalOf(match.parts),
+  column: match.column,
+  isColumnOpen: match.isColumnOpen,
+  condition: match.condition,
+  isPast: match.isPast,
+  variants: match.variants,
+});
+
+export function revised(match, changes) {
+  const copy = Object.assign(createMatch(match), changes);
+  copy.total = totalOf(copy.parts);
+  return copy;
+}
 
 /** The match with more cost for the way to it. */
-export const withCost = (match, cost) =>
-  cost ? {...match, parts: {...match.parts, source: match.parts.source + cost}, total: match.total + cost} : match;
+export function withCost(match, cost) {
+  const {omitted, reading, assumed, conflict, order, source} = match.parts;
+  return cost ? revised(match, {parts: {omitted, reading, assumed, conflict, order, source: source + cost}}) : match;
+}

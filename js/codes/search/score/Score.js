@@ -1,6 +1,6 @@
 import {isTellingKind} from '../expand/Query.js';
 import {ROLE} from '../text/Phrase.js';
-import {assumedCost, conflictCost, omittedCost, readingCost, totalOf} from './Features.js';
+import {assumedCost, conflictCost, createMatch, omittedCost, readingCost} from './Features.js';
 import {matchPhrase, matchRest, takeTerm, unread} from './Match.js';
 import {sourceCost} from './Source.js';
 import {ASSUMED, READING, SCORE} from './Weights.js';
@@ -58,7 +58,7 @@ function scoreName(query, name, start, given) {
     source: sourceCost(query, name, state),
   };
   const {prices, missing, readBy} = state;
-  return {name, target, code: target.code, named, prices, untyped, missing, readBy, parts, total: totalOf(parts)};
+  return createMatch({name, target, code: target.code, named, prices, untyped, missing, readBy, parts});
 }
 
 /** Returns whether a match has a telling word in its name. If all of them are denied, it must have them all. */

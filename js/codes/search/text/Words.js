@@ -42,7 +42,7 @@ const applyRule = (text, rule) => text.replace(rule[0], rule[1]);
 export const rewritten = (text, rules) => rules.reduce(applyRule, text);
 
 /** A word without its case, accents, hyphens and possessive. */
-export const spellingOf = (text) =>
+const spellingOf = (text) =>
   /^[a-z0-9]+$/i.test(text)
     ? text.toLowerCase()
     : text
