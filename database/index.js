@@ -6,6 +6,7 @@ import {content} from './005-content.js';
 import {progress} from './006-progress.js';
 import {books} from './007-books.js';
 import {searchByIndex} from './008-search.js';
+import {searchKeys} from './009-search-keys.js';
 
 // Append only: a released migration never changes. Times are milliseconds since 1970.
-export const migrations = [profile, codes, search, favorites, content, progress, books, searchByIndex];
+export const migrations = [profile, codes, search, favorites, content, progress, books, searchByIndex, searchKeys];

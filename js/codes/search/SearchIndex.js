@@ -12,7 +12,10 @@ import {titleKey} from './retrieve/Descriptions.js';
 import {writeCodeDetails, writeName} from './retrieve/Rows.js';
 import {ROLE} from './text/Phrase.js';
 
-export const SEARCH_TABLES = ['search_code', 'search_name', 'search_text', 'search_word'];
+export const SEARCH_TABLES = ['search_code', 'search_key', 'search_name', 'search_text', 'search_word'];
+
+// A key and an id fit in one exact number, and numbers sort fastest.
+const IDS = 2 ** 20;
 
 function* rowsOf(items, rowOf) {
   for (let index = 0; index < items.length; index++) {
@@ -20,9 +23,19 @@ function* rowsOf(items, rowOf) {
   }
 }
 
+/** The rows of search_key in its own order, in which they are stored fastest and smallest. */
+function* keyRows(keyed) {
+  const sorted = Float64Array.from(keyed).sort();
+  for (let index = 0; index < sorted.length; index++) {
+    if (sorted[index] !== sorted[index - 1]) {
+      yield [Math.floor(sorted[index] / IDS), sorted[index] % IDS];
+    }
+  }
+}
+
 /** Resolves to every official name, shortest first, having filled search_code on the way. */
 async function collectNames(staging, vocabulary) {
-  const {families} = vocabulary;
+  const {families, entryOf} = vocabulary;
   const readName = createNameReader(vocabulary);
   const byLength = [];
 
@@ -48,6 +61,7 @@ async function collectNames(staging, vocabulary) {
     readName,
     addName,
     families,
+    entryOf,
     heads: {[NEOPLASMS]: headOf(tables.neoplasms), [DRUGS]: headOf(tables.drugs)},
   };
   const codes = await addTabularNames(staging, builder);
@@ -65,15 +79,17 @@ async function collectNames(staging, vocabulary) {
 export async function fillSearchTables(staging) {
   const vocabulary = createVocabulary();
   const names = await collectNames(staging, vocabulary);
+  const keyed = [];
   // With the shortest names at the lowest ids, a full-text query can stop after its first matches.
   await staging.insert(
     'search_text',
     ['docid', 'words'],
     rowsOf(names, ({phrase, title}, id) => [
       id,
-      fullTextOf(phrase, vocabulary.families) + (title ? titleKey(title) : ''),
+      fullTextOf(phrase, vocabulary.families, (key) => keyed.push(key * IDS + id)) + (title ? titleKey(title) : ''),
     ]),
   );
+  await staging.insert('search_key', ['pair', 'name_id'], keyRows(keyed));
   await staging.insert(
     'search_name',
     ['id', 'code', 'body'],

@@ -7,7 +7,7 @@ const MOST_COMPLETIONS = 8;
 // Hundreds of words can be cut down to a few letters, and only the common ones are.
 const [SHORT_WORD, MOST_SHORTENED] = [6, 50];
 
-const WORDS = `SELECT ${asText('stem', 'word', 'symbol', 'token', 'uses', 'is_drug', 'partners')}
+const WORDS = `SELECT ${asText('stem', 'word', 'symbol', 'token', 'uses', 'is_drug', 'partners', 'is_condition')}
   FROM search_word WHERE stem IN (${LIST})`;
 
 async function readStems(reader, stems) {
@@ -20,9 +20,11 @@ async function readStems(reader, stems) {
       partners: fields[6],
       symbols: '',
       forms: new Map(),
+      conditions: [],
     };
     entry.symbols += fields[2];
     entry.forms.set(fields[1], fields[2]);
+    entry.conditions.push(...(fields[7] === '1' ? [fields[1]] : []));
     entries.set(fields[0], entry);
   });
   return entries;
@@ -33,7 +35,7 @@ const remembered = new WeakMap();
 
 /**
  * Adds what the release has of these stems to `vocabulary`: for each, its `uses`, `isDrug`, `partners`, the `symbols`
- * of all of its words, and each word's own in `forms`. One that it lacks is null.
+ * of all of its words, each word's own in `forms`, and those that are `conditions` by themselves. One that it lacks is null.
  */
 export async function learnStems(reader, vocabulary, stems) {
   const last = remembered.get(reader);

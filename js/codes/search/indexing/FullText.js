@@ -25,10 +25,10 @@ export function countUses(phrase, families) {
 }
 
 /**
- * What a name is found by. The token of each word finds it when it has all of a query's words. The key of the two
- * rarest that it needs finds it when a query has all of its own, among however many others.
+ * What a name is found by. Gives the token of each word, which finds it when it has all of a query's words. Calls
+ * `addKey` with the key of the two rarest that it needs, which finds it when a query has all of its own, among others.
  */
-export function fullTextOf(phrase, families) {
+export function fullTextOf(phrase, families, addKey) {
   let text = '';
   let rarest = '';
   let rarestUses = Infinity;
@@ -65,7 +65,7 @@ export function fullTextOf(phrase, families) {
   rarest ||= text.slice(0, 1);
   for (let one = 0; one < rarest.length; one++) {
     for (let other = 0; other < (second.length || 1); other++) {
-      text += `${keyOf(rarest[one], second[other] ?? rarest[one])} `;
+      addKey(keyOf(rarest[one], second[other] ?? rarest[one]));
     }
   }
   return text;

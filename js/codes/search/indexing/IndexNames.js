@@ -2,7 +2,8 @@ import {forEachInTurns} from '../../../storage/YieldToEventLoop.js';
 import {DISEASES, DRUGS, isTable, NEOPLASMS} from '../../index/Books.js';
 import {memoize} from '../Memoize.js';
 import {writeReference} from '../retrieve/Rows.js';
-import {asOptional, ROLE, TELLING_TOKEN} from '../text/Phrase.js';
+import {asOptional, ROLE, TELLING_ROLES, TELLING_TOKEN} from '../text/Phrase.js';
+import {standardWords} from '../text/Words.js';
 
 const ENTRIES_PER_STEP = 4000;
 const LONGEST_CHAIN = 5;
@@ -10,6 +11,7 @@ const LONGEST_CHAIN = 5;
 const ADVICE = / ?--? ?(code|omit|see)\b.*|\((conditions?|any condition) (in|classif)[^)]*\)|Note:.*/gi;
 const ANY_SITE = /^(other )?specified (site|joint|organ|bone|part)s?\b/;
 const GENERIC = new RegExp(`${ROLE.generic}(?!.[A-Z])`, 'g');
+const ONE_NEEDED_WORD = new RegExp(`^${ROLE.lead}.([^${TELLING_ROLES}].)*$`);
 const BARE_PART = /^(gland|bone|reading|structure)s?($| \(|, glandular)/;
 // The Guidelines presume a link between conditions that the Index joins by one of these (I.A.15).
 const LINK = /^(with|in)\b(?! (situ|remission))/;
@@ -19,7 +21,7 @@ function readReference([id, column, also, printed]) {
   const picked = !column && /by (?:site|type)[^,]*, (?!if |or )(.+)/.exec(printed)?.[1];
   // A mass of an organ is a disease of it, but not an unspecified one.
   const more = printed === 'Disease, by site' ? 'specified' : picked || '';
-  return {id: Number(id), column, isAlso: Boolean(also), hasManifestation: also.length > 'also'.length, more};
+  return {id: Number(id), column, isAlso: Boolean(also), more};
 }
 
 async function visitEntries(staging, visit) {
@@ -28,8 +30,9 @@ async function visitEntries(staging, visit) {
   for (let from = 1; from <= last; from += ENTRIES_PER_STEP) {
     const [{text}] = await staging.run(
       `SELECT group_concat(id || '|' || book || '|' || IFNULL(parent_id, 0) || '|' || last_id || '|' || title || '|' ||
-        COALESCE(cells, code, '') || COALESCE('|' || see_id || '|' || IFNULL(see_column, '') || '||' || see,
-          '|' || see_also_id || '|' || IFNULL(see_also_column, '') || '|also' || IFNULL(manifestation, '') || '|' || see_also, ''), char(10)) AS text
+        COALESCE(cells, code, '') || '|' || IFNULL(manifestation, '') ||
+        COALESCE('|' || see_id || '|' || IFNULL(see_column, '') || '||' || see,
+          '|' || see_also_id || '|' || IFNULL(see_also_column, '') || '|also|' || see_also, ''), char(10)) AS text
       FROM ${table} WHERE id >= ${from} AND id < ${from + ENTRIES_PER_STEP}`,
     );
     await forEachInTurns(text.split('\n'), visit);
@@ -51,7 +54,7 @@ function defaultOf(entry, entries) {
  * Calls `addName` with each line of the Index that gives a code or a reference, as the whole path to it.
  * Resolves to the entries by id. A table's rows start with the words of its `heads`.
  */
-export async function addIndexNames(staging, {readName, addName, families, heads}) {
+export async function addIndexNames(staging, {readName, addName, families, entryOf, heads}) {
   const entries = [];
   const tokensOf = (phrase) => (phrase.match(TELLING_TOKEN) ?? []).map((token) => families[token.charCodeAt(1)]);
   const readSubterm = memoize((title) => {
@@ -85,7 +88,8 @@ export async function addIndexNames(staging, {readName, addName, families, heads
       lastId: Number(fields[3]),
       title,
       code: fields[5],
-      reference: fields.length > 6 ? readReference(fields.slice(6)) : undefined,
+      manifestation: fields[6],
+      reference: fields.length > 7 ? readReference(fields.slice(7)) : undefined,
       // "Cataract, in eye disease" needs a second disease, not just an eye.
       phrase: (parent?.phrase ?? heads[book] ?? '') + (host ? own.phrase.replace(GENERIC, ROLE.qualifier) : own.phrase),
       range: own.range || parent?.range,
@@ -114,10 +118,13 @@ export async function addIndexNames(staging, {readName, addName, families, heads
       entry.code &&
       entry.reference?.isAlso &&
       !entry.reference.column &&
-      (entry.reference.hasManifestation || (entries[entry.reference.id].book === NEOPLASMS && book !== NEOPLASMS));
+      (entry.manifestation || (entries[entry.reference.id].book === NEOPLASMS && book !== NEOPLASMS));
     const reference = entry.reference && !isAside ? referenceOf(entry.reference) : '';
     const isSuggested = last !== entry && !column && entry.reference.isAlso;
     const mark = entry.host ? 'link' : isSuggested ? 'also' : '';
+    if (!entry.parent && book === DISEASES && last.code && last.code < 'V' && ONE_NEEDED_WORD.test(phrase)) {
+      entryOf(standardWords(entry.title)[0]).isCondition = true;
+    }
     if (last.code || reference) {
       const place = last === entry ? id : `${last.id} ${id}`;
       addName({
@@ -129,6 +136,7 @@ export async function addIndexNames(staging, {readName, addName, families, heads
         column,
         reference,
         mark,
+        manifestation: last.manifestation,
       });
     }
   }

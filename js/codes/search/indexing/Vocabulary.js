@@ -4,7 +4,18 @@ import {MOST_WORDS, ROLE, symbolOf} from '../text/Phrase.js';
 import {stem} from '../text/Stem.js';
 import {kindOf, LISTED_WORDS, listedKindOf} from '../text/WordKinds.js';
 
-export const WORD_COLUMNS = ['word', 'stem', 'symbol', 'token', 'uses', 'is_drug', 'partners', 'letters', 'sound'];
+export const WORD_COLUMNS = [
+  'word',
+  'stem',
+  'symbol',
+  'token',
+  'uses',
+  'is_drug',
+  'partners',
+  'letters',
+  'sound',
+  'is_condition',
+];
 
 /**
  * Gathers a release's words as its names are read. The words of one stem share a family, which counts their uses, and
@@ -25,18 +36,37 @@ export function createVocabulary() {
     }
     const symbol = symbolOf(entries.length);
     const role = ROLE[listedKindOf(word)];
-    const entry = {word, symbol, kind: kindOf(word), role, inOwnRole: role + symbol, family: familyOf(stem(word))};
+    const entry = {
+      word,
+      symbol,
+      kind: kindOf(word),
+      role,
+      inOwnRole: role + symbol,
+      family: familyOf(stem(word)),
+      isCondition: false,
+    };
     families[symbol.charCodeAt(0)] = entry.family;
     entries.push(entry);
     return entry;
   });
 
   function* rows() {
-    for (const {word, symbol, family} of entries) {
+    for (const {word, symbol, family, isCondition} of entries) {
       // Iron and oxygen are in the Drug Table too, but are seldom meant as drugs.
       const isDrug = Number(family.drugUses * 4 > family.uses);
       const partners = [...new Set(family.partners.replace(/[ -~]/g, ''))].join('');
-      yield [word, family.stem, symbol, family.token, family.uses, isDrug, partners, lettersOf(word), soundOf(word)];
+      yield [
+        word,
+        family.stem,
+        symbol,
+        family.token,
+        family.uses,
+        isDrug,
+        partners,
+        lettersOf(word),
+        soundOf(word),
+        Number(isCondition),
+      ];
     }
   }
 

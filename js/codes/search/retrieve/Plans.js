@@ -1,9 +1,9 @@
-// The full-text queries for a query's names, each as [match, limit]. They hold only the release's own tokens, never
-// typed text, and never mix AND with OR, which older and newer SQLite group differently.
+// The keys and the full-text plans that find a query's names. A plan is [match, limit], and holds only the release's own
+// tokens, never typed text.
 import {isTelling, isTellingKind} from '../expand/Query.js';
 import {keyOf} from '../text/Phrase.js';
 
-const LIMIT = {byKeys: 250, asTyped: 100, ofOneWord: 200, reworded: 12};
+const LIMIT = {asTyped: 100, ofOneWord: 200, reworded: 12};
 const MOST_TOKENS = 24;
 const MOST_REWORDINGS = 5;
 
@@ -21,10 +21,15 @@ export function keyTokens({readings}) {
 }
 
 /** For the names that need only these tokens, and one of the `fresh` ones among them. */
-export const keyPlan = (fresh, known = []) => [
-  fresh.flatMap((one, index) => [...fresh.slice(index), ...known].map((other) => keyOf(one, other))).join(' OR '),
-  LIMIT.byKeys,
-];
+export const keysFor = (fresh, known = []) =>
+  [].concat(
+    ...fresh.map((one, index) =>
+      fresh
+        .slice(index)
+        .concat(known)
+        .map((other) => keyOf(one, other)),
+    ),
+  );
 
 /** The tokens that a name must have to read these terms: each in its cheapest way, but for those of `instead`. */
 function tokensFor({terms}, places, instead) {

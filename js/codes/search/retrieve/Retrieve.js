@@ -1,34 +1,39 @@
-import {queryAsText} from '../../../storage/TextRows.js';
+import {asList, LIST, queryAsText} from '../../../storage/TextRows.js';
 import {EXTERNAL_CAUSES} from '../../index/Books.js';
 import {hasAll} from '../score/Match.js';
 import {READING} from '../score/Weights.js';
 import {asOptional, ROLE, TELLING_ROLES, TITLE} from '../text/Phrase.js';
-import {keyPlan, keyTokens, planBelow, wordPlans} from './Plans.js';
+import {keysFor, keyTokens, planBelow, wordPlans} from './Plans.js';
 import {namesThrough, referencesToFollow} from './References.js';
 import {CODES_AS_TEXT, NAMES_AS_TEXT, readCodes, readNames} from './Rows.js';
 
 const LONGEST_CHAIN = 3;
-const MOST_WITHIN = 300;
+const [MOST_BY_KEYS, MOST_WITHIN] = [250, 300];
 const NEEDED_WORD = new RegExp(`[${TELLING_ROLES}${ROLE.table}${ROLE.qualifier}].`, 'g');
 
-/** Runs full-text queries as one statement. `within` is the start of the codes to keep. */
-async function fetchNames(reader, plans, within) {
+const BY_KEYS = `SELECT name_id AS id FROM search_key WHERE pair IN (${LIST})`;
+const BY_WORDS = 'SELECT docid AS id FROM search_text WHERE words MATCH ?';
+
+const namesAmong = (selects) =>
+  `SELECT ${NAMES_AS_TEXT} FROM search_name n LEFT JOIN search_code c ON c.code = n.code
+  WHERE n.id IN (${selects.map((select) => `SELECT id FROM (${select})`).join(' UNION ALL ')})`;
+
+const keptWithin = (select) =>
+  `SELECT id FROM (${select}) CROSS JOIN search_name USING (id) WHERE code GLOB ? LIMIT ${MOST_WITHIN}`;
+
+/** The names under some keys, and those that full-text plans find. `within` is the start of the codes to keep. */
+async function fetchNames(reader, keys, plans, within) {
   const asked = [...new Map(plans)].filter(([match]) => match !== '');
-  if (asked.length === 0) {
+  if (keys.length + asked.length === 0) {
     return [];
   }
-  const selects = asked.map(([, limit]) =>
-    within
-      ? `SELECT * FROM (SELECT id FROM search_text CROSS JOIN search_name ON id = docid WHERE words MATCH ? AND code GLOB ? LIMIT ${MOST_WITHIN})`
-      : `SELECT * FROM (SELECT docid FROM search_text WHERE words MATCH ? LIMIT ${limit})`,
-  );
-  const rows = await queryAsText(
-    reader,
-    `SELECT ${NAMES_AS_TEXT} FROM search_name n LEFT JOIN search_code c ON c.code = n.code
-    WHERE n.id IN (${selects.join(' UNION ALL ')})`,
-    asked.flatMap(([match]) => (within ? [match, `${within}*`] : match)),
-  );
-  return readNames(rows);
+  const selects = within
+    ? [BY_KEYS, ...asked.map(() => BY_WORDS)].map(keptWithin)
+    : [`${BY_KEYS} ORDER BY id LIMIT ${MOST_BY_KEYS}`, ...asked.map(() => `${BY_WORDS} LIMIT CAST(? AS INTEGER)`)];
+  const params = within
+    ? [asList(keys), ...asked.map(([match]) => match)].flatMap((each) => [each, `${within}*`])
+    : [asList(keys)].concat(...asked);
+  return readNames(await queryAsText(reader, namesAmong(selects), params));
 }
 
 /** The heading that was typed, as a name that needs no word: those typed with it pick among the codes below. */
@@ -95,7 +100,7 @@ export async function retrieve(reader, query, {within = '', isBrief = false} = {
   const weigh = createWeigher(query);
   const tokens = keyTokens(query);
   const {first, further} = wordPlans(query, isBrief);
-  const names = (await fetchNames(reader, [keyPlan(tokens), ...first], within)).map(weigh);
+  const names = (await fetchNames(reader, keysFor(tokens), first, within)).map(weigh);
   const isCut = !isBrief && names.filter(({lack}) => lack === 0).length >= first[0][1];
   const fetched = [...names];
 
@@ -109,13 +114,9 @@ export async function retrieve(reader, query, {within = '', isBrief = false} = {
     const fresh = [...new Set(leadingAway.flatMap((reference) => reference.tokens))].filter(
       (token) => !tokens.includes(token),
     );
-    const plans = [
-      keyPlan(fresh, tokens),
-      ...leadingAway.map((reference) => planBelow(query, reference)),
-      ...(step === 0 ? further() : []),
-    ];
+    const plans = [...leadingAway.map((reference) => planBelow(query, reference)), ...(step === 0 ? further() : [])];
     const ids = new Set(fetched.map(({id}) => id));
-    const more = (await fetchNames(reader, plans, within)).filter(({id}) => !ids.has(id));
+    const more = (await fetchNames(reader, keysFor(fresh, tokens), plans, within)).filter(({id}) => !ids.has(id));
     fetched.push(...more);
     tokens.push(...fresh);
     latest = references.flatMap((reference) => namesThrough(reference, fetched)).map(weigh);

@@ -6,19 +6,32 @@ const FIELD = '|';
 const PART = ';';
 
 export const writeCodeDetails = ({context, below, range, sevenths, size, isPlain}) =>
-  `${context}|${below}|${range}|${sevenths}|${size}${isPlain ? '|1' : ''}`;
+  `${context}|${below}|${range}|${sevenths}|${size || ''}|${isPlain ? 1 : ''}`;
 
 export const writeReference = ({id, lastId, skipped, column, isAlso, more, tokens}) =>
   [id, lastId, skipped, column, isAlso ? 1 : '', more, tokens].join(PART);
 
-export const writeName = ({source, place = '', column = '', reference = '', mark = '', phrase, range = ''}) =>
-  `${source}|${place}|${source === TITLE ? '' : phrase}|${range}|${column}|${reference}|${mark}`;
+/** Most names end after their phrase, and their last fields are left out. */
+export function writeName({
+  source,
+  place = '',
+  phrase,
+  mark = '',
+  reference = '',
+  column = '',
+  range = '',
+  manifestation = '',
+}) {
+  const start = `${source}|${place}|${source === TITLE ? '' : phrase}`;
+  const hasMore = mark || reference || column || range || manifestation;
+  return hasMore ? `${start}|${mark}|${reference}|${column}|${range}|${manifestation}` : start;
+}
 
 const CODE_TEXT = `c.title || '${FIELD}' || c.details`;
 
 /** For the names `n`, each joined to any code `c`. */
 export const NAMES_AS_TEXT = asText(
-  `n.id || '${FIELD}' || n.body || '${FIELD}' || n.code || '${FIELD}' || IFNULL(${CODE_TEXT}, '|||||0')`,
+  ['n.code', `IFNULL(${CODE_TEXT}, '||||||')`, 'n.id', 'n.body'].join(` || '${FIELD}' || `),
 );
 
 export const CODES_AS_TEXT = asText(`c.code || '${FIELD}' || ${CODE_TEXT}`);
@@ -28,18 +41,18 @@ export const CODES_AS_TEXT = asText(`c.code || '${FIELD}' || ${CODE_TEXT}`);
  * `sevenths` has each 7th character before its meaning, and `size` counts the codes below. One that `isPlain`
  * includes its parent's condition NOS.
  */
-const readCode = (fields, at) => ({
-  code: fields[at],
-  title: fields[at + 1],
-  context: fields[at + 2],
-  below: fields[at + 3],
-  range: fields[at + 4],
-  sevenths: fields[at + 5],
-  size: Number(fields[at + 6]),
-  isPlain: fields.length > at + 7,
+const readCode = (fields) => ({
+  code: fields[0],
+  title: fields[1],
+  context: fields[2],
+  below: fields[3],
+  range: fields[4],
+  sevenths: fields[5],
+  size: Number(fields[6]),
+  isPlain: fields[7] !== '',
 });
 
-export const readCodes = (rows) => rows.map((row) => readCode(row.split(FIELD), 0));
+export const readCodes = (rows) => rows.map((row) => readCode(row.split(FIELD)));
 
 /**
  * Official names, each with its `phrase` and the `target` code that it gives, which for a table's row lists six.
@@ -49,17 +62,20 @@ export const readCodes = (rows) => rows.map((row) => readCode(row.split(FIELD), 
 export const readNames = (rows) =>
   rows.map((row) => {
     const fields = row.split(FIELD);
-    const target = readCode(fields, 8);
+    const target = readCode(fields);
+    const source = Number(fields[9]);
+    const place = fields[10];
     return {
-      id: fields[0],
-      source: Number(fields[1]),
-      place: fields[2],
-      entryId: Number(fields[1]) === INCLUSION ? 0 : Number(fields[2].slice(fields[2].indexOf(' ') + 1)),
-      phrase: fields[3] || target.title,
-      range: fields[4],
-      column: fields[5],
-      reference: fields[6],
-      mark: fields[7],
+      id: fields[8],
+      source,
+      place,
+      entryId: source === INCLUSION ? 0 : Number(place.slice(place.indexOf(' ') + 1)),
+      phrase: fields[11] || target.title,
+      mark: fields[12] ?? '',
+      reference: fields[13] ?? '',
+      column: fields[14] ?? '',
+      range: fields[15] ?? '',
+      manifestation: fields[16] ?? '',
       detour: 0,
       lack: 0,
       target,

@@ -60,8 +60,9 @@ export function readRange(text) {
   return {low: Number(low), high: Number(high), unit};
 }
 
-/** The full-text key of the names whose two rarest words have these tokens. A name of one word has its token twice. */
-export const keyOf = (one, other) => (one < other ? one + other : other + one);
+/** The key of the names whose two rarest words have these tokens. A name of one word has its token twice. */
+export const keyOf = (one, other) =>
+  one > other ? keyOf(other, one) : one.charCodeAt(0) * 0x10000 + other.charCodeAt(0);
 
 /** Where a name comes from. Up to 4, these are the books of the Index. */
 export const SOURCES = ['title', 'index', 'causes', 'neoplasms', 'drugs', 'inclusion'];
