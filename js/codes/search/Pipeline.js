@@ -4,6 +4,8 @@ import {parse} from './parse/Parse.js';
 import {order} from './present/Order.js';
 import {combine} from './resolve/Combine.js';
 import {MOST_CONDITIONS, splitConditions} from './resolve/Conditions.js';
+import {withContext} from './resolve/Context.js';
+import {withManifestationsSettled} from './resolve/Manifestations.js';
 import {resolve} from './resolve/Resolve.js';
 import {retrieve} from './retrieve/Retrieve.js';
 import {score} from './score/Score.js';
@@ -11,7 +13,6 @@ import {score} from './score/Score.js';
 /**
  * Finds the codes for a text, among those that start with `within`. Resolves to its `clauses`, and to `findings`, one
  * for each condition: the `query` that some clauses make, its `answers` in order, and whether there were more (`isCut`).
- * `findWithin(clauses, start)` gives one more.
  */
 export async function findConditions(reader, text, within = '') {
   const {clauses, vocabulary} = await expand(reader, parse(text));
@@ -41,6 +42,7 @@ export async function findConditions(reader, text, within = '') {
   }
 
   const found = within ? [await find(clauses)] : await splitConditions(clauses, find);
-  const findings = await combine(reader, found.slice(0, MOST_CONDITIONS), find);
-  return {clauses, findings, findWithin, tooMany: found.length > MOST_CONDITIONS};
+  const inContext = await withContext(found.slice(0, MOST_CONDITIONS), find);
+  const findings = await combine(reader, await withManifestationsSettled(inContext, findWithin), find);
+  return {clauses, findings, tooMany: found.length > MOST_CONDITIONS};
 }

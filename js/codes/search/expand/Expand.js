@@ -1,3 +1,5 @@
+import chart from '../../../../json/search/chart.json' with {type: 'json'};
+import circumstances from '../../../../json/search/circumstances.json' with {type: 'json'};
 import {stem} from '../text/Stem.js';
 import {CAUSAL_WORDS, rivalsOf} from '../text/WordKinds.js';
 import {guessesFor, needsGuessing} from './Guesses.js';
@@ -9,10 +11,16 @@ import {learnStems} from './Vocabulary.js';
 // Each costs statements of its own, and a text with more is hardly medical.
 const MOST_GUESSED = 8;
 
-// Words that later stages can imply or offer: for any text, for one of several clauses, and for one with a drug.
+// Words that later stages can imply or offer: for any text, for one of several words, and for one with a drug.
 const IMPLIED = {
-  any: 'gestation right left bilateral first second third trimester',
-  several: CAUSAL_WORDS.join(' '),
+  any: 'gestation right left bilateral upper lower first second third trimester',
+  several: [
+    ...CAUSAL_WORDS,
+    ...Object.values(circumstances.causes).flatMap(Object.values),
+    ...['agent', 'pregnancy'].flatMap((frame) => chart.frames[frame].readings),
+    circumstances.anyComplication,
+    'organism',
+  ].join(' '),
   drug: 'drug poisoning adverse effect long term therapy use',
 };
 
@@ -27,7 +35,7 @@ function stemsNeededBy(clauses) {
   const readings = [].concat(...clauses.map((clause) => clause.readings.concat(clause.framing?.readings ?? [])));
   const defaults = defaultsBeside(readings);
   const hasDrug = terms.some(({isDrug}) => isDrug) || clauses.some(({frame}) => frame);
-  const implied = [IMPLIED.any, clauses.length > 1 ? IMPLIED.several : '', hasDrug ? IMPLIED.drug : ''];
+  const implied = [IMPLIED.any, terms.length > 1 ? IMPLIED.several : '', hasDrug ? IMPLIED.drug : ''];
   return stemsIn([...readings, ...defaults, ...implied.map((words) => ({words: wordsIn(words)}))]).concat(
     ...terms.map(({word}) => rivalsOf(word).map(stem)),
     ...defaults.map(({rivals}) => rivals),
@@ -48,7 +56,9 @@ export async function expand(reader, parsed) {
   let hasNewDrug = false;
   for (const clause of clauses) {
     for (const term of clause.terms) {
-      if (!term.isDrug && term.kind === 'content' && vocabulary.get(stem(term.word))?.isDrug) {
+      const entry = vocabulary.get(stem(term.word));
+      term.isCondition = Boolean(entry?.conditions.includes(term.word));
+      if (!term.isDrug && term.kind === 'content' && entry?.isDrug) {
         term.isDrug = hasNewDrug = true;
       }
       if (guessing.length < MOST_GUESSED && needsGuessing(term, clause, vocabulary)) {

@@ -1,16 +1,29 @@
+import chart from '../../../../json/search/chart.json' with {type: 'json'};
 import {READING} from '../score/Weights.js';
 import {stem} from '../text/Stem.js';
 import {framingOf} from './Meanings.js';
 
-const isCondition = ({kind, sense}) => sense === 'present' && (kind === 'content' || kind === 'setting');
+const OF_NEWBORN = new Set(chart.newborn.split('|'));
 
-/** A drug named alone is one that is taken or, after "due to", one that caused something. Nothing typed says so. */
-function impliedByDrug({isCause: follows, terms}) {
-  const isCause = follows || terms.some(({word}) => word === 'reaction' || word === 'induced');
-  const {term, readings} = framingOf(isCause ? 'adverse' : 'taking');
+const isCondition = ({kind, sense}) => sense === 'present' && /^(content|setting|generic)$/.test(kind);
+
+/** A frame that nothing typed stands for. */
+function implied(frame) {
+  const {term, readings} = framingOf(frame);
   const cue = {term, weight: 0, readings: readings.slice(0, 4).map((each) => ({...each, cost: READING.synonym}))};
-  return {cues: [cue], frame: term.word, governing: term};
+  return {cues: [cue], frame, governing: term};
 }
+
+/** Fewer weeks are as often how long something has lasted. */
+const datesPregnancy = ({word, quantity}) =>
+  word === 'trimester' ||
+  word === 'gestational' ||
+  (quantity?.unit === 'weeks' && quantity.low > 12 && quantity.low < 44);
+
+/** "On" frames only what it opens, as in "on insulin", and never a disease, as in "AKI on CKD". */
+const couldBeTaken = ({terms}) =>
+  terms.some(({isDrug}) => isDrug) ||
+  !terms.some((term) => term.isCondition || term.kind === 'generic' || term.kind === 'site');
 
 /**
  * The `cues` of some clauses' frames, each {term, readings}, and any `frame` that governs them all, with its term.
@@ -19,9 +32,9 @@ function impliedByDrug({isCause: follows, terms}) {
 export function framesOf(clauses) {
   const said = clauses.flatMap(({terms}) => terms).filter(({kind, sense}) => sense === 'present' && kind !== 'light');
   const first = clauses.find(({terms}) => terms.includes(said[0]));
-  // "On" frames only what it opens, as in "on insulin", and never a disease, as in "AKI on CKD".
-  const isTaken = (clause) => clause === first && !clause.terms.some(({kind}) => kind === 'generic');
-  const framed = clauses.filter((clause) => clause.framing && (clause.cue[0].word !== 'on' || isTaken(clause)));
+  const framed = clauses.filter(
+    (clause) => clause.framing && (clause.cue[0].word !== 'on' || (clause === first && couldBeTaken(clause))),
+  );
   if (framed.length > 0) {
     const distinct = framed.filter((clause) => framed.find(({frame}) => frame === clause.frame) === clause);
     const governing = distinct.find(({frame}) =>
@@ -29,11 +42,20 @@ export function framesOf(clauses) {
     );
     return {cues: distinct.map(({framing}) => framing), frame: governing?.frame, governing: governing?.framing.term};
   }
-  if (said.length > 0 && said.every(({isDrug}) => isDrug)) {
-    return impliedByDrug(first);
+  if (clauses[0].isAgent) {
+    return implied('agent');
   }
-  const pregnancy =
-    said.some(({kind}) => kind === 'content' || kind === 'generic') &&
-    said.find(({word}) => stem(word) === stem('pregnancy'));
-  return pregnancy ? {cues: [], frame: 'pregnancy', governing: pregnancy} : {cues: []};
+  // A drug named alone is one that is taken or, after "due to", one that caused something.
+  if (said.length > 0 && said.every(({isDrug}) => isDrug)) {
+    const isCause = first.isCause || first.terms.some(({word}) => word === 'reaction' || word === 'induced');
+    return implied(isCause ? 'adverse' : 'taking');
+  }
+  if (!said.some(({kind}) => kind === 'content' || kind === 'generic')) {
+    return {cues: []};
+  }
+  const pregnancy = said.find(({word}) => stem(word) === stem('pregnancy') || stem(word) === stem('puerperium'));
+  if (pregnancy) {
+    return {cues: [], frame: 'pregnancy', governing: pregnancy};
+  }
+  return said.some(datesPregnancy) && !said.some(({word}) => OF_NEWBORN.has(word)) ? implied('pregnancy') : {cues: []};
 }

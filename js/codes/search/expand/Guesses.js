@@ -1,5 +1,6 @@
 import {READING} from '../score/Weights.js';
 import {stem} from '../text/Stem.js';
+import {isOfCare} from '../text/WordKinds.js';
 import {meaningsOf} from './Lexicon.js';
 import {asWord, counted, reading, readingsOf} from './Meanings.js';
 import {completionsOf, respellingsOf} from './Vocabulary.js';
@@ -14,7 +15,13 @@ const isKnown = ({word, stem: text = stem(word)}, vocabulary) => Boolean(vocabul
 /** Whether a term may be unfinished or misspelt: neither the books nor the lexicon know it well. */
 export function needsGuessing(term, clause, vocabulary) {
   const {word, spelling, kind, sense} = term;
-  if (!spelling || word.length > LONGEST_GUESSED || sense === 'planned' || (kind !== 'content' && kind !== 'joining')) {
+  if (
+    !spelling ||
+    word.length > LONGEST_GUESSED ||
+    sense === 'planned' ||
+    isOfCare(word) ||
+    (kind !== 'content' && kind !== 'joining')
+  ) {
     return false;
   }
   const isCommon = vocabulary.get(stem(word))?.uses >= USES_OF_A_SURE_WORD || word.length >= LENGTH_OF_A_SURE_WORD;

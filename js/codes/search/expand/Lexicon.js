@@ -1,9 +1,11 @@
 import lexicon from '../../../../json/lexicon.json' with {type: 'json'};
 import shorthand from '../../../../json/search/abbreviations.json' with {type: 'json'};
 import drugs from '../../../../json/search/drugs.json' with {type: 'json'};
+import lists from '../../../../json/search/words.json' with {type: 'json'};
 import {lazy} from '../Memoize.js';
 import {kindOf} from '../text/WordKinds.js';
-import {standardWord} from '../text/Words.js';
+import {standardWord, standardWords} from '../text/Words.js';
+import {counted} from './Meanings.js';
 
 const LONGEST_ABBREVIATION = 3;
 const LONGEST_PHRASE = 5;
@@ -40,7 +42,14 @@ const inAnyOrder = (words) => words.sort().join(' ');
 
 const synonyms = lazy(() =>
   tableOf(Object.values(lexicon.groups), (phrase) =>
-    phrase.includes(' ') ? inAnyOrder(phrase.split(' ').filter((word) => kindOf(word) !== 'joining')) : phrase,
+    phrase.includes(' ')
+      ? inAnyOrder(
+          phrase
+            .split(' ')
+            .map((word, index, words) => counted(word, words[index - 1]))
+            .filter((word) => kindOf(word) !== 'joining'),
+        )
+      : phrase,
   ),
 );
 
@@ -48,7 +57,7 @@ const synonyms = lazy(() =>
 function isSetApart(words, at) {
   const [{text, word}, next] = words.slice(at);
   return text === text.toUpperCase()
-    ? !next || kindOf(word) !== 'joining' || /[a-z]/.test(next.text)
+    ? !next || /[a-z]/.test(next.text) || (kindOf(word) !== 'joining' && !/^[A-Z]+$/.test(words[at - 1]?.text ?? ''))
     : !next && words.slice(0, at).every((each) => kindOf(each.word) === 'qualifier');
 }
 
@@ -74,16 +83,36 @@ export function abbreviationAt(words, from) {
     [meanings, length] = longer ? [longer, to - from + 1] : [meanings, length];
   }
   return meanings
-    ? {length, meanings: meanings.split('|'), isDrug: drugNames().has(meanings.replaceAll('-', ' '))}
+    ? {
+        length,
+        meanings: meanings.split('|'),
+        isAlsoWord: meanings === inCapitals,
+        isDrug: drugNames().has(meanings.replaceAll('-', ' ')),
+      }
     : undefined;
 }
+
+const LEVEL_WORDS = new Map(
+  Object.entries(lists.levels).flatMap(([plain, words]) => words.split(' ').map((word) => [word, plain])),
+);
+
+/** "Raised serum potassium level" is looked up as "high potassium" too. */
+function meaningsOfPhrase(words) {
+  const plain = words.some((word) => LEVEL_WORDS.get(word))
+    ? words.map((word) => LEVEL_WORDS.get(word) ?? word).filter(Boolean)
+    : [];
+  return synonyms().get(inAnyOrder(words)) ?? (plain.length > 1 ? synonyms().get(inAnyOrder(plain)) : undefined);
+}
+
+/** A meaning, and the books' word for it if the lexicon has one. */
+export const withSynonym = (meaning) => [meaning, ...(meaningsOfPhrase(standardWords(meaning))?.split('|', 1) ?? [])];
 
 /** Each run of standard words that the lexicon can put in other words: {from, to, meanings}. */
 export function synonymsAmong(words) {
   const found = [];
   for (let from = 0; from < words.length; from++) {
     for (let to = from + 1; to <= Math.min(words.length, from + LONGEST_PHRASE); to++) {
-      const meanings = synonyms().get(to === from + 1 ? words[from] : inAnyOrder(words.slice(from, to)));
+      const meanings = to === from + 1 ? synonyms().get(words[from]) : meaningsOfPhrase(words.slice(from, to));
       if (meanings) {
         found.push({from, to, meanings: meanings.split('|')});
       }

@@ -14,7 +14,7 @@ export const isTellingKind = (kind) => TELLING.has(kind);
 /** Whether a term says what the patient has, or where. */
 export const isTelling = ({kind, sense}) => sense === 'present' && TELLING.has(kind);
 
-function weightOf(term, {typed, clause, vocabulary}) {
+function weightOf(term, {typed, clause, vocabulary, frame}) {
   const {kind, sense, word, quantity} = term;
   if (sense !== 'present') {
     return sense === 'planned' || SLIGHT.has(kind) ? 0 : OMITTED.denied;
@@ -33,13 +33,23 @@ function weightOf(term, {typed, clause, vocabulary}) {
     const rarity = Math.log(NAMES / (vocabulary.get(stem(word))?.uses || Math.sqrt(NAMES)));
     const next = clause.terms[clause.terms.indexOf(term) + 1];
     const isNoun = !next || next.start > term.end + 1 || !TELLING.has(next.kind);
-    return (kind === 'site' ? OMITTED.site : OMITTED.content + (isNoun ? OMITTED.noun : 0)) + OMITTED.rarity * rarity;
+    return (
+      (kind === 'site'
+        ? OMITTED.site
+        : OMITTED.content + (isNoun ? OMITTED.noun : 0) + (term.isCondition ? OMITTED.condition : 0)) +
+      OMITTED.rarity * rarity
+    );
   }
   // Each of these picks a code by itself: "well child", a measure, a type, and either opposite of "CKD with AKI".
   const isOpposite = (other) =>
     rivalsOf(word).includes(other.word) && (kind === 'side' || !clause?.terms.includes(other));
   const isAllThereIs = term.isInIdiom && clause && !clause.terms.some(isTelling);
-  if (isAllThereIs || (quantity && quantity.unit !== 'plain') || /^type\d/.test(word) || typed.some(isOpposite)) {
+  if (
+    isAllThereIs ||
+    (quantity && quantity.unit !== 'plain' && frame !== 'pregnancy') ||
+    /^type\d/.test(word) ||
+    typed.some(isOpposite)
+  ) {
     return OMITTED.content;
   }
   return word === 'bilateral' ? OMITTED.qualifier : (OMITTED[kind] ?? OMITTED.light);
@@ -123,11 +133,14 @@ function inRelease({terms, words: all, cost: listed, guess, isAlternative, isExa
 }
 
 /** By the character code of a name's word, each reading that has it, and its price there. */
-function indexBySymbol(readings, terms) {
+function indexBySymbol(readings, terms, symbolsOf) {
   const bySymbol = {};
   readings.forEach((each) => {
     const place = each.places[0] ?? -1;
-    each.words.forEach(({symbols, exact, isNegated}) => {
+    each.words.forEach(({word, symbols, exact, isNegated}, index) => {
+      // A first trimester is no first pregnancy.
+      const next = each.words[index + 1] ?? terms[place + 1];
+      const followers = next?.word === 'trimester' && word === 'first' ? symbolsOf(next.word) : '';
       for (let at = 0; at < symbols.length; at++) {
         const price = each.cost + (symbols[at] === exact ? 0 : READING.form);
         (bySymbol[symbols.charCodeAt(at)] ??= []).push({
@@ -135,6 +148,7 @@ function indexBySymbol(readings, terms) {
           place,
           price,
           isNegated,
+          followers,
           isRepeat: place >= 0 && terms[place].isRepeat,
         });
       }
@@ -166,7 +180,7 @@ export function createQuery(clauses, vocabulary) {
     .filter(Boolean);
   const symbolsOf = (word) => vocabulary.get(stem(word))?.symbols ?? '';
   const terms = typed.map((term, place) => {
-    const setting = {typed, vocabulary, clause: clauses.find((clause) => clause.terms.includes(term))};
+    const setting = {typed, vocabulary, frame, clause: clauses.find((clause) => clause.terms.includes(term))};
     const {text, start, end, word, spelling, kind, sense, cue, quantity, isDrug, isInIdiom} = term;
     return {
       text,
@@ -191,7 +205,11 @@ export function createQuery(clauses, vocabulary) {
   });
   const placesOf = (kind) =>
     terms.map((_, place) => place).filter((place) => terms[place].isTelling && terms[place].kind === kind);
-  const [sites, subjects, bySymbol] = [placesOf('site'), placesOf('content'), indexBySymbol(readings, terms)];
+  const [sites, subjects, bySymbol] = [
+    placesOf('site'),
+    placesOf('content'),
+    indexBySymbol(readings, terms, symbolsOf),
+  ];
   const againstDefaults = defaults
     .map(({rivals}) => rivals.map((rival) => vocabulary.get(rival)?.symbols).join(''))
     .join('');

@@ -1,8 +1,11 @@
+import lists from '../../../../json/search/words.json' with {type: 'json'};
 import {READING} from '../score/Weights.js';
 import {isArticle, isNumber, kindOf, SCALES} from '../text/WordKinds.js';
 import {standardWords} from '../text/Words.js';
-import {abbreviationAt} from './Lexicon.js';
+import {abbreviationAt, withSynonym} from './Lexicon.js';
 import {asWord, counted, framingOf, isSearched, reading, readingsOf, wordsIn} from './Meanings.js';
+
+const [ORGANISMS, OF_ORGANISMS] = [lists.organisms, lists.ofOrganisms].map((words) => new Set(words.split(' ')));
 
 // The week at which each ends, from the note that opens chapter 15.
 const TRIMESTERS = [
@@ -13,9 +16,13 @@ const TRIMESTERS = [
 
 const literally = (words) => words.filter(isSearched).map((word) => asWord(word));
 
-/** What a measure says besides its number. Only a child's body mass is given as a percentile. */
-const meaningOf = ({unit, low}) =>
-  ({percentile: 'pediatric', percent: 'body surface', weeks: TRIMESTERS.find(([end]) => low < end)?.[1]})[unit];
+/** What a measure says besides its number. Only a child's body mass is a percentile, and only a newborn's age in days. */
+const meaningsOf = ({unit, low, isAge}) =>
+  isAge
+    ? ['newborn', 'old']
+    : [
+        {percentile: 'pediatric', percent: 'body surface', weeks: TRIMESTERS.find(([end]) => low < end)?.[1]}[unit],
+      ].filter(Boolean);
 
 /** The 3b of "CKD 3b" is also stage 3b, and more broadly stage 3. */
 function numberReadings(term) {
@@ -30,10 +37,10 @@ function numberReadings(term) {
 }
 
 function ownReadings(term) {
-  const meaning = term.quantity && meaningOf(term.quantity);
+  const meanings = term.quantity ? meaningsOf(term.quantity) : [];
   return [
     reading([term], literally(term.quantity && !isNumber(term.text) ? standardWords(term.text) : [term.word]), 0),
-    ...(meaning ? [reading([term], wordsIn(meaning), READING.form)] : []),
+    ...meanings.map((meaning) => reading([term], wordsIn(meaning), READING.form)),
     ...numberReadings(term),
   ];
 }
@@ -55,6 +62,9 @@ function termsOf(typed, words, abbreviation) {
     cue: sense === 'present' ? [] : cueWords(cue),
     quantity,
     isDrug: Boolean(abbreviation?.isDrug),
+    isOrganism: false,
+    isCondition: false,
+    isInIdiom: false,
   }));
 }
 
@@ -76,9 +86,16 @@ function spellOut(words) {
     terms.push(...added);
     readings.push(...added.flatMap(ownReadings));
     if (abbreviation && added.length > 0) {
-      readings.push(reading(added, literally(typed.map((each) => each.word)), READING.form, {isExact: true}));
       readings.push(
-        ...readingsOf(added, abbreviation.meanings.slice(1), {
+        reading(
+          added,
+          literally(typed.map((each) => each.word)),
+          abbreviation.isAlsoWord ? READING.synonym : READING.form,
+          {isExact: true},
+        ),
+      );
+      readings.push(
+        ...readingsOf(added, abbreviation.meanings.slice(1).flatMap(withSynonym), {
           cost: READING.synonym + READING.form,
           isAlternative: true,
         }),
@@ -100,9 +117,39 @@ const joinedReadings = (terms) =>
       : [];
   });
 
+/** Marks each run of terms that names an organism: "methicillin resistant staphylococcus aureus". */
+function markOrganisms(terms) {
+  terms.forEach((term, index) => {
+    if (ORGANISMS.has(term.word)) {
+      for (const step of [-1, 1]) {
+        for (let at = index; at === index || OF_ORGANISMS.has(terms[at]?.spelling ?? terms[at]?.word); at += step) {
+          terms[at].isOrganism = true;
+        }
+      }
+    }
+  });
+}
+
+/** A clause in the place of another, for a disease that is read as any of these `meanings`. */
+export function readAs({start, end, words}, meanings) {
+  const terms = termsOf(
+    [{text: '', start, end, sense: 'present'}],
+    ['', 'due', 'disease'].map((word) => asWord(word)),
+  );
+  return {
+    start,
+    end,
+    words,
+    link: 'with',
+    terms,
+    readings: [...readingsOf([terms[0]], meanings), ...terms.slice(1).flatMap(ownReadings)],
+  };
+}
+
 /** A parsed clause with its `terms`, the words to be matched, their `readings`, and the `framing` for any frame. */
 export function withTerms(clause) {
   const {terms, readings} = spellOut(clause.words);
+  markOrganisms(terms);
   const framing = clause.frame && framingOf(clause.frame, clause.cue);
   return {...clause, terms, framing, readings: [...readings, ...joinedReadings(terms)]};
 }

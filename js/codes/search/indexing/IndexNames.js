@@ -56,6 +56,7 @@ function defaultOf(entry, entries) {
  */
 export async function addIndexNames(staging, {readName, addName, families, entryOf, heads}) {
   const entries = [];
+  const other = readName('other').phrase;
   const tokensOf = (phrase) => (phrase.match(TELLING_TOKEN) ?? []).map((token) => families[token.charCodeAt(1)]);
   const readSubterm = memoize((title) => {
     const {phrase, range} = readName(title.replace(ADVICE, '').replace(/^(\w+),? specified NEC$/, '$1 NEC'));
@@ -76,6 +77,8 @@ export async function addIndexNames(staging, {readName, addName, families, entry
       parent || heads[book]
         ? readSubterm(isRoot ? '' : title)
         : readName(title.replace(ADVICE, ''), {isMainTerm: true});
+    // "Disease, His" and "major, in (due to)" have no word of their own, and must not pass for the line above.
+    const words = parent?.code && fields[5] && !/[a-z-]/.test(own.phrase) ? own.phrase + other : own.phrase;
     // The main term whose "with" the entry stands under.
     const host = parent?.host ?? (own.isLink && book === DISEASES ? tokensOf(parent.phrase)[0] : undefined);
     if (host) {
@@ -91,7 +94,7 @@ export async function addIndexNames(staging, {readName, addName, families, entry
       manifestation: fields[6],
       reference: fields.length > 7 ? readReference(fields.slice(7)) : undefined,
       // "Cataract, in eye disease" needs a second disease, not just an eye.
-      phrase: (parent?.phrase ?? heads[book] ?? '') + (host ? own.phrase.replace(GENERIC, ROLE.qualifier) : own.phrase),
+      phrase: (parent?.phrase ?? heads[book] ?? '') + (host ? words.replace(GENERIC, ROLE.qualifier) : words),
       range: own.range || parent?.range,
       host,
     };

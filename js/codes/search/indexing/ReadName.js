@@ -11,11 +11,12 @@ const CANNOT_LEAD = new Set(['generic', 'light', 'setting']);
 const REWRITES = [
   [/not elsewhere classified/g, 'NEC'],
   [/not otherwise specified/g, 'NOS'],
-  [/as to \w+ versus \w+|(?<=unspecified) as \w+ or \w+/g, ''],
+  [/as to \w+ versus \w+|(?<=unspecified) (?:as|whether with) \w+ or \w+/g, ''],
   // Unlike other things that a condition is without, this is no default.
   [/without rheumatoid factor/, 'seronegative'],
   // Each of these words says little alone.
   [/involvement of (?:other )?organs(?: and systems)?/, 'multisystem ($&)'],
+  [/with unspecified (?=.*-induced)/, 'complicated $&'],
   [/secondary to/g, 'due to'],
   [/gestational age(?= \d| less)/g, '($&)'],
   [/other than/g, 'except'],
@@ -30,7 +31,7 @@ const REWRITES = [
 ];
 // Each pattern above needs a piece of it here. Most names have none, and are spared them all.
 const MAY_NEED_REWRITING =
-  / (?:else|otherwise|than|or (?:wi|not)|versus|as |factor|organs|age |through)|y to|-up|\)\w|\(i?e?s\)|, and /;
+  / (?:else|otherwise|than|or (?:wi|not)|versus|as |factor|organs|age |through|whether)|d disorder|y to|-up|\)\w|\(i?e?s\)|, and /;
 
 const isRange = ({low, high, unit}) => unit === 'weeks' || low < high;
 
@@ -53,7 +54,12 @@ function commaPartsChoices(tokens, index, previous) {
   }
   const isList = after === ',' && (index + 4 === tokens.length || commaPartsChoices(tokens, index + 2, next));
   const isLikeKind = next.kind === previous.kind || previous.kind === 'generic';
-  return areAlike(previous, next) || next.word === 'or' || (isLikeKind && (after?.word === 'or' || isList));
+  return (
+    areAlike(previous, next) ||
+    (previous.kind === 'setting' && isLikeKind) ||
+    next.word === 'or' ||
+    (isLikeKind && (after?.word === 'or' || isList))
+  );
 }
 
 function readMark(name, tokens, index) {
@@ -83,6 +89,10 @@ function neededRole(name, token) {
   name.namesCause ||= token.word === 'due';
   return name.isChoice || needed.family === token.family ? role.toUpperCase() : role;
 }
+
+// "Of unspecified calf limited to breakdown of skin" leaves only the calf open.
+const endsOpen = (word, {mode, previous}) =>
+  mode === ROLE.open && previous !== 'unspecified' && /...(ed|ing)$/.test(word);
 
 function addWord(name, token) {
   const isNeeded =
@@ -143,7 +153,11 @@ export function createNameReader({entryOf}) {
         continue;
       }
       const {word, kind} = token;
-      if (name.mode && name.outerModes.length === 0 && (kind === 'open' || endsNegation(word, name.previous))) {
+      if (
+        name.mode &&
+        name.outerModes.length === 0 &&
+        (kind === 'open' || endsNegation(word, name.previous) || endsOpen(word, name))
+      ) {
         name.mode = undefined;
       }
       if (kind === 'joining') {

@@ -5,6 +5,7 @@ import {standingFor} from './Stretches.js';
 
 const SPREAD = new Set(chart.spread.split('|'));
 const TESTS = new Set(chart.tests.split('|'));
+const REFUSALS = new Set(chart.refusals.split('|'));
 const NEGATIVE_KINDS = new Set(chart.negativeKinds.split('|'));
 const AFTER_NEGATION = new Set(lists.afterNegation.split(' '));
 const SAYS_NOTHING = new Set(['joining', 'negation', 'light', 'remark']);
@@ -52,6 +53,16 @@ function readWord(reader, word, next) {
     openClause(reader, 'with', word.start);
     return add(reader, standingFor(word, 'metastasis'));
   }
+  // The "colon primary" that metastases come from is a cancer.
+  if (
+    word.word === 'primary' &&
+    !next &&
+    reader.clauses.length > 1 &&
+    kindOf(previous?.word ?? '') === 'site' &&
+    reader.clauses[0].words.some(({spelling}) => SPREAD.has(spelling))
+  ) {
+    return add(reader, standingFor(word, 'cancer'));
+  }
   if (/[/&+]/.test(word.gap) && previous?.word !== 'with' && !/^\d/.test(word.text)) {
     openClause(reader, 'and', word.start);
   }
@@ -66,7 +77,7 @@ function readLink(reader, {link, words}) {
   if (
     link === 'anew' ||
     (link === 'with' && reader.frame !== 'family') ||
-    (link === 'due' && reader.frame === 'taking')
+    (link === 'due' && /^(taking|underdosing)$/.test(reader.frame))
   ) {
     reader.frame = undefined;
   }
@@ -114,43 +125,60 @@ function readOpeningCue(reader, part, next) {
 }
 
 function readClosingCue({clauses}, {closes, words, literal = words}) {
-  const last = lastOf(lastOf(clauses).words);
-  // In "pharyngitis strep neg" only the test is negative.
-  const isResult = words[0].word.startsWith('neg') && TESTS.has(last.spelling);
+  const all = clauses.flatMap((clause) => clause.words);
+  // In "pharyngitis strep and flu neg" only the tests are negative.
+  const tests = all
+    .slice(all.findLastIndex((word) => !word.isCue && !TESTS.has(word.spelling)) + 1)
+    .filter(({isCue}) => !isCue);
+  const isResult = words[0].word.startsWith('neg') && tests.length > 0;
   const from = clauses.findLastIndex(
     ({link}, index) => index === 0 || link === 'cue' || (closes.frame && closes.frame !== 'family'),
   );
-  applyCue(closes, literal, clauses.slice(from), isResult ? [last] : undefined);
+  applyCue(closes, literal, clauses.slice(from), isResult ? tests : undefined);
 }
 
 function readPart(reader, part, next) {
   const clause = lastOf(reader.clauses);
-  const endsClause = !next || next.link || (!part.opens && (next.opens || part.words[0].word.startsWith('neg')));
+  const endsClause =
+    !next ||
+    next.link ||
+    (!part.opens && (next.opens || next.closes?.sense === 'planned' || part.words[0].word.startsWith('neg')));
   // "No history of stroke" denies it all, and "mother with history of stroke" stays the mother's.
   const isDenied = reader.sense && (!reader.isBrief || lastOf(clause.words)?.isCue);
   const isRelatives = reader.frame === 'family' && part.opens?.frame && !hasWords(clause);
   // A plan needs something to be about: "refill lisinopril" alone is searched.
   const isIdlePlan = part.opens?.sense === 'planned' && reader.isFirst && !reader.clauses.some(hasWords);
+  // "Tdap given" is all that there is to code, and a vaccine that was refused is no immunization.
+  const isIdleClose =
+    (part.closes?.sense === 'planned' && reader.isAll && reader.clauses.length === 1) ||
+    (part.closes?.frame === 'immunization' && clause.words.some(({spelling}) => REFUSALS.has(spelling)));
   // "Gram negative" denies nothing.
   const isKind = part.words[0].word.startsWith('neg') && NEGATIVE_KINDS.has(lastOf(clause.words)?.spelling);
   // "Known or suspected" is how the books name a reason for care.
   const isChoice =
     part.opens?.sense === 'uncertain' && lastOf(clause.words)?.word === 'or' && /^susp/.test(part.words[0].word);
-  if (part.closes && endsClause && hasWords(clause) && !isKind) {
+  if (part.closes && endsClause && hasWords(clause) && !isKind && !isIdleClose) {
     readClosingCue(reader, part);
+  } else if (
+    /^neg(ative)?$/.test(part.words[0].word) &&
+    !part.opens &&
+    !hasWords(clause) &&
+    TESTS.has(next?.words[0].spelling)
+  ) {
+    readOpeningCue(reader, {...part, opens: {sense: 'denied'}}, next);
   } else if (part.opens && next && !isDenied && !isRelatives && !isIdlePlan && !isChoice) {
     readOpeningCue(reader, part, next);
   } else if (part.link) {
     readLink(reader, part);
-  } else if (!part.isAside && !isRelatives) {
+  } else if (!part.isAside && !isRelatives && !(isIdleClose && endsClause && part.closes.sense)) {
     part.words.forEach((word) => readWord(reader, word, next?.words[0]));
   }
   lastOf(reader.clauses).end = lastOf(part.words).end;
 }
 
 /** Cuts a stretch's `parts` into `clauses`, under the `scope` of an earlier cue. Gives the reader as it ends. */
-export function readClauses({link, parts}, scope, isFirst) {
-  const reader = {...scope, clauses: [], isFirst};
+export function readClauses({link, parts}, scope, {isFirst, isAll}) {
+  const reader = {...scope, clauses: [], isFirst, isAll};
   openClause(reader, link, parts[0].words[0].start);
   parts.forEach((part, index) => readPart(reader, part, parts[index + 1]));
   return reader;

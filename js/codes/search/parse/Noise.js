@@ -4,8 +4,10 @@ const NUMBER = String.raw`\d+(?:\.\d+)?`;
 const COUNT = String.raw`(?:${NUMBER}(?:-\d+)?\+?|an?|one|two|three|four|five|six|several|many|a few|few)`;
 const SEX = '(?: ?(?:m|f|wm|wf|male|female|man|woman|boy|girl|gentleman|lady|pt|patient))?';
 
-// "1.", "2)", "(3)", "#4", "a)" and bullets. Within a line a number must not end a condition, as in "CKD 3. Anemia".
-const LINE_MARK = /^[ \t]*(?:[-*•·◦▪‣>]+|#+ ?\d{0,2}[.):]?|\(?\d{1,2}(?:\)|[.:](?!\d)\)?| ?- )|\(?[a-l]\))/gim;
+// "1.", "2)", "(3)", "#4", "c)" and bullets, but not the "(L)" or "(B)" of a side. Within a line a number must not end a condition, as in "CKD 3. Anemia".
+const LINE_MARK =
+  /^[ \t]*(?:[-*•·◦▪‣>]+|#+ ?\d{0,2}[.):]?|\(?\d{1,2}(?:\)|[.:](?!\d)\)?| ?- )|\(?[ac-k]\))| #(?=[a-z])/gim;
+const LETTERED = /(?:^|[\s,;])\(?([a-l])[.)](?= +[a-z])/gi;
 const NUMBERED = /(?:^|[\s,;])[#(]?(\d{1,2})(?:\)|\.(?!\d)\)?)/g;
 
 // "MI 5 years ago" is a history, but "diagnosed 5 years ago" goes on.
@@ -17,6 +19,10 @@ const LONG_AGO = new RegExp(
 // What has a number and never changes a code: an age, a duration, a date, a dose, a vital sign, a score or a parity.
 const NOISE = new RegExp(
   [
+    String.raw`(?:${COUNT}[ -]?(?:d|days?|hours?|wks?|weeks?|mos?|months?|yrs?|years?)|long|longstanding) (?:history|hx|h/o)(?: of)?`,
+    String.raw`(?:[5-9]|\d\d)[ -]?(?:wks?|weeks?)[ -]old${SEX}|\d\d? ?mo [mf]`,
+    String.raw`(?:hospital day|hd|pod|post-?op day|day|cycle) ?#? ?\d\d?(?: of (?:\d+|illness|life))?`,
+    String.raw`${NUMBER}(?: ?x ?${NUMBER})+ ?[cm]m`,
     String.raw`\d{1,3}[ -]?(?:y/?o|y\.o\.?|(?:y|yrs?|years?|mos?|months?)[ -]old|m/o)${SEX}`,
     String.raw`(?<!(?:elevated|high|low|abnormal|reduced|preserved|decreased|supratherapeutic) )(?:${chart.findings})(?: of| was| is)?[ :=<>~-]+${NUMBER}(?:[-/+]\d+)? ?%?`,
     String.raw`${COUNT} ?(?:d|days?|wks?|weeks?)(?= (?:post|s/p|pp))`,
@@ -37,23 +43,29 @@ const NOISE = new RegExp(
 );
 
 const HEADING =
-  /(?<=^|[.\n])[a-z /&-]{0,24}(?:impression|diagnos[ie]s|\bdx|assessment|problem)s?(?: ?(?:and|[&/]) ?plan)?:/gi;
+  /(?<=^|[.\n])[a-z /&-]{0,24}(?:(?:impression|diagnos[ie]s|assessment)s?(?: ?(?:and|[&/]) ?plan)?(?::|(?= *\n))|\b(?:imp|dx|problem)s?:)/gi;
 // Such a part ends with its line, or if that is empty, with the bullets or the newly numbered lines below it.
 const CARE_PART = new RegExp(
   String.raw`(?<=[.;\n] *)(?:${chart.careHeadings}):(?:\s*\n(?= *1[.)])(?: *\d.*\n?)+|\s*\n(?: *[-*•].*\n?)+|(?:(?!dx:| #?\d\d?[.)] [a-z]).)*)`,
   'gi',
 );
 
-// A half-typed "with" would be completed to "Wilson", the plural of "muscle(s)" is no word, and nor is who the patient is.
-const IDLE_WORDS = / (?:wi|wit|witho|withou)$|\(e?s\)|\/b\/c\b|^(?:toddler|teen|teenager|boy|girl|man|woman)(?= w)/gi;
+// A half-typed "with" would be completed to "Wilson", and the plural of "muscle(s)" is no word.
+const IDLE_WORDS = / (?:wi|wit|witho|withou)$|\(e?s\)|\/b\/c\b/gi;
+// Who the patient is, where a pain radiates to, and the study that showed something.
+const REMARKS = new RegExp(
+  String.raw`^(?:an? )?(?:elderly |older |young )?(?:${chart.patients})(?= (?:w\b|with|who|has|presents|[a-z]+ed\b))|(?<=\w )(?:${chart.remarks})\b[^,;.\n]*|(?<=\w )(?:(?:seen|noted|found) )?(?:on|per) (?:${chart.studies})(?= *(?:[,;.\n]|$))`,
+  'gi',
+);
 const NO_DENIAL = /not (elsewhere classified|otherwise specified)/gi;
 
 const blank = (text) => ' '.repeat(text.length);
 const lineEnd = (text) => '\n'.padEnd(text.length);
+const asLineEnd = (heading) => (/diff|rule|family/i.test(heading) ? heading : lineEnd(heading));
 
 /** Numbers within a line mark items only where they count up from the first. */
 function withItemsOnLines(text) {
-  let next = Number(/^\s*[#(]?(\d{1,2})[.)]/.exec(text)?.[1] ?? /:\s+(1)[.)] /.exec(text)?.[1]);
+  let next = Number(/^\s*[#(]?(\d{1,2})[.)]/.exec(text)?.[1] ?? /[:.]\s+(1)[.)] /.exec(text)?.[1]);
   return text.replace(NUMBERED, (mark, number, at) => {
     const isLastOfItsNumber = !new RegExp(String.raw`^\s+${number}[.)]`).test(text.slice(at + mark.length));
     if (Number(number) !== next || !isLastOfItsNumber || !/^ *[a-z]/i.test(text.slice(at + mark.length))) {
@@ -64,20 +76,33 @@ function withItemsOnLines(text) {
   });
 }
 
+/** So do letters, if there are two: "A. fib" is no item. */
+function withoutLetters(text) {
+  let count = 0;
+  const unmarked = text.replace(LETTERED, (mark, letter, at) => {
+    const opensItem = /(^|[\n,;:.]|\)) *$/.test(text.slice(0, at + mark.search(/[^\s,;]/))) || mark.endsWith(')');
+    const isNext = opensItem && letter.toLowerCase() === 'abcdefghijkl'[count];
+    count += Number(isNext);
+    return isNext ? lineEnd(mark) : mark;
+  });
+  return count > 1 ? unmarked : text.replace(/^\(?b\)/, lineEnd).replace(/\(B\)/g, 'b/l');
+}
+
+/** Bullets below a numbered problem are remarks on it, and so go on its line. */
+const withBulletsJoined = (text) =>
+  /^ *(?:#|\d\d?[.)]).*\n *[-*•]/m.test(text) ? text.replace(/\n *[-*•]/g, (mark) => '.'.padEnd(mark.length)) : text;
+
 /** The text with its list marks made line ends and its noise made spaces, so that all else keeps its place. */
 export function withoutNoise(text) {
   const hasDigit = /\d/.test(text);
-  const body = text.includes(':') ? text.replace(CARE_PART, lineEnd) : text;
+  const body = withBulletsJoined(text.includes(':') ? text.replace(CARE_PART, lineEnd) : text);
   const items = hasDigit ? withItemsOnLines(body) : body;
-  const lines = (
-    text.includes(':')
-      ? items.replace(HEADING, (heading) => (/diff|rule|family/i.test(heading) ? heading : lineEnd(heading)))
-      : items
-  )
+  const lines = (/[.):\n]/.test(text) ? withoutLetters(items).replace(HEADING, asLineEnd) : items)
     .replace(LINE_MARK, lineEnd)
     .replace(IDLE_WORDS, blank)
+    .replace(REMARKS, blank)
     .replace(NO_DENIAL, (phrase) => (/else/i.test(phrase) ? 'NEC' : 'NOS').padEnd(phrase.length));
-  return hasDigit || /day|week|month|year/i.test(text)
+  return hasDigit || /day|week|month|year|long/i.test(text)
     ? lines.replace(LONG_AGO, (phrase) => 'hx'.padEnd(phrase.length)).replace(NOISE, blank)
     : lines;
 }

@@ -4,7 +4,7 @@ import {withoutNoise} from './Noise.js';
 import {stretchesOf} from './Stretches.js';
 
 // After these, a list goes on past its commas: "denies fever, chills".
-const OPENS_A_LIST = /^(den|neg|ddx|differential)/;
+const OPENS_A_LIST = /^(den|neg\w* for|ddx|differential|return|watch|risk)|if$/;
 const AFFIRMS = /^(has|having|reports|endorses|admits|positive|notes)$/;
 
 /**
@@ -34,11 +34,12 @@ export function parse(text) {
       isUnderHeading = true;
       previous = [];
     } else {
-      const reader = readClauses({link, parts}, scope, clauses.length === 0);
+      const reader = readClauses({link, parts}, scope, {isFirst: clauses.length === 0, isAll: stretches.length === 1});
       previous = reader.clauses;
       clauses.push(...previous);
       scope =
-        OPENS_A_LIST.test(reader.senseCue?.[0].word) || (reader.sense === 'planned' && link !== 'comma')
+        OPENS_A_LIST.test(reader.senseCue?.map(({word}) => word).join(' ')) ||
+        (reader.sense === 'planned' && link !== 'comma')
           ? reader
           : scope;
     }

@@ -3,14 +3,23 @@ import {quantitiesIn} from '../text/Quantities.js';
 import {kindOf} from '../text/WordKinds.js';
 import {splitWords} from '../text/Words.js';
 
-const LETTERED = new Set(chart.lettered.split('|'));
+const [LETTERED, TESTS] = [chart.lettered, chart.tests].map((words) => new Set(words.split('|')));
 
 /** A word in the place of another, or of a mark. */
 export const standingFor = (word, meaning) => ({...word, spelling: meaning, word: meaning, quantity: undefined});
 
+/** A newborn's age is given in weeks as often as in days. */
+function asAge(quantity, text) {
+  const [old] = /^[ -]old\b/i.exec(text.slice(quantity.end)) ?? [];
+  const days = quantity.low * {days: 1, weeks: 7}[quantity.unit];
+  return old && days
+    ? {...quantity, end: quantity.end + old.length, low: days, high: days, unit: 'days', isAge: true}
+    : quantity;
+}
+
 /** Words, with each measure as one that has its `quantity`. */
 function wordsOf(text) {
-  const quantities = quantitiesIn(text);
+  const quantities = quantitiesIn(text).map((quantity) => asAge(quantity, text));
   let end = 0;
   return splitWords(text).flatMap((word) => {
     if (word.start < end) {
@@ -70,7 +79,10 @@ export function stretchesOf(text) {
     const isMarkedBefore = index === 0 ? word.gap.includes('?') : /.\?\s*$/s.test(word.gap);
     const isMarkedAfter =
       index + 1 === words.length ? /^\W*\?/.test(stretch.gapAfter) : /^(\?| ?\(\?\)| \?[,;\n])/.test(stretch.gapAfter);
-    stretch.words.push(...doubt(isMarkedBefore), word, ...doubt(isMarkedAfter));
+    const isPositive =
+      TESTS.has(word.spelling) && (/(^|\s)\+$/.test(word.gap) || /^(\+(?!\w)| \+$)/.test(text.slice(word.end)));
+    const result = isPositive ? [{...standingFor(word, 'positive'), text: '+', gap: ''}] : [];
+    stretch.words.push(...doubt(isMarkedBefore), word, ...result, ...doubt(isMarkedAfter));
   });
   const isDropped = stretches.map(isSpelledOutBeside);
   return stretches

@@ -4,7 +4,6 @@ import {describedAs} from '../retrieve/Descriptions.js';
 import {revised} from '../score/Features.js';
 import {chipsFor} from './Chips.js';
 import {doubtsAbout} from './Doubts.js';
-import {settleManifestations} from './Manifestations.js';
 import {readRows} from './Rows.js';
 
 // Further down, a code's other 7th characters would only lengthen the list.
@@ -17,7 +16,7 @@ const variantsOf = (answer) => (answer.variants ?? []).map((code) => revised(ans
 function placeOf({query, answers: [best] = []}) {
   const isRead = ({start}) => best?.readBy.some((reading, place) => reading && query.terms[place].start === start);
   const tells = (term) => term.kind !== 'light' && (term.sense === 'present' || isRead(term));
-  const all = query.clauses.filter(({isShared}) => !isShared);
+  const all = query.clauses.filter(({isShared, isLent}) => !isShared && !isLent);
   const own = all.some(({terms}) => terms.some(tells)) ? all.filter(({terms}) => terms.some(tells)) : all;
   const {end} = own[own.length - 1];
   const last = own.flatMap(({terms}) => terms).findLast(({sense, kind}) => sense === 'present' && kind !== 'light');
@@ -71,7 +70,7 @@ function skippedIn(findings, text) {
  * Each condition's best code in the order typed, then the others of each in turn, then their other 7th characters.
  * A code that was pasted as its whole description leads, even where a sibling has the same words.
  */
-export async function present(reader, {clauses, findings: all, tooMany, findWithin}, {text, limit}) {
+export async function present(reader, {clauses, findings: all, tooMany}, {text, limit}) {
   const findings = all.filter(({query, answers}) => answers.length > 0 || query.terms.some(isTelling));
   const firsts = findings.flatMap(({answers}) => answers.slice(0, 1));
   const others = findings.flatMap(({answers}) => answers.slice(1, Math.floor((limit + 1) / findings.length)));
@@ -82,7 +81,6 @@ export async function present(reader, {clauses, findings: all, tooMany, findWith
   const meant = quoted.find(({billable}) => billable);
   const isOverruled = meant && (findings.length > 1 || meant.code !== firsts[0]?.code);
   const bests = isOverruled ? [meant] : findings.map(({answers}) => rows.find(({code}) => code === answers[0]?.code));
-  await settleManifestations(reader, isOverruled ? [] : findings, bests, findWithin);
   return {
     results: distinctRows([...bests.filter(Boolean), ...quoted, ...rows]).slice(0, limit),
     capped: listed.length > limit || findings.some(({isCut}) => isCut),

@@ -12,7 +12,7 @@ const idsOf = ({name, condition}) =>
 
 const ENTRIES = `WITH RECURSIVE above(id) AS (
     SELECT id FROM index_entry WHERE id IN (${LIST}) UNION SELECT parent_id FROM index_entry JOIN above USING (id))
-  SELECT ${asText('id', "IFNULL(parent_id, '')", "IFNULL(manifestation, '')", 'title')} FROM above JOIN index_entry USING (id)`;
+  SELECT ${asText('id', "IFNULL(parent_id, '')", 'title')} FROM above JOIN index_entry USING (id)`;
 
 const TERMS = `SELECT ${asText("code || ':' || ordinal", 'text')} FROM code CROSS JOIN code_note USING (position)
   WHERE code IN (${LIST}) AND code || ':' || ordinal IN (${LIST})`;
@@ -24,7 +24,7 @@ async function readEntries(reader, ids) {
   const entries = new Map();
   for (const row of await queryAsText(reader, ENTRIES, [asList(ids)])) {
     const fields = fieldsOf(row);
-    entries.set(fields[0], {parentId: fields[1], manifestation: fields[2], title: fields[3], path: undefined});
+    entries.set(fields[0], {parentId: fields[1], title: fields[2], path: undefined});
   }
   return entries;
 }
@@ -56,7 +56,7 @@ export async function readRows(reader, answers) {
   const [rows, entries, terms] = await Promise.all([
     readCodeRows(
       reader,
-      answers.map(({code}) => code),
+      answers.map(({code}) => code).concat(answers.map(({name}) => name.manifestation).filter(Boolean)),
     ),
     readEntries(reader, [].concat(...idsByAnswer)),
     readTerms(
@@ -64,8 +64,6 @@ export async function readRows(reader, answers) {
       answers.filter(({condition}) => !condition).map(({name}) => name),
     ),
   ]);
-  const secondCodes = idsByAnswer.map((ids) => entries.get(ids[0])?.manifestation);
-  const seconds = await readCodeRows(reader, secondCodes.filter(Boolean));
   return answers
     .map(({name, code, column, condition, parts, total}, index) => {
       const [row, ids] = [rows.get(code), idsByAnswer[index]];
@@ -80,7 +78,7 @@ export async function readRows(reader, answers) {
           entryId: ids.length > 0 ? Number(ids[0]) : null,
           column,
         };
-        row.manifestation = seconds.get(secondCodes[index]) ?? null;
+        row.manifestation = (!condition && rows.get(name.manifestation)) || null;
         row.score = Object.assign({total}, parts);
       }
       return row;

@@ -1,26 +1,13 @@
-import {isTelling, isTellingKind} from '../expand/Query.js';
+import circumstances from '../../../../json/search/circumstances.json' with {type: 'json'};
+import {readAs} from '../expand/Terms.js';
 import {isFaithful, leftOut} from '../present/Order.js';
+import {isAmong} from '../text/CodeRanges.js';
+import {ROLE} from '../text/Phrase.js';
 import {askedForBy, withCompanions} from './Companions.js';
-import {isInduced, isWhole} from './Conditions.js';
+import {codeOf, hidesCondition, isSameTerm, isWhole, listedUnder, roleInTitle, tellingOf} from './Findings.js';
 import {spanOf} from './Spans.js';
 
-const AGENT = /^B9[5-7]/;
-
-const tellingOf = ({query}) => query.terms.filter(isTelling);
-const codeOf = ({answers}) => answers[0]?.code;
-const partnersOf = ({readings}) => readings.flatMap(({words}) => words.map((word) => word.partners)).join('');
-const isSame = (one) => (other) => one.start === other.start && one.word === other.word;
-
-/** The telling terms of `other` that the Index lists under the "with" of a word of `host`. */
-function listedUnder(host, other) {
-  const partners = tellingOf(host).map(partnersOf).join('');
-  const isPartner = ({words}) =>
-    words.some(({kind}) => isTellingKind(kind)) &&
-    words.every(({symbols}) => [...symbols].some((symbol) => partners.includes(symbol)));
-  const listed = partners ? tellingOf(other).filter(({readings}) => readings.some(isPartner)) : [];
-  const isSubject = ({kind}) => kind === 'content';
-  return listed.some(isSubject) || !tellingOf(other).some(isSubject) ? listed : [];
-}
+const SITES = new RegExp(`${ROLE.site}.(?![A-Z])`, 'g');
 
 /** The text can say that two conditions are unrelated, or give the second another cause. */
 function isLinkDenied(host, other, findings) {
@@ -54,7 +41,10 @@ function plainHost(finding, other, find) {
   }
   const main =
     tellingOf(finding).find((term) => listedUnder({query: {terms: [term]}}, other).length > 0) ?? tellingOf(finding)[0];
-  return find(spanOf(finding, (term) => isSame(main)(term) || /^(type|gestational)/.test(term.word)));
+  const [opening, added] = finding.query.clauses;
+  const isOfName = ({start}) =>
+    start === main.start || (added?.link === 'with' && Math.max(start, main.start) < opening.end);
+  return find(spanOf(finding, (term) => isOfName(term) || /^(type|gestational)/.test(term.word)));
 }
 
 /** The finding for some conditions together, if it has a code of its own that keeps what each of them says. */
@@ -62,28 +52,34 @@ async function findTogether({reader, find}, host, partners) {
   const unlisted = (partner) => tellingOf(partner).filter((term) => !listedUnder(host, partner).includes(term));
   const finding = await find([
     ...host.query.clauses,
-    ...partners.flatMap((partner) => spanOf(partner, (term) => !unlisted(partner).some(isSame(term)))),
+    ...partners.flatMap((partner) => spanOf(partner, (term) => !unlisted(partner).some(isSameTerm(term)))),
   ]);
   const [best] = finding.answers;
   const lost =
-    best && leftOut(finding.query, best).filter((term) => !leftOut(host.query, host.answers[0]).some(isSame(term)));
+    best && leftOut(finding.query, best).filter((term) => !leftOut(host.query, host.answers[0]).some(isSameTerm(term)));
   if (
     !best ||
     !isFaithful(best) ||
-    (isInduced(finding.query, best) && !isInduced(finding.query, host.answers[0])) ||
+    hidesCondition(finding) ||
+    (roleInTitle(finding, 'induced') && !roleInTitle(host, 'induced')) ||
     [host, ...partners].some((each) => codeOf(each) === best.code)
   ) {
     return undefined;
   }
   const asked = await askedForBy(reader, best.code, [host, ...partners]);
+  // The ulcer of "diabetes, gastric ulcer" is not of the skin.
+  const hasOtherSite = best.name.phrase
+    .match(SITES)
+    ?.some((token) => !finding.query.bySymbol[token.charCodeAt(1)]?.some(({place}) => place >= 0));
   // A second code that is reported too goes on to say where the condition is, or which kind.
   function isKept(partner) {
-    const gone = tellingOf(partner).filter((term) => [...lost, ...unlisted(partner)].some(isSame(term)));
+    const gone = tellingOf(partner).filter((term) => [...lost, ...unlisted(partner)].some(isSameTerm(term)));
     return (
-      gone.length < tellingOf(partner).length && (asked.includes(partner) || gone.every(({kind}) => kind === 'site'))
+      gone.length < tellingOf(partner).length &&
+      (asked.includes(partner) || gone.every(({kind}) => kind === 'site' && !hasOtherSite))
     );
   }
-  const keepsHost = !tellingOf(host).some((term) => lost.some(isSame(term)));
+  const keepsHost = !tellingOf(host).some((term) => lost.some(isSameTerm(term)));
   return keepsHost && partners.every(isKept)
     ? {
         ...finding,
@@ -92,25 +88,6 @@ async function findTogether({reader, find}, host, partners) {
         codedApart: asked.flatMap(({query}) => query.terms.map(({start}) => start)),
       }
     : undefined;
-}
-
-/** In "E coli UTI" the organism only says which kind, and its code follows the infection's. */
-function withAgentsSecond(findings) {
-  const isAgentOf = (finding, next) =>
-    next && AGENT.test(codeOf(finding)) && finding.query.clauses[0].words === next.query.clauses[0].words;
-  return findings.map((finding, index) => {
-    const [before, next] = [findings[index - 1], findings[index + 1]];
-    return isAgentOf(finding, next) ? next : before && isAgentOf(before, finding) ? before : finding;
-  });
-}
-
-/** The organism of "sepsis due to E coli UTI" is that of the sepsis too, if the books have a code for both. */
-async function withAgentNamed(finding, next, find) {
-  const both =
-    next?.query.clauses[0].isCause &&
-    AGENT.test(codeOf(next)) &&
-    (await find([...finding.query.clauses, ...next.query.clauses]));
-  return both && isWhole(both) ? both : finding;
 }
 
 async function findCombinations(searcher, findings) {
@@ -145,15 +122,29 @@ async function findCombinations(searcher, findings) {
   return combinations;
 }
 
+/** A disease that is said to have caused another is not "without complications", though the Index lists no such pair. */
+async function asComplicated(finding, find) {
+  const {clauses} = finding.query;
+  const isBlamed = (clauses[0].isCause || clauses[0].isAdjective) && roleInTitle(finding, 'complication', true);
+  const other =
+    isBlamed && (await find([...clauses, {...readAs(clauses[0], [circumstances.anyComplication]), isLent: true}]));
+  return other && isWhole(other) ? other : finding;
+}
+
+/** An external cause, an organism or a score only adds to a diagnosis, and is never reported first. */
+function withDiagnosisFirst(findings) {
+  const isAddition = (finding) => isAmong(codeOf(finding), circumstances.neverFirst);
+  const coded = findings.filter(codeOf);
+  const first = coded.length > 1 && isAddition(coded[0]) && coded.find((finding) => !isAddition(finding));
+  return first ? [first, ...findings.filter((finding) => finding !== first)] : findings;
+}
+
 /**
  * Where the Index joins conditions by "with", their combination code replaces the plain one (Guidelines I.A.15). Its
  * finding lists those that it has `joined`, and the second stays only if a note asks for its code too.
  */
 export async function combine(reader, found, find) {
-  const named = await Promise.all(found.map((finding, index) => withAgentNamed(finding, found[index + 1], find)));
-  const findings = (
-    await Promise.all(withAgentsSecond(named).map((finding) => withCompanions(reader, finding, find)))
-  ).flat();
+  const findings = (await Promise.all(found.map((finding) => withCompanions(reader, finding, find)))).flat();
   const combinations = await findCombinations({reader, find}, findings);
   const combined = findings.flatMap((finding) => {
     const own = combinations.filter(({joined}) => joined.includes(finding));
@@ -163,7 +154,10 @@ export async function combine(reader, found, find) {
       ? [finding, ...here]
       : [...here, ...(own.some(({asked}) => asked.includes(finding)) ? [finding] : [])];
   });
-  return combined.filter(
+  const distinct = combined.filter(
     (finding) => !codeOf(finding) || combined.find((each) => codeOf(each) === codeOf(finding)) === finding,
   );
+  return distinct.length > 1
+    ? withDiagnosisFirst(await Promise.all(distinct.map((finding) => asComplicated(finding, find))))
+    : distinct;
 }

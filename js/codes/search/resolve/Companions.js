@@ -55,7 +55,10 @@ function spansBeside(finding) {
   } = finding;
   const isDrug = ({isDrug: is, sense}) => is && sense === 'present';
   const isCaused =
-    query.terms.some(({word}) => /^(due|induced|related|associated|caused|after)$/.test(word)) ||
+    query.clauses.some(
+      ({terms}) =>
+        terms.some(isDrug) && terms.some(({word}) => /^(due|induced|related|associated|caused|after)$/.test(word)),
+    ) ||
     (query.clauses.length === 1 && leftOut(query, best).every(isDrug));
   const hasEffect =
     isCaused &&
@@ -89,7 +92,7 @@ export async function withCompanions(reader, finding, find) {
   const isPartial = query.terms.some(
     ({kind, sense}, place) => sense === 'present' && kind !== 'light' && !best.readBy[place],
   );
-  const mayAskForParts = parts.length > 1 && (best.name.mark === 'link' || isPartial);
+  const mayAskForParts = parts.length > 1 && (best.name.mark === 'link' || isPartial || parts[1][0].link === 'cue');
   const rest = mayAskForParts ? await Promise.all(parts.map(find)) : [];
   const beside = await Promise.all(spansBeside(finding).map(find));
   const companions = [

@@ -97,7 +97,7 @@ export function place(query, match) {
   const classes = circumstances.classes[query.frame === 'status' ? 'history' : query.frame];
   const classCode = Object.keys(classes).find((each) => isAmong(code, classes[each]));
   if (!classCode) {
-    return match.name.source === DRUGS || query.frame === 'family' || query.frame === 'adverse'
+    return match.name.source === DRUGS || /^(family|adverse|underdosing)$/.test(query.frame)
       ? []
       : [withCost(placed, Math.min(READING.family, query.terms[query.cuePlace].weight))];
   }

@@ -20,8 +20,10 @@ import {createSeventhRanker} from './Sevenths.js';
 const MOST_RESOLVED = 4;
 const RESOLVED_WITHIN = 0.6;
 const LARGEST_FAMILY = 70;
-const SUBCATEGORY = 4;
+// Words that a title offers for one another: "abdominal and pelvic", "pregnancy, childbirth, and the puerperium".
+const CHOICES = /(?:[xX].){2,}|[a-z].(?:\(.)*(?:[A-Z].(?:\(.)*)+/g;
 
+const leastOf = (matches) => Math.min(...matches.map(({total}) => total));
 const parentOf = (code) => (code.length > 3 ? code.slice(0, -1).replace(/(...)X+$/, '$1') : code);
 
 /** The start of the codes among which a match is settled. One that leaves something open can move to a sibling. */
@@ -61,16 +63,27 @@ function sharedIn(family) {
   return ofEachSide.join('') + leftOpen.join('');
 }
 
+const symbolsIn = (phrase) => phrase.match(/../g).map((token) => token[1]);
+
+/** The words of a heading that its codes need not have typed. Of its choices, none is the default once one is picked. */
+function givenBy({bySymbol}, title) {
+  return title.replace(CHOICES, (choices) => {
+    const picked = symbolsIn(choices).filter((symbol) =>
+      bySymbol[symbol.charCodeAt(0)]?.some(({price}) => price < READING.synonym),
+    );
+    return picked.length > 0 || choices.includes(ROLE.open.toUpperCase()) ? picked.join('') : choices;
+  });
+}
+
 /** The match at each code of its family that can be billed, at the cost of what that code adds. */
 function atEachLeaf(query, match, family) {
   const own = family.find(({code}) => code === match.code);
   const shared = sharedIn(family);
-  // "Suppurative and unspecified" does not make "suppurative" the default.
-  const given = own.title.replace(/[a-z].(?:R.)?U./, '') + shared;
-  const stated = own.title.match(/[cxsqb]./g) ?? [];
+  const given = givenBy(query, own.title) + shared;
+  const stated = (own.title.match(/[cxsqb].(?:[A-Z].)*/g) ?? []).map(symbolsIn);
   const isBelow = ({code}) => code.startsWith(match.code);
   const saysTheSame = ({title, context}) =>
-    stated.every((token) => title.includes(token[1]) || context.includes(token[1]));
+    stated.every((choices) => choices.some((symbol) => title.includes(symbol) || context.includes(symbol)));
   const ofEachSide = shared.replace(/u./g, '');
   const leaves = family.filter((leaf) => leaf.size === 0 && (isBelow(leaf) || saysTheSame(leaf)));
   const conflicts = leaves.map((leaf) => (leaf === own ? 0 : conflictCost(query, match, leaf.title, leaf.range)));
@@ -117,10 +130,14 @@ function atEachLeaf(query, match, family) {
 }
 
 /** A left eyelid is no unspecified one, though its codes must also say upper or lower. */
-function withSideKept({terms}, {code}, leaves) {
+function withSideKept({terms, symbolsOf}, match, leaves) {
   const side = terms.findIndex(({kind}) => kind === 'side');
-  const isOffered = code.length > SUBCATEGORY && leaves.some(({readBy}) => readBy[side]);
-  return isOffered ? leaves.map((leaf) => withCost(leaf, leaf.readBy[side] ? 0 : READING.broader)) : leaves;
+  const addsLevel = ({missing}) =>
+    missing.length === match.missing.length + 1 &&
+    (symbolsOf('upper') + symbolsOf('lower')).includes(missing.slice(-1));
+  const sided = leaves.filter(({readBy}) => readBy[side]);
+  const lead = sided.length > 0 && sided.every(addsLevel) ? leastOf(sided) - leastOf(leaves) + SCORE.order : 0;
+  return leaves.map((leaf) => withCost(leaf, leaf.readBy[side] ? -lead : 0));
 }
 
 /** The match's billable codes, and after the best of them any heading that it names. */
@@ -135,7 +152,7 @@ function settle(query, match, family) {
     return leaves;
   }
   // Every code below "Blindness, both eyes" needs more words, which does not make another condition likelier.
-  const behind = Math.max(0, Math.min(...leaves.map(({total}) => total)) - match.total);
+  const behind = Math.max(0, leastOf(leaves) - match.total);
   const forgiven = match.total < READING.broader ? Math.max(0, behind - SCORE.unsettled) : 0;
   return [...leaves, withCost(match, behind + SCORE.heading)].map((answer) => withCost(answer, -forgiven));
 }
@@ -174,7 +191,7 @@ export async function resolve(reader, query, matches) {
   );
   answers = answers.map((answer) => withCost(answer, answer.condition ? 0 : unconfirmedCost(query, answer)));
   // What was not looked into must not overtake what was.
-  const least = Math.min(...answers.map(({total}) => total));
+  const least = leastOf(answers);
   const others = placed
     .slice(leaders.length)
     .map((match) => settle(query, withCost(match, Math.max(0, least - match.total)), []));

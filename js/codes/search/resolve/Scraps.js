@@ -1,10 +1,11 @@
 // Between its diagnoses, a pasted assessment has tests, treatments and remarks. None of them should get a code.
-import chart from '../../../../json/search/chart.json' with {type: 'json'};
 import {isFaithful} from '../present/Order.js';
-import {OMITTED} from '../score/Weights.js';
+import {OMITTED, READING} from '../score/Weights.js';
+import {isAmong} from '../text/CodeRanges.js';
 import {roleIn, TELLING_ROLES} from '../text/Phrase.js';
+import {isOfCare} from '../text/WordKinds.js';
+import {codeOf} from './Findings.js';
 
-const CARE = new Set(chart.care.split(' '));
 // A shorter word that was guessed could be anything.
 const SHORTEST_GUESSED = 6;
 const TEST_VALUE = /^\d[\d.,]+%?$/;
@@ -16,7 +17,7 @@ const careIn = ({terms, frame, isCause}) =>
   terms.some(({word}) => word === 'encounter')
     ? []
     : terms.filter(
-        ({text, word, isDrug}) => CARE.has(word) || CARE.has(text.toLowerCase()) || (isDrug && !frame && !isCause),
+        ({text, word, isDrug}) => isOfCare(word) || isOfCare(text.toLowerCase()) || (isDrug && !frame && !isCause),
       );
 
 /** Whether some clauses speak of care and of no condition: "MRI lumbar spine", "increase Lantus". */
@@ -28,7 +29,10 @@ export function isOnlyCare(span) {
   );
 }
 
-/** Of the clause that opens a finding: whether it `hasCare`, and how many words are `read`, `lost` and `assumed`. */
+/**
+ * Of the clause that opens a finding: whether it `hasCare` or `endsInCare` ("hepatitis panel"), how many words are
+ * `read`, `lost` and `assumed`, and whether its code `isShaky`: from a guess, or from one word that is no condition.
+ */
 function accountOf({query, answers: [best]}) {
   const opening = query.clauses.find(({terms}) => terms.some(saysWhat)) ?? query.clauses[0];
   const isIn = (terms) => (term) => terms.some(({start}) => start === term.start);
@@ -39,9 +43,18 @@ function accountOf({query, answers: [best]}) {
   const read = found.filter((term) => term.kind !== 'light' && !isCare(term));
   const counts = (term) => (saysWhat(term) && term.weight > OMITTED.side) || TEST_VALUE.test(term.text);
   const isLost = (term) => counts(term) && !found.includes(term) && (!isCare(term) || term.start < read[0]?.start);
+  const last = opening.terms.findLast(saysWhat) ?? {};
   return {
     hasCare: !careIn(opening).every((term) => (!term.isDrug || best?.isColumnOpen === false) && isIn(found)(term)),
     read: read.length,
+    endsInCare: opening.link !== 'line' && isCare(last) && !last.isDrug && !isIn(found)(last),
+    isShaky:
+      read.some((term) => best.readBy[query.terms.indexOf(term)].guess) ||
+      read.every(({text}) => text.length < 3 && opening.terms.some((term) => saysWhat(term) && term.text !== text)) ||
+      (read.length === 1 &&
+        !query.frame &&
+        !opening.terms.some(({isCondition}) => isCondition) &&
+        best.parts.reading < READING.synonym),
     lost: query.terms.filter(isIn(opening.terms)).filter(isLost).length,
     assumed: [...(best?.missing ?? '')].filter((symbol) => TELLING_ROLES.includes(roleIn(best.name.phrase, symbol)))
       .length,
@@ -50,20 +63,31 @@ function accountOf({query, answers: [best]}) {
 
 /** Whether a finding is of care, with other words that name no condition soundly: "sleep hygiene reviewed". */
 export function isPlan(finding) {
-  const {hasCare, read, lost, assumed} = accountOf(finding);
-  return isOnlyCare(finding.query.clauses) || (hasCare && (lost + assumed >= read || !isFaithful(finding.answers[0])));
+  const {hasCare, endsInCare, read, lost, assumed} = accountOf(finding);
+  return (
+    isOnlyCare(finding.query.clauses) ||
+    endsInCare ||
+    (hasCare && (lost + assumed >= read || !isFaithful(finding.answers[0])))
+  );
 }
 
 /**
  * The findings of a text that are no plan. One that loses or assumes as many words as it reads is left without answers,
- * so that it is not copied with the others. Only within the line of a note do assumed words suffice for that.
+ * so that it is not copied with the others. What follows the diagnosis on a line of a note is mostly a remark, and
+ * must be a condition's very name.
  */
 export function withoutScraps(findings, clauses) {
-  const isNote = clauses.some((clause) => careIn(clause).length > 0);
-  const conditions = findings.every(isPlan) ? findings : findings.filter((finding) => !isPlan(finding));
-  return conditions.map((finding, index) => {
-    const {read, lost, assumed} = accountOf(finding);
-    const mayBeRemark = isNote && finding.query.clauses[0].link !== 'line';
-    return index > 0 && lost + assumed >= read && (lost > 0 || mayBeRemark) ? {...finding, answers: []} : finding;
-  });
+  const isNote = clauses.some(
+    (clause) => careIn(clause).length > 0 || clause.terms.some(({sense}) => sense === 'planned'),
+  );
+  const conditions = findings.filter((finding) => !isPlan(finding));
+  function isScrap(finding) {
+    const {read, lost, assumed, isShaky} = accountOf(finding);
+    const mayBeRemark = isNote && !/^(line|with|due)$/.test(finding.query.clauses[0].link);
+    const isStray = read === 1 && isAmong(codeOf(finding) ?? '', 'T36-T65 V-Y') && !finding.query.frame;
+    return (lost > 0 && lost + assumed >= read) || (mayBeRemark && (assumed >= read || isShaky || isStray));
+  }
+  return conditions.length === 0
+    ? findings
+    : conditions.map((finding, index) => (index > 0 && isScrap(finding) ? {...finding, answers: []} : finding));
 }

@@ -1,4 +1,7 @@
 // A span is some neighbouring clauses. These are the places where it could part into conditions.
+import chart from '../../../../json/search/chart.json' with {type: 'json'};
+
+const [LOCAL, BLAMING] = [chart.local, chart.blaming].map((words) => new Set(words.split('|')));
 
 // From the loosest links to the tightest.
 const LEVELS = [['line'], ['unrelated'], ['sentence'], ['anew'], ['comma'], ['and', 'with', 'due', 'cue']];
@@ -13,8 +16,10 @@ function couldBeCondition(clause) {
     terms[0].sense === 'present' &&
     !kinds.includes('site') &&
     words.some(({kind}) => kind === 'content');
+  // Alone, "OD" is more often the right eye than an overdose.
+  const mayBeSide = kinds.length === 1 && clause.readings.some(({words}) => words[0]?.kind === 'side');
   return (
-    kinds.includes('content') ||
+    (kinds.includes('content') && !mayBeSide) ||
     (kinds.includes('site') && kinds.includes('generic')) ||
     clause.readings.some((each) => !each.isExact && isNamedByIdiom(each))
   );
@@ -72,6 +77,47 @@ function atEachSite(span) {
     .map((clause) => [...(clause === head ? [head] : withHead(clause)), ...rest]);
 }
 
+/** In "pain and swelling of left ankle" both are there. */
+const withSitesShared = (parts) =>
+  parts.map((part, index) => {
+    const isPlace = ({kind, sense}) => sense === 'present' && (kind === 'site' || kind === 'side');
+    const isBare = part.length === 1 && part[0].terms.every(({word, kind}) => LOCAL.has(word) || kind === 'light');
+    const neighbours = [
+      parts[index + 1]?.[0].link === 'and' && parts[index + 1],
+      part[0].link === 'and' && parts[index - 1],
+    ];
+    const sited =
+      isBare &&
+      neighbours
+        .filter(Boolean)
+        .flat()
+        .find((clause) => kindsIn(clause).includes('site') && clause.terms.some(({word}) => LOCAL.has(word)));
+    return sited ? [...part, {...clauseOf(sited, sited.terms.filter(isPlace)), link: 'with', isShared: true}] : part;
+  });
+
+/** Words that tell of a condition's cause have a code of their own: "MRSA cellulitis", "diabetic ulcer of calf". */
+function atCause([clause, ...others]) {
+  const blaming = clause.terms.findIndex(({word}) => BLAMING.has(word));
+  const isAgent = blaming < 0;
+  const isOfCause = ({isOrganism, sense, word}, index) =>
+    sense === 'present' && (isAgent ? isOrganism : index === blaming || word.startsWith('type'));
+  const [cause, effect] = [true, false].map((is) =>
+    clause.terms.filter((term, index) => Boolean(isOfCause(term, index)) === is),
+  );
+  if (
+    clause.frame ||
+    cause.length === 0 ||
+    !effect.some(({kind}) => kind === 'content') ||
+    !effect.some(({kind, word}) => kind === 'site' || (kind === 'content' && !word.startsWith('infect')))
+  ) {
+    return undefined;
+  }
+  const following = {link: 'with', isCause: false};
+  return isAgent
+    ? [[clauseOf(clause, effect), ...others], [{...clauseOf(clause, cause), ...following, isAgent}]]
+    : [[{...clauseOf(clause, cause), isAdjective: true}], [{...clauseOf(clause, effect), ...following}, ...others]];
+}
+
 /** Shorthand needs no commas: "HTN CHF CKD 3", "obesity BMI 42". */
 function atShorthand(span) {
   const pieces = span.flatMap((clause) => {
@@ -92,15 +138,21 @@ const hasPrimaryAndSpread = (parts) =>
 
 /** The span's `parts`, cut at its loosest links. Those of a list (`isList`) are never one condition. */
 export function partsOf(span) {
+  const byCause = span.slice(1).every(({link}) => link === 'with') && atCause(span);
+  if (byCause?.[0]?.[0].isAdjective) {
+    return {parts: byCause, isUnmarked: true};
+  }
   for (const links of LEVELS) {
     const parts = withFragmentsJoined(runsOf(span, ({link}) => links.includes(link)));
     if (parts.length > 1) {
       return {
-        parts,
+        parts: withSitesShared(parts),
         isList: LEVELS.indexOf(links) < 3 || hasPrimaryAndSpread(parts) || span.some(({isUnrelated}) => isUnrelated),
       };
     }
   }
   const sited = atEachSite(span);
-  return sited.length > 1 ? {parts: sited, isBySite: true} : {parts: atShorthand(span)};
+  return sited.length > 1
+    ? {parts: sited, isBySite: true}
+    : {parts: atCause(span) ?? atShorthand(span), isUnmarked: true};
 }

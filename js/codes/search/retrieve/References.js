@@ -18,7 +18,7 @@ export function referencesToFollow(query, names) {
       // "Specified site" is met by the site that the reference leads to.
       const phrase = name.reference && name.phrase.replaceAll(ROLE.anySite, ROLE.optional);
       const state = phrase && matchPhrase(query, {phrase, text: phrase}, start);
-      if (!state || state.assumed > ASSUMED.site + ASSUMED.residual || !state.readBy.some(Boolean)) {
+      if (!state || state.assumed > ASSUMED.qualifier + READING.synonym || !state.readBy.some(Boolean)) {
         return [];
       }
       const left = query.terms.flatMap(({kind}, place) => (state.readBy[place] || kind === 'light' ? [] : place));

@@ -4,12 +4,19 @@ import {OMITTED, READING, SCORE} from './Weights.js';
 
 const isStated = (role) => role !== undefined && role !== ROLE.optional && role !== ROLE.open;
 
-function contradicts(stated, {symbols, rivals, sense, word, cue}, terms) {
+function contradicts(stated, terms, place) {
+  const {symbols, rivals, sense, word, kind, cue} = terms[place];
   if (sense === 'present') {
     return (isStated(roleIn(stated, rivals)) || Boolean(roleIn(stated, symbols, true))) && !roleIn(stated, symbols);
   }
+  // "No acute distress" denies nothing else that is acute.
+  const isAdjective = kind === 'qualifier' && terms[place + 1]?.sense === 'denied';
   const isDenied =
-    sense === 'denied' && cue.length === 0 && isStated(roleIn(stated, symbols)) && !roleIn(stated, symbols, true);
+    sense === 'denied' &&
+    !isAdjective &&
+    cue.length === 0 &&
+    isStated(roleIn(stated, symbols)) &&
+    !roleIn(stated, symbols, true);
   return isDenied && !terms.some((term) => term.word === word && term.sense === 'present');
 }
 
@@ -24,7 +31,7 @@ export function conflictCost(query, {readBy}, stated, range) {
     if (rivals !== '' || ((hasDenial || sense === 'denied') && (kind === 'content' || kind === 'qualifier'))) {
       // In a phrase such as "white coat hypertension", a word need not mean what it does alone.
       const isIdiom = readBy[place]?.places.length > 1 && kind !== 'side';
-      conflicts += !isIdiom && contradicts(stated, terms[place], terms) ? 1 : 0;
+      conflicts += !isIdiom && contradicts(stated, terms, place) ? 1 : 0;
     }
   }
   return SCORE.conflict * conflicts;
@@ -52,16 +59,26 @@ export function readingCost({prices}) {
 export const assumedCost = (cost) =>
   cost > SCORE.firstAssumed ? SCORE.firstAssumed + (cost - SCORE.firstAssumed) * SCORE.furtherAssumed : cost;
 
-/** The Tabular List confirms the Index: of codes that are otherwise equal, the one whose title has the words wins. */
-export function unconfirmedCost({terms}, {readBy, target}) {
+/** The Tabular List confirms the Index: of codes that are otherwise equal, the one whose title is nearest the words wins. */
+export function unconfirmedCost({terms}, {readBy, name, target}) {
   const text = target.title + target.below;
-  const isConfirmed = ({readings, quantity}, place) =>
-    (quantity && target.range !== '') ||
-    readings.some(({cost, words}) => cost < readBy[place].cost + READING.family && hasAll(text, words));
-  const unconfirmed = terms.filter(
-    (term, place) => readBy[place] && term.weight > OMITTED.light && !isConfirmed(term, place),
+  function costInTitle({readings, quantity}, place) {
+    const found = readings.filter(({cost, words}) => cost < readBy[place].cost + READING.family && hasAll(text, words));
+    const costs =
+      quantity && target.range !== ''
+        ? [0]
+        : found.map(({cost}) => Math.max(0, cost - readBy[place].cost) * SCORE.confirmedShare);
+    return Math.min(SCORE.unconfirmed, ...costs);
+  }
+  // An idiom's meaning may drop words that a closer name has: the "group A" of "group A strep".
+  const isDropped = ({isInIdiom, symbols}) => isInIdiom && !roleIn(name.phrase + text, symbols);
+  return terms.reduce(
+    (sum, term, place) =>
+      sum +
+      (readBy[place] && term.weight > OMITTED.light ? costInTitle(term, place) : 0) +
+      (isDropped(term) ? SCORE.order / 10 : 0),
+    0,
   );
-  return SCORE.unconfirmed * unconfirmed.length;
 }
 
 /** The one sum. */

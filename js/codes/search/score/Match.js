@@ -5,6 +5,8 @@ import {ASSUMED, READING, SCORE} from './Weights.js';
 const DAYS_IN_A_WEEK = 7;
 // Only enough to part names that are otherwise equal.
 const TRIFLE = ASSUMED.light / 4;
+// A word of the heading is nearly free below it, but "other finger" is never as likely as "unspecified finger".
+const [GIVEN_SHARE, OTHER_SHARE] = [TRIFLE / 3, 0.08];
 
 const [OPTIONAL, NEGATED, MEASURE, FIRST_CHOICE, FIRST_NEED] = [
   ROLE.optional,
@@ -78,10 +80,11 @@ function matchWord(state, uses, phrase, text, at, asModifier) {
   const role = phrase.charCodeAt(at);
   let cheapest = null;
   for (let index = 0; index < uses.length; index++) {
-    const {reading, isNegated, isRepeat, price, place} = uses[index];
+    const {reading, isNegated, isRepeat, followers, price, place} = uses[index];
     if (
       isNegated !== (role === NEGATED) ||
       (isRepeat && phrase.indexOf(phrase[at + 1]) > at) ||
+      (followers !== '' && !followers.includes(phrase[at + 3])) ||
       (reading.words.length > 1 && !hasAll(text, reading.words))
     ) {
       continue;
@@ -92,7 +95,11 @@ function matchWord(state, uses, phrase, text, at, asModifier) {
         state.order += state.lastPlace < 0 || step === 1 ? 0 : step === -1 ? SCORE.order / 2 : SCORE.order;
         state.lastPlace = reading.places[reading.places.length - 1];
       }
-      take(state, reading, role === OPTIONAL ? price + asModifier : price);
+      take(
+        state,
+        reading,
+        role === OPTIONAL ? price + asModifier + (price < READING.broader ? 0 : READING.synonym) : price,
+      );
     }
     if (cheapest === null || (place >= 0 && reading.cost < cheapest.cost)) {
       cheapest = reading;
@@ -152,7 +159,7 @@ export function matchPhrase(query, {phrase, text, range, given = ''}, start) {
       cost = 0;
       takeTerm(state, measureIn(query, range).place, -TRIFLE);
     } else if (cost > 0 && given !== '' && given.includes(phrase[at + 1])) {
-      cost = TRIFLE / 4;
+      cost *= cost === ASSUMED.residual ? OTHER_SHARE : GIVEN_SHARE;
     }
     if (role >= FIRST_NEED) {
       needAt = at;

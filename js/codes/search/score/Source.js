@@ -8,15 +8,21 @@ import {ASSUMED, READING, SCORE} from './Weights.js';
 const MARKS = {listed: -READING.form / 2, also: SCORE.seeAlso};
 
 /** The cost of a setting that the name leaves to its code's title. */
-function settingCost({terms}, {source, phrase, mark, detour, target}) {
+function settingCost({terms, bySymbol, againstDefaults}, {source, phrase, mark, detour, target}) {
   // "Abnormal - see also Anomaly" does not make a finding congenital.
   if ((mark === 'also' || detour >= SCORE.seeAlso) && /^[OPQ]/.test(target.code)) {
     return terms.some(({kind}) => kind === 'setting') ? 0 : ASSUMED.setting;
   }
-  // "Pyelonephritis" is also an inclusion term below "in diseases classified elsewhere".
-  return source === INCLUSION && target.title.includes(ROLE.setting) && !phrase.includes(ROLE.setting)
-    ? READING.family
-    : 0;
+  // "Pyelonephritis" is also an inclusion term below "in diseases classified elsewhere", and "hernia" below "bilateral".
+  const isOnlyInTitle = (role) => target.title.includes(role) && !phrase.includes(role);
+  const isUntyped = (token) => !bySymbol[token.charCodeAt(1)] && !phrase.includes(token);
+  if (source !== INCLUSION) {
+    return 0;
+  }
+  const [opening = ''] = target.title.match(/^[bq]./) ?? [];
+  const isInvented =
+    opening && isUntyped(opening) && (opening[0] === ROLE.side || againstDefaults.includes(opening[1]));
+  return isInvented ? ASSUMED.qualifier : isOnlyInTitle(ROLE.setting) ? READING.family : 0;
 }
 
 /** An external cause does not say where the injury is. In a transport accident, whoever is named first was hurt. */

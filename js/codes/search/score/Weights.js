@@ -11,6 +11,8 @@ export const OMITTED = {
   rarity: 0.08,
   /** More for the noun that the others describe: the scabies of "crusted scabies". */
   noun: 0.15,
+  /** And more for a word that the Index codes by itself: the sepsis of "neutropenic sepsis". */
+  condition: 0.3,
   frame: 0.3,
   drug: 0.6,
 };
@@ -19,7 +21,7 @@ export const OMITTED = {
 export const ASSUMED = {
   lead: 1.2,
   content: 0.9,
-  site: 0.5,
+  site: 0.66,
   part: 0.13,
   setting: 1.6,
   qualifier: 0.7,
@@ -55,8 +57,9 @@ export const SCORE = {
   seeAlso: 0.1,
   /** A histology at a site outside the part of the Neoplasm Table that the Index sends it to. */
   otherSite: 0.35,
-  /** Each typed word that the code's own title lacks. */
+  /** Each typed word that the code's own title lacks. One that it has only in looser words than the name costs this share of the difference. */
   unconfirmed: 0.035,
+  confirmedShare: 0.1,
   heading: 0.15,
   /** The most that it costs to pick a code below a heading that has all the words. */
   unsettled: 0.4,

@@ -1,3 +1,4 @@
+import chart from '../../../../json/search/chart.json' with {type: 'json'};
 import lists from '../../../../json/search/words.json' with {type: 'json'};
 import {lazy, memoize} from '../Memoize.js';
 import {REMEMBERED_WORDS, stem} from './Stem.js';
@@ -24,13 +25,20 @@ export const LISTED_WORDS = [...KINDS.keys()];
 export const isArticle = (previous = '', next = '') =>
   next !== '' && /^(|of|in|by|for|on|to|as|with|from|after|has|had|.{3,}ing)$/.test(previous);
 
+const CARE = new Set(chart.care.split(' '));
+
+/** Whether a word is of a test, a treatment or a plan. */
+export const isOfCare = (word) => CARE.has(word);
+
+export const isAdjective = (word) => ADJECTIVE.test(word);
+
 export const isNumber = (word) => word[0] <= '9' && NUMBER.test(word);
 
 const siteStems = lazy(() => new Set(lists.kinds.site.split(' ').map(stem)));
 
 /** One of the kinds in words.json, where an adjective has its site's, or "content": a condition, or a kind or cause of one. */
 export const listedKindOf = memoize((word) => {
-  const isSite = ADJECTIVE.test(word) && siteStems().has(stem(word));
+  const isSite = isAdjective(word) && siteStems().has(stem(word));
   return KINDS.get(word) ?? (NUMBER.test(word) ? 'qualifier' : isSite ? 'site' : 'content');
 }, REMEMBERED_WORDS);
 

@@ -3,9 +3,9 @@ import lists from '../../../../json/search/words.json' with {type: 'json'};
 const LETTER = String.raw`[a-z0-9\u00c0-\u00d6\u00d8-\u00f6\u00f8-\u024f\u0300-\u036f]`;
 const PREFIX = `(?:${lists.prefixes.replaceAll(' ', '|')}|[a-z]{3,}o)-(?!induced|related|borne|associated|\\d)`;
 
-// "w/o" and "s/p" are one word each, and so are "pre-eclampsia" and "non union".
+// "w/o" and "N&V" are one word each, and so are "pre-eclampsia" and "non union".
 const WORD = new RegExp(
-  String.raw`\b[a-z](?:/[a-z])+(?![a-z0-9/])|\b2/2\b(?!/)|(?:${PREFIX}|non (?=[a-z]))*${LETTER}+(?:['’‘\x60´ʼ]${LETTER}+)*`,
+  String.raw`\b[a-z](?:[/&+][a-z])+(?![a-z0-9/])|\b2/2\b(?!/)|(?:${PREFIX}|non (?=[a-z]))*${LETTER}+(?:['’‘\x60´ʼ]${LETTER}+)*`,
   'gi',
 );
 
@@ -48,6 +48,7 @@ const spellingOf = (text) =>
     : text
         .toLowerCase()
         .replace(/['’‘`´ʼ]s$/, '')
+        .replace(/[&+]/g, '/')
         .replace(/æ/g, 'ae')
         .replace(/œ/g, 'oe')
         .replace(/ø/g, 'o')

@@ -1,0 +1,60 @@
+// What the steps that part and join conditions ask of a finding.
+import {isTelling, isTellingKind} from '../expand/Query.js';
+import {isFaithful} from '../present/Order.js';
+import {OMITTED} from '../score/Weights.js';
+import {ROLE, roleIn} from '../text/Phrase.js';
+
+export const codeOf = ({answers}) => answers[0]?.code;
+
+/** Its telling terms, but for a treatment's: the dialysis of "ESRD on dialysis". */
+export const tellingOf = ({query: {terms, clauses = []}}) =>
+  terms.filter(
+    (term) =>
+      isTelling(term) && !(term.start >= clauses.find(({frame}, index) => index > 0 && frame === 'taking')?.start),
+  );
+
+/** Each query has its own copy of a typed term. */
+export const isSameTerm = (one) => (other) => one.start === other.start && one.word === other.word;
+
+/** The role of a word in the best answer's title, if it is there. */
+export const roleInTitle = ({query, answers: [best]}, word, isNegated) =>
+  best && roleIn(best.target.title, query.symbolsOf(word), isNegated);
+
+/** Whether the best answer has each frame that was typed: a history is never given as the condition. */
+export const isFramed = ({query, answers: [best]}) =>
+  Boolean(best) && query.terms.every(({kind, text}, place) => kind !== 'frame' || text === '' || best.readBy[place]);
+
+export const isSound = (finding) => isFramed(finding) && isFaithful(finding.answers[0]);
+
+/** Whether one code says all of a span, and no more. */
+export const isWhole = (finding) =>
+  isSound(finding) &&
+  finding.query.terms.every(
+    (term, place) =>
+      finding.answers[0].readBy[place] || (!isTelling(term) && (term.quantity || term.weight < OMITTED.content)),
+  );
+
+/** The "(septic)" that a pneumonia may be does not make a sepsis part of it. */
+export const hidesCondition = ({query, answers: [best]}) =>
+  query.subjects.some((place) => {
+    const {symbols, exact} = best?.readBy[place]?.words[0] ?? {};
+    return (
+      symbols &&
+      roleIn(best.name.phrase, symbols) === ROLE.optional &&
+      !best.name.phrase.includes(exact) &&
+      !roleIn(best.target.title, symbols)
+    );
+  });
+
+const partnersOf = ({readings}) => readings.flatMap(({words}) => words.map((word) => word.partners)).join('');
+
+/** The telling terms of `other` that the Index lists under the "with" of a word of `host`. */
+export function listedUnder(host, other) {
+  const partners = tellingOf(host).map(partnersOf).join('');
+  const isPartner = ({words}) =>
+    words.some(({kind}) => isTellingKind(kind)) &&
+    words.every(({symbols}) => [...symbols].some((symbol) => partners.includes(symbol)));
+  const listed = partners ? tellingOf(other).filter(({readings}) => readings.some(isPartner)) : [];
+  const isSubject = ({kind}) => kind === 'content';
+  return listed.some(isSubject) || !tellingOf(other).some(isSubject) ? listed : [];
+}
