@@ -42,11 +42,11 @@ export function framesOf(clauses) {
     );
     return {cues: distinct.map(({framing}) => framing), frame: governing?.frame, governing: governing?.framing.term};
   }
-  if (clauses[0].isAgent) {
+  if (clauses[0].isAgent || (first?.isCause && said.every(({isOrganism}) => isOrganism))) {
     return implied('agent');
   }
   // A drug named alone is one that is taken or, after "due to", one that caused something.
-  if (said.length > 0 && said.every(({isDrug}) => isDrug)) {
+  if (said.some(({isDrug}) => isDrug) && said.every(({isDrug, quantity}) => isDrug || quantity?.unit === 'plain')) {
     const isCause = first.isCause || first.terms.some(({word}) => word === 'reaction' || word === 'induced');
     return implied(isCause ? 'adverse' : 'taking');
   }

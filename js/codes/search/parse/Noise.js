@@ -12,7 +12,7 @@ const NUMBERED = /(?:^|[\s,;])[#(]?(\d{1,2})(?:\)|\.(?!\d)\)?)/g;
 
 // "MI 5 years ago" is a history, but "diagnosed 5 years ago" goes on.
 const LONG_AGO = new RegExp(
-  String.raw`(?<!(?:diagnosed|dx'?d?|started|began|onset|since) )\b(?:${COUNT} ?(?:yrs?|years?) ago|in (?:19|20)\d\d)(?= *(?:[,;.\n]|$))`,
+  String.raw`(?<!(?:diagnosed|dx'?d?|started|began|onset|since) )\b(?:${COUNT} ?(?:yrs?|years?) ago|in (?:19|20)\d\d|last year)(?= *(?:[,;.\n]|$))`,
   'gi',
 );
 
@@ -35,6 +35,7 @@ const NOISE = new RegExp(
     String.raw`(?:on |in |since )?(?:\d{1,2}/\d{1,2}/\d{2,4}|\d{1,2}/\d{4}|\d{4}-\d\d-\d\d)|(?:in|since) (?:19|20)\d\d`,
     String.raw`${NUMBER} ?(?:mg(?!/(?:dl|100))|mcg|units?|meq|[cm]m|lbs?|pounds|l(?:pm)?(?= (?:o2|nc|oxygen)))(?:/kg|/day| (?:po|daily|qd|bid|tid|qid|qhs|prn))*|q\d+h`,
     String.raw`\d{2,3}/\d{2,3}|\d/10`,
+    String.raw`(?:3[5-9]|4[0-2])(?:\.\d)? ?°?c|(?:9[5-9]|10[0-7])(?:\.\d)? ?°?f`,
     String.raw`g\d{1,2} ?p\d{1,4}`,
   ]
     .map((pattern) => String.raw`\b(?:${pattern})(?![\w%])`)

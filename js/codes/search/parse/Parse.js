@@ -3,13 +3,28 @@ import {findCues} from './Cues.js';
 import {withoutNoise} from './Noise.js';
 import {stretchesOf} from './Stretches.js';
 
-// After these, a list goes on past its commas: "denies fever, chills".
+// After these, a list goes on past its commas, up to its "and": "denies fever, chills".
 const OPENS_A_LIST = /^(den|neg\w* for|ddx|differential|return|watch|risk)|if$/;
+const ITEM_MARK = /(\b(\d\d?|[a-l])[.)]|[-*•#]\d?) *$/i;
 const AFFIRMS = /^(has|having|reports|endorses|admits|positive|notes)$/;
+
+/** Whether each stretch of a problem list only comments: it follows its item's dash, colon or stop, or is in no item. */
+function commentsAmong(stretches, text) {
+  const lines = stretches.filter(({link}) => link === 'line');
+  const marked = lines.filter(({words: [{start}]}) => ITEM_MARK.test(text.slice(Math.max(0, start - 6), start)));
+  const items = marked.length > 1 ? marked : lines;
+  let isComment = true;
+  return stretches.map((stretch) => {
+    isComment =
+      !items.includes(stretch) && (isComment || stretch.link !== 'comma' || /[-:.]/.test(stretch.words[0].gap));
+    return isComment && items.length > 1;
+  });
+}
 
 /**
  * Text to clauses: the least parts that could each be a condition. A clause has:
  * - `start`, `end`, and the `link` before it: line, sentence, comma, and, with, due, cue, anew or unrelated;
+ * - whether it `isComment` on an item of a problem list;
  * - any `frame` (family, history, screening…: see chart.json), with the words of its `cue`;
  * - `words`, each with its `sense` (present, denied, uncertain, planned, disowned as a cause, or another person's), the
  *   `cue` that gave it that sense, and for a measure its `quantity`. A word that `isCue` tells nothing by itself.
@@ -20,13 +35,21 @@ export function parse(text) {
   let scope = {};
   let isUnderHeading = false;
 
-  stretchesOf(withoutNoise(text)).forEach(({link, words, gapAfter}, index, stretches) => {
+  const stretches = stretchesOf(withoutNoise(text));
+  const comments = commentsAmong(stretches, text);
+  stretches.forEach(({link, words, gapAfter}, index) => {
     const parts = findCues(words);
     const [cue] = parts.slice(1).every((part) => /^(of|for)$/.test(part.words[0].word)) ? parts : [{}];
     scope = (link === 'comma' && !AFFIRMS.test(words[0].spelling)) || isUnderHeading ? scope : {};
     isUnderHeading = false;
     // A cue by itself tells of what comes before it, "colon cancer (father)", or after it, "FHx: colon cancer".
-    if (cue.closes && link === 'comma' && previous.length > 0 && !gapAfter.includes(':')) {
+    if (
+      cue.closes &&
+      link === 'comma' &&
+      previous.length > 0 &&
+      !gapAfter.includes(':') &&
+      !(cue.closes.sense === 'planned' && comments[index])
+    ) {
       applyCue(cue.closes, cue.literal ?? cue.words, previous);
       previous[previous.length - 1].end = words[words.length - 1].end;
     } else if (cue.opens && index + 1 < stretches.length) {
@@ -36,9 +59,10 @@ export function parse(text) {
     } else {
       const reader = readClauses({link, parts}, scope, {isFirst: clauses.length === 0, isAll: stretches.length === 1});
       previous = reader.clauses;
-      clauses.push(...previous);
+      previous.forEach((clause) => clauses.push(Object.assign(clause, {isComment: comments[index]})));
       scope =
-        OPENS_A_LIST.test(reader.senseCue?.map(({word}) => word).join(' ')) ||
+        (OPENS_A_LIST.test(reader.senseCue?.map(({word}) => word).join(' ')) &&
+          !words.some(({word}) => word === 'and' || word === 'or')) ||
         (reader.sense === 'planned' && link !== 'comma')
           ? reader
           : scope;

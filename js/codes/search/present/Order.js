@@ -38,9 +38,13 @@ export function order(query, answers) {
   const isSide = (answer) =>
     answer.missing.length > best.missing.length &&
     OPEN_DETAILS.side.some((side) => addsOnly(query, best, answer, side));
+  // A heading cannot be billed, so only those over the best code keep their place.
+  const isOtherHeading = ({code, target}) => target.size > 0 && !best.code.startsWith(code);
+  const rankOf = (answer) =>
+    isSide(answer) ? best.total + SCORE.order / 10 : answer.total + (isOtherHeading(answer) ? SCORE.listed : 0);
   const seen = new Set();
   return listed
-    .map((answer) => ({answer, rank: isSide(answer) ? best.total + SCORE.order / 10 : answer.total}))
+    .map((answer) => ({answer, rank: rankOf(answer)}))
     .sort((a, b) => a.rank - b.rank)
     .map(({answer}) => answer)
     .filter(({code}) => !seen.has(code) && seen.add(code));

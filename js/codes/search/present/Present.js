@@ -12,12 +12,14 @@ const BY_TITLE = {source: 'title', text: null, entryId: null};
 
 const variantsOf = (answer) => (answer.variants ?? []).map((code) => revised(answer, {code}));
 
+const preferring = (items, test) => (items.some(test) ? items.filter(test) : items);
+
 /** Where a condition's words `start` and `end`, without any heading or plan, and where more can be `added` to them. */
 function placeOf({query, answers: [best] = []}) {
   const isRead = ({start}) => best?.readBy.some((reading, place) => reading && query.terms[place].start === start);
   const tells = (term) => term.kind !== 'light' && (term.sense === 'present' || isRead(term));
-  const all = query.clauses.filter(({isShared, isLent}) => !isShared && !isLent);
-  const own = all.some(({terms}) => terms.some(tells)) ? all.filter(({terms}) => terms.some(tells)) : all;
+  const typed = preferring(query.clauses, ({isShared, isLent}) => !isShared && !isLent);
+  const own = preferring(typed, ({terms}) => terms.some(tells));
   const {end} = own[own.length - 1];
   const last = own.flatMap(({terms}) => terms).findLast(({sense, kind}) => sense === 'present' && kind !== 'light');
   return {start: own[0].start, end, added: last?.end ?? end};

@@ -131,6 +131,21 @@ async function asComplicated(finding, find) {
   return other && isWhole(other) ? other : finding;
 }
 
+/** "Anemia, iron deficiency anemia" is one anemia. */
+function saysMore(other, finding) {
+  const isSaid = ({word, kind}) =>
+    kind === 'light' || other.query.terms.some((term) => term.word === word && term.sense === 'present');
+  return (
+    codeOf(other)?.[0] === codeOf(finding)[0] &&
+    !other.query.frame &&
+    !finding.beside &&
+    !other.joined &&
+    finding.answers[0].target.title.includes(ROLE.open) &&
+    finding.query.terms.every(isSaid) &&
+    other.query.terms.length > finding.query.terms.length
+  );
+}
+
 /** An external cause, an organism or a score only adds to a diagnosis, and is never reported first. */
 function withDiagnosisFirst(findings) {
   const isAddition = (finding) => isAmong(codeOf(finding), circumstances.neverFirst);
@@ -155,7 +170,9 @@ export async function combine(reader, found, find) {
       : [...here, ...(own.some(({asked}) => asked.includes(finding)) ? [finding] : [])];
   });
   const distinct = combined.filter(
-    (finding) => !codeOf(finding) || combined.find((each) => codeOf(each) === codeOf(finding)) === finding,
+    (finding, index) =>
+      !codeOf(finding) ||
+      !combined.some((other, at) => (codeOf(other) === codeOf(finding) ? at < index : saysMore(other, finding))),
   );
   return distinct.length > 1
     ? withDiagnosisFirst(await Promise.all(distinct.map((finding) => asComplicated(finding, find))))

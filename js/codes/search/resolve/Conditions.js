@@ -62,9 +62,13 @@ export async function splitConditions(clauses, find) {
         isAdjective(word) &&
         costOf(finding) > READING.synonym;
       const isWeak = isInverted || !standsAlone(finding) || !standsAlone(last);
+      const mustFit = finding.query.clauses[0].isComment && !last.query.clauses[0].isComment;
       const both = [...new Set([...last.query.clauses, ...finding.query.clauses])];
       const joined = isWeak && ((findings.length === 2 && whole) || (await find(both)));
-      const gain = joined && isFramed(joined) ? costOf(last) + costOf(finding) + SCORE.split - costOf(joined) : 0;
+      const gain =
+        joined && (mustFit ? isWhole : isFramed)(joined)
+          ? costOf(last) + costOf(finding) + SCORE.split - costOf(joined)
+          : 0;
       kept.splice(
         -1,
         1,
@@ -98,7 +102,11 @@ export async function splitConditions(clauses, find) {
     const kept = await withWeakPartsJoined(found, whole);
     const apart = kept.reduce((sum, finding) => sum + costOf(finding), isBySite ? 0 : SCORE.split);
     const isBetterWhole =
-      whole && isFramed(whole) && costOf(whole) < apart && leftOut(whole.query, whole.answers[0]).length < 2;
+      whole &&
+      !parts[1][0].isComment &&
+      isFramed(whole) &&
+      costOf(whole) < apart &&
+      leftOut(whole.query, whole.answers[0]).length < 2;
     return isBetterWhole ? [whole] : kept;
   }
 

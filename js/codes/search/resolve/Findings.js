@@ -6,12 +6,11 @@ import {ROLE, roleIn} from '../text/Phrase.js';
 
 export const codeOf = ({answers}) => answers[0]?.code;
 
-/** Its telling terms, but for a treatment's: the dialysis of "ESRD on dialysis". */
-export const tellingOf = ({query: {terms, clauses = []}}) =>
-  terms.filter(
-    (term) =>
-      isTelling(term) && !(term.start >= clauses.find(({frame}, index) => index > 0 && frame === 'taking')?.start),
-  );
+/** Its telling terms, but for those of a treatment with a code of its own: the dialysis of "ESRD on dialysis". */
+export function tellingOf({query: {terms, clauses}, codedApart = []}) {
+  const isTaken = ({start}) => clauses.some((clause) => clause.frame === 'taking' && start >= clause.start);
+  return terms.filter((term) => isTelling(term) && !(codedApart.includes(term.start) && isTaken(term)));
+}
 
 /** Each query has its own copy of a typed term. */
 export const isSameTerm = (one) => (other) => one.start === other.start && one.word === other.word;

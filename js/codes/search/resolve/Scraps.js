@@ -4,10 +4,12 @@ import {OMITTED, READING} from '../score/Weights.js';
 import {isAmong} from '../text/CodeRanges.js';
 import {roleIn, TELLING_ROLES} from '../text/Phrase.js';
 import {isOfCare} from '../text/WordKinds.js';
-import {codeOf} from './Findings.js';
+import {codeOf, isWhole} from './Findings.js';
 
 // A shorter word that was guessed could be anything.
 const SHORTEST_GUESSED = 6;
+// Such a code in a comment is of today's treatment: a drug, a tube, a dressing.
+const CODES_OF_CARE = 'T36-T88 V-Y Z0-Z4';
 const TEST_VALUE = /^\d[\d.,]+%?$/;
 
 const saysWhat = ({sense, kind}) => sense === 'present' && /^(content|setting|generic)$/.test(kind);
@@ -29,12 +31,14 @@ export function isOnlyCare(span) {
   );
 }
 
+const openingOf = ({query: {clauses}}) => clauses.find(({terms}) => terms.some(saysWhat)) ?? clauses[0];
+
 /**
  * Of the clause that opens a finding: whether it `hasCare` or `endsInCare` ("hepatitis panel"), how many words are
  * `read`, `lost` and `assumed`, and whether its code `isShaky`: from a guess, or from one word that is no condition.
  */
 function accountOf({query, answers: [best]}) {
-  const opening = query.clauses.find(({terms}) => terms.some(saysWhat)) ?? query.clauses[0];
+  const opening = openingOf({query});
   const isIn = (terms) => (term) => terms.some(({start}) => start === term.start);
   const isCare = isIn(query.clauses.flatMap(careIn));
   const found = query.terms.filter(
@@ -51,8 +55,10 @@ function accountOf({query, answers: [best]}) {
     isShaky:
       read.some((term) => best.readBy[query.terms.indexOf(term)].guess) ||
       read.every(({text}) => text.length < 3 && opening.terms.some((term) => saysWhat(term) && term.text !== text)) ||
-      (read.length === 1 &&
+      (found.filter(saysWhat).length === 1 &&
+        read.length === 1 &&
         !query.frame &&
+        best.code < 'Z8' &&
         !opening.terms.some(({isCondition}) => isCondition) &&
         best.parts.reading < READING.synonym),
     lost: query.terms.filter(isIn(opening.terms)).filter(isLost).length,
@@ -85,9 +91,16 @@ export function withoutScraps(findings, clauses) {
     const {read, lost, assumed, isShaky} = accountOf(finding);
     const mayBeRemark = isNote && !/^(line|with|due)$/.test(finding.query.clauses[0].link);
     const isStray = read === 1 && isAmong(codeOf(finding) ?? '', 'T36-T65 V-Y') && !finding.query.frame;
-    return (lost > 0 && lost + assumed >= read) || (mayBeRemark && (assumed >= read || isShaky || isStray));
+    const isLoose = !isWhole(finding) || finding.answers[0].missing !== '' || isAmong(codeOf(finding), CODES_OF_CARE);
+    return (
+      (lost > 0 && lost + assumed >= read) ||
+      (mayBeRemark && (assumed >= read || isShaky || isStray)) ||
+      (isNote && openingOf(finding).isComment && (isLoose || isShaky))
+    );
   }
   return conditions.length === 0
     ? findings
-    : conditions.map((finding, index) => (index > 0 && isScrap(finding) ? {...finding, answers: []} : finding));
+    : conditions.map((finding, index) =>
+        (index > 0 || openingOf(finding).isComment) && isScrap(finding) ? {...finding, answers: []} : finding,
+      );
 }

@@ -34,9 +34,11 @@ const clauseOf = (clause, terms) => ({
   readings: clause.readings.filter((reading) => reading.terms.every((term) => terms.includes(term))),
 });
 
-/** Some terms of a finding as a span of their own. */
+/** Some of a finding's own terms as a span of their own. */
 export const spanOf = ({query}, test) =>
-  query.clauses.filter(({terms}) => terms.some(test)).map((clause) => clauseOf(clause, clause.terms.filter(test)));
+  query.clauses
+    .filter(({terms, isLent}) => !isLent && terms.some(test))
+    .map((clause) => clauseOf(clause, clause.terms.filter(test)));
 
 /** Items in runs, with a new one wherever `startsRun(item, previous)`. */
 function runsOf(items, startsRun) {
