@@ -31,7 +31,7 @@ const STAMP = `SELECT IFNULL((SELECT value FROM setting WHERE name = '${SETTING}
 
 /** A text that changes whenever the tables do. Stale ones are refused: they would give wrong answers as if they were sure. */
 export async function readSearchStamp(reader) {
-  const [stamp] = await queryAsText(reader, STAMP, []);
+  const [stamp] = await queryAsText(reader, STAMP);
   if (stamp.startsWith(STALE)) {
     throw new Error(
       'Search by words could not be prepared. Free some storage and open the app again. Search by code still works.',

@@ -32,7 +32,7 @@ function openBatch(reader) {
 }
 
 /** Resolves to the rows, each a text, of `SELECT ${asText(…)} FROM …`. Queries that are made together share a statement. */
-export async function queryAsText(reader, sql, params) {
+export async function queryAsText(reader, sql, params = []) {
   const last = batches.get(reader);
   const batch = last && !last.isSent && last.columns.length < MOST_AT_ONCE ? last : openBatch(reader);
   const name = `text${batch.columns.length}`;

@@ -1,5 +1,5 @@
 import {searchCodes} from '../../codes/search/SearchCodes.js';
-import {rebuildSearchTables, refuseStaleSearchTables} from '../../codes/SearchTables.js';
+import {rebuildSearchTables, readSearchStamp} from '../../codes/SearchTables.js';
 import {adoptBundledData, describeContents} from '../../datasets/Bundled.js';
 import {readInstalled} from '../../datasets/Install.js';
 import {saveManifest} from '../../datasets/refresh/Manifest.js';
@@ -93,10 +93,10 @@ test('search tables whose rebuild ran out of room are refused until one succeeds
   const [{page_count: pages}] = await db.query('PRAGMA page_count');
   await db.query(`PRAGMA max_page_count = ${pages + 50}`);
   await expect(rebuildSearchTables(db, 'next')).rejects.toMatchObject({message: expect.stringContaining('full')});
-  await expect(refuseStaleSearchTables(db)).rejects.toThrow('Search by words could not be prepared');
+  await expect(readSearchStamp(db)).rejects.toThrow('Search by words could not be prepared');
   expect(await firstCode(db, 'e11.9')).toBe('E119');
 
   await adopt(db);
-  await refuseStaleSearchTables(db);
+  await readSearchStamp(db);
   expect(await firstCode(db, 'type 2 diabetes')).toBe('E119');
 });

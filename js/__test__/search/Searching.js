@@ -15,5 +15,9 @@ export function searchingBundled() {
       expect((await codesFor(text))[0]).toBe(code);
     });
   const conditionsOf = async (text) => (await search(text)).conditions.map(({code}) => code && dotted(code));
-  return {conditionsOf, database: () => db, search, codesFor, findsFirst};
+  const gives = (title, cases) =>
+    test.each(Object.entries(cases))(`${title}: %j gives %s`, async (text, codes) => {
+      expect((await conditionsOf(text)).filter(Boolean).join(' ')).toBe(codes);
+    });
+  return {gives, conditionsOf, database: () => db, search, codesFor, findsFirst};
 }

@@ -196,3 +196,63 @@ findsFirst('a near name does not pass for the typed one', {
   'peptic ulcer w/o hemorrhage or perforation': 'K27.9',
   'personal history of epilepsy': 'Z86.69',
 });
+
+findsFirst('a side picks a code that only says "unilateral", or that needs a level too', {
+  'right vocal cord paralysis': 'J38.01',
+  'left undescended testicle': 'Q53.10',
+  'strangulated inguinal hernia': 'K40.30',
+  'melanoma right eyelid': 'C43.111',
+  '(L) wrist pain': 'M25.532',
+  '(B) knee OA': 'M17.0',
+});
+
+findsFirst("of a heading's choices, the typed one picks the code", {
+  'obesity in pregnancy': 'O99.210',
+  'posterior dislocation right elbow': 'S53.124A',
+  'left sided abdominal pain': 'R10.9',
+  'right thumb pain': 'M79.644',
+  'dislocated finger': 'S63.259A',
+});
+
+findsFirst('how long, who, and how it was found change no code', {
+  '3 day history of fever': 'R50.9',
+  'long history of asthma': 'J45.909',
+  'longstanding hypertension': 'I10',
+  'elderly woman with UTI': 'N39.0',
+  'chest pain radiating to left arm': 'R07.9',
+  'cardiomegaly on CXR': 'I51.7',
+});
+
+findsFirst('an age in days is a newborn, and a first trimester no first pregnancy', {
+  '3 day old with jaundice': 'P59.9',
+  'prenatal visit 10 weeks': 'Z34.91',
+  'postpartum anxiety': 'O99.345',
+});
+
+findsFirst('only the tests are negative or positive', {
+  'URI, flu and COVID negative': 'J06.9',
+  'neg strep, pharyngitis': 'J02.9',
+  'negative for flu and covid, acute URI': 'J06.9',
+  'HIV+': 'Z21',
+});
+
+findsFirst('shorthand is not read as a word, nor parted from its adjective', {
+  PAD: 'I73.9',
+  'N&V': 'R11.2',
+  'rapid afib': 'I48.91',
+  'nodular BCC right ear': 'C44.212',
+  'PVD right eye': 'H43.811',
+});
+
+findsFirst('a drug that is given, refused or left off', {
+  'Tdap given': 'Z23',
+  'declines flu vaccine': 'Z28.21',
+  'stopped taking Eliquis': 'T45.516A',
+  'contrast dye allergy': 'Z91.041',
+});
+
+findsFirst('a level is found however it is worded', {
+  'raised serum potassium level': 'E87.5',
+  'magnesium below reference range': 'E83.42',
+  'low HDL': 'E78.6',
+});

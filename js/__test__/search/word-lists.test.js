@@ -18,12 +18,11 @@ const readingsOf = (list) => [
 ];
 
 test('each reading of the lexicon matches something in the release, with no word left out', async () => {
-  const vocabulary = new Map();
   const readings = readingsOf(lexicon);
-  await learnStems(
-    database(),
-    vocabulary,
+  const vocabulary = await learnStems(
+    {query: database().query},
     readings.flatMap(wordsIn).map(({stem}) => stem),
+    () => [],
   );
   const dead = readings.filter((reading) => !wordsIn(reading).every(({stem}) => vocabulary.get(stem)?.uses > 0));
   for (const reading of readings.filter(

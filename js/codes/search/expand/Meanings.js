@@ -41,7 +41,7 @@ export const readingsOf = (terms, meanings, {cost = 0, ...marks} = {}) =>
   );
 
 /** What a coder may assume: `words`, unless one of the stems of their `rivals` is typed, and if any stem `beside` is. */
-const defaults = lazy(() =>
+export const defaults = lazy(() =>
   guidelines.defaults.map(({assume, beside, unless = ''}) => ({
     words: wordsIn(assume),
     rivals: [...wordsIn(assume).flatMap(({word}) => rivalsOf(word)), ...standardWords(unless)].map(stem),

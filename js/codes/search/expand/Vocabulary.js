@@ -30,25 +30,27 @@ async function readStems(reader, stems) {
   return entries;
 }
 
-// For each database, the `entries` of the stems that were searched for lately, and the `stamp` of the tables then.
+// For each database, the `vocabulary` of the latest searches, and the `stamp` of the tables that it came from.
 const remembered = new WeakMap();
 
 /**
- * Adds what the release has of these stems to `vocabulary`: for each, its `uses`, `isDrug`, `partners`, the `symbols`
- * of all of its words, each word's own in `forms`, and those that are `conditions` by themselves. One that it lacks is null.
+ * Resolves to a Map with what the release has of these stems: for each, its `uses`, `isDrug`, `partners`, the `symbols`
+ * of all of its words, each word's own in `forms`, and those that are `conditions` by themselves. One that it lacks is
+ * null. The Map also has the stems that `common()` gives.
  */
-export async function learnStems(reader, vocabulary, stems) {
+export async function learnStems(reader, stems, common) {
   const last = remembered.get(reader);
-  const known = last?.entries.size < REMEMBERED_WORDS ? last.entries : new Map();
-  const wanted = stems.filter((stem) => !known.has(stem));
+  const isKept = last?.vocabulary.size < REMEMBERED_WORDS;
+  const vocabulary = isKept ? last.vocabulary : new Map();
+  const wanted = isKept ? stems.filter((stem) => !vocabulary.has(stem)) : stems.concat(common());
   const [stamp, read] = await Promise.all([readSearchStamp(reader), readStems(reader, wanted)]);
-  if (known === last?.entries && stamp !== last.stamp) {
+  if (isKept && stamp !== last.stamp) {
     remembered.delete(reader);
-    return learnStems(reader, vocabulary, stems);
+    return learnStems(reader, stems, common);
   }
-  read.forEach((entry, stem) => known.set(stem, entry));
-  remembered.set(reader, {stamp, entries: known});
-  stems.forEach((stem) => vocabulary.set(stem, known.get(stem)));
+  read.forEach((entry, stem) => vocabulary.set(stem, entry));
+  remembered.set(reader, {stamp, vocabulary});
+  return vocabulary;
 }
 
 async function readWords(reader, select, params) {

@@ -1,5 +1,5 @@
 import {isTelling} from '../expand/Query.js';
-import {ASSUMED, SCORE} from '../score/Weights.js';
+import {ASSUMED, marginFor, SCORE} from '../score/Weights.js';
 
 /** The words that each settle a detail which a code can leave open. */
 export const OPEN_DETAILS = {side: ['right', 'left', 'bilateral'], trimester: ['first', 'second', 'third']};
@@ -14,24 +14,24 @@ export const isFaithful = ({parts}) => parts.assumed < ASSUMED.qualifier && part
 export const addsOnly = (query, best, answer, word) =>
   answer.missing.length === best.missing.length + 1 &&
   answer.target.code.slice(0, -1) === best.target.code.slice(0, -1) &&
-  query.symbolsOf(word).includes(answer.missing.replace(new RegExp(`[${best.missing}]`, 'g'), '') || ' ');
+  query.symbolsOf(word).includes([...answer.missing].find((symbol) => !best.missing.includes(symbol)) ?? ' ');
 
 const cheapestOf = (answers) =>
   answers.reduce((least, answer) => (answer.total < least.total ? answer : least), answers[0]);
 
 /** Under a code for a history, the condition itself is listed only as the same words would have found it. */
 const isNear =
-  ({cuePlace}, best) =>
+  ({cuePlace}, best, margin) =>
   ({parts, total, name, readBy}) =>
     (readBy[cuePlace] || !best.readBy[cuePlace] || name === best.name) &&
-    (parts.omitted <= best.parts.omitted + ASSUMED.site || total <= best.total + SCORE.listed);
+    (parts.omitted <= best.parts.omitted + ASSUMED.site || total <= best.total + margin);
 
 /**
  * The one ordering: each code's best answer by total cost, with the best one's sides straight after it. A code that
  * contradicts a word is listed only if all do.
  */
 export function order(query, answers) {
-  const near = answers.filter(isNear(query, cheapestOf(answers)));
+  const near = answers.filter(isNear(query, cheapestOf(answers), marginFor(answers)));
   const least = Math.min(...near.map(({parts}) => parts.conflict));
   const listed = near.filter(({parts}) => parts.conflict === least);
   const best = cheapestOf(listed);

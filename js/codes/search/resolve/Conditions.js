@@ -1,3 +1,4 @@
+import {inChunks} from '../../../storage/Rows.js';
 import {isTelling} from '../expand/Query.js';
 import {leftOut} from '../present/Order.js';
 import {READING, SCORE} from '../score/Weights.js';
@@ -8,6 +9,7 @@ import {isOnlyCare, isPlan, withoutScraps} from './Scraps.js';
 import {partsOf} from './Spans.js';
 
 export const MOST_CONDITIONS = 12;
+const PARTS_AT_ONCE = 4;
 // Hardly any one name has more.
 const [MOST_TELLING_WORDS, MOST_PARTS] = [22, 3];
 
@@ -89,8 +91,14 @@ export async function splitConditions(clauses, find) {
       return [{...whole, parts}];
     }
     const found = [];
-    for (const part of isList && !parts.every(isOnlyCare) ? parts.filter((each) => !isOnlyCare(each)) : parts) {
-      found.push(...(found.filter((each) => !isPlan(each)).length > MOST_CONDITIONS ? [] : await split(part)));
+    // Parts that are searched together share their statements.
+    for (const some of inChunks(
+      isList && !parts.every(isOnlyCare) ? parts.filter((each) => !isOnlyCare(each)) : parts,
+      PARTS_AT_ONCE,
+    )) {
+      const hasEnough =
+        found.length > MOST_CONDITIONS && found.filter((each) => !isPlan(each)).length > MOST_CONDITIONS;
+      found.push(...(hasEnough ? [] : await Promise.all(some.map(split))).flat());
     }
     if (isList) {
       return found;

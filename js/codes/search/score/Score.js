@@ -3,7 +3,7 @@ import {ROLE} from '../text/Phrase.js';
 import {assumedCost, conflictCost, createMatch, omittedCost, readingCost} from './Features.js';
 import {matchPhrase, matchRest, takeTerm, unread} from './Match.js';
 import {sourceCost} from './Source.js';
-import {ASSUMED, READING, SCORE} from './Weights.js';
+import {ASSUMED, marginFor, READING} from './Weights.js';
 
 // Of the names that cannot win for lack of the same words, this many are enough to fill the list.
 const MOST_LACKING = 5;
@@ -97,7 +97,7 @@ export function score(query, names) {
   }
 
   coded.filter(({lack}) => lack === 0).forEach(add);
-  for (let rank = 0; rank < lacking.length && lacking[rank].lack <= best + SCORE.listed; rank++) {
+  for (let rank = 0; rank < lacking.length && lacking[rank].lack <= best + marginFor(matches); rank++) {
     const {lack} = lacking[rank];
     if (lack <= best + READING.family || given || lacking[rank - MOST_LACKING]?.lack !== lack) {
       add(lacking[rank]);

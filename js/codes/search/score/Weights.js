@@ -68,3 +68,9 @@ export const SCORE = {
   /** A code that lacks a word which the best has is listed only if it costs at most this much more. */
   listed: 1.4,
 };
+
+// About a screenful of codes, since a code has several names.
+const FEW_MATCHES = 24;
+
+/** A short list has room for what is further off. */
+export const marginFor = (matches) => SCORE.listed * (matches.length < FEW_MATCHES ? 2 : 1);
