@@ -19,6 +19,9 @@ export const LIST = `WITH RECURSIVE list(item, rest) AS (SELECT NULL, ? UNION AL
 /** No value may have a space. */
 export const asList = (values) => (values.length > 0 ? `${values.join(' ')} ` : '');
 
+// "?1" means a statement's first parameter, which may be another query's.
+const renumbered = (sql, earlier) => sql.replace(/\?(\d+)/g, (_, number) => `?${earlier + Number(number)}`);
+
 const batches = new WeakMap();
 
 function openBatch(reader) {
@@ -36,7 +39,7 @@ export async function queryAsText(reader, sql, params = []) {
   const last = batches.get(reader);
   const batch = last && !last.isSent && last.columns.length < MOST_AT_ONCE ? last : openBatch(reader);
   const name = `text${batch.columns.length}`;
-  batch.columns.push(`(${sql}) AS ${name}`);
+  batch.columns.push(`(${renumbered(sql, batch.params.length)}) AS ${name}`);
   batch.params.push(...params);
   const [texts] = await batch.answer;
   return texts[name]?.split(String.fromCharCode(ROW)) ?? [];
