@@ -15,6 +15,8 @@ import {
   DOWNLOAD_NEWER_CODES,
   RELEASED_NOTE,
   releasedFile,
+  RELEASES,
+  runOnFile,
   zeroTables,
 } from '../storage/support/StoredFiles.js';
 import {launchApp, tap, typeInto} from './support/LaunchApp.js';
@@ -23,7 +25,8 @@ import {createPhone} from './support/Phone.js';
 const fileOn = (phone) => path.join(phone.dataFolder, 'app.sqlite');
 const bytesOn = ({dataFolder}) =>
   fs.readdirSync(dataFolder).reduce((sum, name) => sum + fs.statSync(path.join(dataFolder, name)).size, 0);
-const asReleased = (statements) => async (file) => fs.copyFileSync(await releasedFile('1.0.0', statements), file);
+const asReleased = (release, statements) => async (file) =>
+  fs.copyFileSync(await releasedFile(release, statements), file);
 
 async function relaunchAfter(app, change, testID) {
   await app.phone.killApp();
@@ -59,19 +62,19 @@ async function start(phone) {
   return {db, ...heard};
 }
 
-describe('after an update from 1.0.0', () => {
+describe.each(RELEASES)('after an update from %s', (release) => {
   test.each([
     ['the bundled codes', [], 'asthma', 'J45909'],
     ['newer downloaded codes', DOWNLOAD_NEWER_CODES, 'zebra', 'D649'],
   ])('the app searches %s, and has its notes', async (_, statements, query, code) => {
-    await relaunchAfter(await launchApp(), asReleased(statements));
+    await relaunchAfter(await launchApp(), asReleased(release, statements));
     await expectFound(query, code);
     await expectNote(RELEASED_NOTE);
   });
 
   test('only the first launch has work to show, and it indexes nothing', async () => {
     const phone = createPhone();
-    await asReleased()(fileOn(phone));
+    await asReleased(release)(fileOn(phone));
     fillDiskAt(/INTO staging_/);
     const first = await start(phone);
     expect(await describeContents(first.db)).toEqual({...contents, fingerprint: undefined});
@@ -83,12 +86,13 @@ describe('after an update from 1.0.0', () => {
 
   test('a full phone keeps its data and refuses the old search tables, until a download brings new ones', async () => {
     const phone = createPhone();
-    await asReleased()(fileOn(phone));
+    await asReleased(release)(fileOn(phone));
+    const saved = await runOnFile(fileOn(phone), ['SELECT * FROM favorite']);
     const full = fillDiskAt(/INTO (staging_|main\.)/);
     const {db, notify} = await start(phone);
     expect(notify).toHaveBeenLastCalledWith(expect.stringMatching(/^Search by words .* out of storage/));
     await expect(readSearchStamp(db)).rejects.toThrow('could not be prepared');
-    expect(await db.query('SELECT code FROM favorite')).toHaveLength(2);
+    expect(await db.query('SELECT * FROM favorite')).toEqual(saved);
 
     full.mockRestore();
     const {version, validFrom} = contents.datasets[0];
@@ -101,7 +105,7 @@ describe('after an update from 1.0.0', () => {
 describe('a damaged file', () => {
   async function launchWithNote() {
     const app = await launchApp();
-    await relaunchAfter(app, asReleased());
+    await relaunchAfter(app, asReleased('1.0.0'));
     return app;
   }
 
@@ -126,7 +130,7 @@ describe('a damaged file', () => {
 
   test('is left as it is by a repair that fails, for the next to read', async () => {
     const phone = createPhone();
-    await asReleased()(fileOn(phone));
+    await asReleased('1.0.0')(fileOn(phone));
     cutLastPage(fileOn(phone));
     const damaged = fs.readFileSync(fileOn(phone));
     const full = fillDiskAt(/INTO main\.quiz_attempt/);
