@@ -1,5 +1,6 @@
-import {useCallback, useState} from 'react';
+import {useCallback, useMemo, useState} from 'react';
 import {FlatList, Keyboard, StyleSheet, useWindowDimensions} from 'react-native';
+import {Afterwards} from '../controls/Afterwards.js';
 import {AppText} from '../controls/AppText.js';
 import {Icon} from '../controls/Icon.js';
 import {colors, scrollContent, space, textSize} from '../controls/Theme.js';
@@ -14,35 +15,42 @@ const IN_VIEW = {itemVisiblePercentThreshold: 10};
 
 const idOf = (row) => String(row.id);
 
+const Earlier = ({onPress}) => (
+  <Link testID="browse-earlier" style={styles.earlier} onPress={onPress}>
+    <Icon name="up" size={16} />
+    <AppText variant="small" tone="accent">
+      {wording.earlier}
+    </AppText>
+  </Link>
+);
+
 /** A view's rows, beneath the path of whichever is at the top. */
 export function OutlineList({view, actions, hasEarlier, topLevel, markedColumn}) {
   const {rows, unfolded, markedId} = view;
   const em = textSize(16).fontSize * useWindowDimensions().fontScale;
+  const [batch] = useState(rows.some((row) => row.cells.length > 0) ? FIRST_ROWS.withCells : FIRST_ROWS.plain);
   const [path, setPath] = useState(rows[0].path);
   const followTop = useCallback(({viewableItems: [top]}) => top && setPath(top.item.path), []);
 
   const renderRow = useCallback(
-    ({item}) => (
-      <OutlineRow
-        row={item}
-        isUnfolded={unfolded.has(item.id)}
-        isMarked={item.id === markedId}
-        markedColumn={item.id === markedId ? markedColumn : undefined}
-        em={em}
-        onToggle={actions.toggle}
-      />
-    ),
-    [unfolded, markedId, markedColumn, em, actions],
+    ({item, index}) => {
+      const row = (
+        <OutlineRow
+          row={item}
+          isUnfolded={unfolded.has(item.id)}
+          isMarked={item.id === markedId}
+          markedColumn={item.id === markedId ? markedColumn : undefined}
+          em={em}
+          onToggle={actions.toggle}
+        />
+      );
+      // The upper half, which the keyboard leaves in view, is painted first.
+      return index >= batch / 2 && index < batch ? <Afterwards>{row}</Afterwards> : row;
+    },
+    [unfolded, markedId, markedColumn, em, actions, batch],
   );
-  const earlier = (
-    <Link testID="browse-earlier" style={styles.earlier} onPress={actions.stepBack}>
-      <Icon name="up" size={16} />
-      <AppText variant="small" tone="accent">
-        {wording.earlier}
-      </AppText>
-    </Link>
-  );
-  const batch = rows.some((row) => row.cells.length > 0) ? FIRST_ROWS.withCells : FIRST_ROWS.plain;
+  // As one element, it leaves the rows alone when the path changes.
+  const earlier = useMemo(() => <Earlier onPress={actions.stepBack} />, [actions]);
 
   return (
     <>

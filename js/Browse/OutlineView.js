@@ -20,10 +20,10 @@ export async function extended(outline, view) {
 
 const restarted = (outline, view, changes) => extended(outline, {...view, ...changes, rows: [], visit: view.visit + 1});
 
-/** A view that starts at a row, which is marked. With no `id`, the start of the outline. */
-export async function openedAt(outline, {id, unfolds = true}, view = {visit: 0}) {
+/** A view that starts at a row, which is marked. With no `id`, the start of the outline. A known `path` saves a read. */
+export async function openedAt(outline, {id, path, unfolds = true}, view = {visit: 0}) {
   const startId = id ?? outline.firstId;
-  const above = id ? (await outline.pathTo(id)).map((row) => row.id) : [];
+  const above = id ? (path ?? (await outline.pathTo(id))).map((row) => row.id) : [];
   const own = (id ? unfolds : outline.startsUnfolded) ? [startId] : [];
   return restarted(outline, view, {startId, markedId: id, miss: null, unfolded: new Set([...above, ...own])});
 }

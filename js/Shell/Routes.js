@@ -1,13 +1,16 @@
 import {NavigationContainer} from '@react-navigation/native';
 import {createStackNavigator} from '@react-navigation/stack';
-import {browseScreens} from '../Browse/Screens.js';
+import {BookScreen} from '../Browse/BookScreen.js';
 import {CodeDetailScreen} from '../CodeDetail/CodeDetailScreen.js';
 import {CodeRangeScreen} from '../CodeDetail/CodeRangeScreen.js';
 import {Page} from '../controls/Page.js';
 import {useShieldOnChange} from '../controls/TapShield.js';
 import {colors} from '../controls/Theme.js';
 import {commonWording} from '../controls/wording/CommonWording.js';
-import {favoritesScreens} from '../Favorites/Screens.js';
+import {ReplaceScreen} from '../Favorites/attention/ReplaceScreen.js';
+import {FavoritesScreen} from '../Favorites/list/FavoritesScreen.js';
+import {ImportScreen} from '../Favorites/transfer/ImportScreen.js';
+import {ShareScreen} from '../Favorites/transfer/ShareScreen.js';
 import {pagePath} from '../platform/PagePath';
 import {ExamStartScreen} from '../Practice/ExamStartScreen.js';
 import {QuizScreen} from '../Practice/QuizScreen.js';
@@ -34,8 +37,12 @@ function LookUpScreen() {
 const SCREENS = {
   codeDetail: () => CodeDetailScreen,
   codeRange: () => CodeRangeScreen,
-  ...browseScreens,
-  ...favoritesScreens,
+  book: () => BookScreen,
+  indexEntry: () => BookScreen,
+  favorites: () => FavoritesScreen,
+  replaceFavorite: () => ReplaceScreen,
+  shareFavorites: () => ShareScreen,
+  importFavorites: () => ImportScreen,
   lesson: () => LessonScreen,
   sectionPicker: () => SectionPickerScreen,
   examStart: () => ExamStartScreen,

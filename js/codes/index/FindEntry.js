@@ -47,7 +47,9 @@ async function descend(reader, entries, words) {
   for (const {id, count, endsOnWord} of matches.slice(0, MOST_TRIED)) {
     const rest = words.slice(count);
     const deeper = rest.length > 0 ? await descend(reader, await subtermsOf(reader, id), rest) : null;
-    const found = deeper ?? {id, unfolds: endsOnWord || rest.length > 0, unmatched: rest};
+    const found = deeper
+      ? {...deeper, path: [{id}, ...deeper.path]}
+      : {id, path: [], unfolds: endsOnWord || rest.length > 0, unmatched: rest};
     if (found.unmatched.length === 0) {
       return found;
     }
@@ -57,8 +59,8 @@ async function descend(reader, entries, words) {
 }
 
 /**
- * The entry to which typed words lead, main term first: "fract fem neck". Resolves to null, or to its `id`, the words
- * left `unmatched`, and whether it `unfolds`, which a term that is only begun does not.
+ * The entry to which typed words lead, main term first: "fract fem neck". Resolves to null, or to its `id`, the
+ * `path` of ids above it, the words left `unmatched`, and whether it `unfolds`, which a term that is only begun does not.
  */
 export async function findEntry(reader, {book, firstId}, typed) {
   const words = plainWords(essentialText(typed));

@@ -20,18 +20,22 @@ const readOutline = (db, name) =>
 function createLoader(book, entryId) {
   let first;
   return async (db) => {
-    const release = (await readInstalled(db)).codes?.checksum;
-    first ??= {release, entry: Number.isInteger(entryId) ? await locateEntry(db, entryId) : null};
+    const [installed, entry] = await Promise.all([
+      readInstalled(db),
+      Number.isInteger(entryId) ? locateEntry(db, entryId) : null,
+    ]);
+    const release = installed.codes?.checksum;
+    first ??= {release, entry};
     const name = first.entry ? BOOK_NAMES[first.entry.book - 1] : book;
-    const startId = release === first.release ? first.entry?.id : undefined;
+    const start = (release === first.release && first.entry) || {};
     const outline = await readOutline(db, name);
-    const firstView = outline && (await openedAt(outline, {id: startId}));
-    return {name, outline, firstView, key: [release, name, startId].join()};
+    const firstView = outline && (await openedAt(outline, start));
+    return {name, outline, firstView, key: [release, name, start.id].join()};
   };
 }
 
 /** Opens the `book` of that name, or the one that holds `entryId`, at that entry and any `column` of its row. */
-function BookScreen({route}) {
+export function BookScreen({route}) {
   const {book, entryId, column} = route.params ?? {};
   const load = useMemo(() => createLoader(book, entryId), [book, entryId]);
   const stored = useStored(load, ['datasets']);
@@ -52,5 +56,3 @@ function BookScreen({route}) {
     </Page>
   );
 }
-
-export const browseScreens = {book: () => BookScreen, indexEntry: () => BookScreen};
