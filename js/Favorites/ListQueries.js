@@ -47,6 +47,24 @@ export const readWholeList = (reader) =>
      FROM ${WITH_CURRENT} ORDER BY ${ORDERS.date}`,
   );
 
+// A row for each favorite is slow to cross to JavaScript, and one for all would not fit Android's 2 MB window.
+const PLACES_PER_ROW = 50;
+
+/** By code, each favorite's description and, after a line end, its note. */
+export async function readFilterTexts(reader) {
+  const rows = await reader.query(
+    `SELECT group_concat(
+       f.code || ' ' || replace(COALESCE(c.long_desc, f.long_desc) || char(10) || f.note, char(30), ' '), char(30)) AS texts
+     FROM ${WITH_CURRENT} GROUP BY f.place / ${PLACES_PER_ROW}`,
+  );
+  const texts = new Map();
+  for (const text of rows.flatMap((row) => row.texts.split('\x1e'))) {
+    const codeEnd = text.indexOf(' ');
+    texts.set(text.slice(0, codeEnd), text.slice(codeEnd + 1));
+  }
+  return texts;
+}
+
 const categoryOf = (code) => code.slice(0, 3);
 
 /** Of `codes` in Tabular order, those that open a chapter, each with that chapter's title. */

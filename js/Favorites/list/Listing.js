@@ -1,5 +1,5 @@
-import {byCode, codesOf} from '../FavoriteQueries.js';
-import {readMarks, readSortedCodes, readWholeList} from '../ListQueries.js';
+import {codesOf} from '../FavoriteQueries.js';
+import {readFilterTexts, readMarks, readSortedCodes} from '../ListQueries.js';
 import {createFilter} from './Filter.js';
 
 export const FIRST_ROWS = 20;
@@ -10,7 +10,7 @@ export function createListing(db, openedOf) {
   let texts = null;
 
   function readTexts() {
-    texts ??= readWholeList(db).then(byCode, (error) => {
+    texts ??= readFilterTexts(db).catch((error) => {
       texts = null;
       throw error;
     });
@@ -20,8 +20,8 @@ export function createListing(db, openedOf) {
   async function keepMatching(codes, typed) {
     const [unopened, matches] = [await readTexts(), createFilter(typed)];
     return codes.filter((code) => {
-      const {longDesc = '', note = ''} = openedOf(code) ?? unopened.get(code) ?? {};
-      return matches(code, `${longDesc}\n${note}`);
+      const opened = openedOf(code);
+      return matches(code, opened ? `${opened.longDesc ?? ''}\n${opened.note}` : (unopened.get(code) ?? ''));
     });
   }
 

@@ -8,7 +8,7 @@ const NOTES = {
   E119: 'A1c every visit 糖尿病 🩸',
   H8101: '',
   I10: "Dr. O'Brien (cardiology) 100%",
-  N1830: '',
+  N1830: 'pasted\x1eH8101 separator',
 };
 
 let device;
@@ -23,6 +23,7 @@ const found = async (typed) => (await device.listed({sort: 'code', typed})).join
 
 test.each([
   ['e11', 'E1122 E119'],
+  ['pasted separator', 'N1830'],
   ['E11.9', 'E119'],
   ['e119', 'E119'],
   ['E11.-', 'E1122 E119'],
