@@ -19,22 +19,20 @@ export function StarButton({code: row, onStarred}) {
   }
 
   return canBeSaved ? (
-    <View>
-      <IconButton
-        testID={`star-${row.code}`}
-        role="checkbox"
-        aria-checked={isStarred}
-        icon="star"
-        filled={isStarred}
-        label={favoritesWording.star(row, hasNote)}
-        onPress={toggle}
-      />
+    <IconButton
+      testID={`star-${row.code}`}
+      role="checkbox"
+      aria-checked={isStarred}
+      icon="star"
+      filled={isStarred}
+      label={favoritesWording.star(row, hasNote)}
+      onPress={toggle}>
       {hasNote ? (
         <View testID={`has-note-${row.code}`} style={styles.noteSign}>
           <Icon name="note" size={18} />
         </View>
       ) : null}
-    </View>
+    </IconButton>
   ) : null;
 }
 

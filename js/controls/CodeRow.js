@@ -12,14 +12,21 @@ const asWritten = (text) => text;
  * `decorate` can mark up the wording; `children` add lines beneath it.
  */
 export function CodeRow({row, decorate = asWritten, children, ...props}) {
+  const code = (
+    <AppText variant="code" tone="accent">
+      {row.displayCode}
+    </AppText>
+  );
   return (
     <ListRow testID={`code-${row.code}`} {...props}>
-      <View style={styles.top}>
-        <AppText variant="code" tone="accent">
-          {row.displayCode}
-        </AppText>
-        {row.billable === false ? <Badge label={commonWording.notBillable} tone="warning" /> : null}
-      </View>
+      {row.billable === false ? (
+        <View style={styles.top}>
+          {code}
+          <Badge label={commonWording.notBillable} tone="warning" />
+        </View>
+      ) : (
+        code
+      )}
       <AppText>{decorate(row.shortDesc)}</AppText>
       {row.seventh ? (
         <AppText variant="small" tone="secondary">

@@ -1,3 +1,4 @@
+import {memo} from 'react';
 import {Drawing} from '../platform/Drawing';
 import {colors} from './Theme.js';
 
@@ -47,7 +48,7 @@ const PATHS = {
 };
 
 /** Decoration only: the control around it carries the label. */
-export function Icon({name, tone = 'accent', size = 24, filled = false}) {
+export const Icon = memo(function Drawn({name, tone = 'accent', size = 24, filled = false}) {
   return (
     <Drawing
       size={size}
@@ -60,4 +61,4 @@ export function Icon({name, tone = 'accent', size = 24, filled = false}) {
       strokeLinejoin="round"
     />
   );
-}
+});

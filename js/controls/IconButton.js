@@ -3,7 +3,7 @@ import {Icon} from './Icon.js';
 import {pressOnKey} from './PressOnKey.js';
 import {colors, TOUCH_TARGET} from './Theme.js';
 
-export function IconButton({icon, label, tone, filled, disabled, ...props}) {
+export function IconButton({icon, label, tone, filled, disabled, children, ...props}) {
   return (
     <Pressable
       role="button"
@@ -11,6 +11,7 @@ export function IconButton({icon, label, tone, filled, disabled, ...props}) {
       style={({pressed}) => [styles.button, pressed && styles.pressed]}
       {...pressOnKey({...props, disabled})}>
       <Icon name={icon} tone={disabled ? 'divider' : tone} filled={filled} />
+      {children}
     </Pressable>
   );
 }

@@ -7,12 +7,23 @@ import {colors, space, TOUCH_TARGET} from './Theme.js';
  * follows beneath the row, `isRuled={false}` leaves the hairline to the caller.
  */
 export function ListRow({leading, accessory, isRuled = true, children, ...props}) {
+  // Most rows are only lines of text, and a list is quicker for each view that it does without.
+  const hasIcons = Boolean(leading) || !accessory;
   return (
     <View style={[styles.row, isRuled && styles.ruled]}>
-      <Pressable role="button" style={({pressed}) => [styles.target, pressed && styles.pressed]} {...props}>
-        {leading}
-        <View style={styles.body}>{children}</View>
-        {accessory ? null : <Icon name="forward" tone="inputOutline" size={18} />}
+      <Pressable
+        role="button"
+        style={({pressed}) => [styles.target, hasIcons && styles.withIcons, pressed && styles.pressed]}
+        {...props}>
+        {hasIcons ? (
+          <>
+            {leading}
+            <View style={styles.body}>{children}</View>
+            {accessory ? null : <Icon name="forward" tone="inputOutline" size={18} />}
+          </>
+        ) : (
+          children
+        )}
       </Pressable>
       {accessory}
     </View>
@@ -30,13 +41,13 @@ const styles = StyleSheet.create({
   target: {
     flex: 1,
     minHeight: TOUCH_TARGET,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: space.m,
+    justifyContent: 'center',
+    gap: 2,
     paddingVertical: space.m,
     paddingLeft: space.l,
     paddingRight: space.s,
   },
+  withIcons: {flexDirection: 'row', alignItems: 'center', gap: space.m},
   pressed: {backgroundColor: colors.sectionFill},
   body: {flex: 1, gap: 2},
 });
