@@ -1,16 +1,22 @@
+import {memoize} from '../codes/search/Memoize.js';
+
 const NEIGHBOURS_EACH_WAY = 3;
+const TITLES_KEPT = 500;
 const WORD = /[^\s,;()[\]]+/g;
 
 const FILLERS = new Set(['of', 'the', 'and', 'or', 'in', 'to', 'for', 'by', 'on', 'at', 'as']);
 // These can set two titles apart, but having them in common does not relate two titles.
 const VAGUE = new Set(['unspecified', 'other', 'specified', 'with', 'without', 'right', 'left', 'disease', 'disorder']);
 
-function wordsOf(text) {
+function readWords(text) {
   return [...text.matchAll(WORD)]
     .map(({0: written, index: start}) => ({word: written.toLowerCase(), start, end: start + written.length}))
     .filter(({word}) => !FILLERS.has(word))
     .map((each) => ({...each, word: each.word.replace(/'?s$/, '')}));
 }
+
+// Each title is compared with all of its neighbours.
+const wordsOf = memoize(readWords, TITLES_KEPT);
 
 /** The places of the `words` that `others` lacks. Of a repeated word, it lacks the one that leads to another word. */
 function placesLacking(words, others) {

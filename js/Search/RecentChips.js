@@ -1,5 +1,5 @@
 import {memo} from 'react';
-import {ScrollView, StyleSheet} from 'react-native';
+import {ScrollView, StyleSheet, View} from 'react-native';
 import {AppText} from '../controls/AppText.js';
 import {space, TOUCH_TARGET} from '../controls/Theme.js';
 import {useStored} from '../controls/UseStored.js';
@@ -10,20 +10,23 @@ import {readRecentSearches} from './RecentSearches.js';
 /** One line, as tall empty as full: starring a result adds a chip, and the list must not move under the finger. */
 export const RecentChips = memo(function Chips({onSelect}) {
   const {data: queries} = useStored(readRecentSearches, ['searches']);
+  if (!queries) {
+    return <View style={styles.line} />;
+  }
   return (
     <ScrollView
       // A new first chip starts the line afresh, scrolled to its start.
-      key={queries?.[0]}
+      key={queries[0]}
       horizontal
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.line}>
-      {queries?.length === 0 ? (
+      {queries.length === 0 ? (
         <AppText variant="small" tone="secondary" style={styles.none}>
           {searchWording.noRecent}
         </AppText>
       ) : null}
-      {queries?.map((query) => (
+      {queries.map((query) => (
         <Chip
           key={query}
           testID="recent-search"

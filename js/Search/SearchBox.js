@@ -1,10 +1,10 @@
+import {memo} from 'react';
 import {Keyboard, StyleSheet} from 'react-native';
 import {QueryBox} from '../controls/QueryBox.js';
 import {space} from '../controls/Theme.js';
 import {searchWording} from '../controls/wording/SearchWording.js';
 
-/** The box for a `useCodeSearch`. */
-export function SearchBox({search: {text, isSlow, setText, searchNow, submit}}) {
+const Box = memo(function Typed({text, isSlow, setText, searchNow, submit}) {
   function onSubmit() {
     Keyboard.dismiss();
     submit(text);
@@ -25,6 +25,9 @@ export function SearchBox({search: {text, isSlow, setText, searchNow, submit}}) 
       onClear={() => searchNow('')}
     />
   );
-}
+});
+
+/** The box for a `useCodeSearch`. An answer does not redraw it. */
+export const SearchBox = ({search: {answer, ...typing}}) => <Box {...typing} />;
 
 const styles = StyleSheet.create({box: {marginHorizontal: space.l}});

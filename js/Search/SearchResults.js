@@ -1,8 +1,8 @@
-import {memo, useCallback, useMemo} from 'react';
+import {memo, useCallback, useLayoutEffect, useMemo, useRef} from 'react';
 import {FlatList, Keyboard, StyleSheet, View} from 'react-native';
 import {MOST_CONDITIONS} from '../codes/search/resolve/Conditions.js';
 import {MAX_QUERY_LENGTH} from '../codes/search/SearchCodes.js';
-import {Afterwards} from '../controls/Afterwards.js';
+import {useIsPainted} from '../controls/Afterwards.js';
 import {Callout} from '../controls/Callout.js';
 import {EmptyState} from '../controls/EmptyState.js';
 import {Heading} from '../controls/Heading.js';
@@ -23,7 +23,7 @@ import {Warning, Warnings} from './Warnings.js';
 const ABOVE_THE_KEYBOARD = 3;
 const SCREENFUL = 8;
 // Each row that is kept drawn has to be taken down again before the next search shows.
-const SCREENFULS_KEPT = 5;
+const SCREENFULS_KEPT = 3;
 
 function whyEmpty({tooLong, skipped, conditions}) {
   if (tooLong) {
@@ -86,6 +86,18 @@ const Item = memo(function ListedItem({item, answer, chooserOf, onChoose, ...res
   }
 });
 
+/** Props that take a list back to its top when `subject` changes, which costs less than a new list. */
+function useRewindOnChange(subject) {
+  const ref = useRef(null);
+  const hasScrolled = useRef(false);
+  useLayoutEffect(() => {
+    if (hasScrolled.current) {
+      ref.current.scrollToOffset({offset: 0, animated: false});
+    }
+  }, [subject]);
+  return {ref, onScroll: () => (hasScrolled.current = true)};
+}
+
 /**
  * A `useCodeSearch`'s answer. `onUsed(answer)` is called when a row is opened or starred, `onSearch(query)` by a chip,
  * and `onChoose(key, null)` when a choice is taken back. With `chooserOf(row)`, that control takes each star's place.
@@ -96,17 +108,21 @@ export const SearchResults = memo(function Results({answer, release, chooserOf, 
   const onRowUsed = useCallback(() => onUsed?.(answer), [onUsed, answer]);
   useSpoken(spokenOf(answer));
 
-  function renderItem({item, index}) {
-    const drawn = <Item item={item} answer={answer} chooserOf={chooserOf} onUsed={onRowUsed} {...actions} />;
-    return index >= ABOVE_THE_KEYBOARD && index < SCREENFUL ? <Afterwards>{drawn}</Afterwards> : drawn;
-  }
+  // A new search starts at its top, but a problem list keeps its place while a later condition is completed.
+  const subject = isProblemList(answer) && !isChoosing ? `list ${answer.conditions[0].text}` : answer.query;
+  const isPainted = useIsPainted(subject);
+  const rewinding = useRewindOnChange(subject);
+
+  const renderItem = ({item}) => (
+    <Item item={item} answer={answer} chooserOf={chooserOf} onUsed={onRowUsed} {...actions} />
+  );
 
   return (
     <FlatList
-      // A new search starts at its top, but a problem list keeps its place while a later condition is completed.
-      key={isProblemList(answer) && !isChoosing ? `list ${answer.conditions[0].text}` : answer.query}
+      {...rewinding}
       testID="search-results"
-      data={items}
+      data={isPainted ? items : items.slice(0, ABOVE_THE_KEYBOARD)}
+      keyExtractor={({key}) => `${key} ${subject}`}
       renderItem={renderItem}
       initialNumToRender={SCREENFUL}
       maxToRenderPerBatch={SCREENFUL}

@@ -1,5 +1,5 @@
 import {useRoute} from '@react-navigation/native';
-import {useCallback} from 'react';
+import {memo, useCallback} from 'react';
 import {Keyboard, StyleSheet, View} from 'react-native';
 import {BrowseTiles} from '../Browse/BrowseTiles.js';
 import {AppText} from '../controls/AppText.js';
@@ -21,7 +21,7 @@ import {useWarmUp} from './UseWarmUp.js';
 
 const styles = StyleSheet.create({welcome: {gap: space.xs}, boxAlone: {paddingBottom: space.s}});
 
-const welcome = (
+const Welcome = memo(() => (
   <PageScroll>
     <ReleaseWarning />
     <View testID="search-welcome" style={styles.welcome}>
@@ -34,7 +34,7 @@ const welcome = (
     </View>
     <BrowseTiles />
   </PageScroll>
-);
+));
 
 /** Another screen can start a search here, by the route's parameter `query`. */
 export function SearchTab() {
@@ -86,7 +86,7 @@ export function SearchTab() {
               onChoose={search.choose}
             />
           ) : (
-            welcome
+            <Welcome />
           )
         }
       </Loaded>

@@ -1,5 +1,6 @@
 import {useCallback, useEffect, useRef, useState} from 'react';
 import {isTooShort, searchCodes} from '../codes/search/SearchCodes.js';
+import {afterPaint} from '../controls/Afterwards.js';
 import {useStored} from '../controls/UseStored.js';
 import {isEditOf, withChoices} from './Choices.js';
 
@@ -46,7 +47,7 @@ export function useCodeSearch(firstText, onSubmitted) {
       const found = {query, ...(await withChoices(db, await searchCodes(db, query), choices))};
       lastFound.current = found;
       if (submitted.delete(query)) {
-        onSubmitted?.(found);
+        afterPaint(() => onSubmitted?.(found));
       }
       return found;
     },

@@ -43,6 +43,9 @@ test('a star redraws its own row only, and un-starring in Search can be undone',
   await app.tap('back');
   await app.search('I1');
   await app.id('has-note-I10').waitFor();
+  // This line pushes the last row out of those that the list keeps drawn.
+  await app.id('saved-matches').waitFor();
+  await app.page.waitForTimeout(500);
   expect(await app.id('has-note-I119').count()).toBe(0);
   expect(await rowsRedrawn(app.id('search-results'), tapAndSettle('star-I10'))).toEqual(['I10']);
   await app.shows('undo', 'I10 removed with its note');

@@ -3,6 +3,7 @@ import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import {Gesture, GestureDetector} from 'react-native-gesture-handler';
 import Animated, {useAnimatedStyle, useSharedValue, withSpring, withTiming} from 'react-native-reanimated';
 import {scheduleOnRN} from 'react-native-worklets';
+import {afterPaint} from '../../controls/Afterwards.js';
 import {Icon} from '../../controls/Icon.js';
 import {colors, space} from '../../controls/Theme.js';
 import {isRemovingSwipe, TAP_SLOP} from './SwipeRules.js';
@@ -16,14 +17,7 @@ const CanSwipeContext = createContext(true);
 export function SwipesAfterFirstFrame({children}) {
   const [isPainted, setIsPainted] = useState(false);
   // A deferred value could come late, and rows are mounted again when it does, which would drop a press.
-  useEffect(() => {
-    let timer;
-    const frame = requestAnimationFrame(() => (timer = setTimeout(() => setIsPainted(true))));
-    return () => {
-      cancelAnimationFrame(frame);
-      clearTimeout(timer);
-    };
-  }, []);
+  useEffect(() => afterPaint(() => setIsPainted(true)), []);
   return <CanSwipeContext value={isPainted}>{children}</CanSwipeContext>;
 }
 
