@@ -24,11 +24,7 @@ export function createStoredFavorites(db) {
 
   async function readAll(reader) {
     const {plain, noted} = await readSavedCodes(reader);
-    return [
-      ...plain.map((code) => [code, UNREAD]),
-      ...noted.map((code) => [code, UNREAD_WITH_NOTE]),
-      ...(await readSome(reader, [...wanted])),
-    ];
+    return {plain, noted, opened: await readSome(reader, [...wanted])};
   }
 
   function rememberSome(entries) {
@@ -40,9 +36,12 @@ export function createStoredFavorites(db) {
     }
   }
 
-  function rememberAll(entries) {
-    known = new Map(entries);
-    count = [...known.values()].filter(Boolean).length;
+  function rememberAll({plain, noted, opened}) {
+    known = new Map();
+    plain.forEach((code) => known.set(code, UNREAD));
+    noted.forEach((code) => known.set(code, UNREAD_WITH_NOTE));
+    count = known.size;
+    rememberSome(opened);
   }
 
   const reload = () => db.read(readAll).then(rememberAll);
@@ -72,11 +71,11 @@ export function createStoredFavorites(db) {
 
     /** Runs `work` as a transaction that changes this `code`, or else any, and resolves to its result. */
     async write(work, code) {
-      const [result, entries] = await db.transaction(async (tx) => [
+      const [result, read] = await db.transaction(async (tx) => [
         await work(tx),
         await (code ? readSome(tx, [code]) : readAll(tx)),
       ]);
-      (code ? rememberSome : rememberAll)(entries);
+      (code ? rememberSome : rememberAll)(read);
       return result;
     },
   };

@@ -13,7 +13,7 @@ export function UpdatesProvider({children}) {
   const services = useServices();
   const isOnline = useOnline();
   const today = useToday();
-  const hasLaunched = useRef(false);
+  const hasChecked = useRef(false);
   const updater = useMemo(() => {
     // Each bundler puts the build's setting here.
     const address = process.env.DATASET_SERVER_URL;
@@ -29,8 +29,8 @@ export function UpdatesProvider({children}) {
   }, [services, today, updater]);
 
   useEffect(() => {
-    if (isOnline !== null && !hasLaunched.current) {
-      hasLaunched.current = true;
+    if (isOnline !== null && !hasChecked.current) {
+      hasChecked.current = true;
       if (isOnline) {
         updater?.checkAutomatically();
       }

@@ -1,5 +1,5 @@
 import {createNavigatorFactory, TabRouter, useNavigationBuilder} from '@react-navigation/native';
-import {useState} from 'react';
+import {memo, useCallback, useState} from 'react';
 import {Keyboard, StyleSheet, View} from 'react-native';
 import {Header} from '../controls/Header.js';
 import {IconButton} from '../controls/IconButton.js';
@@ -16,15 +16,15 @@ import {UpdateBanner} from '../Settings/UpdateBanner.js';
 import {StudyTab} from '../Study/StudyTab.js';
 import {TabBar} from './TabBar.js';
 
-// Elements made once, so that changing tab redraws none of them.
+// As functions, they leave a launch to run only the modules of the tab that it shows.
 export const TABS = [
-  {name: 'search', icon: 'search', content: <SearchTab />},
-  {name: 'study', icon: 'book', content: <StudyTab />},
-  {name: 'practice', icon: 'quiz', content: <PracticeTab />},
-  {name: 'progress', icon: 'chart', content: <ProgressTab />},
+  {name: 'search', icon: 'search', getComponent: () => SearchTab},
+  {name: 'study', icon: 'book', getComponent: () => StudyTab},
+  {name: 'practice', icon: 'quiz', getComponent: () => PracticeTab},
+  {name: 'progress', icon: 'chart', getComponent: () => ProgressTab},
 ];
 
-function TabHeader({current, navigation}) {
+const TabHeader = memo(function Title({current, navigation}) {
   const favorites = (
     <IconButton
       testID="open-favorites"
@@ -44,7 +44,7 @@ function TabHeader({current, navigation}) {
       right={<MenuButton testID="gear" icon="gear" label={commonWording.menu} items={menuItems} />}
     />
   );
-}
+});
 
 // React Navigation's router holds the current tab, so that Android's and the browser's Back both lead to the first.
 function TabNavigator({children}) {
@@ -56,10 +56,13 @@ function TabNavigator({children}) {
     setVisited([...visited, current]);
   }
 
-  function selectTab(tab) {
-    Keyboard.dismiss();
-    navigation.navigate(tab);
-  }
+  const selectTab = useCallback(
+    (tab) => {
+      Keyboard.dismiss();
+      navigation.navigate(tab);
+    },
+    [navigation],
+  );
 
   return render(
     <View style={styles.fill}>
@@ -95,10 +98,8 @@ export function HomeScreen() {
   return (
     <>
       <Tabs.Navigator>
-        {TABS.map(({name, content}) => (
-          <Tabs.Screen key={name} name={name}>
-            {() => content}
-          </Tabs.Screen>
+        {TABS.map(({name, getComponent}) => (
+          <Tabs.Screen key={name} name={name} getComponent={getComponent} />
         ))}
       </Tabs.Navigator>
       <ResumeOffer />

@@ -7,7 +7,7 @@ import {commonWording} from '../controls/wording/CommonWording.js';
 import {rememberFocus} from '../platform/Focus';
 import {CrashGuard} from './CrashGuard.js';
 
-const badAddress = (
+const BadAddress = () => (
   <Page testID="bad-address" title={commonWording.appName}>
     <PageScroll>
       <EmptyState icon="warning" title={commonWording.loadFailed} hint={commonWording.badAddress} />
@@ -29,5 +29,5 @@ function useKeptFocus() {
 /** Around each screen of the stack. One that came from an address may lack the parameters that it relies on. */
 export function ScreenLayout({route, children}) {
   useKeptFocus();
-  return route.path ? <CrashGuard fallback={badAddress}>{children}</CrashGuard> : children;
+  return route.path ? <CrashGuard fallback={<BadAddress />}>{children}</CrashGuard> : children;
 }

@@ -1,6 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import uuid from 'react-native-uuid';
 import contents from '../../build/bundled.json';
+import {migrations} from '../../database/index.js';
 import {
   areSearchTablesStale,
   readSearchVersion,
@@ -10,10 +11,11 @@ import {
 import {commonWording, withCause} from '../controls/wording/CommonWording.js';
 import {storageWording} from '../controls/wording/StorageWording.js';
 import {adoptBundledData, reinstall} from '../datasets/Bundled.js';
+import {findReplacements} from '../datasets/Install.js';
 import {openAppDriver} from '../platform';
 import {createChanges} from '../storage/Changes.js';
 import {createDatabase} from '../storage/Database.js';
-import {createSmallSettings, ensureDeviceProfile} from '../storage/DeviceProfile.js';
+import {createSmallSettings, ensureDeviceProfile, readDeviceProfile} from '../storage/DeviceProfile.js';
 import {migrate, readSchemaVersion} from '../storage/Migrate.js';
 import {discardStaging} from '../storage/Staging.js';
 
@@ -26,10 +28,12 @@ async function refuseEmptyFile(reader) {
   }
 }
 
+// What a killed update left is harmless until there is room to drop it. Only work that needs that room waits.
+const tidy = (db) => discardStaging(db).catch(() => {});
+
 /** After an app update, takes its data and its search tables. Where it can, it leaves the app usable without them. */
 async function catchUpWithApp({db, notify}, {onBusy, onRepaired}) {
-  // What a killed update left is harmless until there is room to drop it. Only work that needs that room waits.
-  const tidying = discardStaging(db).catch(() => {});
+  const tidying = tidy(db);
   try {
     const onStart = () => Promise.all([onBusy(storageWording.installing), tidying]);
     const report = await adoptBundledData(db, {contents, now, onStart});
@@ -54,12 +58,38 @@ async function catchUpWithApp({db, notify}, {onBusy, onRepaired}) {
   }
 }
 
-async function prepareData(services, listeners) {
-  const {db, smallSettings} = services;
+/** Resolves to the device's profile if the file needs no work, as at nearly every launch. It asks everything at once. */
+async function readProfileIfReady(reader) {
+  // An old or damaged file may fail the last three, and the steps that follow deal with why.
+  const [schema, searchVersion, replacements, profile] = await Promise.allSettled([
+    readSchemaVersion(reader),
+    readSearchVersion(reader),
+    findReplacements(reader, contents.datasets, now()),
+    readDeviceProfile(reader),
+  ]);
+  if (schema.status === 'rejected') {
+    throw schema.reason;
+  }
+  const isCurrent = schema.value === migrations.length && searchVersion.value === contents.searchVersion;
+  return isCurrent && replacements.value?.length === 0 ? profile.value : null;
+}
+
+async function makeReady(services, listeners) {
+  const {db} = services;
   await db.read(refuseEmptyFile);
   await migrate(db);
   await catchUpWithApp(services, listeners);
-  const profile = await ensureDeviceProfile(db, services);
+  return ensureDeviceProfile(db, services);
+}
+
+async function prepareData(services, listeners) {
+  const {db, smallSettings} = services;
+  let profile = await db.read(readProfileIfReady);
+  if (profile) {
+    tidy(db);
+  } else {
+    profile = await makeReady(services, listeners);
+  }
   smallSettings.installId(profile.installId);
   smallSettings.lastUpdateCheck(profile.lastUpdateCheck);
 }

@@ -1,3 +1,4 @@
+import {memo} from 'react';
 import {Pressable, StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {AppText} from '../controls/AppText.js';
@@ -7,7 +8,7 @@ import {colors, column, pressedLook, radii, space, TAB_BAR_HEIGHT} from '../cont
 import {commonWording} from '../controls/wording/CommonWording.js';
 import {tabListProps} from '../platform/Roles';
 
-export function TabBar({tabs, current, onSelect}) {
+export const TabBar = memo(function Tabs({tabs, current, onSelect}) {
   const {bottom} = useSafeAreaInsets();
   return (
     <View role="navigation" style={[styles.bar, {paddingBottom: bottom}]}>
@@ -34,7 +35,7 @@ export function TabBar({tabs, current, onSelect}) {
       </View>
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   bar: {backgroundColor: colors.accent},

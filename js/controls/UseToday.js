@@ -1,4 +1,3 @@
-import moment from 'moment';
 import {useEffect, useReducer} from 'react';
 import {AppState} from 'react-native';
 import {localDay} from '../datasets/Replacement.js';
@@ -11,7 +10,7 @@ export function useToday() {
 
   useEffect(() => {
     const time = now();
-    const timer = setTimeout(readAgain, moment(time).endOf('day').diff(time) + 1);
+    const timer = setTimeout(readAgain, new Date(time).setHours(24, 0, 0, 0) - time);
     // A timer stands still while the phone sleeps.
     const subscription = AppState.addEventListener('change', readAgain);
     return () => {

@@ -49,6 +49,10 @@ export const hasWordsBeside = (text, spans) =>
  * a line or an item of a list, and whether it reads as a name ("parvovirus B19") or as an amount ("x14 days").
  */
 export function surroundingsOf(text, start, end) {
+  // Most searches are one code, and need not wait for these patterns to be compiled.
+  if (end - start === text.length) {
+    return {label: '', start, end, opensItem: true, isName: NAME.test(text), hasUnit: false};
+  }
   const before = text.slice(Math.max(0, start - REACH), start);
   const after = text.slice(end, end + REACH);
   const label = LABEL_BEFORE.exec(before)?.[0] ?? '';
