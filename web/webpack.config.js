@@ -32,10 +32,7 @@ export default async function configure({serverAddress = process.env.DATASET_SER
   await ensureBundledDatabase();
   return {
     mode,
-    entry: {
-      database: inProject('js/platform/browser/BrowserDriver.js'),
-      main: {import: inProject('index.web.js'), dependOn: 'database'},
-    },
+    entry: {entry: inProject('web/Entry.js')},
     devtool: isDevelopment && 'cheap-module-source-map',
     cache: {type: 'filesystem', buildDependencies: {config: [inProject('web/webpack.config.js'), LAZY_IMPORTS]}},
     // Relative addresses let the build be served from any folder.
@@ -77,9 +74,7 @@ export default async function configure({serverAddress = process.env.DATASET_SER
         inProject('js/platform/browser/QuietBackHandler.js'),
       ),
       new webpack.IgnorePlugin({resourceRegExp: /^\.\/locale$/, contextRegExp: /moment$/}),
-      ...(isDevelopment
-        ? []
-        : [compileEagerly(/^(main|react|libraries)\./), escapeNonAscii, inlineScript(/^database\./)]),
+      ...(isDevelopment ? [] : [compileEagerly(/^(main|react|libraries)\./), escapeNonAscii, inlineScript(/^entry\./)]),
       new HtmlWebpackPlugin({template: inProject('web/index.html')}),
       new webpack.DefinePlugin({
         __DEV__: isDevelopment,

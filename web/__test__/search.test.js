@@ -1,5 +1,5 @@
 import {eventually, openApp} from './support/OpenApp.js';
-import {expectFirst} from './support/Results.js';
+import {expectFirst, listedCodes} from './support/Results.js';
 
 const chips = (app) => app.id('recent-search').allInnerTexts();
 const expectChips = (app, queries) => eventually(async () => expect(await chips(app)).toEqual(queries));
@@ -124,6 +124,16 @@ test('a family past the cap ends in a note that says what was left out', async (
   await eventually(async () => {
     await app.id('search-results').evaluate((list) => (list.scrollTop = list.scrollHeight));
     expect(await app.id('search-capped').allInnerTexts()).toEqual([expect.stringMatching(/deepest levels. Refine/)]);
+  });
+
+  // The same list then serves a shorter answer, from its top to its end.
+  await app.search('I5');
+  await expectFirst(app, 'I50');
+  expect(await scrollTop(app)).toBe(0);
+  await eventually(async () => expect((await listedCodes(app)).length).toBeGreaterThan(10));
+  await eventually(async () => {
+    await app.id('search-results').evaluate((list) => (list.scrollTop = list.scrollHeight));
+    expect(await listedCodes(app)).toContain('I52');
   });
 });
 

@@ -1,7 +1,10 @@
-import {loadRestWhenQuiet} from './LazyModule.js';
+import {cacheCompiledCode, loadRestWhenQuiet} from './LazyModule.js';
 
 // Another tab may write many times in a row; this tab need only hear of the last.
 const QUIET_AFTER_OUTSIDE_WRITE_MS = 150;
+
+let onDownloading;
+const downloadBegun = new Promise((resolve) => (onDownloading = resolve));
 
 /** SQLite in a worker, so that no statement blocks the page. */
 function startDriver() {
@@ -26,7 +29,10 @@ function startDriver() {
     waiting.forEach(({reject}) => reject(crash));
   };
 
-  worker.onmessage = ({data: {id, result, failure, outsideWrite}}) => {
+  worker.onmessage = ({data: {id, result, failure, outsideWrite, isDownloading}}) => {
+    if (isDownloading) {
+      return onDownloading();
+    }
     if (outsideWrite) {
       clearTimeout(outsideWriteTimer);
       outsideWriteTimer = setTimeout(() => outsideWriteListener(), QUIET_AFTER_OUTSIDE_WRITE_MS);
@@ -69,11 +75,13 @@ function startDriver() {
   };
 }
 
-// This file is an entry of its own, so the database opens while the browser is still parsing the app.
+// web/Entry.js runs this file before the app is fetched.
 const unclaimed = [startDriver()];
 
 export async function openBrowserDriver() {
   // Unless it agrees to this, a browser that is short of space may clear the site's data, notes and all.
   navigator.storage?.persist?.().catch(() => {});
+  // The page has nothing else to do during a download.
+  downloadBegun.then(cacheCompiledCode);
   return unclaimed.pop() ?? startDriver();
 }

@@ -11,6 +11,7 @@ const openBytes = async (bytes) => new (await engine).Database(bytes);
 
 async function openBundled() {
   const notLoaded = (cause) => new Error(`The code set could not be loaded (${cause})`);
+  postMessage({isDownloading: true});
   // IndexedDB keeps it; a second copy in the HTTP cache would only slow the first launch.
   const response = await fetch(bundledUrl, {cache: 'no-store'});
   if (!response.ok) {
