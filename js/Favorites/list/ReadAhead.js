@@ -1,4 +1,4 @@
-import {createContext, useCallback, useContext} from 'react';
+import {createContext, useCallback, useContext, useEffect, useState} from 'react';
 import {useHasLaunched} from '../../controls/Afterwards.js';
 import {useStored} from '../../controls/UseStored.js';
 import {readMarks} from '../ListQueries.js';
@@ -20,13 +20,20 @@ const readTop = async (db, shortlist, sort) => ({
 export function ReadAhead({children}) {
   const shortlist = useShortlist();
   const sort = useWatched(shortlist.sort);
-  const hasLaunched = useHasLaunched();
-  const load = useCallback(
-    async (db) => (hasLaunched ? readTop(db, shortlist, sort) : undefined),
-    [shortlist, sort, hasLaunched],
-  );
-  return <ReadAheadContext value={useStored(load, LIST_TOPICS)}>{children}</ReadAheadContext>;
+  const [isWanted, setIsWanted] = useState(false);
+  const isDue = useHasLaunched() || isWanted;
+  const load = useCallback(async (db) => (isDue ? readTop(db, shortlist, sort) : undefined), [shortlist, sort, isDue]);
+  return <ReadAheadContext value={{stored: useStored(load, LIST_TOPICS), setIsWanted}}>{children}</ReadAheadContext>;
 }
 
 /** `useStored`'s answer: `readView` of the unfiltered list's first rows, with the `marks` of all. */
-export const useReadAhead = () => useContext(ReadAheadContext);
+export function useReadAhead() {
+  const {stored, setIsWanted} = useContext(ReadAheadContext);
+  // An address can open Favorites at launch.
+  useEffect(() => {
+    if (!stored.data) {
+      setIsWanted(true);
+    }
+  }, [stored.data, setIsWanted]);
+  return stored;
+}
