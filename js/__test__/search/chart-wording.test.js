@@ -216,7 +216,7 @@ findsFirst("of a heading's choices, the typed one picks the code", {
 
 findsFirst('how long, who, and how it was found change no code', {
   '3 day history of fever': 'R50.9',
-  'long history of asthma': 'J45.909',
+  'depression for the last year': 'F32.A',
   'longstanding hypertension': 'I10',
   'elderly woman with UTI': 'N39.0',
   'chest pain radiating to left arm': 'R07.9',

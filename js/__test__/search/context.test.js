@@ -24,6 +24,10 @@ gives('a cause is named by its class', {
   'pulmonary hypertension due to COPD': 'I27.23 J44.9',
   'anemia due to GI bleed': 'D50.0 K92.2',
   'aphasia due to old ischemic stroke': 'I69.320',
+  'hypertension due to OSA': 'I15.9 G47.33',
+  'edema due to cirrhosis': 'R60.9 K74.60',
+  'AKI due to sepsis': 'N17.9 A41.9',
+  'anemia not due to bleeding': 'D64.9',
   'chest pain due to GERD': 'R07.9 K21.9',
   'amenorrhea due to PCOS': 'N91.2 E28.2',
 });
@@ -49,13 +53,36 @@ gives('conditions that are joined by "and" share a site', {
 gives('weeks date a pregnancy, and imply one', {
   'severe preeclampsia; oligohydramnios; 34 weeks gestation': 'O14.13 O41.03X0 Z3A.34',
   'anemia at 30 weeks': 'O99.013 Z3A.30',
-  'cough 6 weeks': 'R05.9',
+  '28 weeks pregnant, asthma': 'O99.513 Z3A.28',
+  'cough 16 weeks': 'R05.9',
+  'Asthma. Follow up in 16 weeks.': 'J45.909',
+  'postpartum constipation': 'O99.63',
+});
+
+gives('one name with the words of two conditions does not take their place', {
+  'anemia, thrombocytopenia': 'D64.9 D69.6',
+  'afib, atrial flutter': 'I48.91 I48.92',
+  'hip pain, knee pain': 'M25.559 M25.569',
+  'chest pain; sore throat': 'R07.9 J02.9',
+  'CHF, pulmonary hypertension': 'I50.9 I27.20',
+  'migraine with vomiting': 'G43.909 R11.10',
+});
+
+gives('a plan, a remark or a denial ends where it should', {
+  'asthma, albuterol if needed, GERD': 'J45.909 K21.9',
+  '1. URI - supportive care\n2. Gout': 'J06.9 M10.9',
+  'chest pain radiating to neck and jaw with nausea': 'R07.9 R11.0',
+  'HTN. Continue lisinopril. Hyperlipidemia.': 'I10 E78.5',
+  'CKD 3, not taking NSAIDs': 'N18.30',
+  'gout, denies fever or chills, chest pain': 'M10.9',
+  'ADHD on Adderall': 'F90.9 Z79.899',
 });
 
 gives('an external cause is never first', {'slipped on ice, right wrist sprain': 'S63.501A W00.0XXA'});
 
 gives('what is still treated is no history', {
   'hx of hypothyroidism on levothyroxine': 'E03.9 Z79.890',
+  'history of pancreatitis on metformin': 'Z87.19 Z79.84',
   'history of DVT on Eliquis': 'Z86.718 Z79.01',
 });
 

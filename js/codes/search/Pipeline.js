@@ -43,6 +43,6 @@ export async function findConditions(reader, text, within = '') {
 
   const found = within ? [await find(clauses)] : await splitConditions(clauses, find);
   const inContext = await withContext(found.slice(0, MOST_CONDITIONS), find);
-  const findings = await combine(reader, await withManifestationsSettled(inContext, findWithin), find);
+  const findings = await withManifestationsSettled(await combine(reader, inContext, find), findWithin);
   return {clauses, findings, tooMany: found.length > MOST_CONDITIONS};
 }

@@ -20,7 +20,9 @@ const impliedStems = lazy(() =>
     OFFERED,
     circumstances.anyComplication,
     ...CAUSAL_WORDS,
-    ...Object.values(circumstances.causes).flatMap(Object.values),
+    ...Object.values(circumstances.causes)
+      .flat()
+      .map(({words}) => words),
     ...Object.values(chart.frames).flatMap(({readings}) => readings),
   ]
     .flatMap(wordsIn)

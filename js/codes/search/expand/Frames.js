@@ -1,11 +1,9 @@
 import chart from '../../../../json/search/chart.json' with {type: 'json'};
 import {READING} from '../score/Weights.js';
 import {stem} from '../text/Stem.js';
-import {framingOf} from './Meanings.js';
+import {framingOf, saysWhat} from './Meanings.js';
 
 const OF_NEWBORN = new Set(chart.newborn.split('|'));
-
-const isCondition = ({kind, sense}) => sense === 'present' && /^(content|setting|generic)$/.test(kind);
 
 /** A frame that nothing typed stands for. */
 function implied(frame) {
@@ -14,11 +12,12 @@ function implied(frame) {
   return {cues: [cue], frame, governing: term};
 }
 
-/** Fewer weeks are as often how long something has lasted. */
-const datesPregnancy = ({word, quantity}) =>
-  word === 'trimester' ||
-  word === 'gestational' ||
-  (quantity?.unit === 'weeks' && quantity.low > 12 && quantity.low < 44);
+const impliesPregnancy = ({terms, isLent, isComment}) =>
+  terms.some(
+    ({word, quantity}) =>
+      /^(trimester|gestational)$/.test(word) ||
+      (isLent ? quantity?.unit === 'weeks' : quantity?.datesPregnancy && !isComment),
+  );
 
 /** "On" frames only what it opens, as in "on insulin", and never a disease, as in "AKI on CKD". */
 const couldBeTaken = ({terms}) =>
@@ -38,11 +37,17 @@ export function framesOf(clauses) {
   if (framed.length > 0) {
     const distinct = framed.filter((clause) => framed.find(({frame}) => frame === clause.frame) === clause);
     const governing = distinct.find(({frame}) =>
-      clauses.every((clause) => clause.frame === frame || !clause.terms.some(isCondition)),
+      clauses.every((clause) => clause.frame === frame || !clause.terms.some(saysWhat)),
     );
     return {cues: distinct.map(({framing}) => framing), frame: governing?.frame, governing: governing?.framing.term};
   }
-  if (clauses[0].isAgent || (first?.isCause && said.every(({isOrganism}) => isOrganism))) {
+  const isResult = first?.isCause || (first?.link === 'comma' && said.some(({word}) => word === 'positive'));
+  if (
+    clauses[0].isAgent ||
+    (isResult &&
+      said.some(({isOrganism}) => isOrganism) &&
+      said.every(({isOrganism, word}) => isOrganism || word === 'positive'))
+  ) {
     return implied('agent');
   }
   // A drug named alone is one that is taken or, after "due to", one that caused something.
@@ -53,9 +58,13 @@ export function framesOf(clauses) {
   if (!said.some(({kind}) => kind === 'content' || kind === 'generic')) {
     return {cues: []};
   }
-  const pregnancy = said.find(({word}) => stem(word) === stem('pregnancy') || stem(word) === stem('puerperium'));
-  if (pregnancy) {
-    return {cues: [], frame: 'pregnancy', governing: pregnancy};
+  for (const frame of ['pregnancy', 'puerperium']) {
+    const governing = said.find(({word}) => stem(word) === stem(frame));
+    if (governing) {
+      return {cues: [], frame, governing};
+    }
   }
-  return said.some(datesPregnancy) && !said.some(({word}) => OF_NEWBORN.has(word)) ? implied('pregnancy') : {cues: []};
+  return clauses.some(impliesPregnancy) && !said.some(({word}) => OF_NEWBORN.has(word))
+    ? implied('pregnancy')
+    : {cues: []};
 }

@@ -8,6 +8,9 @@ import {standardWords} from '../text/Words.js';
 
 export const isSearched = (word) => kindOf(word) !== 'joining' && kindOf(word) !== 'negation';
 
+/** Whether a term says what the patient has, rather than where or how. */
+export const saysWhat = ({sense, kind}) => sense === 'present' && /^(content|setting|generic)$/.test(kind);
+
 export const asWord = (word, isNegated = false) => ({word, stem: stem(word), kind: kindOf(word), isNegated});
 
 /** A number is joined to the word that it counts: "type 2" is "type" and "type2". */

@@ -90,7 +90,7 @@ function inItsSense(each) {
   const negated = {...each, words: each.words.map((word) => ({...word, isNegated: true}))};
   const withCue =
     cue.length > 0 ? [{...each, words: [...each.words, ...cue.map((word) => ({...word, kind: 'cue'}))]}] : [];
-  return sense === 'denied' || sense === 'disowned' ? [negated, ...withCue] : withCue;
+  return {denied: [negated, ...withCue], disowned: [negated]}[sense] ?? withCue;
 }
 
 /** The readings that no word asks for: the defaults, and what a drug or a count of weeks can stand for. */
@@ -167,7 +167,14 @@ function indexBySymbol(readings, terms, symbolsOf) {
  */
 export function createQuery(clauses, vocabulary) {
   const {cues, frame, governing} = framesOf(clauses);
-  const typed = cues.map(({term}) => term).concat(...clauses.map((clause) => clause.terms));
+  // The "due to" before a condition is no part of its name.
+  const typed = cues
+    .map(({term}) => term)
+    .concat(
+      ...clauses.map(({terms}, index) =>
+        index === 0 && terms[0]?.word === 'due' && terms[0].start > 0 ? terms.slice(1) : terms,
+      ),
+    );
   // The 2 of "type 1 diabetes, CKD 2" is no type.
   const otherTypes = typed.filter(({word}) => word.startsWith('type')).flatMap((term) => rivalsIn(term, typed));
   const listed = []
@@ -197,7 +204,7 @@ export function createQuery(clauses, vocabulary) {
       isTelling: isTelling(term),
       isRepeat: isRepeat(term, setting),
       weight:
-        cues[place]?.weight ?? (frame === 'pregnancy' && term === governing ? OMITTED.light : weightOf(term, setting)),
+        cues[place]?.weight ?? (term === governing && term.kind !== 'frame' ? OMITTED.light : weightOf(term, setting)),
       symbols: symbolsOf(term.word),
       rivals: rivalsIn(term, typed).map(symbolsOf).join(''),
       readings: readings.filter(({places}) => places.includes(place)),

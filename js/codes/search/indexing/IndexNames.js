@@ -1,8 +1,10 @@
 import {forEachInTurns} from '../../../storage/YieldToEventLoop.js';
 import {DISEASES, DRUGS, isTable, NEOPLASMS} from '../../index/Books.js';
+import {essentialText} from '../../index/Titles.js';
 import {memoize} from '../Memoize.js';
 import {writeReference} from '../retrieve/Rows.js';
 import {asOptional, ROLE, TELLING_ROLES, TELLING_TOKEN} from '../text/Phrase.js';
+import {isAdjective} from '../text/WordKinds.js';
 import {standardWords} from '../text/Words.js';
 
 const ENTRIES_PER_STEP = 4000;
@@ -126,7 +128,9 @@ export async function addIndexNames(staging, {readName, addName, families, entry
     const isSuggested = last !== entry && !column && entry.reference.isAlso;
     const mark = entry.host ? 'link' : isSuggested ? 'also' : '';
     if (!entry.parent && book === DISEASES && last.code && last.code < 'V' && ONE_NEEDED_WORD.test(phrase)) {
-      entryOf(standardWords(entry.title)[0]).isCondition = true;
+      standardWords(essentialText(entry.title))
+        .filter((word, index) => index === 0 || !isAdjective(word))
+        .forEach((word) => (entryOf(word).isCondition ||= entryOf(word).kind === 'content'));
     }
     if (last.code || reference) {
       const place = last === entry ? id : `${last.id} ${id}`;

@@ -1,10 +1,9 @@
 import chart from '../../../../json/search/chart.json' with {type: 'json'};
 import lists from '../../../../json/search/words.json' with {type: 'json'};
 import {endsNegation, kindOf} from '../text/WordKinds.js';
-import {standingFor} from './Stretches.js';
+import {isTest, standingFor} from './Stretches.js';
 
 const SPREAD = new Set(chart.spread.split('|'));
-const TESTS = new Set(chart.tests.split('|'));
 const REFUSALS = new Set(chart.refusals.split('|'));
 const NEGATIVE_KINDS = new Set(chart.negativeKinds.split('|'));
 const AFTER_NEGATION = new Set(lists.afterNegation.split(' '));
@@ -113,7 +112,7 @@ function readOpeningCue(reader, part, next) {
   }
   const clause = lastOf(reader.clauses);
   // The x-ray of "x-ray negative for fracture" is no condition.
-  if (part.opens.sense && TESTS.has(lastOf(clause.words)?.spelling) && part.words[0].word.startsWith('neg')) {
+  if (part.opens.sense && isTest(lastOf(clause.words)) && part.words[0].word.startsWith('neg')) {
     lastOf(clause.words).isCue = true;
   }
   // In "osteoporosis screening DEXA" the cue looks both ways.
@@ -127,9 +126,7 @@ function readOpeningCue(reader, part, next) {
 function readClosingCue({clauses}, {closes, words, literal = words}) {
   const all = clauses.flatMap((clause) => clause.words);
   // In "pharyngitis strep and flu neg" only the tests are negative.
-  const tests = all
-    .slice(all.findLastIndex((word) => !word.isCue && !TESTS.has(word.spelling)) + 1)
-    .filter(({isCue}) => !isCue);
+  const tests = all.slice(all.findLastIndex((word) => !word.isCue && !isTest(word)) + 1).filter(({isCue}) => !isCue);
   const isResult = words[0].word.startsWith('neg') && tests.length > 0;
   const from = clauses.findLastIndex(
     ({link}, index) => index === 0 || link === 'cue' || (closes.frame && closes.frame !== 'family'),
@@ -147,11 +144,18 @@ function readPart(reader, part, next) {
   const isDenied = reader.sense && (!reader.isBrief || lastOf(clause.words)?.isCue);
   const isRelatives = reader.frame === 'family' && part.opens?.frame && !hasWords(clause);
   // A plan needs something to be about: "refill lisinopril" alone is searched.
-  const isIdlePlan = part.opens?.sense === 'planned' && reader.isFirst && !reader.clauses.some(hasWords);
-  // "Tdap given" is all that there is to code, and a vaccine that was refused is no immunization.
+  const opensText = reader.isFirst && !reader.clauses.some(hasWords);
+  const isIdlePlan = part.opens?.sense === 'planned' && opensText;
+  // In "CKD, not taking NSAIDs" none were prescribed.
+  const isAvoided = part.opens?.frame === 'underdosing' && !opensText && lastOf(part.words).word === 'taking';
+  // A vaccine that is given is coded, but one that is refused or not tolerated is no immunization.
   const isIdleClose =
-    (part.closes?.sense === 'planned' && reader.isAll && reader.clauses.length === 1) ||
-    (part.closes?.frame === 'immunization' && clause.words.some(({spelling}) => REFUSALS.has(spelling)));
+    part.closes?.sense === 'planned'
+      ? clause.frame === 'immunization'
+        ? part.words[0].word === 'given'
+        : reader.isAll && reader.clauses.length === 1
+      : part.closes?.frame === 'immunization' &&
+        (clause.frame === 'allergy' || clause.words.some(({spelling}) => REFUSALS.has(spelling)));
   // "Gram negative" denies nothing.
   const isKind = part.words[0].word.startsWith('neg') && NEGATIVE_KINDS.has(lastOf(clause.words)?.spelling);
   // "Known or suspected" is how the books name a reason for care.
@@ -159,15 +163,10 @@ function readPart(reader, part, next) {
     part.opens?.sense === 'uncertain' && lastOf(clause.words)?.word === 'or' && /^susp/.test(part.words[0].word);
   if (part.closes && endsClause && hasWords(clause) && !isKind && !isIdleClose) {
     readClosingCue(reader, part);
-  } else if (
-    /^neg(ative)?$/.test(part.words[0].word) &&
-    !part.opens &&
-    !hasWords(clause) &&
-    TESTS.has(next?.words[0].spelling)
-  ) {
+  } else if (/^neg(ative)?$/.test(part.words[0].word) && !part.opens && !hasWords(clause) && isTest(next?.words[0])) {
     readOpeningCue(reader, {...part, opens: {sense: 'denied'}}, next);
   } else if (part.opens && next && !isDenied && !isRelatives && !isIdlePlan && !isChoice) {
-    readOpeningCue(reader, part, next);
+    readOpeningCue(reader, isAvoided ? {...part, opens: {sense: 'denied'}} : part, next);
   } else if (part.link) {
     readLink(reader, part);
   } else if (!part.isAside && !isRelatives && !(isIdleClose && endsClause && part.closes.sense)) {

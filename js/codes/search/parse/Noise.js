@@ -1,34 +1,37 @@
 import chart from '../../../../json/search/chart.json' with {type: 'json'};
+import lists from '../../../../json/search/words.json' with {type: 'json'};
 
 const NUMBER = String.raw`\d+(?:\.\d+)?`;
 const COUNT = String.raw`(?:${NUMBER}(?:-\d+)?\+?|an?|one|two|three|four|five|six|several|many|a few|few)`;
+const SITES = lists.kinds.site.replaceAll(' ', '|');
 const SEX = '(?: ?(?:m|f|wm|wf|male|female|man|woman|boy|girl|gentleman|lady|pt|patient))?';
 
 // "1.", "2)", "(3)", "#4", "c)" and bullets, but not the "(L)" or "(B)" of a side. Within a line a number must not end a condition, as in "CKD 3. Anemia".
 const LINE_MARK =
-  /^[ \t]*(?:[-*•·◦▪‣>]+|#+ ?\d{0,2}[.):]?|\(?\d{1,2}(?:\)|[.:](?!\d)\)?| ?- )|\(?[ac-k]\))| #(?=[a-z])/gim;
+  /^[ \t]*(?:[-*•·◦▪‣>]+|#+ ?\d{0,2}[.):]?|\(?\d{1,2}(?:\)|[.:](?!\d)\)?| ?- )|\(?[ac-k]\)|[ivx]{1,4}[.)](?= ))| #(?: ?|\d\d? )(?=[a-z])/gim;
+const LETTERS = 'abcdefghijkl';
 const LETTERED = /(?:^|[\s,;])\(?([a-l])[.)](?= +[a-z])/gi;
 const NUMBERED = /(?:^|[\s,;])[#(]?(\d{1,2})(?:\)|\.(?!\d)\)?)/g;
 
 // "MI 5 years ago" is a history, but "diagnosed 5 years ago" goes on.
 const LONG_AGO = new RegExp(
-  String.raw`(?<!(?:diagnosed|dx'?d?|started|began|onset|since) )\b(?:${COUNT} ?(?:yrs?|years?) ago|in (?:19|20)\d\d|last year)(?= *(?:[,;.\n]|$))`,
+  String.raw`(?<!(?:diagnosed|dx'?d?|started|began|onset|since) )\b(?:${COUNT} ?(?:yrs?|years?) ago|in (?:19|20)\d\d)(?= *(?:[,;.\n]|$))`,
   'gi',
 );
 
 // What has a number and never changes a code: an age, a duration, a date, a dose, a vital sign, a score or a parity.
 const NOISE = new RegExp(
   [
-    String.raw`(?:${COUNT}[ -]?(?:d|days?|hours?|wks?|weeks?|mos?|months?|yrs?|years?)|long|longstanding) (?:history|hx|h/o)(?: of)?`,
-    String.raw`(?:[5-9]|\d\d)[ -]?(?:wks?|weeks?)[ -]old${SEX}|\d\d? ?mo [mf]`,
-    String.raw`(?:hospital day|hd|pod|post-?op day|day|cycle) ?#? ?\d\d?(?: of (?:\d+|illness|life))?`,
+    String.raw`${COUNT}[ -]?(?:d|days?|hours?|wks?|weeks?|mos?|months?|yrs?|years?) (?:history|hx|h/o)(?: of)?`,
+    String.raw`(?:(?:[5-9]|\d\d)[ -]?(?:wks?|weeks?)|(?:29|[3-9]\d)[ -]?days?)[ -]old${SEX}|\d\d? ?mo [mf]`,
+    String.raw`(?:hospital day|hd(?= ?#)|pod|post-?op day|day|cycle) ?#? ?\d\d?(?!/)(?: of (?:\d+|illness|life))?`,
     String.raw`${NUMBER}(?: ?x ?${NUMBER})+ ?[cm]m`,
     String.raw`\d{1,3}[ -]?(?:y/?o|y\.o\.?|(?:y|yrs?|years?|mos?|months?)[ -]old|m/o)${SEX}`,
     String.raw`(?<!(?:elevated|high|low|abnormal|reduced|preserved|decreased|supratherapeutic) )(?:${chart.findings})(?: of| was| is)?[ :=<>~-]+${NUMBER}(?:[-/+]\d+)? ?%?`,
     String.raw`${COUNT} ?(?:d|days?|wks?|weeks?)(?= (?:post|s/p|pp))`,
     String.raw`\d\d ?[mf](?= )`,
     String.raw`(?:at )?aged? \d{1,3}(?! (?:completed|weeks))|at \d\d(?= *(?:[,;.]|$))`,
-    String.raw`(?:x|for|since|over|past|last) ?(?:the (?:past|last) )?${COUNT} ?(?:d|days?|w|wks?|weeks?|mos?|months?|y|yrs?|years?)`,
+    String.raw`(?:x|for|since|over|past|last|(?<=(?:follow[ -]?up|f/u|rtc|recheck) )(?:in )?) ?(?:the (?:past|last) )?${COUNT} ?(?:d|days?|w|wks?|weeks?|mos?|months?|y|yrs?|years?)`,
     String.raw`${COUNT} ?(?:d|days?|wks?|weeks?|hours?|hrs?|mos?|months?|yrs?|years?) (?:ago|prior|out)`,
     String.raw`${NUMBER} ?(?:months?|yrs?|years?|pack[ -]years?|ppd)`,
     String.raw`x ?\d+(?: ?(?:h|hrs?|hours?))?`,
@@ -55,7 +58,7 @@ const CARE_PART = new RegExp(
 const IDLE_WORDS = / (?:wi|wit|witho|withou)$|\(e?s\)|\/b\/c\b/gi;
 // Who the patient is, where a pain radiates to, and the study that showed something.
 const REMARKS = new RegExp(
-  String.raw`^(?:an? )?(?:elderly |older |young )?(?:${chart.patients})(?= (?:w\b|with|who|has|presents|[a-z]+ed\b))|(?<=\w )(?:${chart.remarks})\b[^,;.\n]*|(?<=\w )(?:(?:seen|noted|found) )?(?:on|per) (?:${chart.studies})(?= *(?:[,;.\n]|$))`,
+  String.raw`^(?:an? )?(?:elderly |older |young )?(?:${chart.patients})(?= (?:w\b|with|who|has|presents|[a-z]+ed\b))|(?<=\w )(?:${chart.remarks})\b(?:(?! w(?:ith|/) | and (?!(?:the |left |right )?(?:${SITES})s?(?: *[,;.\n]| *$| and | w)))[^,;.\n])*|(?<=\w )(?:(?:seen|noted|found) )?(?:on|per) (?:chest |plain |recent |repeat )?(?:${chart.studies})(?= *(?:[,;.\n]|$))`,
   'gi',
 );
 const NO_DENIAL = /not (elsewhere classified|otherwise specified)/gi;
@@ -79,10 +82,12 @@ function withItemsOnLines(text) {
 
 /** So do letters, if there are two: "A. fib" is no item. */
 function withoutLetters(text) {
+  const [, first] = /^\(?([a-l])[.)] /i.exec(text) ?? [];
+  const letters = LETTERS.slice(LETTERS.indexOf(first?.toLowerCase() ?? 'a'));
   let count = 0;
   const unmarked = text.replace(LETTERED, (mark, letter, at) => {
-    const opensItem = /(^|[\n,;:.]|\)) *$/.test(text.slice(0, at + mark.search(/[^\s,;]/))) || mark.endsWith(')');
-    const isNext = opensItem && letter.toLowerCase() === 'abcdefghijkl'[count];
+    const opensItem = first || mark.endsWith(')') || /[\n,;:.] *$/.test(text.slice(0, at + 1));
+    const isNext = Boolean(opensItem) && letter.toLowerCase() === letters[count];
     count += Number(isNext);
     return isNext ? lineEnd(mark) : mark;
   });
@@ -103,7 +108,7 @@ export function withoutNoise(text) {
     .replace(IDLE_WORDS, blank)
     .replace(REMARKS, blank)
     .replace(NO_DENIAL, (phrase) => (/else/i.test(phrase) ? 'NEC' : 'NOS').padEnd(phrase.length));
-  return hasDigit || /day|week|month|year|long/i.test(text)
+  return hasDigit || /day|week|month|year|hour/i.test(text)
     ? lines.replace(LONG_AGO, (phrase) => 'hx'.padEnd(phrase.length)).replace(NOISE, blank)
     : lines;
 }

@@ -1,10 +1,10 @@
 import {applyCue, readClauses, scopeOf} from './Clauses.js';
 import {findCues} from './Cues.js';
 import {withoutNoise} from './Noise.js';
-import {stretchesOf} from './Stretches.js';
+import {isTest, stretchesOf} from './Stretches.js';
 
-// After these, a list goes on past its commas, up to its "and": "denies fever, chills".
-const OPENS_A_LIST = /^(den|neg\w* for|ddx|differential|return|watch|risk)|if$/;
+// After these, a list goes on past its commas: "denies fever, chills".
+const OPENS_A_LIST = /^(den|neg\w* for|ddx|differential|return|watch|risk)| if$/;
 const ITEM_MARK = /(\b(\d\d?|[a-l])[.)]|[-*•#]\d?) *$/i;
 const AFFIRMS = /^(has|having|reports|endorses|admits|positive|notes)$/;
 
@@ -54,18 +54,22 @@ export function parse(text) {
       previous[previous.length - 1].end = words[words.length - 1].end;
     } else if (cue.opens && index + 1 < stretches.length) {
       scope = scope.frame === 'family' ? scope : scopeOf(cue);
-      isUnderHeading = true;
+      isUnderHeading = cue.opens.sense !== 'planned' || gapAfter.includes(':');
       previous = [];
     } else {
       const reader = readClauses({link, parts}, scope, {isFirst: clauses.length === 0, isAll: stretches.length === 1});
       previous = reader.clauses;
       previous.forEach((clause) => clauses.push(Object.assign(clause, {isComment: comments[index]})));
-      scope =
-        (OPENS_A_LIST.test(reader.senseCue?.map(({word}) => word).join(' ')) &&
-          !words.some(({word}) => word === 'and' || word === 'or')) ||
-        (reader.sense === 'planned' && link !== 'comma')
-          ? reader
-          : scope;
+      const opensList = OPENS_A_LIST.test(reader.senseCue?.map(({word}) => word).join(' '));
+      // "Negative for flu and covid" gives results, and opens no review of systems.
+      const goesOn =
+        opensList &&
+        !(
+          reader.senseCue[0].word.startsWith('neg') &&
+          isTest(words[words.length - 1]) &&
+          !isTest(stretches[index + 1]?.words[0])
+        );
+      scope = goesOn || (reader.sense === 'planned' && link !== 'comma') ? reader : scope;
     }
   });
   return clauses;

@@ -5,21 +5,28 @@ import {splitWords} from '../text/Words.js';
 
 const [LETTERED, TESTS] = [chart.lettered, chart.tests].map((words) => new Set(words.split('|')));
 
+// "At 6 weeks" is as often after an operation.
+const FIRST_TRIMESTER_WEEKS = 12;
+
+export const isTest = (word) => TESTS.has(word?.spelling);
+
 /** A word in the place of another, or of a mark. */
 export const standingFor = (word, meaning) => ({...word, spelling: meaning, word: meaning, quantity: undefined});
 
-/** A newborn's age is given in weeks as often as in days. */
-function asAge(quantity, text) {
-  const [old] = /^[ -]old\b/i.exec(text.slice(quantity.end)) ?? [];
-  const days = quantity.low * {days: 1, weeks: 7}[quantity.unit];
+/** Weeks may be a newborn's age, given in days, or date a pregnancy. Bare ones are as often how long something has lasted. */
+function inContext(quantity, text) {
+  const {start, end, low, unit} = quantity;
+  const [old] = /^[ -]old\b/i.exec(text.slice(end)) ?? [];
+  const days = low * {days: 1, weeks: 7}[unit];
+  const isWorded = /\bat $/i.test(text.slice(0, start)) || /\d ?d$|[+/]|wga/i.test(text.slice(start, end));
   return old && days
-    ? {...quantity, end: quantity.end + old.length, low: days, high: days, unit: 'days', isAge: true}
-    : quantity;
+    ? {...quantity, end: end + old.length, low: days, high: days, unit: 'days', isAge: true}
+    : {...quantity, datesPregnancy: unit === 'weeks' && isWorded && low > FIRST_TRIMESTER_WEEKS};
 }
 
 /** Words, with each measure as one that has its `quantity`. */
 function wordsOf(text) {
-  const quantities = quantitiesIn(text).map((quantity) => asAge(quantity, text));
+  const quantities = quantitiesIn(text).map((quantity) => inContext(quantity, text));
   let end = 0;
   return splitWords(text).flatMap((word) => {
     if (word.start < end) {
@@ -79,8 +86,7 @@ export function stretchesOf(text) {
     const isMarkedBefore = index === 0 ? word.gap.includes('?') : /.\?\s*$/s.test(word.gap);
     const isMarkedAfter =
       index + 1 === words.length ? /^\W*\?/.test(stretch.gapAfter) : /^(\?| ?\(\?\)| \?[,;\n])/.test(stretch.gapAfter);
-    const isPositive =
-      TESTS.has(word.spelling) && (/(^|\s)\+$/.test(word.gap) || /^(\+(?!\w)| \+$)/.test(text.slice(word.end)));
+    const isPositive = isTest(word) && (/(^|\s)\+$/.test(word.gap) || /^(\+(?!\w)| \+$)/.test(text.slice(word.end)));
     const result = isPositive ? [{...standingFor(word, 'positive'), text: '+', gap: ''}] : [];
     stretch.words.push(...doubt(isMarkedBefore), word, ...result, ...doubt(isMarkedAfter));
   });

@@ -2,12 +2,11 @@ import circumstances from '../../../../json/search/circumstances.json' with {typ
 import {readAs} from '../expand/Terms.js';
 import {isFaithful, leftOut} from '../present/Order.js';
 import {isAmong} from '../text/CodeRanges.js';
-import {ROLE} from '../text/Phrase.js';
+import {ROLE, roleIn} from '../text/Phrase.js';
+import {stem} from '../text/Stem.js';
 import {askedForBy, withCompanions} from './Companions.js';
 import {codeOf, hidesCondition, isSameTerm, isWhole, listedUnder, roleInTitle, tellingOf} from './Findings.js';
 import {spanOf} from './Spans.js';
-
-const SITES = new RegExp(`${ROLE.site}.(?![A-Z])`, 'g');
 
 /** The text can say that two conditions are unrelated, or give the second another cause. */
 function isLinkDenied(host, other, findings) {
@@ -62,25 +61,26 @@ async function findTogether({reader, find}, host, partners) {
     !isFaithful(best) ||
     hidesCondition(finding) ||
     (roleInTitle(finding, 'induced') && !roleInTitle(host, 'induced')) ||
-    [host, ...partners].some((each) => codeOf(each) === best.code)
+    [host, ...partners].some(
+      ({answers: [each]}) => each.code === best.code && each.name.manifestation === best.name.manifestation,
+    )
   ) {
     return undefined;
   }
   const asked = await askedForBy(reader, best.code, [host, ...partners]);
-  // The ulcer of "diabetes, gastric ulcer" is not of the skin.
-  const hasOtherSite = best.name.phrase
-    .match(SITES)
-    ?.some((token) => !finding.query.bySymbol[token.charCodeAt(1)]?.some(({place}) => place >= 0));
-  // A second code that is reported too goes on to say where the condition is, or which kind.
-  function isKept(partner) {
+  // A second code that is reported too goes on to say where the condition is, or which kind. Without one, a site may go
+  // only if that leaves the same disease: "pulmonary hypertension" is no hypertension.
+  async function isKept(partner) {
     const gone = tellingOf(partner).filter((term) => [...lost, ...unlisted(partner)].some(isSameTerm(term)));
-    return (
-      gone.length < tellingOf(partner).length &&
-      (asked.includes(partner) || gone.every(({kind}) => kind === 'site' && !hasOtherSite))
-    );
+    if (gone.length === 0 || gone.length === tellingOf(partner).length || asked.includes(partner)) {
+      return gone.length < tellingOf(partner).length;
+    }
+    const rest =
+      gone.every(({kind}) => kind === 'site') && (await find(spanOf(partner, (term) => !gone.some(isSameTerm(term)))));
+    return rest && codeOf(rest)?.slice(0, 3) === codeOf(partner).slice(0, 3);
   }
   const keepsHost = !tellingOf(host).some((term) => lost.some(isSameTerm(term)));
-  return keepsHost && partners.every(isKept)
+  return keepsHost && (await Promise.all(partners.map(isKept))).every(Boolean)
     ? {
         ...finding,
         joined: [host, ...partners],
@@ -125,7 +125,7 @@ async function findCombinations(searcher, findings) {
 /** A disease that is said to have caused another is not "without complications", though the Index lists no such pair. */
 async function asComplicated(finding, find) {
   const {clauses} = finding.query;
-  const isBlamed = (clauses[0].isCause || clauses[0].isAdjective) && roleInTitle(finding, 'complication', true);
+  const isBlamed = (clauses[0].isCause || clauses[0].isBlamed) && roleInTitle(finding, 'complication', true);
   const other =
     isBlamed && (await find([...clauses, {...readAs(clauses[0], [circumstances.anyComplication]), isLent: true}]));
   return other && isWhole(other) ? other : finding;
@@ -133,16 +133,21 @@ async function asComplicated(finding, find) {
 
 /** "Anemia, iron deficiency anemia" is one anemia. */
 function saysMore(other, finding) {
-  const isSaid = ({word, kind}) =>
-    kind === 'light' || other.query.terms.some((term) => term.word === word && term.sense === 'present');
+  const [{code, name, target}, own] = [other.answers[0] ?? {}, finding.answers[0]];
+  const isKin = code?.slice(0, 3) === own.code.slice(0, 3);
+  const isSaid = ({word, kind, symbols}) =>
+    kind === 'light' ||
+    (isKin && roleIn(target.title, symbols)) ||
+    other.query.terms.some((term) => stem(term.word) === stem(word) && term.sense === 'present');
   return (
-    codeOf(other)?.[0] === codeOf(finding)[0] &&
+    (isKin || (code?.[0] === own.code[0] && !other.joined && name.mark !== 'link')) &&
     !other.query.frame &&
     !finding.beside &&
-    !other.joined &&
-    finding.answers[0].target.title.includes(ROLE.open) &&
+    [ROLE.open, ROLE.negated].some((role) => own.target.title.includes(role)) &&
     finding.query.terms.every(isSaid) &&
-    other.query.terms.length > finding.query.terms.length
+    other.query.terms.some(
+      ({word, kind}) => kind !== 'light' && !finding.query.terms.some((term) => stem(term.word) === stem(word)),
+    )
   );
 }
 

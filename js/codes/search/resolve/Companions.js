@@ -5,7 +5,7 @@ import {INSTRUCTION_KINDS} from '../../NoteKinds.js';
 import {isFaithful, leftOut} from '../present/Order.js';
 import {READING} from '../score/Weights.js';
 import {isAmong} from '../text/CodeRanges.js';
-import {spanOf} from './Spans.js';
+import {namesCondition, spanOf} from './Spans.js';
 
 // These name the drug themselves, or are no effect of one.
 const NO_ADVERSE_EFFECT = 'F10-F19 O24 P04 R78 T36-T65 T8 V-Z';
@@ -92,7 +92,9 @@ export async function withCompanions(reader, finding, find) {
   const isPartial = query.terms.some(
     ({kind, sense}, place) => sense === 'present' && kind !== 'light' && !best.readBy[place],
   );
-  const mayAskForParts = parts.length > 1 && (best.name.mark === 'link' || isPartial || parts[1][0].link === 'cue');
+  const mayAskForParts =
+    parts.length > 1 &&
+    (best.name.mark === 'link' || isPartial || parts[1][0].link === 'cue' || parts.every(namesCondition));
   const rest = mayAskForParts ? await Promise.all(parts.map(find)) : [];
   const beside = await Promise.all(spansBeside(finding).map(find));
   const companions = [

@@ -2,9 +2,9 @@ import {inChunks} from '../../../storage/Rows.js';
 import {isTelling} from '../expand/Query.js';
 import {leftOut} from '../present/Order.js';
 import {READING, SCORE} from '../score/Weights.js';
-import {ROLE, roleIn} from '../text/Phrase.js';
-import {CAUSAL_WORDS, isAdjective} from '../text/WordKinds.js';
-import {hidesCondition, isFramed, isSound, isWhole, roleInTitle, tellingOf} from './Findings.js';
+import {isAdjective} from '../text/WordKinds.js';
+import {isFramed, isSound, isWhole, tellingOf} from './Findings.js';
+import {fusesConditions} from './Fusions.js';
 import {isOnlyCare, isPlan, withoutScraps} from './Scraps.js';
 import {partsOf} from './Spans.js';
 
@@ -16,22 +16,6 @@ const [MOST_TELLING_WORDS, MOST_PARTS] = [22, 3];
 const standsAlone = (finding) =>
   isSound(finding) &&
   leftOut(finding.query, finding.answers[0]).length * 3 <= finding.query.terms.filter(isTelling).length * 2;
-
-/**
- * "Anxiety and insomnia" does not say that one is due to the other, and only the Index's "with" may be presumed.
- * That a substance has induced a disorder is for the provider to say, even then.
- */
-function assumesCause({query, answers: [best]}, parts) {
-  const isListed = parts.slice(1).some(([{link}]) => link === 'and' || link === 'comma');
-  return (
-    isListed &&
-    Boolean(best) &&
-    (best.name.mark === 'link'
-      ? roleInTitle({query, answers: [best]}, 'induced')
-      : CAUSAL_WORDS.some((word) => roleIn(best.name.phrase, query.symbolsOf(word)) === ROLE.light)) &&
-    !query.terms.some(({word}) => CAUSAL_WORDS.includes(word) || /^(associated|related)$/.test(word))
-  );
-}
 
 const costOf = (finding) =>
   isFramed(finding)
@@ -55,13 +39,15 @@ export async function splitConditions(clauses, find) {
     for (const finding of findings.slice(1)) {
       const last = kept[kept.length - 1];
       // "Arthropathy, neurogenic" is a name turned round.
-      const [{word} = {}, ...others] = tellingOf(finding);
+      const [{word, isDrug, isCondition} = {}, ...others] = tellingOf(finding);
       const isInverted =
         whole &&
         isFramed(whole) &&
         clauses.length === 2 &&
         others.length === 0 &&
         isAdjective(word) &&
+        !isDrug &&
+        !isCondition &&
         costOf(finding) > READING.synonym;
       const isWeak = isInverted || !standsAlone(finding) || !standsAlone(last);
       const mustFit = finding.query.clauses[0].isComment && !last.query.clauses[0].isComment;
@@ -86,7 +72,7 @@ export async function splitConditions(clauses, find) {
       (parts.length > MOST_PARTS && parts[1][0].link === 'comma') ||
       span.flatMap(({terms}) => terms.filter(isTelling)).length > MOST_TELLING_WORDS;
     const tried = parts.length > 1 && (isList || isTooLong) ? null : await find(span);
-    const whole = tried && parts.length > 1 && (assumesCause(tried, parts) || hidesCondition(tried)) ? null : tried;
+    const whole = tried && parts.length > 1 && (await fusesConditions(tried, parts, find)) ? null : tried;
     if (parts.length === 1 || (whole && isOneCondition(whole, isBySite))) {
       return [{...whole, parts}];
     }
@@ -104,7 +90,13 @@ export async function splitConditions(clauses, find) {
       return found;
     }
     // Nothing parts "rapid afib" unless "rapid" is a condition.
-    if (whole && isUnmarked && (!standsAlone(found[0]) || found[0].answers[0].missing !== '')) {
+    if (
+      whole &&
+      isUnmarked &&
+      (!standsAlone(found[0]) ||
+        found[0].answers[0].missing !== '' ||
+        (parts[1][0].isAgent && leftOut(whole.query, whole.answers[0]).length === 0))
+    ) {
       return [whole];
     }
     const kept = await withWeakPartsJoined(found, whole);

@@ -1,27 +1,33 @@
 // What one condition of a text tells of another: its cause, its organism, or how far a pregnancy is.
 import circumstances from '../../../../json/search/circumstances.json' with {type: 'json'};
 import {readAs} from '../expand/Terms.js';
+import {OPEN_DETAILS} from '../present/Order.js';
 import {isAmong} from '../text/CodeRanges.js';
 import {ROLE} from '../text/Phrase.js';
 import {codeOf, isWhole, roleInTitle} from './Findings.js';
 import {spanOf} from './Spans.js';
 
-const openingOf = (finding) => finding?.query.clauses[0] ?? {};
+const firstClauseOf = (finding) => finding?.query.clauses[0] ?? {};
 
-const datesPregnancy = ({word, quantity}) =>
-  quantity?.unit === 'weeks' || /^(first|second|third|trimester)$/.test(word);
+const isDating = ({word, quantity}) => quantity?.unit === 'weeks' || word === 'trimester';
 
-/** "At 33 weeks" dates every condition of the pregnancy. */
-function trimesterOf(finding, findings) {
-  const isDated = ({query}) => query.terms.some((term) => term.quantity?.unit === 'weeks' || term.word === 'trimester');
-  const dated = findings.find((each) => /^(O|Z3[4A])/.test(codeOf(each)) && isDated(each));
-  return dated && roleInTitle(finding, 'trimester') === ROLE.open ? spanOf(dated, datesPregnancy) : [];
+/** "At 33 weeks" dates every condition of the pregnancy. Bare weeks do not say that there is one. */
+function datingOf(finding, findings) {
+  const isOfPregnancy = (each) =>
+    /^(O|Z3[34A])/.test(codeOf(each)) &&
+    each.query.terms.some(({isTelling, quantity}) => isTelling || quantity?.datesPregnancy);
+  const dated = findings.find((each) => isOfPregnancy(each) && each.query.terms.some(isDating));
+  const isUndated =
+    roleInTitle(finding, 'trimester') === ROLE.open || (codeOf(finding) < 'O' && !firstClauseOf(finding).isComment);
+  return dated && isUndated
+    ? spanOf(dated, (term) => isDating(term) || OPEN_DETAILS.trimester.includes(term.word))
+    : [];
 }
 
 /** The organism of "E coli UTI with sepsis" is that of the sepsis too. */
 function organismOf(finding, findings) {
   const runOf = (each) =>
-    findings.slice(0, findings.indexOf(each) + 1).findLastIndex((one) => !/^(with|due)$/.test(openingOf(one).link));
+    findings.slice(0, findings.indexOf(each) + 1).findLastIndex((one) => !/^(with|due)$/.test(firstClauseOf(one).link));
   return roleInTitle(finding, 'organism') === ROLE.open
     ? findings
         .filter((other) => other !== finding && !other.query.clauses[0].frame && runOf(other) === runOf(finding))
@@ -29,28 +35,32 @@ function organismOf(finding, findings) {
     : [];
 }
 
-/** The books name a cause by its class: not "due to COPD", but "due to lung disease". */
-function classOfCause(finding, cause) {
+/** The books name a cause by its class: not "due to COPD", but "due to lung disease". Each class leads to some `codes`. */
+function classesOf(cause) {
   const [best] = cause.answers;
-  const meanings = Object.entries(circumstances.causes[openingOf(cause).frame ? 'past' : 'present'])
-    .filter(([ranges]) => isAmong(best.condition ?? best.code, ranges))
-    .flatMap(([, words]) => words.split('|'));
-  return meanings.length > 0 ? [readAs(openingOf(cause), meanings)] : [];
+  return circumstances.causes[firstClauseOf(cause).frame ? 'past' : 'present']
+    .filter(({of}) => isAmong(best.condition ?? best.code, of))
+    .map(({words, codes}) => ({
+      codes,
+      span: [readAs(firstClauseOf(cause), words.split('|')), ...spanOf(cause, ({word}) => word === 'acute')],
+    }));
 }
 
 function causeOf(finding, findings) {
   const [before, after] = [-1, 1].map((step) => findings[findings.indexOf(finding) + step]);
-  const isLeftByPast = openingOf(finding).link === 'with' && /^(history|status)$/.test(openingOf(before).frame);
-  const cause = openingOf(after).isCause ? after : isLeftByPast && before;
+  const isLeftByPast = firstClauseOf(finding).link === 'with' && /^(history|status)$/.test(firstClauseOf(before).frame);
+  const cause = firstClauseOf(after).isCause ? after : isLeftByPast && before;
   return cause && codeOf(cause) ? cause : undefined;
 }
 
-/** What is still being treated is no history: "h/o COPD on oxygen". A past clot or cancer, with a code of its own, is. */
-function asOngoing(finding, next) {
+/** A lasting disease that is still being treated is no history: "h/o COPD on oxygen". */
+function asOngoing(finding, later) {
   const [best, ...others] = finding.answers;
-  const isTreated =
-    openingOf(next).frame === 'taking' && openingOf(next).link !== 'line' && roleInTitle(finding, 'disease');
-  const ongoing = isTreated && others.find(({isPast, name}) => isPast && name === best.name);
+  const next = firstClauseOf(later.find((each) => firstClauseOf(each).frame !== 'history'));
+  const isTreated = next.frame === 'taking' && next.link !== 'line' && isAmong(best.condition, circumstances.lasting);
+  const ongoing =
+    isTreated &&
+    others.find(({isPast, name, readBy}) => isPast && name === best.name && !readBy[finding.query.cuePlace]);
   return ongoing
     ? {...finding, answers: [ongoing, ...finding.answers.filter((answer) => answer !== ongoing)]}
     : finding;
@@ -60,29 +70,35 @@ function asOngoing(finding, next) {
 export async function withContext(findings, find) {
   const needless = [];
 
-  async function refine(finding) {
-    async function refinedBy(span) {
+  async function refine(finding, index) {
+    if (!codeOf(finding) || firstClauseOf(finding).frame) {
+      return codeOf(finding) ? asOngoing(finding, findings.slice(index + 1)) : finding;
+    }
+    async function refinedBy(span, codes = 'A-Z') {
       const finer =
         span.length > 0 &&
         (await find([...finding.query.clauses, ...span.map((clause) => ({...clause, isLent: true}))]));
-      return finer && isWhole(finer) && codeOf(finer) !== codeOf(finding) && {...finer, parts: finding.parts};
+      return (
+        finer &&
+        isWhole(finer) &&
+        codeOf(finer) !== codeOf(finding) &&
+        isAmong(codeOf(finer), codes) && {...finer, parts: finding.parts}
+      );
     }
 
     const cause = causeOf(finding, findings);
-    const byCause = cause && (await refinedBy(classOfCause(finding, cause)));
-    if (byCause && !isAmong(codeOf(byCause), circumstances.secondaryInAnotherSense)) {
-      // What a past illness left says that there was one.
-      needless.push(...(openingOf(cause).frame ? [cause] : []));
-      return byCause;
+    let byCause;
+    for (const {span, codes} of cause ? classesOf(cause) : []) {
+      byCause ||= await refinedBy(span, codes);
     }
-    return (
-      (await refinedBy(organismOf(finding, findings))) || (await refinedBy(trimesterOf(finding, findings))) || finding
-    );
+    // What a past illness left says that there was one.
+    needless.push(...(byCause && firstClauseOf(cause).frame ? [cause] : []));
+    const finer = byCause || (await refinedBy(organismOf(finding, findings)));
+    const dated = !finer && (await refinedBy(datingOf(finding, findings), 'O'));
+    // Chapter 15's code for a class of diseases goes before the disease's own.
+    return finer || (dated && (dated.answers[0].condition ? [dated, finding] : dated)) || finding;
   }
 
-  const mayChange = (finding) => findings.length > 1 && codeOf(finding) && !openingOf(finding).frame;
-  const refined = await Promise.all(
-    findings.map((finding, index) => (mayChange(finding) ? refine(finding) : asOngoing(finding, findings[index + 1]))),
-  );
-  return refined.filter((_, index) => !needless.includes(findings[index]));
+  const refined = findings.length > 1 ? await Promise.all(findings.map(refine)) : findings;
+  return refined.filter((_, index) => !needless.includes(findings[index])).flat();
 }

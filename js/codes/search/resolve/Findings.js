@@ -45,15 +45,17 @@ export const hidesCondition = ({query, answers: [best]}) =>
     );
   });
 
-const partnersOf = ({readings}) => readings.flatMap(({words}) => words.map((word) => word.partners)).join('');
+const wordsOf = ({readings}) => readings.flatMap(({words}) => words);
 
-/** The telling terms of `other` that the Index lists under the "with" of a word of `host`. */
+/** The telling terms of `other` that the Index lists under the "with" of a word of `host`. One pain is not with another. */
 export function listedUnder(host, other) {
-  const partners = tellingOf(host).map(partnersOf).join('');
+  const own = tellingOf(host).flatMap(wordsOf);
+  const partners = own.map((word) => word.partners).join('');
   const isPartner = ({words}) =>
     words.some(({kind}) => isTellingKind(kind)) &&
     words.every(({symbols}) => [...symbols].some((symbol) => partners.includes(symbol)));
   const listed = partners ? tellingOf(other).filter(({readings}) => readings.some(isPartner)) : [];
   const isSubject = ({kind}) => kind === 'content';
-  return listed.some(isSubject) || !tellingOf(other).some(isSubject) ? listed : [];
+  const isNew = (term) => isSubject(term) && !wordsOf(term).some(({stem}) => own.some((word) => word.stem === stem));
+  return listed.some(isNew) || !tellingOf(other).some(isSubject) ? listed : [];
 }

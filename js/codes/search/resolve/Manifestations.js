@@ -19,8 +19,11 @@ export async function withManifestationsSettled(findings, findWithin) {
     async function codeWith(details) {
       const clauses = [...own, ...details.flatMap(({query}) => query.clauses)];
       const {query, answers = []} = clauses.length > 0 ? await findWithin(clauses, family) : {};
-      const [fullest] = answers.filter(isFaithful).sort((a, b) => a.parts.omitted - b.parts.omitted);
-      const isLost = (term) => leftOut(query, fullest).some(isSameTerm(term));
+      const [fullest] = answers
+        .filter((answer) => isFaithful(answer) && answer.target.size === 0)
+        .sort((a, b) => a.parts.omitted - b.parts.omitted);
+      const isLost = (term) =>
+        leftOut(query, fullest).some(isSameTerm(term)) && !finding.query.terms.some(isSameTerm(term));
       return fullest && !details.flatMap(tellingOf).some(isLost) && fullest.code;
     }
 

@@ -1,4 +1,5 @@
 // Between its diagnoses, a pasted assessment has tests, treatments and remarks. None of them should get a code.
+import {saysWhat} from '../expand/Meanings.js';
 import {isFaithful} from '../present/Order.js';
 import {OMITTED, READING} from '../score/Weights.js';
 import {isAmong} from '../text/CodeRanges.js';
@@ -8,11 +9,9 @@ import {codeOf, isWhole} from './Findings.js';
 
 // A shorter word that was guessed could be anything.
 const SHORTEST_GUESSED = 6;
-// Such a code in a comment is of today's treatment: a drug, a tube, a dressing.
-const CODES_OF_CARE = 'T36-T88 V-Y Z0-Z4';
+// Such a code in a comment is of the problem's signs or treatment.
+const CODES_OF_CARE = 'R T-Y Z0-Z4 Z70-Z76';
 const TEST_VALUE = /^\d[\d.,]+%?$/;
-
-const saysWhat = ({sense, kind}) => sense === 'present' && /^(content|setting|generic)$/.test(kind);
 
 /** A clause's terms of care, unless it is what the encounter is for. A drug with no "on" before it is being prescribed. */
 const careIn = ({terms, frame, isCause}) =>
@@ -91,11 +90,12 @@ export function withoutScraps(findings, clauses) {
     const {read, lost, assumed, isShaky} = accountOf(finding);
     const mayBeRemark = isNote && !/^(line|with|due)$/.test(finding.query.clauses[0].link);
     const isStray = read === 1 && isAmong(codeOf(finding) ?? '', 'T36-T65 V-Y') && !finding.query.frame;
-    const isLoose = !isWhole(finding) || finding.answers[0].missing !== '' || isAmong(codeOf(finding), CODES_OF_CARE);
+    const isLoose =
+      !isWhole(finding) || finding.answers[0].missing !== '' || (isNote && isAmong(codeOf(finding), CODES_OF_CARE));
     return (
-      (lost > 0 && lost + assumed >= read) ||
+      (lost > 0 && lost + assumed >= read + Number(!mayBeRemark && assumed === 0)) ||
       (mayBeRemark && (assumed >= read || isShaky || isStray)) ||
-      (isNote && openingOf(finding).isComment && (isLoose || isShaky))
+      (openingOf(finding).isComment && (isLoose || isShaky))
     );
   }
   return conditions.length === 0

@@ -25,6 +25,17 @@ function couldBeCondition(clause) {
   );
 }
 
+/** Whether some clauses surely name a condition: by a word that the Index codes, by shorthand, or at a site. */
+export const namesCondition = (span) =>
+  span.some(
+    (clause) =>
+      clause.terms.some(
+        ({isCondition, spelling, kind, sense, isOrganism, isDrug}) =>
+          sense === 'present' && (isCondition || (!spelling && kind === 'content' && !isOrganism && !isDrug)),
+      ) ||
+      (kindsIn(clause).includes('site') && couldBeCondition(clause)),
+  );
+
 /** A clause of only these of its terms. */
 const clauseOf = (clause, terms) => ({
   ...clause,
@@ -57,6 +68,8 @@ const withFragmentsJoined = (parts) =>
     run.flat(),
   );
 
+const sharing = (clause, test) => ({...clauseOf(clause, clause.terms.filter(test)), link: 'with', isShared: true});
+
 /** "Neck and back pain" as two spans, each with one site and the words that they share. */
 function atEachSite(span) {
   const head = span.find((clause) => couldBeCondition(clause) && kindsIn(clause).includes('site'));
@@ -65,6 +78,8 @@ function atEachSite(span) {
     return [span];
   }
   const rest = span.filter((clause) => clause !== head && !sites.includes(clause));
+  const [sided] = kindsIn(head).includes('side') ? [] : sites.filter((clause) => kindsIn(clause).includes('side'));
+  const sharedSide = sided ? [sharing(sided, ({kind}) => kind === 'side')] : [];
   const withHead = (clause) => {
     const shared = head.terms.filter(
       ({kind}) => kind !== 'site' && !(kind === 'side' && kindsIn(clause).includes(kind)),
@@ -76,7 +91,7 @@ function atEachSite(span) {
   };
   return span
     .filter((clause) => !rest.includes(clause))
-    .map((clause) => [...(clause === head ? [head] : withHead(clause)), ...rest]);
+    .map((clause) => [...(clause === head ? [head, ...sharedSide] : withHead(clause)), ...rest]);
 }
 
 /** In "pain and swelling of left ankle" both are there. */
@@ -85,7 +100,7 @@ const withSitesShared = (parts) =>
     const isPlace = ({kind, sense}) => sense === 'present' && (kind === 'site' || kind === 'side');
     const isBare = part.length === 1 && part[0].terms.every(({word, kind}) => LOCAL.has(word) || kind === 'light');
     const neighbours = [
-      parts[index + 1]?.[0].link === 'and' && parts[index + 1],
+      /^(and|with)$/.test(parts[index + 1]?.[0].link) && parts[index + 1],
       part[0].link === 'and' && parts[index - 1],
     ];
     const sited =
@@ -94,7 +109,7 @@ const withSitesShared = (parts) =>
         .filter(Boolean)
         .flat()
         .find((clause) => kindsIn(clause).includes('site') && clause.terms.some(({word}) => LOCAL.has(word)));
-    return sited ? [...part, {...clauseOf(sited, sited.terms.filter(isPlace)), link: 'with', isShared: true}] : part;
+    return sited ? [...part, sharing(sited, isPlace)] : part;
   });
 
 /** Words that tell of a condition's cause have a code of their own: "MRSA cellulitis", "diabetic ulcer of calf". */
@@ -117,7 +132,7 @@ function atCause([clause, ...others]) {
   const following = {link: 'with', isCause: false};
   return isAgent
     ? [[clauseOf(clause, effect), ...others], [{...clauseOf(clause, cause), ...following, isAgent}]]
-    : [[{...clauseOf(clause, cause), isAdjective: true}], [{...clauseOf(clause, effect), ...following}, ...others]];
+    : [[{...clauseOf(clause, cause), isBlamed: true}], [{...clauseOf(clause, effect), ...following}, ...others]];
 }
 
 /** Shorthand needs no commas: "HTN CHF CKD 3", "obesity BMI 42". */
@@ -141,7 +156,7 @@ const hasPrimaryAndSpread = (parts) =>
 /** The span's `parts`, cut at its loosest links. Those of a list (`isList`) are never one condition. */
 export function partsOf(span) {
   const byCause = span.slice(1).every(({link}) => link === 'with') && atCause(span);
-  if (byCause?.[0]?.[0].isAdjective) {
+  if (byCause?.[0]?.[0].isBlamed) {
     return {parts: byCause, isUnmarked: true};
   }
   for (const links of LEVELS) {

@@ -41,7 +41,13 @@ export function conflictCost(query, {readBy}, stated, range) {
 export function omittedCost({terms, subjects}, {readBy}) {
   let cost = 0;
   for (let place = readBy.indexOf(null); place >= 0; place = readBy.indexOf(null, place + 1)) {
-    cost += terms[place].weight;
+    // The side of a site that is left out is not that of another.
+    const hasSide =
+      terms[place].kind === 'site' &&
+      terms[place - 1]?.kind === 'side' &&
+      readBy[place - 1] &&
+      terms[place + 1]?.kind !== 'site';
+    cost += terms[place].weight + (hasSide ? terms[place - 1].weight - READING.synonym : 0);
   }
   return cost > 0 && subjects.length > 0 && !subjects.some((place) => readBy[place]) ? cost + SCORE.noSubject : cost;
 }
