@@ -256,3 +256,11 @@ findsFirst('a level is found however it is worded', {
   'magnesium below reference range': 'E83.42',
   'low HDL': 'E78.6',
 });
+
+findsFirst("what a record system's name leaves unknown adds nothing", {
+  'Gastroesophageal reflux disease, unspecified whether esophagitis present': 'K21.9',
+  'Osteoporosis, unspecified osteoporosis type, unspecified pathological fracture presence': 'M81.0',
+  'Acute sinusitis, recurrence not specified (HCC)': 'J01.90',
+  'sepsis due to unspecified organism': 'A41.9',
+  immunization: 'Z23',
+});

@@ -20,7 +20,7 @@ const impliedStems = lazy(() =>
     OFFERED,
     circumstances.anyComplication,
     ...CAUSAL_WORDS,
-    ...Object.values(circumstances.causes)
+    ...Object.values(circumstances.neighbours)
       .flat()
       .map(({words}) => words),
     ...Object.values(chart.frames).flatMap(({readings}) => readings),

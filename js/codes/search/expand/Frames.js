@@ -3,7 +3,7 @@ import {READING} from '../score/Weights.js';
 import {stem} from '../text/Stem.js';
 import {framingOf, saysWhat} from './Meanings.js';
 
-const OF_NEWBORN = new Set(chart.newborn.split('|'));
+const [OF_NEWBORN, OF_TAKING] = [chart.newborn, chart.ofTaking].map((words) => new Set(words.split('|')));
 
 /** A frame that nothing typed stands for. */
 function implied(frame) {
@@ -51,7 +51,10 @@ export function framesOf(clauses) {
     return implied('agent');
   }
   // A drug named alone is one that is taken or, after "due to", one that caused something.
-  if (said.some(({isDrug}) => isDrug) && said.every(({isDrug, quantity}) => isDrug || quantity?.unit === 'plain')) {
+  if (
+    said.some(({isDrug}) => isDrug) &&
+    said.every(({isDrug, quantity, word}) => isDrug || quantity?.unit === 'plain' || OF_TAKING.has(word))
+  ) {
     const isCause = first.isCause || first.terms.some(({word}) => word === 'reaction' || word === 'induced');
     return implied(isCause ? 'adverse' : 'taking');
   }

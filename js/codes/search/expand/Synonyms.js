@@ -18,6 +18,13 @@ function wordsOf(clauses, cueOf) {
   ]);
 }
 
+/** "Pain, abdominal" is a phrase turned round, but "cough, wet diapers" has no wet cough. */
+function straddlesItems(part) {
+  const clauses = [...new Set(part.map(({clause}) => clause))];
+  const isLeftOver = (term) => term.kind === 'content' && !part.some((each) => each.term === term);
+  return clauses.slice(1).some(({link, terms}) => link === 'comma' && terms.some(isLeftOver));
+}
+
 /**
  * Adds the lexicon's readings to the clauses. A phrase can run across their links and past a side. It is read as a
  * whole before its words are: "baby blues" is no blue baby.
@@ -35,7 +42,7 @@ export function addSynonyms(clauses) {
       const part = row.slice(from, to).filter(({term}) => term);
       const terms = part.map(({term}) => term);
       const identity = `${terms.map(({start, word}) => start + word)} ${meanings}`;
-      if (!seen.has(identity) && terms.some(({kind}) => kind !== 'frame')) {
+      if (!seen.has(identity) && !straddlesItems(part) && terms.some(({kind}) => kind !== 'frame')) {
         seen.add(identity);
         const isIdiom = terms.length > 1 && meanings[0][0] !== '~' && terms.some(({kind}) => kind !== 'site');
         terms.forEach((term) => (term.isInIdiom ||= isIdiom));

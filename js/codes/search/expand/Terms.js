@@ -1,11 +1,11 @@
 import lists from '../../../../json/search/words.json' with {type: 'json'};
 import {READING} from '../score/Weights.js';
-import {isArticle, isNumber, kindOf, SCALES} from '../text/WordKinds.js';
+import {isArticle, isNumber, kindOf, namesOrganism, SCALES} from '../text/WordKinds.js';
 import {standardWords} from '../text/Words.js';
 import {abbreviationAt, withSynonym} from './Lexicon.js';
 import {asWord, counted, framingOf, isSearched, reading, readingsOf, wordsIn} from './Meanings.js';
 
-const [ORGANISMS, OF_ORGANISMS] = [lists.organisms, lists.ofOrganisms].map((words) => new Set(words.split(' ')));
+const OF_ORGANISMS = new Set(lists.ofOrganisms.split(' '));
 
 // The week at which each ends, from the note that opens chapter 15.
 const TRIMESTERS = [
@@ -120,7 +120,7 @@ const joinedReadings = (terms) =>
 /** Marks each run of terms that names an organism: "methicillin resistant staphylococcus aureus". */
 function markOrganisms(terms) {
   terms.forEach((term, index) => {
-    if (ORGANISMS.has(term.word)) {
+    if (namesOrganism(term.word)) {
       for (const step of [-1, 1]) {
         for (let at = index; at === index || OF_ORGANISMS.has(terms[at]?.spelling ?? terms[at]?.word); at += step) {
           terms[at].isOrganism = true;

@@ -1,7 +1,7 @@
 import {memoize} from '../Memoize.js';
 import {ROLE, writeRange} from '../text/Phrase.js';
 import {quantitiesIn} from '../text/Quantities.js';
-import {endsNegation, isArticle, isNumber, SCALES} from '../text/WordKinds.js';
+import {endsNegation, isArticle, isNumber, namesOrganism, SCALES} from '../text/WordKinds.js';
 import {rewritten, standardWord, standardWords} from '../text/Words.js';
 
 const MEASURE = '§';
@@ -17,6 +17,7 @@ const REWRITES = [
   // Each of these words says little alone.
   [/involvement of (?:other )?organs(?: and systems)?/, 'multisystem ($&)'],
   [/with unspecified (?=.*-induced)/, 'complicated $&'],
+  [/not (?:done|carried out)/, 'problem $&'],
   [/secondary to/g, 'due to'],
   [/gestational age(?= \d| less)/g, '($&)'],
   [/other than/g, 'except'],
@@ -31,7 +32,7 @@ const REWRITES = [
 ];
 // Each pattern above needs a piece of it here. Most names have none, and are spared them all.
 const MAY_NEED_REWRITING =
-  / (?:else|otherwise|than|or (?:wi|not)|versus|as |factor|organs|age |through|whether)|d disorder|y to|-up|\)\w|\(i?e?s\)|, and /;
+  / (?:else|otherwise|than|or (?:wi|not)|versus|as |factor|organs|age |through|whether|done|carried)|d disorder|y to|-up|\)\w|\(i?e?s\)|, and /;
 
 const isRange = ({low, high, unit}) => unit === 'weeks' || low < high;
 
@@ -96,7 +97,9 @@ const endsOpen = (word, {mode, previous}) =>
 
 function addWord(name, token) {
   const isNeeded =
-    !name.mode || (name.mode === ROLE.open && (token.kind === 'side' || name.parent.includes(token.symbol)));
+    !name.mode ||
+    (name.mode === ROLE.open &&
+      (token.kind === 'side' || namesOrganism(token.word) || name.parent.includes(token.symbol)));
   const role = isNeeded ? neededRole(name, token) : name.mode;
   name.phrase += role === token.role ? token.inOwnRole : role + token.symbol;
   if (name.isTabular && (token.word === 'part' || token.word === 'site')) {

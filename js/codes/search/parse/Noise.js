@@ -61,6 +61,11 @@ const REMARKS = new RegExp(
   String.raw`^(?:an? )?(?:elderly |older |young )?(?:${chart.patients})(?= (?:w\b|with|who|has|presents|[a-z]+ed\b))|(?<=\w )(?:${chart.remarks})\b(?:(?! w(?:ith|/) | and (?!(?:the |left |right )?(?:${SITES})s?(?: *[,;.\n]| *$| and | w)))[^,;.\n])*|(?<=\w )(?:(?:seen|noted|found) )?(?:on|per) (?:chest |plain |recent |repeat )?(?:${chart.studies})(?= *(?:[,;.\n]|$))`,
   'gi',
 );
+// A record system's names spell out what is not known, and may end in a tag.
+const UNKNOWNS = new RegExp(
+  String.raw`, (?:unspecified (?:whether|if)\b[^,;\n]*|unspecified [^,;\n]*?\b(?:${chart.unknowns})|[a-z ]+ (?:presence )?not specified|[a-z ]+ presence unspecified)(?= *(?:[,;(\n]|$))|\((?:cms[/-])?hcc\)`,
+  'gi',
+);
 const NO_DENIAL = /not (elsewhere classified|otherwise specified)/gi;
 
 const blank = (text) => ' '.repeat(text.length);
@@ -107,6 +112,7 @@ export function withoutNoise(text) {
     .replace(LINE_MARK, lineEnd)
     .replace(IDLE_WORDS, blank)
     .replace(REMARKS, blank)
+    .replace(UNKNOWNS, blank)
     .replace(NO_DENIAL, (phrase) => (/else/i.test(phrase) ? 'NEC' : 'NOS').padEnd(phrase.length));
   return hasDigit || /day|week|month|year|hour/i.test(text)
     ? lines.replace(LONG_AGO, (phrase) => 'hx'.padEnd(phrase.length)).replace(NOISE, blank)

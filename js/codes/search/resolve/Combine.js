@@ -144,7 +144,7 @@ function saysMore(other, finding) {
     !other.query.frame &&
     !finding.beside &&
     [ROLE.open, ROLE.negated].some((role) => own.target.title.includes(role)) &&
-    finding.query.terms.every(isSaid) &&
+    (finding.query.terms.every(isSaid) || (isKin && other.query.clauses[0].isCause)) &&
     other.query.terms.some(
       ({word, kind}) => kind !== 'light' && !finding.query.terms.some((term) => stem(term.word) === stem(word)),
     )

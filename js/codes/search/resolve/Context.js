@@ -35,22 +35,31 @@ function organismOf(finding, findings) {
     : [];
 }
 
-/** The books name a cause by its class: not "due to COPD", but "due to lung disease". Each class leads to some `codes`. */
-function classesOf(cause) {
-  const [best] = cause.answers;
-  return circumstances.causes[firstClauseOf(cause).frame ? 'past' : 'present']
-    .filter(({of}) => isAmong(best.condition ?? best.code, of))
-    .map(({words, codes}) => ({
-      codes,
-      span: [readAs(firstClauseOf(cause), words.split('|')), ...spanOf(cause, ({word}) => word === 'acute')],
-    }));
-}
-
-function causeOf(finding, findings) {
+/**
+ * The books name another condition by its class: not "due to COPD", but "due to lung disease". Gives each such `span`
+ * for a neighbour of the finding, with the `codes` that it can lead to.
+ */
+function classesBeside(finding, findings) {
   const [before, after] = [-1, 1].map((step) => findings[findings.indexOf(finding) + step]);
-  const isLeftByPast = firstClauseOf(finding).link === 'with' && /^(history|status)$/.test(firstClauseOf(before).frame);
-  const cause = firstClauseOf(after).isCause ? after : isLeftByPast && before;
-  return cause && codeOf(cause) ? cause : undefined;
+  const [previous, own, next] = [before, finding, after].map(firstClauseOf);
+  const neighbours = {
+    cause: next.isCause && !next.frame && after,
+    past:
+      (next.isCause && next.frame && after) ||
+      (own.link === 'with' && /^(history|status)$/.test(previous.frame) && before),
+    effect: (next.link === 'with' && after) || (own.isCause && before),
+  };
+  return Object.entries(neighbours).flatMap(([relation, other]) => {
+    const code = other && (other.answers[0]?.condition ?? codeOf(other));
+    return circumstances.neighbours[relation]
+      .filter(({of}) => code && isAmong(code, of))
+      .map(({words, codes}) => ({
+        codes,
+        span: [readAs(firstClauseOf(other), words.split('|')), ...spanOf(other, ({word}) => word === 'acute')],
+        // What a past illness left says that there was one.
+        replaced: relation === 'past' && other,
+      }));
+  });
 }
 
 /** A lasting disease that is still being treated is no history: "h/o COPD on oxygen". */
@@ -86,14 +95,14 @@ export async function withContext(findings, find) {
       );
     }
 
-    const cause = causeOf(finding, findings);
-    let byCause;
-    for (const {span, codes} of cause ? classesOf(cause) : []) {
-      byCause ||= await refinedBy(span, codes);
+    for (const {span, codes, replaced} of classesBeside(finding, findings)) {
+      const classed = await refinedBy(span, codes);
+      if (classed) {
+        needless.push(replaced);
+        return classed;
+      }
     }
-    // What a past illness left says that there was one.
-    needless.push(...(byCause && firstClauseOf(cause).frame ? [cause] : []));
-    const finer = byCause || (await refinedBy(organismOf(finding, findings)));
+    const finer = await refinedBy(organismOf(finding, findings));
     const dated = !finer && (await refinedBy(datingOf(finding, findings), 'O'));
     // Chapter 15's code for a class of diseases goes before the disease's own.
     return finer || (dated && (dated.answers[0].condition ? [dated, finding] : dated)) || finding;

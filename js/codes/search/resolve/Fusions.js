@@ -30,7 +30,10 @@ const isOffered = ([{words, terms}]) => words[0]?.gap === '/' && Boolean(terms[0
 /** Whether one code for some parts would lose a condition, or make up a link: "anemia, thrombocytopenia". */
 export async function fusesConditions(whole, parts, find) {
   const named = parts.filter((part) => namesCondition(part) && !isOffered(part));
-  const isForced = assumesCause(whole, parts) || hidesCondition(whole);
+  const isForced =
+    assumesCause(whole, parts) ||
+    hidesCondition(whole) ||
+    (parts[1][0].link === 'comma' && namesCondition(parts[0]) && whole.query.terms.some(({isRepeat}) => isRepeat));
   if (isForced || named.length < 2 || !codeOf(whole)) {
     return isForced;
   }

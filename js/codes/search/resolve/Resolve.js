@@ -21,7 +21,7 @@ const MOST_RESOLVED = 4;
 const RESOLVED_WITHIN = 0.6;
 const LARGEST_FAMILY = 70;
 // Words that a title offers for one another: "abdominal and pelvic", "pregnancy, childbirth, and the puerperium".
-const CHOICES = /(?:[xX].){2,}|[a-z].(?:\(.)*(?:[A-Z].(?:\(.)*)+/g;
+const CHOICES = /[a-z].(?:\(.)*(?:[A-Z].(?:\(.)*)+/g;
 
 const leastOf = (matches) => Math.min(...matches.map(({total}) => total));
 const parentOf = (code) => (code.length > 3 ? code.slice(0, -1).replace(/(...)X+$/, '$1') : code);

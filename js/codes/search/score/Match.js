@@ -176,7 +176,7 @@ export function matchPhrase(query, {phrase, text, range, given = ''}, start) {
   // One typed word should not pass for two: "leg" for both words of "lower leg", once as "lower limb".
   for (let index = 0; index < synonyms.length; index++) {
     const price = synonyms[index].cost < READING.broader ? READING.synonym + TRIFLE : TRIFLE;
-    state.assumed += state.readBy.includes(synonyms[index]) ? 0 : price;
+    state.assumed += synonyms[index].places.every((place) => state.readBy[place] === synonyms[index]) ? 0 : price;
   }
   return state;
 }

@@ -40,7 +40,7 @@ export const READING = {
   /** Only by a heading above the code, or by some code below it. */
   family: 0.2,
   /** By the Index's "specified site NEC". */
-  anySite: 0.55,
+  anySite: 0.7,
 };
 
 export const SCORE = {

@@ -25,6 +25,10 @@ export const LISTED_WORDS = [...KINDS.keys()];
 export const isArticle = (previous = '', next = '') =>
   next !== '' && /^(|of|in|by|for|on|to|as|with|from|after|has|had|.{3,}ing)$/.test(previous);
 
+const ORGANISMS = new Set(lists.organisms.split(' '));
+
+export const namesOrganism = (word) => ORGANISMS.has(word);
+
 const CARE = new Set(chart.care.split(' '));
 
 /** Whether a word is of a test, a treatment or a plan. */
