@@ -36,6 +36,7 @@ gives('a diabetes that is blamed has a complication', {
   'diabetic ulcer of right calf': 'E11.622 L97.219',
   'hyperlipidemia due to type 1 diabetes': 'E78.5 E10.69',
   'hyperlipidemia, type 1 diabetes': 'E78.5 E10.9',
+  'rash due to shingles': 'R21 B02.9',
   'diabetes, gastric ulcer': 'E11.9 K25.9',
 });
 
@@ -65,6 +66,11 @@ gives('one name with the words of two conditions does not take their place', {
   'hip pain, knee pain': 'M25.559 M25.569',
   'chest pain; sore throat': 'R07.9 J02.9',
   'CHF, pulmonary hypertension': 'I50.9 I27.20',
+  'DM2, edema': 'E11.9 R60.9',
+  'DM2; edema': 'E11.9 R60.9',
+  'COPD exacerbation due to URI': 'J44.1 J06.9',
+  'insomnia due to OSA': 'G47.00 G47.33',
+  'kidney stone and ureteral stone': 'N20.2',
   'migraine with vomiting': 'G43.909 R11.10',
 });
 
@@ -73,6 +79,10 @@ gives('a plan, a remark or a denial ends where it should', {
   '1. URI - supportive care\n2. Gout': 'J06.9 M10.9',
   'chest pain radiating to neck and jaw with nausea': 'R07.9 R11.0',
   'HTN. Continue lisinopril. Hyperlipidemia.': 'I10 E78.5',
+  'chest pain radiating to jaw - NSTEMI': 'R07.9 I21.4',
+  'Chest pain\n- order EKG\nHTN\n- continue lisinopril': 'R07.9 I10',
+  '1. Asthma - new diagnosis\n2. GERD': 'J45.909 K21.9',
+  'HTN, UTI site not specified': 'I10 N39.0',
   'CKD 3, not taking NSAIDs': 'N18.30',
   'gout, denies fever or chills, chest pain': 'M10.9',
   'ADHD on Adderall': 'F90.9 Z79.899',
@@ -101,6 +111,8 @@ gives('letters and marks within a line part a list', {
   'A. Acne\nB. Lymphedema\nC. Gout': 'L70.9 I89.0 M10.9',
   '#Hyperkalemia #Gout #Acne': 'E87.5 M10.9 L70.9',
   'A. fib': 'I48.91',
+  'V. tach': 'I47.20',
+  'I. Gout\nII. CKD': 'M10.9 N18.9',
 });
 
 test.each([

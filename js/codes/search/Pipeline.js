@@ -6,6 +6,7 @@ import {combine} from './resolve/Combine.js';
 import {MOST_CONDITIONS, splitConditions} from './resolve/Conditions.js';
 import {withContext} from './resolve/Context.js';
 import {withManifestationsSettled} from './resolve/Manifestations.js';
+import {asReported} from './resolve/Reported.js';
 import {resolve} from './resolve/Resolve.js';
 import {retrieve} from './retrieve/Retrieve.js';
 import {score} from './score/Score.js';
@@ -43,6 +44,7 @@ export async function findConditions(reader, text, within = '') {
 
   const found = within ? [await find(clauses)] : await splitConditions(clauses, find);
   const inContext = await withContext(found.slice(0, MOST_CONDITIONS), find);
-  const findings = await withManifestationsSettled(await combine(reader, inContext, find), findWithin);
+  const combined = await withManifestationsSettled(await combine(reader, inContext, find), findWithin);
+  const findings = await asReported(combined, find);
   return {clauses, findings, tooMany: found.length > MOST_CONDITIONS};
 }

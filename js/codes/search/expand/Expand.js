@@ -18,7 +18,7 @@ const OFFERED = 'gestation right left bilateral upper lower first second third t
 const impliedStems = lazy(() =>
   [
     OFFERED,
-    circumstances.anyComplication,
+    circumstances.anyComplication.words,
     ...CAUSAL_WORDS,
     ...Object.values(circumstances.neighbours)
       .flat()

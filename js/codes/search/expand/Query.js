@@ -171,8 +171,8 @@ export function createQuery(clauses, vocabulary) {
   const typed = cues
     .map(({term}) => term)
     .concat(
-      ...clauses.map(({terms}, index) =>
-        index === 0 && terms[0]?.word === 'due' && terms[0].start > 0 ? terms.slice(1) : terms,
+      ...clauses.map(({terms, link}, index) =>
+        index === 0 && link === 'due' && terms[0]?.kind === 'light' ? terms.slice(1) : terms,
       ),
     );
   // The 2 of "type 1 diabetes, CKD 2" is no type.

@@ -22,7 +22,7 @@ function wordsOf(clauses, cueOf) {
 function straddlesItems(part) {
   const clauses = [...new Set(part.map(({clause}) => clause))];
   const isLeftOver = (term) => term.kind === 'content' && !part.some((each) => each.term === term);
-  return clauses.slice(1).some(({link, terms}) => link === 'comma' && terms.some(isLeftOver));
+  return clauses.slice(1).some(({link, terms}) => (link === 'comma' || link === 'and') && terms.some(isLeftOver));
 }
 
 /**

@@ -163,7 +163,7 @@ function readPart(reader, part, next) {
     part.opens?.sense === 'uncertain' && lastOf(clause.words)?.word === 'or' && /^susp/.test(part.words[0].word);
   if (part.closes && endsClause && hasWords(clause) && !isKind && !isIdleClose) {
     readClosingCue(reader, part);
-  } else if (/^neg(ative)?$/.test(part.words[0].word) && !part.opens && !hasWords(clause) && isTest(next?.words[0])) {
+  } else if (/^neg(ative)?$/.test(part.words[0].word) && !part.opens && !hasWords(clause) && reader.isOfTests) {
     readOpeningCue(reader, {...part, opens: {sense: 'denied'}}, next);
   } else if (part.opens && next && !isDenied && !isRelatives && !isIdlePlan && !isChoice) {
     readOpeningCue(reader, isAvoided ? {...part, opens: {sense: 'denied'}} : part, next);
@@ -177,7 +177,8 @@ function readPart(reader, part, next) {
 
 /** Cuts a stretch's `parts` into `clauses`, under the `scope` of an earlier cue. Gives the reader as it ends. */
 export function readClauses({link, parts}, scope, {isFirst, isAll}) {
-  const reader = {...scope, clauses: [], isFirst, isAll};
+  const isOfTests = parts.length > 1 && parts.slice(1).every((part) => part.link || isTest(part.words[0]));
+  const reader = {...scope, clauses: [], isFirst, isAll, isOfTests};
   openClause(reader, link, parts[0].words[0].start);
   parts.forEach((part, index) => readPart(reader, part, parts[index + 1]));
   return reader;

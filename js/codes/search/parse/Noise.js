@@ -6,9 +6,11 @@ const COUNT = String.raw`(?:${NUMBER}(?:-\d+)?\+?|an?|one|two|three|four|five|si
 const SITES = lists.kinds.site.replaceAll(' ', '|');
 const SEX = '(?: ?(?:m|f|wm|wf|male|female|man|woman|boy|girl|gentleman|lady|pt|patient))?';
 
-// "1.", "2)", "(3)", "#4", "c)" and bullets, but not the "(L)" or "(B)" of a side. Within a line a number must not end a condition, as in "CKD 3. Anemia".
+// "1.", "2)", "(3)", "#4", "c)" and bullets, but not the "(L)" or "(B)" of a side. Within a line a number must not
+// end a condition, as in "CKD 3. Anemia".
 const LINE_MARK =
-  /^[ \t]*(?:[-*•·◦▪‣>]+|#+ ?\d{0,2}[.):]?|\(?\d{1,2}(?:\)|[.:](?!\d)\)?| ?- )|\(?[ac-k]\)|[ivx]{1,4}[.)](?= ))| #(?: ?|\d\d? )(?=[a-z])/gim;
+  /^[ \t]*(?:[-*•·◦▪‣>]+|#+ ?\d{0,2}[.):]?|\(?\d{1,2}(?:\)|[.:](?!\d)\)?| ?- )|\(?[ac-k]\)|(?:i|[ivx]{2,4}|(?<=^iv\W.*\n)v)[.)](?= ))| #(?: ?|\d\d? )(?=[a-z])/gim;
+const BILATERAL = new RegExp(String.raw`\(B\)(?= (?:${SITES}|[LU]E))`, 'g');
 const LETTERS = 'abcdefghijkl';
 const LETTERED = /(?:^|[\s,;])\(?([a-l])[.)](?= +[a-z])/gi;
 const NUMBERED = /(?:^|[\s,;])[#(]?(\d{1,2})(?:\)|\.(?!\d)\)?)/g;
@@ -24,7 +26,7 @@ const NOISE = new RegExp(
   [
     String.raw`${COUNT}[ -]?(?:d|days?|hours?|wks?|weeks?|mos?|months?|yrs?|years?) (?:history|hx|h/o)(?: of)?`,
     String.raw`(?:(?:[5-9]|\d\d)[ -]?(?:wks?|weeks?)|(?:29|[3-9]\d)[ -]?days?)[ -]old${SEX}|\d\d? ?mo [mf]`,
-    String.raw`(?:hospital day|hd(?= ?#)|pod|post-?op day|day|cycle) ?#? ?\d\d?(?!/)(?: of (?:\d+|illness|life))?`,
+    String.raw`(?:hospital day|hd(?= ?#)|pod|day|cycle) ?#? ?\d\d?(?!/|\d| days)(?: of (?:\d+|illness|life))?`,
     String.raw`${NUMBER}(?: ?x ?${NUMBER})+ ?[cm]m`,
     String.raw`\d{1,3}[ -]?(?:y/?o|y\.o\.?|(?:y|yrs?|years?|mos?|months?)[ -]old|m/o)${SEX}`,
     String.raw`(?<!(?:elevated|high|low|abnormal|reduced|preserved|decreased|supratherapeutic) )(?:${chart.findings})(?: of| was| is)?[ :=<>~-]+${NUMBER}(?:[-/+]\d+)? ?%?`,
@@ -47,7 +49,7 @@ const NOISE = new RegExp(
 );
 
 const HEADING =
-  /(?<=^|[.\n])[a-z /&-]{0,24}(?:(?:impression|diagnos[ie]s|assessment)s?(?: ?(?:and|[&/]) ?plan)?(?::|(?= *\n))|\b(?:imp|dx|problem)s?:)/gi;
+  /(?<=^|[.\n])(?:[a-z /&-]{0,24}(?:impression|diagnos[ie]s|\bdx|\bimp|^\w+ rec|assessment|problem)s?(?: ?(?:and|[&/]) ?plan)?:|(?:ed|er|final|discharge|admitting) diagnos[ie]s(?= *\n))/gi;
 // Such a part ends with its line, or if that is empty, with the bullets or the newly numbered lines below it.
 const CARE_PART = new RegExp(
   String.raw`(?<=[.;\n] *)(?:${chart.careHeadings}):(?:\s*\n(?= *1[.)])(?: *\d.*\n?)+|\s*\n(?: *[-*•].*\n?)+|(?:(?!dx:| #?\d\d?[.)] [a-z]).)*)`,
@@ -58,12 +60,16 @@ const CARE_PART = new RegExp(
 const IDLE_WORDS = / (?:wi|wit|witho|withou)$|\(e?s\)|\/b\/c\b/gi;
 // Who the patient is, where a pain radiates to, and the study that showed something.
 const REMARKS = new RegExp(
-  String.raw`^(?:an? )?(?:elderly |older |young )?(?:${chart.patients})(?= (?:w\b|with|who|has|presents|[a-z]+ed\b))|(?<=\w )(?:${chart.remarks})\b(?:(?! w(?:ith|/) | and (?!(?:the |left |right )?(?:${SITES})s?(?: *[,;.\n]| *$| and | w)))[^,;.\n])*|(?<=\w )(?:(?:seen|noted|found) )?(?:on|per) (?:chest |plain |recent |repeat )?(?:${chart.studies})(?= *(?:[,;.\n]|$))`,
+  [
+    String.raw`^(?:an? )?(?:elderly |older |young )?(?:${chart.patients})(?= (?:w\b|with|who|has|presents|[a-z]+ed\b))`,
+    String.raw`\bradiat(?:ing|es)(?<=\w \w+ \w+)(?: (?:to|into|down|up|the|and|both|left|right|[lr]|(?:${SITES})s?))* (?:${SITES})s?\b`,
+    String.raw`\b(?:(?:seen|noted|found) )?(?:on|per)(?<=\w \w+)(?<!(?:${chart.findingsOfStudies})s? (?:\w+ )?\w+) (?:chest |plain |recent |repeat )?(?:${chart.studies})(?= *(?:[,;.\n]|$))`,
+  ].join('|'),
   'gi',
 );
 // A record system's names spell out what is not known, and may end in a tag.
 const UNKNOWNS = new RegExp(
-  String.raw`, (?:unspecified (?:whether|if)\b[^,;\n]*|unspecified [^,;\n]*?\b(?:${chart.unknowns})|[a-z ]+ (?:presence )?not specified|[a-z ]+ presence unspecified)(?= *(?:[,;(\n]|$))|\((?:cms[/-])?hcc\)`,
+  String.raw`, (?:unspecified (?:whether|if)\b[^,;\n]*|unspecified [^,;\n]*?\b(?:${chart.unknowns})|[a-z]+ not specified|[a-z ]+ presence (?:not |un)specified)(?= *(?:[,;(\n]|$))|\((?<!(?:liver|hepat)[a-z ]*\()(?:cms[/-])?hcc\)`,
   'gi',
 );
 const NO_DENIAL = /not (elsewhere classified|otherwise specified)/gi;
@@ -91,12 +97,16 @@ function withoutLetters(text) {
   const letters = LETTERS.slice(LETTERS.indexOf(first?.toLowerCase() ?? 'a'));
   let count = 0;
   const unmarked = text.replace(LETTERED, (mark, letter, at) => {
-    const opensItem = first || mark.endsWith(')') || /[\n,;:.] *$/.test(text.slice(0, at + 1));
+    const opensItem =
+      (first && letters === LETTERS) ||
+      at === 0 ||
+      mark.endsWith(')') ||
+      (letters === LETTERS ? /[\n,;:.] *$/ : /\n$/).test(text.slice(0, at + 1));
     const isNext = Boolean(opensItem) && letter.toLowerCase() === letters[count];
     count += Number(isNext);
     return isNext ? lineEnd(mark) : mark;
   });
-  return count > 1 ? unmarked : text.replace(/^\(?b\)/, lineEnd).replace(/\(B\)/g, 'b/l');
+  return count > 1 ? unmarked : text.replace(/^\(?b\)/, lineEnd).replace(BILATERAL, 'b/l');
 }
 
 /** Bullets below a numbered problem are remarks on it, and so go on its line. */

@@ -5,18 +5,22 @@ import {isTest, stretchesOf} from './Stretches.js';
 
 // After these, a list goes on past its commas: "denies fever, chills".
 const OPENS_A_LIST = /^(den|neg\w* for|ddx|differential|return|watch|risk)| if$/;
-const ITEM_MARK = /(\b(\d\d?|[a-l])[.)]|[-*•#]\d?) *$/i;
+const [NUMBER_MARK, BULLET, LONGEST_MARK] = [/(\b(\d\d?|[a-l])[.)]|#\d?) *$/i, /[-*•] *$/, 6];
 const AFFIRMS = /^(has|having|reports|endorses|admits|positive|notes)$/;
 
-/** Whether each stretch of a problem list only comments: it follows its item's dash, colon or stop, or is in no item. */
+/** Whether each stretch of a problem list only comments: it follows its item's dash, colon or stop, or the whole list. */
 function commentsAmong(stretches, text) {
-  const lines = stretches.filter(({link}) => link === 'line');
-  const marked = lines.filter(({words: [{start}]}) => ITEM_MARK.test(text.slice(Math.max(0, start - 6), start)));
-  const items = marked.length > 1 ? marked : lines;
-  let isComment = true;
+  const lines = stretches.filter(({words: [{gap}]}, index) => index === 0 || gap.includes('\n'));
+  const isAfter =
+    (mark) =>
+    ({words: [{start}]}) =>
+      mark.test(text.slice(Math.max(0, start - LONGEST_MARK), start));
+  const numbered = lines.filter(isAfter(NUMBER_MARK));
+  const listed = numbered.length > 1 ? lines.slice(0, lines.indexOf(numbered[numbered.length - 1]) + 1) : lines;
+  const items = listed.filter((line) => !isAfter(BULLET)(line) || isAfter(BULLET)(lines[0]));
+  let isComment = false;
   return stretches.map((stretch) => {
-    isComment =
-      !items.includes(stretch) && (isComment || stretch.link !== 'comma' || /[-:.]/.test(stretch.words[0].gap));
+    isComment = !items.includes(stretch) && (isComment || /[-:.\n]/.test(stretch.words[0].gap));
     return isComment && items.length > 1;
   });
 }
@@ -40,7 +44,10 @@ export function parse(text) {
   stretches.forEach(({link, words, gapAfter}, index) => {
     const parts = findCues(words);
     const [cue] = parts.slice(1).every((part) => /^(of|for)$/.test(part.words[0].word)) ? parts : [{}];
-    scope = (link === 'comma' && !AFFIRMS.test(words[0].spelling)) || isUnderHeading ? scope : {};
+    scope =
+      (link === 'comma' && !words[0].gap.includes('.') && !AFFIRMS.test(words[0].spelling)) || isUnderHeading
+        ? scope
+        : {};
     isUnderHeading = false;
     // A cue by itself tells of what comes before it, "colon cancer (father)", or after it, "FHx: colon cancer".
     if (
@@ -69,7 +76,8 @@ export function parse(text) {
           isTest(words[words.length - 1]) &&
           !isTest(stretches[index + 1]?.words[0])
         );
-      scope = goesOn || (reader.sense === 'planned' && link !== 'comma') ? reader : scope;
+      scope =
+        goesOn || (reader.sense === 'planned' && link !== 'comma' && reader.senseCue[0].word !== 'if') ? reader : scope;
     }
   });
   return clauses;

@@ -1,11 +1,6 @@
-import circumstances from '../../../../json/search/circumstances.json' with {type: 'json'};
-import {readAs} from '../expand/Terms.js';
 import {isFaithful, leftOut} from '../present/Order.js';
-import {isAmong} from '../text/CodeRanges.js';
-import {ROLE, roleIn} from '../text/Phrase.js';
-import {stem} from '../text/Stem.js';
 import {askedForBy, withCompanions} from './Companions.js';
-import {codeOf, hidesCondition, isSameTerm, isWhole, listedUnder, roleInTitle, tellingOf} from './Findings.js';
+import {assumedBeyond, codeOf, hidesCondition, isSameTerm, listedUnder, roleInTitle, tellingOf} from './Findings.js';
 import {spanOf} from './Spans.js';
 
 /** The text can say that two conditions are unrelated, or give the second another cause. */
@@ -60,6 +55,7 @@ async function findTogether({reader, find}, host, partners) {
     !best ||
     !isFaithful(best) ||
     hidesCondition(finding) ||
+    assumedBeyond(finding, [host, ...partners]).length > 0 ||
     (roleInTitle(finding, 'induced') && !roleInTitle(host, 'induced')) ||
     [host, ...partners].some(
       ({answers: [each]}) => each.code === best.code && each.name.manifestation === best.name.manifestation,
@@ -67,7 +63,7 @@ async function findTogether({reader, find}, host, partners) {
   ) {
     return undefined;
   }
-  const asked = await askedForBy(reader, best.code, [host, ...partners]);
+  const asked = await askedForBy(reader, best, [host, ...partners]);
   // A second code that is reported too goes on to say where the condition is, or which kind. Without one, a site may go
   // only if that leaves the same disease: "pulmonary hypertension" is no hypertension.
   async function isKept(partner) {
@@ -122,43 +118,6 @@ async function findCombinations(searcher, findings) {
   return combinations;
 }
 
-/** A disease that is said to have caused another is not "without complications", though the Index lists no such pair. */
-async function asComplicated(finding, find) {
-  const {clauses} = finding.query;
-  const isBlamed = (clauses[0].isCause || clauses[0].isBlamed) && roleInTitle(finding, 'complication', true);
-  const other =
-    isBlamed && (await find([...clauses, {...readAs(clauses[0], [circumstances.anyComplication]), isLent: true}]));
-  return other && isWhole(other) ? other : finding;
-}
-
-/** "Anemia, iron deficiency anemia" is one anemia. */
-function saysMore(other, finding) {
-  const [{code, name, target}, own] = [other.answers[0] ?? {}, finding.answers[0]];
-  const isKin = code?.slice(0, 3) === own.code.slice(0, 3);
-  const isSaid = ({word, kind, symbols}) =>
-    kind === 'light' ||
-    (isKin && roleIn(target.title, symbols)) ||
-    other.query.terms.some((term) => stem(term.word) === stem(word) && term.sense === 'present');
-  return (
-    (isKin || (code?.[0] === own.code[0] && !other.joined && name.mark !== 'link')) &&
-    !other.query.frame &&
-    !finding.beside &&
-    [ROLE.open, ROLE.negated].some((role) => own.target.title.includes(role)) &&
-    (finding.query.terms.every(isSaid) || (isKin && other.query.clauses[0].isCause)) &&
-    other.query.terms.some(
-      ({word, kind}) => kind !== 'light' && !finding.query.terms.some((term) => stem(term.word) === stem(word)),
-    )
-  );
-}
-
-/** An external cause, an organism or a score only adds to a diagnosis, and is never reported first. */
-function withDiagnosisFirst(findings) {
-  const isAddition = (finding) => isAmong(codeOf(finding), circumstances.neverFirst);
-  const coded = findings.filter(codeOf);
-  const first = coded.length > 1 && isAddition(coded[0]) && coded.find((finding) => !isAddition(finding));
-  return first ? [first, ...findings.filter((finding) => finding !== first)] : findings;
-}
-
 /**
  * Where the Index joins conditions by "with", their combination code replaces the plain one (Guidelines I.A.15). Its
  * finding lists those that it has `joined`, and the second stays only if a note asks for its code too.
@@ -166,7 +125,7 @@ function withDiagnosisFirst(findings) {
 export async function combine(reader, found, find) {
   const findings = (await Promise.all(found.map((finding) => withCompanions(reader, finding, find)))).flat();
   const combinations = await findCombinations({reader, find}, findings);
-  const combined = findings.flatMap((finding) => {
+  return findings.flatMap((finding) => {
     const own = combinations.filter(({joined}) => joined.includes(finding));
     // A combination stands at the first of its conditions, and before the code that its note asks for.
     const here = combinations.filter(({of}) => findings.find((each) => of.includes(each)) === finding);
@@ -174,12 +133,4 @@ export async function combine(reader, found, find) {
       ? [finding, ...here]
       : [...here, ...(own.some(({asked}) => asked.includes(finding)) ? [finding] : [])];
   });
-  const distinct = combined.filter(
-    (finding, index) =>
-      !codeOf(finding) ||
-      !combined.some((other, at) => (codeOf(other) === codeOf(finding) ? at < index : saysMore(other, finding))),
-  );
-  return distinct.length > 1
-    ? withDiagnosisFirst(await Promise.all(distinct.map((finding) => asComplicated(finding, find))))
-    : distinct;
 }

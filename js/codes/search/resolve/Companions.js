@@ -5,13 +5,16 @@ import {INSTRUCTION_KINDS} from '../../NoteKinds.js';
 import {isFaithful, leftOut} from '../present/Order.js';
 import {READING} from '../score/Weights.js';
 import {isAmong} from '../text/CodeRanges.js';
+import {roleIn} from '../text/Phrase.js';
+import {codeOf, tellingOf} from './Findings.js';
 import {namesCondition, spanOf} from './Spans.js';
 
+const ANY_CODE = 'A-Z';
 // These name the drug themselves, or are no effect of one.
 const NO_ADVERSE_EFFECT = 'F10-F19 O24 P04 R78 T36-T65 T8 V-Z';
 
-/** Those of the findings whose codes a note over `code` asks for as well: a stage, a site or an infection. */
-export async function askedForBy(reader, code, findings) {
+/** Those of the findings whose codes a note over an answer's asks for as well: a stage, a site or an infection. */
+export async function askedForBy(reader, {code, target}, findings) {
   const others = findings.filter(
     ({answers: [best]}) => best && isFaithful(best) && best.code.slice(0, 3) !== code.slice(0, 3),
   );
@@ -29,9 +32,12 @@ export async function askedForBy(reader, code, findings) {
       .flatMap(citationsIn)
       .map((each) => `${each.code}-${each.lastCode ?? each.code}`);
     // "Use additional code to identify the infection" names none.
-    return cited.length === 0 && note.code === code ? 'A-Z' : cited;
+    return cited.length === 0 && note.code === code ? ANY_CODE : cited;
   });
-  return others.filter(({answers: [best]}) => ranges.some((range) => isAmong(best.code, range)));
+  const isInTitle = (other) => tellingOf(other).every(({symbols}) => roleIn(target.title, symbols));
+  return others.filter((other) =>
+    ranges.some((range) => (range === ANY_CODE ? !isInTitle(other) : isAmong(codeOf(other), range))),
+  );
 }
 
 /** Where no code is bilateral, each side is reported (Guidelines I.B.13). */
@@ -98,7 +104,7 @@ export async function withCompanions(reader, finding, find) {
   const rest = mayAskForParts ? await Promise.all(parts.map(find)) : [];
   const beside = await Promise.all(spansBeside(finding).map(find));
   const companions = [
-    ...(await askedForBy(reader, best.code, rest)),
+    ...(await askedForBy(reader, best, rest)),
     ...beside.filter(({answers}) => answers[0] && isFaithful(answers[0])),
   ];
   // Nothing typed links "HTN, CKD 3": the Index does.

@@ -45,6 +45,12 @@ export const hidesCondition = ({query, answers: [best]}) =>
     );
   });
 
+/** The roles of the untyped words that one code for some `parts` needs, and none of theirs does. */
+export const assumedBeyond = ({answers: [{missing, name, target}]}, parts) =>
+  [...missing]
+    .filter((symbol) => !parts.some(({answers}) => answers[0]?.missing.includes(symbol)))
+    .map((symbol) => roleIn(name.phrase + target.title, symbol));
+
 const wordsOf = ({readings}) => readings.flatMap(({words}) => words);
 
 /** The telling terms of `other` that the Index lists under the "with" of a word of `host`. One pain is not with another. */

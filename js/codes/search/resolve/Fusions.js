@@ -1,7 +1,7 @@
 import {leftOut} from '../present/Order.js';
 import {ROLE, roleIn} from '../text/Phrase.js';
 import {CAUSAL_WORDS} from '../text/WordKinds.js';
-import {codeOf, hidesCondition, isSameTerm, isSound, roleInTitle} from './Findings.js';
+import {assumedBeyond, codeOf, hidesCondition, isSameTerm, isSound, roleInTitle} from './Findings.js';
 import {namesCondition} from './Spans.js';
 
 /**
@@ -20,9 +20,12 @@ function assumesCause({query, answers: [best]}, parts) {
   );
 }
 
-/** "Migraine with vomiting" is no cyclical vomiting. */
-const assumesCondition = ({answers: [{missing, name, target}]}) =>
-  [...missing].some((symbol) => [ROLE.content, ROLE.lead].includes(roleIn(name.phrase + target.title, symbol)));
+/** "Hip pain, knee pain" says "pain" twice, and so must one code for both. */
+const losesRepeat = ({query, answers: [best]}) =>
+  query.terms.some(
+    ({isRepeat, symbols}) =>
+      isRepeat && [...(best?.target.title ?? '')].filter((each) => symbols.includes(each)).length < 2,
+  );
 
 /** A slash parts "DVT/PE", but offers two words for one thing in "embolism/thrombosis". */
 const isOffered = ([{words, terms}]) => words[0]?.gap === '/' && Boolean(terms[0]?.spelling);
@@ -30,24 +33,23 @@ const isOffered = ([{words, terms}]) => words[0]?.gap === '/' && Boolean(terms[0
 /** Whether one code for some parts would lose a condition, or make up a link: "anemia, thrombocytopenia". */
 export async function fusesConditions(whole, parts, find) {
   const named = parts.filter((part) => namesCondition(part) && !isOffered(part));
-  const isForced =
-    assumesCause(whole, parts) ||
-    hidesCondition(whole) ||
-    (parts[1][0].link === 'comma' && namesCondition(parts[0]) && whole.query.terms.some(({isRepeat}) => isRepeat));
-  if (isForced || named.length < 2 || !codeOf(whole)) {
+  const isListed = named.slice(1).some(([{link}]) => /^(comma|and|cue)$/.test(link));
+  const mayRepeat = isListed || (parts[1][0].link === 'comma' && namesCondition(parts[0]));
+  const isForced = assumesCause(whole, parts) || hidesCondition(whole) || (mayRepeat && losesRepeat(whole));
+  const [best] = whole.answers;
+  if (isForced || named.length < 2 || !best || (!isListed && best.missing === '')) {
     return isForced;
-  }
-  const isLinked = whole.answers[0].name.mark === 'link';
-  if (!named.slice(1).some(([{link}]) => /^(comma|and|cue)$/.test(link))) {
-    return !isLinked && assumesCondition(whole);
   }
   const apart = await Promise.all(named.map(find));
   const isLost = (term) =>
     !term.isDrug && !apart.some((part) => codeOf(part) && leftOut(part.query, part.answers[0]).some(isSameTerm(term)));
-  return (
-    !isSound(whole) ||
-    leftOut(whole.query, whole.answers[0]).some(isLost) ||
-    whole.query.terms.some(({isRepeat}) => isRepeat) ||
-    (!isLinked && whole.query.frame !== 'pregnancy' && apart.some((part) => codeOf(part) === codeOf(whole)))
+  const isOfOnePart =
+    best.name.mark !== 'link' && whole.query.frame !== 'pregnancy' && apart.some((part) => codeOf(part) === best.code);
+  // "Migraine with vomiting" is not cyclical, nor the edema of a diabetic macular.
+  const invents = assumedBeyond(whole, apart).some(
+    (role) =>
+      (role === ROLE.site && whole.query.sites.length === 0) ||
+      (best.name.mark !== 'link' && (role === ROLE.content || role === ROLE.lead)),
   );
+  return invents || (isListed && (!isSound(whole) || isOfOnePart || leftOut(whole.query, best).some(isLost)));
 }

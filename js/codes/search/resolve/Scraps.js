@@ -10,7 +10,7 @@ import {codeOf, isWhole} from './Findings.js';
 // A shorter word that was guessed could be anything.
 const SHORTEST_GUESSED = 6;
 // Such a code in a comment is of the problem's signs or treatment.
-const CODES_OF_CARE = 'R T-Y Z0-Z4 Z70-Z76';
+const CODES_OF_CARE = 'R00-R17 R19-R69 T-Y Z4 Z73';
 const TEST_VALUE = /^\d[\d.,]+%?$/;
 
 /** A clause's terms of care, unless it is what the encounter is for. A drug with no "on" before it is being prescribed. */
@@ -100,7 +100,5 @@ export function withoutScraps(findings, clauses) {
   }
   return conditions.length === 0
     ? findings
-    : conditions.map((finding, index) =>
-        (index > 0 || openingOf(finding).isComment) && isScrap(finding) ? {...finding, answers: []} : finding,
-      );
+    : conditions.map((finding, index) => (index > 0 && isScrap(finding) ? {...finding, answers: []} : finding));
 }

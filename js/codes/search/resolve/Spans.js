@@ -114,8 +114,10 @@ const withSitesShared = (parts) =>
 
 /** Words that tell of a condition's cause have a code of their own: "MRSA cellulitis", "diabetic ulcer of calf". */
 function atCause([clause, ...others]) {
-  const blaming = clause.terms.findIndex(({word}) => BLAMING.has(word));
-  const isAgent = blaming < 0;
+  const blaming = clause.terms.findIndex(({kind}) => kind === 'content');
+  const isAgent =
+    !BLAMING.has(clause.terms[blaming]?.word) ||
+    !clause.terms.some(({isCondition, spelling}, index) => (isCondition || !spelling) && index > blaming);
   const isOfCause = ({isOrganism, sense, word}, index) =>
     sense === 'present' && (isAgent ? isOrganism : index === blaming || word.startsWith('type'));
   const [cause, effect] = [true, false].map((is) =>
