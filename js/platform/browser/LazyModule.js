@@ -1,4 +1,4 @@
-const QUIET_MS = 300;
+const QUIET_MS = 150;
 const waiting = [];
 let quietFrom;
 
