@@ -41,6 +41,7 @@ gives('a diabetes that is blamed has a complication', {
 });
 
 gives('a condition with its own details can still be joined', {
+  'acute cystitis with microscopic hematuria': 'N30.01 R31.29',
   'COPD exacerbation; pneumonia': 'J44.1 J44.0 J18.9',
   'acute on chronic systolic CHF\nESRD on dialysis\nHTN': 'I13.2 I50.23 N18.6 Z99.2',
 });

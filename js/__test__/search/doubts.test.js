@@ -6,6 +6,7 @@ test.each([
   ['athsma', {kind: 'guessed', typed: 'athsma', searched: 'asthma'}],
   ['cephalhematoma', {kind: 'assumed', words: ['newborn']}],
   ['lichenoid gastritis', {kind: 'omitted', words: ['lichenoid']}],
+  ['nail psoriasis', {kind: 'omitted', words: ['nail']}],
   ['MS', {kind: 'rival', code: 'I050'}],
 ])('%s has a doubt', async (text, doubt) => {
   expect((await search(text)).doubts).toEqual([doubt]);

@@ -15,8 +15,7 @@ function implied(frame) {
 const impliesPregnancy = ({terms, isLent, isComment}) =>
   terms.some(
     ({word, quantity}) =>
-      /^(trimester|gestational)$/.test(word) ||
-      (isLent ? quantity?.unit === 'weeks' : quantity?.datesPregnancy && !isComment),
+      word === 'trimester' || (isLent ? quantity?.unit === 'weeks' : quantity?.datesPregnancy && !isComment),
   );
 
 /** "On" frames only what it opens, as in "on insulin", and never a disease, as in "AKI on CKD". */

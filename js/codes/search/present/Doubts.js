@@ -52,9 +52,12 @@ function omittedWords({query, answers: [best, ...others], codedApart = []}) {
       other.target.code.slice(0, 4) === best.target.code.slice(0, 4) && other.missing.length <= best.missing.length + 1,
   };
   // So common a word as "infection" says little until its site is known.
-  const needsSite = query.terms.every(
-    ({kind, weight}, place) => !best.readBy[place] || (kind !== 'site' && weight < WEIGHT_OF_A_RARE_WORD),
-  );
+  // Nor is an unspecified code sure, with a site that it could not place.
+  const needsSite =
+    best.target.title.includes(ROLE.open) ||
+    query.terms.every(
+      ({kind, weight}, place) => !best.readBy[place] || (kind !== 'site' && weight < WEIGHT_OF_A_RARE_WORD),
+    );
   const matters = ({kind, quantity, text}, place) =>
     kind === 'frame'
       ? text !== ''
@@ -63,9 +66,12 @@ function omittedWords({query, answers: [best, ...others], codedApart = []}) {
         (kind === 'site' && needsSite) ||
         (kind !== 'light' && best.parts.conflict > 0) ||
         (!quantity && fuller.some((other) => other.readBy[place] && isClose[kind]?.(other)));
+  // "Specified site NEC" takes any site, even one that the Index has in other words.
+  const isUnplaced = ({kind}, place) => kind === 'site' && best.readBy[place]?.words.length === 0;
   const omitted = query.terms.filter(
     (term, place) =>
-      term.sense === 'present' && !best.readBy[place] && !codedApart.includes(term.start) && matters(term, place),
+      isUnplaced(term, place) ||
+      (term.sense === 'present' && !best.readBy[place] && !codedApart.includes(term.start) && matters(term, place)),
   );
   return [...new Set(omitted.map(({text}) => text))];
 }

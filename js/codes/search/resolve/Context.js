@@ -35,6 +35,12 @@ function organismOf(finding, findings) {
     : [];
 }
 
+/** A cystitis "with microscopic hematuria" is not one without hematuria. */
+function complicationOf(finding, next) {
+  const isDenied = ({word, sense}) => sense === 'present' && roleInTitle(finding, word, true);
+  return firstClauseOf(next).link === 'with' && !next.query.frame ? spanOf(next, isDenied) : [];
+}
+
 /**
  * The books name another condition by its class: not "due to COPD", but "due to lung disease". Gives each such `span`
  * for a neighbour of the finding, with the `codes` that it can lead to.
@@ -102,7 +108,9 @@ export async function withContext(findings, find) {
         return classed;
       }
     }
-    const finer = await refinedBy(organismOf(finding, findings));
+    const finer =
+      (await refinedBy(organismOf(finding, findings))) ||
+      (await refinedBy(complicationOf(finding, findings[index + 1]), codeOf(finding).slice(0, 3)));
     const dated = !finer && (await refinedBy(datingOf(finding, findings), 'O'));
     // Chapter 15's code for a class of diseases goes before the disease's own.
     return finer || (dated && (dated.answers[0].condition ? [dated, finding] : dated)) || finding;
