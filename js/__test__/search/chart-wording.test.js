@@ -211,6 +211,7 @@ findsFirst("of a heading's choices, the typed one picks the code", {
   'posterior dislocation right elbow': 'S53.124A',
   'left sided abdominal pain': 'R10.9',
   'right thumb pain': 'M79.644',
+  'right foot ulcer limited to skin breakdown': 'L97.511',
   'dislocated finger': 'S63.259A',
 });
 

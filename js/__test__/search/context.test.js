@@ -72,6 +72,7 @@ gives('one name with the words of two conditions does not take their place', {
   'COPD exacerbation due to URI': 'J44.1 J06.9',
   'insomnia due to OSA': 'G47.00 G47.33',
   'kidney stone and ureteral stone': 'N20.2',
+  'acute hypoxic respiratory failure\nhypertension': 'J96.01 I10',
   'migraine with vomiting': 'G43.909 R11.10',
 });
 
@@ -84,6 +85,8 @@ gives('a plan, a remark or a denial ends where it should', {
   'Chest pain\n- order EKG\nHTN\n- continue lisinopril': 'R07.9 I10',
   '1. Asthma - new diagnosis\n2. GERD': 'J45.909 K21.9',
   'HTN, UTI site not specified': 'I10 N39.0',
+  'Gout. No rash, oral ulcers or pleurisy.': 'M10.9',
+  'CKD stage 5, not yet on dialysis': 'N18.5',
   'CKD 3, not taking NSAIDs': 'N18.30',
   'gout, denies fever or chills, chest pain': 'M10.9',
   'ADHD on Adderall': 'F90.9 Z79.899',

@@ -69,7 +69,10 @@ const rivalsIn = ({word, sense, kind}, typed) =>
  */
 function isRepeat(term, {typed, clause}) {
   const first = typed.find(({word, sense, kind}) => word === term.word && sense === term.sense && kind === term.kind);
-  const isPartOfShorthand = clause?.link === 'with' && !(term.spelling && first.spelling) && term.text !== first.text;
+  const isPartOfShorthand =
+    clause?.link === 'with' &&
+    !(term.spelling && first.spelling) &&
+    (term.text !== first.text || clause.terms.some(({kind, start}) => kind === 'content' && start === term.end + 1));
   return term.kind === 'content'
     ? !isPartOfShorthand &&
         !clause.terms.some((each) => each === first || each.word === 'initial' || each.word === 'subsequent')

@@ -49,7 +49,7 @@ const NOISE = new RegExp(
 );
 
 const HEADING =
-  /(?<=^|[.\n])(?:[a-z /&-]{0,24}(?:impression|diagnos[ie]s|\bdx|\bimp|^\w+ rec|assessment|problem)s?(?: ?(?:and|[&/]) ?plan)?:|(?:ed|er|final|discharge|admitting) diagnos[ie]s(?= *\n))/gi;
+  /(?<=^|[.\n])(?:[a-z /&-]{0,24}(?:impression|diagnos[ie]s|\bdx|\bimp|^\w+ rec|assessment|problem)s?(?: ?(?:and|[&/]) ?plan)?:|^a:|(?:ed|er|final|discharge|admitting) diagnos[ie]s(?= *\n))/gi;
 // Such a part ends with its line, or if that is empty, with the bullets or the newly numbered lines below it.
 const CARE_PART = new RegExp(
   String.raw`(?<=[.;\n] *)(?:${chart.careHeadings}):(?:\s*\n(?= *1[.)])(?: *\d.*\n?)+|\s*\n(?: *[-*•].*\n?)+|(?:(?!dx:| #?\d\d?[.)] [a-z]).)*)`,

@@ -76,8 +76,15 @@ export function parse(text) {
           isTest(words[words.length - 1]) &&
           !isTest(stretches[index + 1]?.words[0])
         );
+      // So does that of "no rash, ulcers or pleurisy".
+      const reachesOr =
+        reader.isBrief &&
+        parts[0].words[0].word === 'no' &&
+        stretches[index + 1]?.words.some(({word}) => word === 'or');
       scope =
-        goesOn || (reader.sense === 'planned' && link !== 'comma' && reader.senseCue[0].word !== 'if') ? reader : scope;
+        reachesOr || goesOn || (reader.sense === 'planned' && link !== 'comma' && reader.senseCue[0].word !== 'if')
+          ? reader
+          : scope;
     }
   });
   return clauses;

@@ -103,8 +103,10 @@ async function findCombinations(searcher, findings) {
       (other) => isFree(other) && listedUnder(finding, other).length > 0 && !isLinkDenied(finding, other, findings),
     );
     const host = others.length > 0 && (await plainHost(finding, others[0], searcher.find));
+    // Without its other words, a respiratory failure would pass for the heart's.
+    const isSameDisease = host && codeOf(host)?.slice(0, 2) === codeOf(finding).slice(0, 2);
     const pairs = (
-      await Promise.all(others.map((other) => codeOf(host) && findTogether(searcher, host, [other])))
+      await Promise.all(others.map((other) => isSameDisease && findTogether(searcher, host, [other])))
     ).filter(Boolean);
     const all =
       pairs.length > 1 &&

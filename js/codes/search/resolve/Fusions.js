@@ -2,7 +2,7 @@ import {leftOut} from '../present/Order.js';
 import {ROLE, roleIn} from '../text/Phrase.js';
 import {CAUSAL_WORDS} from '../text/WordKinds.js';
 import {assumedBeyond, codeOf, hidesCondition, isSameTerm, isSound, roleInTitle} from './Findings.js';
-import {namesCondition} from './Spans.js';
+import {isOffered, namesCondition} from './Spans.js';
 
 /**
  * "Anxiety and insomnia" does not say that one is due to the other, and only the Index's "with" may be presumed.
@@ -26,9 +26,6 @@ const losesRepeat = ({query, answers: [best]}) =>
     ({isRepeat, symbols}) =>
       isRepeat && [...(best?.target.title ?? '')].filter((each) => symbols.includes(each)).length < 2,
   );
-
-/** A slash parts "DVT/PE", but offers two words for one thing in "embolism/thrombosis". */
-const isOffered = ([{words, terms}]) => words[0]?.gap === '/' && Boolean(terms[0]?.spelling);
 
 /** Whether one code for some parts would lose a condition, or make up a link: "anemia, thrombocytopenia". */
 export async function fusesConditions(whole, parts, find) {

@@ -36,6 +36,9 @@ export const namesCondition = (span) =>
       (kindsIn(clause).includes('site') && couldBeCondition(clause)),
   );
 
+/** A slash parts "DVT/PE", but offers two words for one thing in "embolism/thrombosis". */
+export const isOffered = ([{words, terms}]) => words[0]?.gap === '/' && Boolean(terms[0]?.spelling);
+
 /** A clause of only these of its terms. */
 const clauseOf = (clause, terms) => ({
   ...clause,
@@ -64,9 +67,11 @@ function runsOf(items, startsRun) {
 }
 
 const withFragmentsJoined = (parts) =>
-  runsOf(parts, (part, _, run) => part.some(couldBeCondition) && run.flat().some(couldBeCondition)).map((run) =>
-    run.flat(),
-  );
+  runsOf(
+    parts,
+    (part, _, run) =>
+      part.some(couldBeCondition) && (isOffered(part) ? namesCondition(run.flat()) : run.flat().some(couldBeCondition)),
+  ).map((run) => run.flat());
 
 const sharing = (clause, test) => ({...clauseOf(clause, clause.terms.filter(test)), link: 'with', isShared: true});
 

@@ -68,13 +68,14 @@ export const assumedCost = (cost) =>
 /** The Tabular List confirms the Index: of codes that are otherwise equal, the one whose title is nearest the words wins. */
 export function unconfirmedCost({terms}, {readBy, name, target}) {
   const text = target.title + target.below;
-  function costInTitle({readings, quantity}, place) {
+  function costInTitle({readings, quantity, kind}, place) {
     const found = readings.filter(({cost, words}) => cost < readBy[place].cost + READING.family && hasAll(text, words));
     const costs =
       quantity && target.range !== ''
         ? [0]
         : found.map(({cost}) => Math.max(0, cost - readBy[place].cost) * SCORE.confirmedShare);
-    return Math.min(SCORE.unconfirmed, ...costs);
+    // "Ulcer, foot - see Ulcer, lower limb" leads on to the foot there.
+    return Math.min(kind === 'site' && name.detour > 0 ? READING.synonym : SCORE.unconfirmed, ...costs);
   }
   // An idiom's meaning may drop words that a closer name has: the "group A" of "group A strep".
   const isDropped = ({isInIdiom, symbols}) => isInIdiom && !roleIn(name.phrase + text, symbols);

@@ -16,7 +16,9 @@ export function takeOtherSites({sites}, phrase, state) {
     return 0;
   }
   sites.filter((place) => !state.readBy[place]).forEach((place) => takeTerm(state, place, READING.anySite));
-  return sites.some((place) => state.readBy[place].cost >= READING.broader) ? ASSUMED.residual + ASSUMED.light : 0;
+  return sites.some((place) => state.readBy[place].cost >= READING.broader)
+    ? Math.min(state.assumed, ASSUMED.residual + ASSUMED.light)
+    : 0;
 }
 
 /** Likewise, a site's "other disease" takes a condition that has no line. */
