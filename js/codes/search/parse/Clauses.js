@@ -8,6 +8,7 @@ const REFUSALS = new Set(chart.refusals.split('|'));
 const NEGATIVE_KINDS = new Set(chart.negativeKinds.split('|'));
 const AFTER_NEGATION = new Set(lists.afterNegation.split(' '));
 const SAYS_NOTHING = new Set(['joining', 'negation', 'light', 'remark']);
+const DENIAL = {sense: 'denied'};
 
 const lastOf = (items) => items[items.length - 1];
 const saysSomething = ({word, isCue}) => !isCue && !SAYS_NOTHING.has(kindOf(word));
@@ -134,42 +135,56 @@ function readClosingCue({clauses}, {closes, words, literal = words}) {
   applyCue(closes, literal, clauses.slice(from), isResult ? tests : undefined);
 }
 
-function readPart(reader, part, next) {
+const isNegative = ({words: [{word}]}) => word.startsWith('neg');
+
+const endsClause = (part, next) =>
+  !next || next.link || (!part.opens && (next.opens || next.closes?.sense === 'planned' || isNegative(part)));
+
+/** Whether a closing cue leaves its clause as it is: a vaccine that is given is coded, and one that is refused is not given. */
+function isIdleClose({clauses, isAll}, {closes, words: [{word}]}) {
+  const {frame, words} = lastOf(clauses);
+  if (closes?.sense === 'planned') {
+    return frame === 'immunization' ? word === 'given' : isAll && clauses.length === 1;
+  }
+  return (
+    closes?.frame === 'immunization' && (frame === 'allergy' || words.some(({spelling}) => REFUSALS.has(spelling)))
+  );
+}
+
+/** What a part says of the words after it, just here. */
+function openingOf(reader, {opens, words}, next) {
   const clause = lastOf(reader.clauses);
-  const endsClause =
-    !next ||
-    next.link ||
-    (!part.opens && (next.opens || next.closes?.sense === 'planned' || part.words[0].word.startsWith('neg')));
-  // "No history of stroke" denies it all, and "mother with history of stroke" stays the mother's.
+  if (!opens) {
+    return /^neg(ative)?$/.test(words[0].word) && !hasWords(clause) && reader.isOfTests ? DENIAL : undefined;
+  }
+  // "No history of stroke" denies it all.
   const isDenied = reader.sense && (!reader.isBrief || lastOf(clause.words)?.isCue);
-  const isRelatives = reader.frame === 'family' && part.opens?.frame && !hasWords(clause);
   // A plan needs something to be about: "refill lisinopril" alone is searched.
   const opensText = reader.isFirst && !reader.clauses.some(hasWords);
-  const isIdlePlan = part.opens?.sense === 'planned' && opensText;
-  // In "CKD, not taking NSAIDs" none were prescribed.
-  const isAvoided = part.opens?.frame === 'underdosing' && !opensText && lastOf(part.words).word === 'taking';
-  // A vaccine that is given is coded, but one that is refused or not tolerated is no immunization.
-  const isIdleClose =
-    part.closes?.sense === 'planned'
-      ? clause.frame === 'immunization'
-        ? part.words[0].word === 'given'
-        : reader.isAll && reader.clauses.length === 1
-      : part.closes?.frame === 'immunization' &&
-        (clause.frame === 'allergy' || clause.words.some(({spelling}) => REFUSALS.has(spelling)));
-  // "Gram negative" denies nothing.
-  const isKind = part.words[0].word.startsWith('neg') && NEGATIVE_KINDS.has(lastOf(clause.words)?.spelling);
   // "Known or suspected" is how the books name a reason for care.
-  const isChoice =
-    part.opens?.sense === 'uncertain' && lastOf(clause.words)?.word === 'or' && /^susp/.test(part.words[0].word);
-  if (part.closes && endsClause && hasWords(clause) && !isKind && !isIdleClose) {
+  const isChoice = opens.sense === 'uncertain' && lastOf(clause.words)?.word === 'or' && /^susp/.test(words[0].word);
+  if (!next || isDenied || isChoice || (opens.sense === 'planned' && opensText)) {
+    return undefined;
+  }
+  // In "CKD, not taking NSAIDs" none were prescribed.
+  return opens.frame === 'underdosing' && !opensText && lastOf(words).word === 'taking' ? DENIAL : opens;
+}
+
+function readPart(reader, part, next) {
+  const clause = lastOf(reader.clauses);
+  // "Mother with history of stroke" stays the mother's.
+  const isRelatives = reader.frame === 'family' && part.opens?.frame && !hasWords(clause);
+  // "Gram negative" denies nothing.
+  const isKind = isNegative(part) && NEGATIVE_KINDS.has(lastOf(clause.words)?.spelling);
+  const [closes, isIdle] = [endsClause(part, next) && part.closes, isIdleClose(reader, part)];
+  const opens = !isRelatives && openingOf(reader, part, next);
+  if (closes && hasWords(clause) && !isKind && !isIdle) {
     readClosingCue(reader, part);
-  } else if (/^neg(ative)?$/.test(part.words[0].word) && !part.opens && !hasWords(clause) && reader.isOfTests) {
-    readOpeningCue(reader, {...part, opens: {sense: 'denied'}}, next);
-  } else if (part.opens && next && !isDenied && !isRelatives && !isIdlePlan && !isChoice) {
-    readOpeningCue(reader, isAvoided ? {...part, opens: {sense: 'denied'}} : part, next);
+  } else if (opens) {
+    readOpeningCue(reader, {...part, opens}, next);
   } else if (part.link) {
     readLink(reader, part);
-  } else if (!part.isAside && !isRelatives && !(isIdleClose && endsClause && part.closes.sense)) {
+  } else if (!part.isAside && !isRelatives && !(isIdle && closes?.sense)) {
     part.words.forEach((word) => readWord(reader, word, next?.words[0]));
   }
   lastOf(reader.clauses).end = lastOf(part.words).end;

@@ -1,28 +1,22 @@
 import {applyCue, readClauses, scopeOf} from './Clauses.js';
+import {commentsAmong} from './Comments.js';
 import {findCues} from './Cues.js';
 import {withoutNoise} from './Noise.js';
 import {isTest, stretchesOf} from './Stretches.js';
 
 // After these, a list goes on past its commas: "denies fever, chills".
 const OPENS_A_LIST = /^(den|neg\w* for|ddx|differential|return|watch|risk)| if$/;
-const [NUMBER_MARK, BULLET, LONGEST_MARK] = [/(\b(\d\d?|[a-l])[.)]|#\d?) *$/i, /[-*•] *$/, 6];
 const AFFIRMS = /^(has|having|reports|endorses|admits|positive|notes)$/;
 
-/** Whether each stretch of a problem list only comments: it follows its item's dash, colon or stop, or the whole list. */
-function commentsAmong(stretches, text) {
-  const lines = stretches.filter(({words: [{gap}]}, index) => index === 0 || gap.includes('\n'));
-  const isAfter =
-    (mark) =>
-    ({words: [{start}]}) =>
-      mark.test(text.slice(Math.max(0, start - LONGEST_MARK), start));
-  const numbered = lines.filter(isAfter(NUMBER_MARK));
-  const listed = numbered.length > 1 ? lines.slice(0, lines.indexOf(numbered[numbered.length - 1]) + 1) : lines;
-  const items = listed.filter((line) => !isAfter(BULLET)(line) || isAfter(BULLET)(lines[0]));
-  let isComment = false;
-  return stretches.map((stretch) => {
-    isComment = !items.includes(stretch) && (isComment || /[-:.\n]/.test(stretch.words[0].gap));
-    return isComment && items.length > 1;
-  });
+/** Whether the sense in which a reader ends a stretch also governs the `next`, if only a comma parts them. */
+function runsOn({sense, senseCue = [], isBrief}, {link, words}, next) {
+  const cue = senseCue.map(({word}) => word).join(' ');
+  // "Negative for flu and covid" gives results, and opens no review of systems.
+  const endsResults = cue.startsWith('neg') && isTest(words[words.length - 1]) && !isTest(next?.words[0]);
+  // "No rash, ulcers or pleurisy" denies all three.
+  const reachesOr = isBrief && words[0].word === 'no' && next?.words.some(({word}) => word === 'or');
+  const opensPlan = sense === 'planned' && link !== 'comma' && cue !== 'if';
+  return (OPENS_A_LIST.test(cue) && !endsResults) || reachesOr || opensPlan;
 }
 
 /**
@@ -44,10 +38,8 @@ export function parse(text) {
   stretches.forEach(({link, words, gapAfter}, index) => {
     const parts = findCues(words);
     const [cue] = parts.slice(1).every((part) => /^(of|for)$/.test(part.words[0].word)) ? parts : [{}];
-    scope =
-      (link === 'comma' && !words[0].gap.includes('.') && !AFFIRMS.test(words[0].spelling)) || isUnderHeading
-        ? scope
-        : {};
+    const continues = link === 'comma' && !words[0].gap.includes('.') && !AFFIRMS.test(words[0].spelling);
+    scope = continues || isUnderHeading ? scope : {};
     isUnderHeading = false;
     // A cue by itself tells of what comes before it, "colon cancer (father)", or after it, "FHx: colon cancer".
     if (
@@ -67,24 +59,7 @@ export function parse(text) {
       const reader = readClauses({link, parts}, scope, {isFirst: clauses.length === 0, isAll: stretches.length === 1});
       previous = reader.clauses;
       previous.forEach((clause) => clauses.push(Object.assign(clause, {isComment: comments[index]})));
-      const opensList = OPENS_A_LIST.test(reader.senseCue?.map(({word}) => word).join(' '));
-      // "Negative for flu and covid" gives results, and opens no review of systems.
-      const goesOn =
-        opensList &&
-        !(
-          reader.senseCue[0].word.startsWith('neg') &&
-          isTest(words[words.length - 1]) &&
-          !isTest(stretches[index + 1]?.words[0])
-        );
-      // So does that of "no rash, ulcers or pleurisy".
-      const reachesOr =
-        reader.isBrief &&
-        parts[0].words[0].word === 'no' &&
-        stretches[index + 1]?.words.some(({word}) => word === 'or');
-      scope =
-        reachesOr || goesOn || (reader.sense === 'planned' && link !== 'comma' && reader.senseCue[0].word !== 'if')
-          ? reader
-          : scope;
+      scope = runsOn(reader, stretches[index], stretches[index + 1]) ? reader : scope;
     }
   });
   return clauses;

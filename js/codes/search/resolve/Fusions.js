@@ -42,7 +42,7 @@ export async function fusesConditions(whole, parts, find) {
     !term.isDrug && !apart.some((part) => codeOf(part) && leftOut(part.query, part.answers[0]).some(isSameTerm(term)));
   const isOfOnePart =
     best.name.mark !== 'link' && whole.query.frame !== 'pregnancy' && apart.some((part) => codeOf(part) === best.code);
-  // "Migraine with vomiting" is not cyclical, nor the edema of a diabetic macular.
+  // "Migraine with vomiting" is not cyclical, and a diabetic's edema need not be macular.
   const invents = assumedBeyond(whole, apart).some(
     (role) =>
       (role === ROLE.site && whole.query.sites.length === 0) ||

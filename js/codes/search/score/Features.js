@@ -91,7 +91,7 @@ export function unconfirmedCost({terms}, {readBy, name, target}) {
 /** The one sum. */
 const totalOf = (parts) => parts.omitted + parts.reading + parts.assumed + parts.conflict + parts.order + parts.source;
 
-/** Every match is made here, so that all have one shape. A search makes hundreds, and spreading them took a tenth of it. */
+/** A search makes hundreds of matches, and engines copy and read them fastest if all have one shape. */
 export const createMatch = (match) => ({
   name: match.name,
   target: match.target,
