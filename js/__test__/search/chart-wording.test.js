@@ -265,3 +265,11 @@ findsFirst("what a record system's name leaves unknown adds nothing", {
   'sepsis due to unspecified organism': 'A41.9',
   immunization: 'Z23',
 });
+
+findsFirst('a word of a nearer line is not lost', {
+  'endometrial hyperplasia with atypia': 'N85.02',
+  'C5-C6 disc herniation with radiculopathy': 'M50.122',
+  'aftercare following right hip replacement': 'Z47.1',
+  'encounter for vasectomy': 'Z30.2',
+  laceration: 'T14.8XXA',
+});

@@ -4,6 +4,7 @@ import {endsNegation, kindOf} from '../text/WordKinds.js';
 import {isTest, standingFor} from './Stretches.js';
 
 const SPREAD = new Set(chart.spread.split('|'));
+const SLASHED = new Set(chart.slashed.split('|'));
 const REFUSALS = new Set(chart.refusals.split('|'));
 const NEGATIVE_KINDS = new Set(chart.negativeKinds.split('|'));
 const AFTER_NEGATION = new Set(lists.afterNegation.split(' '));
@@ -63,7 +64,8 @@ function readWord(reader, word, next) {
   ) {
     return add(reader, standingFor(word, 'cancer'));
   }
-  if (/[/&+]/.test(word.gap) && previous?.word !== 'with' && !/^\d/.test(word.text)) {
+  const isOneName = previous?.word === 'with' || SLASHED.has(`${previous?.spelling}/${word.spelling}`);
+  if (/[/&+]/.test(word.gap) && !isOneName && !/^\d/.test(word.text)) {
     openClause(reader, 'and', word.start);
   }
   return add(reader, word);
