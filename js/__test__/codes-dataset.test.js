@@ -82,9 +82,13 @@ test('a record with any value in any place is refused by name, or installs and c
 
 test('checking the whole code set lets other work run', async () => {
   const dataset = JSON.parse(fs.readFileSync('json/codes.json', 'utf8'));
+  // It yields by the clock, which here runs as on a slow phone, whatever the machine.
+  let time = 0;
+  const clock = jest.spyOn(globalThis.performance, 'now').mockImplementation(() => time++);
   let turns = 0;
   const timer = setInterval(() => turns++, 0);
   await validateDataset(dataset).finally(() => clearInterval(timer));
+  clock.mockRestore();
   expect(turns).toBeGreaterThan(10);
 });
 
