@@ -24,8 +24,9 @@ export async function realServer(...datasets) {
   return proxyTo(server);
 }
 
-/** From Settings. */
+/** From Settings, once the launch's own check has answered: its offer moves the button. */
 export async function startUpdate(app) {
+  await app.shows('last-check', /Last check: \w+ \d/);
   await app.tap('check-updates');
   await app.tap('update-dialog-confirm');
 }
