@@ -10,19 +10,20 @@ const NEGATIVE_KINDS = new Set(chart.negativeKinds.split('|'));
 const AFTER_NEGATION = new Set(lists.afterNegation.split(' '));
 const SAYS_NOTHING = new Set(['joining', 'negation', 'light', 'remark']);
 const DENIAL = {sense: 'denied'};
+const YEAR = /^(19|20)\d\d$/;
 
 const lastOf = (items) => items[items.length - 1];
 const saysSomething = ({word, isCue}) => !isCue && !SAYS_NOTHING.has(kindOf(word));
-const hasWords = (clause) => clause.words.some(saysSomething);
+export const hasWords = (clause) => clause.words.some(saysSomething);
 
-// A reader has the `clauses` so far, and what governs the next word: any `frame` with its `frameCue`, and any `sense`
-// with its `senseCue`. A sense that `isBrief` is that of a "without", which ends within its clause.
+// A reader has the `clauses` so far, and what governs the next word: any `frame` with its `frameCue`, any `hint`, and any
+// `sense` with its `senseCue`. A sense that `isBrief` is that of a "without", which ends within its clause.
 
 function openClause(reader, link, start) {
   if (reader.clauses.length === 0 || hasWords(lastOf(reader.clauses))) {
     reader.clauses.push({link, start, end: start, words: []});
   }
-  const clause = Object.assign(lastOf(reader.clauses), {frame: reader.frame, cue: reader.frameCue});
+  const clause = Object.assign(lastOf(reader.clauses), {frame: reader.frame, cue: reader.frameCue, hint: reader.hint});
   clause.isUnrelated ||= link === 'unrelated' || reader.sense === 'disowned';
   clause.isCause ||= link === 'due';
 }
@@ -64,6 +65,7 @@ function readWord(reader, word, next) {
   ) {
     return add(reader, standingFor(word, 'cancer'));
   }
+  clause.hint ??= YEAR.test(word.text) ? 'history' : undefined;
   const isOneName = previous?.word === 'with' || SLASHED.has(`${previous?.spelling}/${word.spelling}`);
   if (/[/&+]/.test(word.gap) && !isOneName && !/^\d/.test(word.text)) {
     openClause(reader, 'and', word.start);
@@ -83,6 +85,7 @@ function readLink(reader, {link, words}) {
   ) {
     reader.frame = undefined;
   }
+  reader.hint = link === 'anew' ? undefined : reader.hint;
   openClause(reader, link, lastOf(words).end);
   const [first] = words;
   const word = link === 'due' && !/^(after|following)$/.test(first.word) ? standingFor(first, 'due') : first;
@@ -92,8 +95,8 @@ function readLink(reader, {link, words}) {
 }
 
 /** What a cue makes a reader say of the words after it. */
-export function scopeOf({opens: {sense, frame}, words, literal = words}) {
-  return {frame, frameCue: frame && literal, sense, senseCue: sense && literal, isBrief: false};
+export function scopeOf({opens: {sense, frame, hint}, words, literal = words}) {
+  return {hint, frame, frameCue: frame && literal, sense, senseCue: sense && literal, isBrief: false};
 }
 
 /** Gives what a cue says to the clauses before it, or to some of their `words`. */
@@ -122,7 +125,7 @@ function readOpeningCue(reader, part, next) {
   if (part.opens.frame === 'screening' && next.words[0].word !== 'for') {
     applyCue(part.opens, part.words, [clause]);
   }
-  openClause(Object.assign(reader, scopeOf(part)), 'cue', part.words[0].start);
+  openClause(Object.assign(reader, scopeOf(part), {hint: part.opens.hint ?? reader.hint}), 'cue', part.words[0].start);
   reader.senseCue?.forEach((word) => add(reader, word, true));
 }
 
@@ -165,7 +168,10 @@ function openingOf(reader, {opens, words}, next) {
   const opensText = reader.isFirst && !reader.clauses.some(hasWords);
   // "Known or suspected" is how the books name a reason for care.
   const isChoice = opens.sense === 'uncertain' && lastOf(clause.words)?.word === 'or' && /^susp/.test(words[0].word);
-  if (!next || isDenied || isChoice || (opens.sense === 'planned' && opensText)) {
+  // Nothing is taken in "acute on chronic", or "on left arm".
+  const isPlainOn =
+    words[0].word === 'on' && (lastOf(clause.words)?.word === 'acute' || kindOf(next?.words[0].word ?? '') === 'side');
+  if (!next || isDenied || isChoice || isPlainOn || (opens.sense === 'planned' && opensText)) {
     return undefined;
   }
   // In "CKD, not taking NSAIDs" none were prescribed.
@@ -175,7 +181,9 @@ function openingOf(reader, {opens, words}, next) {
 function readPart(reader, part, next) {
   const clause = lastOf(reader.clauses);
   // "Mother with history of stroke" stays the mother's.
-  const isRelatives = reader.frame === 'family' && part.opens?.frame && !hasWords(clause);
+  const isRelatives = reader.frame === 'family' && part.opens && !part.opens.sense && !hasWords(clause);
+  // With only a cue after it, the article of "with a history of" would pass for the A of a hepatitis.
+  const isArticle = part.words[0].text === 'a' && next?.opens && !hasWords(clause);
   // "Gram negative" denies nothing.
   const isKind = isNegative(part) && NEGATIVE_KINDS.has(lastOf(clause.words)?.spelling);
   const [closes, isIdle] = [endsClause(part, next) && part.closes, isIdleClose(reader, part)];
@@ -186,7 +194,7 @@ function readPart(reader, part, next) {
     readOpeningCue(reader, {...part, opens}, next);
   } else if (part.link) {
     readLink(reader, part);
-  } else if (!part.isAside && !isRelatives && !(isIdle && closes?.sense)) {
+  } else if (!part.isAside && !isRelatives && !isArticle && !(isIdle && closes?.sense)) {
     part.words.forEach((word) => readWord(reader, word, next?.words[0]));
   }
   lastOf(reader.clauses).end = lastOf(part.words).end;

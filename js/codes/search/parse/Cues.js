@@ -18,10 +18,11 @@ const cues = lazy(() => {
     phrases?.split('|').forEach((phrase) => byWords.set(phrase, {...byWords.get(phrase), [place]: meaning}));
   Object.entries(chart.links).forEach(([link, phrases]) => add(phrases, 'link', link));
   add(chart.asides, 'isAside', true);
-  for (const [type, list] of Object.entries({sense: chart.senses, frame: chart.frames})) {
-    for (const [name, {before, after}] of Object.entries(list)) {
+  for (const [type, list] of Object.entries({sense: chart.senses, frame: chart.frames, hint: chart.hints})) {
+    for (const [name, {before, after, heading}] of Object.entries(list)) {
       add(before, 'opens', {[type]: name});
       add(after, 'closes', {[type]: name});
+      add(heading, 'heads', {[type]: name});
     }
   }
   return byWords;

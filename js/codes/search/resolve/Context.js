@@ -4,10 +4,9 @@ import {readAs} from '../expand/Terms.js';
 import {OPEN_DETAILS} from '../present/Order.js';
 import {isAmong} from '../text/CodeRanges.js';
 import {ROLE} from '../text/Phrase.js';
-import {codeOf, isWhole, roleInTitle} from './Findings.js';
+import {codeOf, firstClauseOf, isWhole, roleInTitle} from './Findings.js';
 import {spanOf} from './Spans.js';
-
-const firstClauseOf = (finding) => finding?.query.clauses[0] ?? {};
+import {inItsTense} from './Tense.js';
 
 const isDating = ({word, quantity}) => quantity?.unit === 'weeks' || word === 'trimester';
 
@@ -68,26 +67,14 @@ function classesBeside(finding, findings) {
   });
 }
 
-/** A lasting disease that is still being treated is no history: "h/o COPD on oxygen". */
-function asOngoing(finding, later) {
-  const [best, ...others] = finding.answers;
-  const next = firstClauseOf(later.find((each) => firstClauseOf(each).frame !== 'history'));
-  const isTreated = next.frame === 'taking' && next.link !== 'line' && isAmong(best.condition, circumstances.lasting);
-  const ongoing =
-    isTreated &&
-    others.find(({isPast, name, readBy}) => isPast && name === best.name && !readBy[finding.query.cuePlace]);
-  return ongoing
-    ? {...finding, answers: [ongoing, ...finding.answers.filter((answer) => answer !== ongoing)]}
-    : finding;
-}
-
 /** Gives each finding the finer code, if any, that the books have for it with what the others tell of it. */
-export async function withContext(findings, find) {
+export async function withContext(found, find) {
+  const findings = await Promise.all(found.map((finding) => inItsTense(finding, found, find)));
   const needless = [];
 
   async function refine(finding, index) {
     if (!codeOf(finding) || firstClauseOf(finding).frame) {
-      return codeOf(finding) ? asOngoing(finding, findings.slice(index + 1)) : finding;
+      return finding;
     }
     async function refinedBy(span, codes = 'A-Z') {
       const finer =

@@ -1,10 +1,14 @@
 // What the steps that part and join conditions ask of a finding.
+import circumstances from '../../../../json/search/circumstances.json' with {type: 'json'};
 import {isTelling, isTellingKind} from '../expand/Query.js';
 import {isFaithful} from '../present/Order.js';
 import {OMITTED} from '../score/Weights.js';
+import {isAmong} from '../text/CodeRanges.js';
 import {ROLE, roleIn} from '../text/Phrase.js';
 
 export const codeOf = ({answers}) => answers[0]?.code;
+
+export const firstClauseOf = (finding) => finding?.query.clauses[0] ?? {};
 
 /** Its telling terms, but for those of a treatment with a code of its own: the dialysis of "ESRD on dialysis". */
 export function tellingOf({query: {terms, clauses}, codedApart = []}) {
@@ -19,9 +23,17 @@ export const isSameTerm = (one) => (other) => one.start === other.start && one.w
 export const roleInTitle = ({query, answers: [best]}, word, isNegated) =>
   best && roleIn(best.target.title, query.symbolsOf(word), isNegated);
 
-/** Whether the best answer has each frame that was typed: a history is never given as the condition. */
-export const isFramed = ({query, answers: [best]}) =>
-  Boolean(best) && query.terms.every(({kind, text}, place) => kind !== 'frame' || text === '' || best.readBy[place]);
+export const isLasting = ({answers: [best]}) => isAmong(best?.condition ?? best?.code, circumstances.lasting);
+
+/** Whether the best answer has each frame that was typed. Only a lasting disease can stand for its own history. */
+export function isFramed(finding) {
+  const {
+    query,
+    answers: [best],
+  } = finding;
+  const isRead = ({kind, text}, place) => kind !== 'frame' || text === '' || best.readBy[place];
+  return Boolean(best) && (query.terms.every(isRead) || (query.frame === 'history' && isLasting(finding)));
+}
 
 export const isSound = (finding) => isFramed(finding) && isFaithful(finding.answers[0]);
 

@@ -1,5 +1,6 @@
 // A span is some neighbouring clauses. These are the places where it could part into conditions.
 import chart from '../../../../json/search/chart.json' with {type: 'json'};
+import {framingOf} from '../expand/Meanings.js';
 
 const [LOCAL, BLAMING] = [chart.local, chart.blaming].map((words) => new Set(words.split('|')));
 
@@ -31,7 +32,8 @@ export const namesCondition = (span) =>
     (clause) =>
       clause.terms.some(
         ({isCondition, spelling, kind, sense, isOrganism, isDrug}) =>
-          sense === 'present' && (isCondition || (!spelling && kind === 'content' && !isOrganism && !isDrug)),
+          sense === 'present' &&
+          (isCondition || (isDrug ? clause.frame === 'allergy' : !spelling && kind === 'content' && !isOrganism)),
       ) ||
       (kindsIn(clause).includes('site') && couldBeCondition(clause)),
   );
@@ -53,6 +55,13 @@ export const spanOf = ({query}, test) =>
   query.clauses
     .filter(({terms, isLent}) => !isLent && terms.some(test))
     .map((clause) => clauseOf(clause, clause.terms.filter(test)));
+
+/** The same clauses under another frame, or none. */
+export function inFrame(span, frame) {
+  const cue = frame && [{word: frame, text: frame}];
+  const framing = frame && framingOf(frame, cue);
+  return span.map((clause) => ({...clause, frame, cue, framing}));
+}
 
 /** Items in runs, with a new one wherever `startsRun(item, previous)`. */
 function runsOf(items, startsRun) {
