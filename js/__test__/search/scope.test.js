@@ -39,7 +39,9 @@ gives("an event in a patient's past is over, and a disease there goes on", {
   '10 year history of diabetes': 'E11.9',
   'long history of asthma': 'J45.909',
   'Patient has a history of hypertension and diabetes': 'I10 E11.9',
-  'history of melanoma on left arm': 'Z85.820',
+  'hx of CAD s/p CABG': 'I25.10 Z95.1',
+  'h/o HTN, CKD 3': 'I12.9 N18.30',
+  'h/o breast cancer, HTN': 'Z85.3 I10',
 });
 
 gives("today's event is not taken for a past one", {

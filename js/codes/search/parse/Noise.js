@@ -122,9 +122,7 @@ const withBulletsJoined = (text) =>
 /** The text with its list marks made line ends and its noise made spaces, so that all else keeps its place. */
 export function withoutNoise(text) {
   const hasDigit = /\d/.test(text);
-  const body = withBulletsJoined(
-    text.includes(':') ? text.replace(CARE_PART, lineEnd).replace(/^allergies:(?=\s)/gim, 'allergy to') : text,
-  );
+  const body = withBulletsJoined(text.includes(':') ? text.replace(CARE_PART, lineEnd) : text);
   const items = hasDigit ? withItemsOnLines(body) : body;
   const lines = (/[.):\n]/.test(text) ? withoutLetters(items).replace(HEADING, asLineEnd) : items)
     .replace(LINE_MARK, lineEnd)
