@@ -1,7 +1,7 @@
 // Rows cross a phone's bridge far faster as one text than as many objects, and each statement is a crossing of its own.
 
 // Android cannot read a row over 2 MB.
-const MOST_AT_ONCE = 4;
+const MOST_AT_ONCE = 5;
 
 // ASCII's own separators, since a title may have any printable character.
 const [ROW, FIELD] = [30, 31];

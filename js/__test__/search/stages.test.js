@@ -41,7 +41,9 @@ describe('indexing', () => {
   ])('%s has these roles', (text, options, roles) => {
     const vocabulary = createVocabulary();
     const {phrase} = createNameReader(vocabulary)(text, options);
-    const words = new Map([...vocabulary.rows()].map(([word, , symbol]) => [symbol, word]));
+    const words = new Map(
+      vocabulary.families.flatMap((family) => family.words.map(({word, symbol}) => [symbol, word])),
+    );
     expect(
       phrase
         .match(/../g)

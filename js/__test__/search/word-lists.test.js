@@ -4,7 +4,7 @@ import circumstances from '../../../json/search/circumstances.json';
 import drugs from '../../../json/search/drugs.json';
 import {readCodeRows} from '../../codes/CodeRows.js';
 import {wordsIn} from '../../codes/search/expand/Meanings.js';
-import {learnStems} from '../../codes/search/expand/Vocabulary.js';
+import {readVocabulary} from '../../codes/search/expand/Vocabulary.js';
 import {standardWords} from '../../codes/search/text/Words.js';
 import {createTextFilter} from '../../codes/search/TextFilter.js';
 import {searchingBundled} from './Searching.js';
@@ -19,11 +19,7 @@ const readingsOf = (list) => [
 
 test('each reading of the lexicon matches something in the release, with no word left out', async () => {
   const readings = readingsOf(lexicon);
-  const vocabulary = await learnStems(
-    {query: database().query},
-    readings.flatMap(wordsIn).map(({stem}) => stem),
-    () => [],
-  );
+  const vocabulary = await database().read(readVocabulary);
   const dead = readings.filter((reading) => !wordsIn(reading).every(({stem}) => vocabulary.get(stem)?.uses > 0));
   for (const reading of readings.filter(
     (each) => wordsIn(each).filter(({kind, isNegated}) => kind === 'content' && !isNegated).length > 1,

@@ -19,7 +19,7 @@ test('a list comes back as it was bound, whatever its values hold', async () => 
 
 test('queries that are made together share statements, and each gets its own rows', async () => {
   const reader = {query: jest.fn((await openEmpty()).query)};
-  const lists = [['a'], [], ['b', 'c'], ['d'], ['e']];
+  const lists = [['a'], [], ['b', 'c'], ['d'], ['e'], ['f']];
   const answers = await Promise.all(lists.map((values) => queryAsText(reader, ITEMS, [asList(values)])));
   expect(answers.map((rows) => rows.map((row) => fieldsOf(row)[0]))).toEqual(lists);
   expect(reader.query).toHaveBeenCalledTimes(2);

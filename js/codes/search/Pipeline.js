@@ -46,5 +46,5 @@ export async function findConditions(reader, text, within = '') {
   const inContext = await withContext(found.slice(0, MOST_CONDITIONS), find);
   const combined = await withManifestationsSettled(await combine(reader, inContext, find), findWithin);
   const findings = await asReported(combined, find);
-  return {clauses, findings, tooMany: found.length > MOST_CONDITIONS};
+  return {clauses, vocabulary, findings, tooMany: found.length > MOST_CONDITIONS};
 }

@@ -2,6 +2,7 @@ import {checkCodes} from '../check/CheckCodes.js';
 import {undotted} from '../CodeText.js';
 import {cleanText} from '../typed/CleanText.js';
 import {lookUpTypedCodes} from '../typed/LookUpTypedCodes.js';
+import {confirmVocabulary} from './expand/Vocabulary.js';
 import {findConditions} from './Pipeline.js';
 import {present} from './present/Present.js';
 import {withTypedCodes} from './present/TypedCodes.js';
@@ -37,7 +38,12 @@ async function searchWords(reader, text, typed) {
     return nothing();
   }
   const found = await findByWords(reader, text, typed);
-  return {...(await present(reader, found, {text, limit: RESULT_LIMIT})), isWithin: found.isWithin};
+  // The check shares the rows' statement. It fails once after an update.
+  const [answer, isCurrent] = await Promise.all([
+    present(reader, found, {text, limit: RESULT_LIMIT}),
+    confirmVocabulary(reader, found.vocabulary),
+  ]);
+  return isCurrent ? {...answer, isWithin: found.isWithin} : searchWords(reader, text, typed);
 }
 
 async function search(reader, text) {

@@ -12,7 +12,14 @@ import {titleKey} from './retrieve/Descriptions.js';
 import {writeCodeDetails, writeName} from './retrieve/Rows.js';
 import {ROLE} from './text/Phrase.js';
 
-export const SEARCH_TABLES = ['search_code', 'search_key', 'search_name', 'search_text', 'search_word'];
+export const SEARCH_TABLES = [
+  'search_code',
+  'search_key',
+  'search_name',
+  'search_text',
+  'search_vocabulary',
+  'search_word',
+];
 
 // A key and an id fit in one exact number, and numbers sort fastest.
 const IDS = 2 ** 20;
@@ -97,6 +104,7 @@ export async function fillSearchTables(staging) {
   );
   await forEachInTurns(lexiconWords(), vocabulary.entryOf);
   await staging.insert('search_word', WORD_COLUMNS, vocabulary.rows());
+  await staging.insert('search_vocabulary', ['stems'], [[await vocabulary.writeStems()]]);
   // Each step left a segment of its own, and a query would have to read them all.
   const text = staging.twinOf('search_text');
   await staging.run(`INSERT INTO ${text} (${text}) VALUES ('optimize')`);

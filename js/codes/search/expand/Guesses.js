@@ -3,7 +3,7 @@ import {stem} from '../text/Stem.js';
 import {isOfCare} from '../text/WordKinds.js';
 import {meaningsOf} from './Lexicon.js';
 import {asWord, counted, reading, readingsOf} from './Meanings.js';
-import {completionsOf, respellingsOf} from './Vocabulary.js';
+import {completionsOf, respellingsOf} from './NearWords.js';
 
 const LONGEST_GUESSED = 30;
 // A short word that is this rare may well be the start of another: "neuro".

@@ -1,4 +1,3 @@
-import {placeholders} from '../../../storage/Rows.js';
 import {EXTERNAL_CAUSES} from '../../index/Books.js';
 import {ROLE, roleIn} from '../text/Phrase.js';
 import {isFaithful} from './Order.js';
@@ -14,7 +13,7 @@ const SITES = new RegExp(`[${ROLE.site}${ROLE.content}].`, 'gi');
 const categoryOf = ({code}) => code.slice(0, 3);
 
 /** The words that the answer needs and nobody typed. A site on the way that the code does not name is no matter. */
-async function assumedWords(reader, {query, answers: [{missing, name, target, readBy}]}) {
+function assumedWords(vocabulary, {query, answers: [{missing, name, target, readBy}]}) {
   const typedSites = name.phrase.match(SITES)?.filter((token) => query.bySymbol[token.charCodeAt(1)]) ?? [];
   const isOnTheWay = (symbol) =>
     roleIn(name.phrase, symbol) === ROLE.site &&
@@ -22,16 +21,7 @@ async function assumedWords(reader, {query, answers: [{missing, name, target, re
   const symbols = [...new Set(missing)]
     .filter((symbol) => !isOnTheWay(symbol) || !target.title || target.title.includes(symbol))
     .slice(0, MOST_WORDS);
-  const rows =
-    symbols.length > 0
-      ? await reader.query(
-          `SELECT word, symbol FROM search_word WHERE symbol IN (${placeholders(symbols.length)})`,
-          symbols,
-        )
-      : [];
-  const words = symbols.flatMap(
-    (symbol) => rows.find((row) => row.symbol === symbol)?.word.replace(/^([a-z]{4,})(\d)/, '$1 $2') ?? 'a range',
-  );
+  const words = symbols.map((symbol) => vocabulary.wordOf(symbol)?.replace(/^([a-z]{4,})(\d)/, '$1 $2') ?? 'a range');
   // A site or a setting alone is no diagnosis.
   const hasCondition =
     target.code > 'V' ||
@@ -99,7 +89,7 @@ function rivalOf({answers, beside}) {
  * - "omitted": it leaves out typed `words` that could change it;
  * - "rival": an unrelated `code` is as good.
  */
-export async function doubtsAbout(reader, finding) {
+export function doubtsAbout(vocabulary, finding) {
   const {
     query,
     answers: [best],
@@ -107,7 +97,7 @@ export async function doubtsAbout(reader, finding) {
   const guesses = new Map(
     query.terms.flatMap(({text}, place) => (best.readBy[place]?.guess ? [[text, best.readBy[place].guess]] : [])),
   );
-  const [assumed, omitted, rival] = [await assumedWords(reader, finding), omittedWords(finding), rivalOf(finding)];
+  const [assumed, omitted, rival] = [assumedWords(vocabulary, finding), omittedWords(finding), rivalOf(finding)];
   return [
     ...[...guesses].map(([typed, searched]) => ({kind: 'guessed', typed, searched})),
     ...(assumed.length > 0 ? [{kind: 'assumed', words: assumed}] : []),

@@ -35,7 +35,7 @@ function wordsOf(finding, text) {
   return /\([^)]*$/.test(words) ? `${words})` : words;
 }
 
-async function describe(reader, finding, row, text) {
+function describe(vocabulary, finding, row, text) {
   const joined = finding.joined?.map((each) => wordsOf(each, text)) ?? null;
   const {added, ...place} = placeOf(finding.joined?.[0] ?? finding);
   const words = joined?.[0] ?? wordsOf(finding, text);
@@ -45,7 +45,7 @@ async function describe(reader, finding, row, text) {
     query: finding.query.frame === 'adverse' ? `adverse effect of ${words}` : words,
     code: row?.code ?? null,
     joined,
-    doubts: row ? await doubtsAbout(reader, finding, row) : [],
+    doubts: row ? doubtsAbout(vocabulary, finding) : [],
     chips: row ? chipsFor(finding, row, (more) => `${text.slice(0, added)} ${more}${text.slice(added)}`) : [],
   };
 }
@@ -72,7 +72,7 @@ function skippedIn(findings, text) {
  * Each condition's best code in the order typed, then the others of each in turn, then their other 7th characters.
  * A code that was pasted as its whole description leads, even where a sibling has the same words.
  */
-export async function present(reader, {clauses, findings: all, tooMany}, {text, limit}) {
+export async function present(reader, {clauses, vocabulary, findings: all, tooMany}, {text, limit}) {
   const findings = all.filter(({query, answers}) => answers.length > 0 || query.terms.some(isTelling));
   const firsts = findings.flatMap(({answers}) => answers.slice(0, 1));
   const others = findings.flatMap(({answers}) => answers.slice(1, Math.floor((limit + 1) / findings.length)));
@@ -88,7 +88,7 @@ export async function present(reader, {clauses, findings: all, tooMany}, {text, 
     capped: listed.length > limit || findings.some(({isCut}) => isCut),
     conditions: isOverruled
       ? [{start: 0, end: text.length, text, query: text, code: meant.code, joined: null, doubts: [], chips: []}]
-      : await Promise.all(findings.map((finding, index) => describe(reader, finding, bests[index], text))),
+      : findings.map((finding, index) => describe(vocabulary, finding, bests[index], text)),
     skipped: isOverruled ? [] : skippedIn(all, text),
     reported: distinctRows(bests.flatMap((row) => [row, row?.manifestation].filter(Boolean))),
     clauses,
