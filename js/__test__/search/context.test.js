@@ -55,10 +55,10 @@ gives('conditions that are joined by "and" share a site', {
 gives('weeks date a pregnancy, and imply one', {
   'severe preeclampsia; oligohydramnios; 34 weeks gestation': 'O14.13 O41.03X0 Z3A.34',
   'anemia at 30 weeks': 'O99.013 Z3A.30',
-  '28 weeks pregnant, asthma': 'O99.513 Z3A.28',
+  '28 weeks pregnant, asthma': 'O99.513 J45.909 Z3A.28',
   'cough 16 weeks': 'R05.9',
   'Asthma. Follow up in 16 weeks.': 'J45.909',
-  'postpartum constipation': 'O99.63',
+  'postpartum constipation': 'O99.63 K59.00',
 });
 
 gives('one name with the words of two conditions does not take their place', {

@@ -7,6 +7,7 @@ import {MOST_CONDITIONS, splitConditions} from './resolve/Conditions.js';
 import {withContext} from './resolve/Context.js';
 import {withManifestationsSettled} from './resolve/Manifestations.js';
 import {asReported} from './resolve/Reported.js';
+import {withRequested} from './resolve/Requests.js';
 import {resolve} from './resolve/Resolve.js';
 import {retrieve} from './retrieve/Retrieve.js';
 import {score} from './score/Score.js';
@@ -45,6 +46,6 @@ export async function findConditions(reader, text, within = '') {
   const found = within ? [await find(clauses)] : await splitConditions(clauses, find);
   const inContext = await withContext(found.slice(0, MOST_CONDITIONS), find);
   const combined = await withManifestationsSettled(await combine(reader, inContext, find), findWithin);
-  const findings = await asReported(combined, find);
+  const findings = await asReported(await withRequested(reader, combined, findWithin), find);
   return {clauses, vocabulary, findings, tooMany: found.length > MOST_CONDITIONS};
 }

@@ -1,6 +1,16 @@
 import {isFaithful, leftOut} from '../present/Order.js';
-import {askedForBy, withCompanions} from './Companions.js';
-import {assumedBeyond, codeOf, hidesCondition, isSameTerm, listedUnder, roleInTitle, tellingOf} from './Findings.js';
+import {withCompanions} from './Companions.js';
+import {
+  assumedBeyond,
+  codeOf,
+  hidesCondition,
+  isSameTerm,
+  listedUnder,
+  roleInTitle,
+  startsOf,
+  tellingOf,
+} from './Findings.js';
+import {askedForBy} from './Requests.js';
 import {spanOf} from './Spans.js';
 
 /** The text can say that two conditions are unrelated, or give the second another cause. */
@@ -63,7 +73,7 @@ async function findTogether({reader, find}, host, partners) {
   ) {
     return undefined;
   }
-  const asked = await askedForBy(reader, best, [host, ...partners]);
+  const asked = await askedForBy(reader, best, () => [host, ...partners]);
   // A second code that is reported too goes on to say where the condition is, or which kind. Without one, a site may go
   // only if that leaves the same disease: "pulmonary hypertension" is no hypertension.
   async function isKept(partner) {
@@ -81,7 +91,7 @@ async function findTogether({reader, find}, host, partners) {
         ...finding,
         joined: [host, ...partners],
         asked,
-        codedApart: asked.flatMap(({query}) => query.terms.map(({start}) => start)),
+        codedApart: asked.flatMap(startsOf),
       }
     : undefined;
 }

@@ -1,44 +1,13 @@
-import {placeholders} from '../../../storage/Rows.js';
-import {citationsIn} from '../../check/Citations.js';
 import {DRUGS} from '../../index/Books.js';
-import {INSTRUCTION_KINDS} from '../../NoteKinds.js';
 import {isFaithful, leftOut} from '../present/Order.js';
 import {READING} from '../score/Weights.js';
 import {isAmong} from '../text/CodeRanges.js';
-import {roleIn} from '../text/Phrase.js';
-import {codeOf, tellingOf} from './Findings.js';
+import {isSameTerm, isWhole, roleInTitle, startsOf} from './Findings.js';
+import {askedForBy} from './Requests.js';
 import {namesCondition, spanOf} from './Spans.js';
 
-const ANY_CODE = 'A-Z';
 // These name the drug themselves, or are no effect of one.
 const NO_ADVERSE_EFFECT = 'F10-F19 O24 P04 R78 T36-T65 T8 V-Z';
-
-/** Those of the findings whose codes a note over an answer's asks for as well: a stage, a site or an infection. */
-export async function askedForBy(reader, {code, target}, findings) {
-  const others = findings.filter(
-    ({answers: [best]}) => best && isFaithful(best) && best.code.slice(0, 3) !== code.slice(0, 3),
-  );
-  const notes =
-    others.length === 0
-      ? []
-      : await reader.query(
-          `SELECT code, text FROM code CROSS JOIN code_note USING (position)
-    WHERE code IN (?, ?, ?, ?, ?) AND kind IN (${placeholders(INSTRUCTION_KINDS.length)})`,
-          [...[3, 4, 5, 6, 7].map((length) => code.slice(0, length)), ...INSTRUCTION_KINDS],
-        );
-  const ranges = notes.flatMap((note) => {
-    const cited = note.text
-      .split('\n')
-      .flatMap(citationsIn)
-      .map((each) => `${each.code}-${each.lastCode ?? each.code}`);
-    // "Use additional code to identify the infection" names none.
-    return cited.length === 0 && note.code === code ? ANY_CODE : cited;
-  });
-  const isInTitle = (other) => tellingOf(other).every(({symbols}) => roleIn(target.title, symbols));
-  return others.filter((other) =>
-    ranges.some((range) => (range === ANY_CODE ? !isInTitle(other) : isAmong(codeOf(other), range))),
-  );
-}
 
 /** Where no code is bilateral, each side is reported (Guidelines I.B.13). */
 function otherSide(finding) {
@@ -60,12 +29,17 @@ function spansBeside(finding) {
     answers: [best],
   } = finding;
   const isDrug = ({isDrug: is, sense}) => is && sense === 'present';
+  // A "statin myalgia" is the drug's doing, but "HTN lisinopril" and "warfarin for DVT" name a treatment.
   const isCaused =
     query.clauses.some(
       ({terms}) =>
-        terms.some(isDrug) && terms.some(({word}) => /^(due|induced|related|associated|caused|after)$/.test(word)),
+        terms.some(isDrug) &&
+        terms.some(({word}) => /^(due|induced|related|associated|caused|after|reaction)$/.test(word)),
     ) ||
-    (query.clauses.length === 1 && leftOut(query, best).every(isDrug));
+    (isDrug(query.terms[0]) &&
+      query.clauses.length === 1 &&
+      !query.clauses[0].words.some(({word}) => word === 'for') &&
+      leftOut(query, best).every(isDrug));
   const hasEffect =
     isCaused &&
     !query.clauses.some(({frame}) => frame) &&
@@ -95,22 +69,38 @@ export async function withCompanions(reader, finding, find) {
     return [finding];
   }
   // One code says most of "diabetes with CKD 3", and a note over it asks for the rest.
-  const isPartial = query.terms.some(
-    ({kind, sense}, place) => sense === 'present' && kind !== 'light' && !best.readBy[place],
+  const partsWith = (test) =>
+    (parts.length > 1 ? parts : []).filter((part) =>
+      part.some(({terms}) => terms.some((term) => term.sense === 'present' && term.kind !== 'light' && test(term))),
+    );
+  const unread = query.terms.filter((_, place) => !best.readBy[place]);
+  const isUnread = (term) => unread.some(isSameTerm(term));
+  const isOfTwo = best.name.mark === 'link' || parts[1]?.[0].link === 'cue' || parts.every(namesCondition);
+  const unsaid = partsWith((term) => isUnread(term) || (isOfTwo && !roleInTitle(finding, term.word)));
+  const asked = unsaid.length > 0 ? await askedForBy(reader, best, () => Promise.all(unsaid.map(find))) : [];
+  // Nor does the code for "COPD exacerbation with pneumonia" say all of the COPD.
+  const lossy = await Promise.all(
+    partsWith((term) => term.kind === 'qualifier' && isUnread(term))
+      .filter(namesCondition)
+      .map(find),
   );
-  const mayAskForParts =
-    parts.length > 1 &&
-    (best.name.mark === 'link' || isPartial || parts[1][0].link === 'cue' || parts.every(namesCondition));
-  const rest = mayAskForParts ? await Promise.all(parts.map(find)) : [];
+  const saysMore = (part) =>
+    isWhole(part) &&
+    part.query.terms.some(
+      (term, place) =>
+        isUnread(term) &&
+        part.answers[0].readBy[place] &&
+        roleInTitle(part, part.answers[0].readBy[place].words[0]?.word ?? ''),
+    );
   const beside = await Promise.all(spansBeside(finding).map(find));
   const companions = [
-    ...(await askedForBy(reader, best, rest)),
+    ...new Set([...lossy.filter(saysMore), ...asked]),
     ...beside.filter(({answers}) => answers[0] && isFaithful(answers[0])),
   ];
   // Nothing typed links "HTN, CKD 3": the Index does.
   const isPresumed = best.name.mark === 'link' && parts.length > 1 && !/^(with|due)$/.test(parts[1][0].link);
   const joined = isPresumed ? parts.map((clauses) => ({query: {clauses}})) : undefined;
-  const codedApart = companions.flatMap((each) => each.query.terms.map(({start}) => start));
+  const codedApart = companions.flatMap(startsOf);
   return [
     {...finding, joined, codedApart},
     ...[...otherSide(finding), ...companions].map((each) => ({...each, beside: query})),

@@ -4,11 +4,9 @@ import {readAs} from '../expand/Terms.js';
 import {OPEN_DETAILS} from '../present/Order.js';
 import {isAmong} from '../text/CodeRanges.js';
 import {ROLE} from '../text/Phrase.js';
-import {codeOf, firstClauseOf, isWhole, roleInTitle} from './Findings.js';
-import {spanOf} from './Spans.js';
+import {codeOf, firstClauseOf, isDating, isWhole, roleInTitle} from './Findings.js';
+import {asLent, spanOf} from './Spans.js';
 import {inItsTense} from './Tense.js';
-
-const isDating = ({word, quantity}) => quantity?.unit === 'weeks' || word === 'trimester';
 
 /** "At 33 weeks" dates every condition of the pregnancy. Bare weeks do not say that there is one. */
 function datingOf(finding, findings) {
@@ -24,7 +22,7 @@ function datingOf(finding, findings) {
 }
 
 /** The organism of "E coli UTI with sepsis" is that of the sepsis too. */
-function organismOf(finding, findings) {
+export function organismOf(finding, findings) {
   const runOf = (each) =>
     findings.slice(0, findings.indexOf(each) + 1).findLastIndex((one) => !/^(with|due)$/.test(firstClauseOf(one).link));
   return roleInTitle(finding, 'organism') === ROLE.open
@@ -77,9 +75,7 @@ export async function withContext(found, find) {
       return finding;
     }
     async function refinedBy(span, codes = 'A-Z') {
-      const finer =
-        span.length > 0 &&
-        (await find([...finding.query.clauses, ...span.map((clause) => ({...clause, isLent: true}))]));
+      const finer = span.length > 0 && (await find([...finding.query.clauses, ...asLent(span)]));
       return (
         finer &&
         isWhole(finer) &&

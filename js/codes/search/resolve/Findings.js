@@ -16,6 +16,10 @@ export function tellingOf({query: {terms, clauses}, codedApart = []}) {
   return terms.filter((term) => isTelling(term) && !(codedApart.includes(term.start) && isTaken(term)));
 }
 
+export const isDating = ({word, quantity}) => quantity?.unit === 'weeks' || word === 'trimester';
+
+export const startsOf = ({query}) => query.terms.map(({start}) => start);
+
 /** Each query has its own copy of a typed term. */
 export const isSameTerm = (one) => (other) => one.start === other.start && one.word === other.word;
 

@@ -56,6 +56,9 @@ export const spanOf = ({query}, test) =>
     .filter(({terms, isLent}) => !isLent && terms.some(test))
     .map((clause) => clauseOf(clause, clause.terms.filter(test)));
 
+/** Clauses that tell of a condition, and are no part of its own words. */
+export const asLent = (span) => span.map((clause) => ({...clause, isLent: true}));
+
 /** The same clauses under another frame, or none. */
 export function inFrame(span, frame) {
   const cue = frame && [{word: frame, text: frame}];

@@ -23,7 +23,7 @@ export const LISTED_WORDS = [...KINDS.keys()];
 
 /** Of "a" between two words: "following a procedure", but "hepatitis A virus". */
 export const isArticle = (previous = '', next = '') =>
-  next !== '' && /^(|of|in|by|for|on|to|as|with|from|after|has|had|.{3,}ing)$/.test(previous);
+  next !== '' && /^(|of|in|by|for|on|to|as|with|from|after|has|had|have|is|was|.{3,}ing)$/.test(previous);
 
 const ORGANISMS = new Set(lists.organisms.split(' '));
 
