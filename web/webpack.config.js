@@ -10,12 +10,8 @@ import {compileEagerly, escapeNonAscii, inlineScript} from './LaunchPlugins.js';
 const NEEDS_BABEL =
   /node_modules[\\/]react-native-(reanimated|worklets|gesture-handler|draggable-flatlist|markdown-display|fit-image)[\\/]|@react-native[\\/]assets-registry/;
 
-const inPackages = (...names) => new RegExp(`node_modules[\\\\/](${names.join('|')})[\\\\/]`);
-const NOT_FOR_LAUNCH = inPackages(
-  'react-native-(reanimated|worklets|gesture-handler|draggable-flatlist|markdown-display|fit-image|svg|uuid)',
-  'markdown-it|entities|linkify-it|mdurl|punycode.js|uc.micro|css-to-react-native',
-  '@egjs|@react-native-community|moment|postcss-value-parser',
-);
+const REACT = /node_modules[\\/](react|react-dom|scheduler|@react-navigation)[\\/]/;
+const MOSTLY_RUN = /^(main|screens|react|libraries)\./;
 const LAZY_IMPORTS = inProject('web/LazyImports.cjs');
 const WORKLETS = ['react-native-worklets/plugin', {omitNativeOnlyData: true, substituteWebPlatformChecks: true}];
 
@@ -58,6 +54,8 @@ export default async function configure({serverAddress = process.env.DATASET_SER
             ['module:@react-native/babel-preset', {disableImportExportTransform: true, enableBabelRuntime: false}],
           ],
         }),
+        // The stack would otherwise run its headers, which the app does not use.
+        babelRule(/@react-navigation[\\/]stack[\\/].*Header/, mode, {plugins: [LAZY_IMPORTS]}),
         // A library that takes all of React Native with require() gets each part at its first use, as on a phone.
         {
           ...babelRule(/react-native-web[\\/]dist[\\/]index\.js$/, mode, {
@@ -74,7 +72,7 @@ export default async function configure({serverAddress = process.env.DATASET_SER
         inProject('js/platform/browser/QuietBackHandler.js'),
       ),
       new webpack.IgnorePlugin({resourceRegExp: /^\.\/locale$/, contextRegExp: /moment$/}),
-      ...(isDevelopment ? [] : [compileEagerly(/^(main|react|libraries)\./), escapeNonAscii, inlineScript(/^entry\./)]),
+      ...(isDevelopment ? [] : [compileEagerly(MOSTLY_RUN), escapeNonAscii, inlineScript(/^entry\./)]),
       new HtmlWebpackPlugin({template: inProject('web/index.html')}),
       new webpack.DefinePlugin({
         __DEV__: isDevelopment,
@@ -86,15 +84,11 @@ export default async function configure({serverAddress = process.env.DATASET_SER
     optimization: {
       // The browser compiles separate scripts side by side.
       splitChunks: {
-        chunks: ({name}) => name === 'main',
+        chunks: /^(main|screens)$/,
         cacheGroups: {
-          later: {name: 'later', test: NOT_FOR_LAUNCH, priority: 2},
-          react: {
-            name: 'react',
-            test: inPackages('react|react-dom|scheduler|@react-navigation'),
-            priority: 1,
-          },
-          libraries: {name: 'libraries', test: /node_modules/},
+          react: {name: 'react', chunks: /^main$/, test: REACT, priority: 1},
+          libraries: {name: 'libraries', chunks: /^main$/, test: /node_modules/},
+          later: {name: 'later-libraries', chunks: /^screens$/, test: /node_modules/},
         },
       },
       minimizer: [new TerserPlugin({minify: TerserPlugin.esbuildMinify})],

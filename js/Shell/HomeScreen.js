@@ -8,20 +8,17 @@ import {useKeyboardOpen} from '../controls/UseKeyboardOpen.js';
 import {commonWording} from '../controls/wording/CommonWording.js';
 import {AttentionBanner} from '../Favorites/AttentionBanner.js';
 import {concealedStyle} from '../platform';
-import {PracticeTab} from '../Practice/PracticeTab.js';
 import {ResumeOffer} from '../Practice/UnfinishedQuiz.js';
-import {ProgressTab} from '../Progress/ProgressTab.js';
 import {SearchTab} from '../Search/SearchTab.js';
 import {UpdateBanner} from '../Settings/UpdateBanner.js';
-import {StudyTab} from '../Study/StudyTab.js';
+import {LaterScreen} from './LaterScreen';
 import {TabBar} from './TabBar.js';
 
-// As functions, they leave a launch to run only the modules of the tab that it shows.
 export const TABS = [
-  {name: 'search', icon: 'search', getComponent: () => SearchTab},
-  {name: 'study', icon: 'book', getComponent: () => StudyTab},
-  {name: 'practice', icon: 'quiz', getComponent: () => PracticeTab},
-  {name: 'progress', icon: 'chart', getComponent: () => ProgressTab},
+  {name: 'search', icon: 'search', component: SearchTab},
+  {name: 'study', icon: 'book', component: LaterScreen},
+  {name: 'practice', icon: 'quiz', component: LaterScreen},
+  {name: 'progress', icon: 'chart', component: LaterScreen},
 ];
 
 const TabHeader = memo(function Title({current, navigation}) {
@@ -98,8 +95,8 @@ export function HomeScreen() {
   return (
     <>
       <Tabs.Navigator>
-        {TABS.map(({name, getComponent}) => (
-          <Tabs.Screen key={name} name={name} getComponent={getComponent} />
+        {TABS.map(({name, component}) => (
+          <Tabs.Screen key={name} name={name} component={component} />
         ))}
       </Tabs.Navigator>
       <ResumeOffer />

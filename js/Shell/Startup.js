@@ -1,4 +1,4 @@
-import {useEffect, useState} from 'react';
+import {useLayoutEffect, useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {AppText} from '../controls/AppText.js';
 import {ServicesContext} from '../controls/Services.js';
@@ -36,7 +36,8 @@ export function Startup({notify, children}) {
   const [hasOpened, setHasOpened] = useState(false);
   const [isSlow, setIsSlow] = useState(false);
 
-  useEffect(() => {
+  // A plain effect would wait for a blank frame to be painted.
+  useLayoutEffect(() => {
     const spinnerTimer = setTimeout(() => setIsSlow(true), SPINNER_AFTER_MS);
     const starting = startServices({
       notify,

@@ -22,6 +22,7 @@ function startDriver() {
       }
       waiting.set(++lastId, {resolve, reject});
       worker.postMessage({id: lastId, method, args});
+      loadRestWhenQuiet();
     });
 
   worker.onerror = (event) => {

@@ -1,5 +1,6 @@
 const QUIET_MS = 150;
 const waiting = [];
+const scripts = [];
 let quietFrom;
 
 // Safari has no idle callbacks.
@@ -18,24 +19,40 @@ const defaultOf = (library) => (library.__esModule ? library.default : library);
 /** The same, for a library's default export. */
 export const lazyDefault = (load) => lazyModule(() => defaultOf(load()));
 
-function runSome(deadline) {
+/** For an `import()` that a launch does not wait for. Returns `{load()}`, which gains the `exports` once it has them. */
+export function lazyScript(importScript) {
+  const script = {load: async () => (script.exports ??= await importScript())};
+  scripts.push(script);
+  return script;
+}
+
+// Whatever needs one that failed asks again, and says why.
+const loadScripts = () => Promise.allSettled(scripts.map(({load}) => load()));
+
+/** Resolves to the deadline of an idle moment in a quiet spell. */
+async function quietMoment() {
+  const deadline = await new Promise((resolve) => whenIdle(resolve));
   const wait = quietFrom - performance.now();
-  if (wait > 0) {
-    setTimeout(() => whenIdle(runSome), wait);
-  } else if (waiting.length > 0) {
+  return wait > 0 ? new Promise((resolve) => setTimeout(resolve, wait)).then(quietMoment) : deadline;
+}
+
+async function loadRest() {
+  await quietMoment();
+  await loadScripts();
+  while (waiting.length > 0) {
+    const deadline = await quietMoment();
     do {
       waiting.shift()();
     } while (waiting.length > 0 && deadline?.timeRemaining() > 0);
-    whenIdle(runSome);
   }
 }
 
-/** Once this has not been called for a moment, runs the other modules in idle time, so that no screen waits for its own. */
+/** Once this has not been called for a moment, loads the rest of the app in idle time, so that no screen waits for its own. */
 export function loadRestWhenQuiet() {
   const isFirstCall = quietFrom === undefined;
   quietFrom = performance.now() + QUIET_MS;
   if (isFirstCall) {
-    runSome();
+    loadRest();
   }
 }
 
@@ -43,9 +60,10 @@ export function loadRestWhenQuiet() {
  * Chromium stores a script's compiled code when it runs for the second time, which would slow the second launch by half.
  * Webpack runs no module twice, as long as its runtime is in the page, which in development it is not.
  */
-export function cacheCompiledCode() {
-  const scripts = performance.getEntriesByType('resource').filter(({initiatorType}) => initiatorType === 'script');
-  for (const src of __DEV__ ? [] : new Set(scripts.map(({name}) => name))) {
+export async function cacheCompiledCode() {
+  await loadScripts();
+  const fetched = performance.getEntriesByType('resource').filter(({initiatorType}) => initiatorType === 'script');
+  for (const src of __DEV__ ? [] : new Set(fetched.map(({name}) => name))) {
     document.head.append(Object.assign(document.createElement('script'), {src}));
   }
 }

@@ -5,9 +5,16 @@ import {openIndexedDbStore} from './IndexedDbStore.js';
 import {createPersistedSqlite} from './PersistedSqlite.js';
 import {createTabSession} from './TabSession.js';
 
+// sql.js keeps a slice of the file that it is given. Like a Buffer's in Node, these slices are no copies.
+class FileBytes extends Uint8Array {
+  slice(start, end) {
+    return this.subarray(start, end);
+  }
+}
+
 const engine = initSqlJs({locateFile: () => wasmUrl});
 // Awaited last, so that it compiles while the file is being read.
-const openBytes = async (bytes) => new (await engine).Database(bytes);
+const openBytes = async (bytes) => new (await engine).Database(new FileBytes(bytes.buffer));
 
 async function openBundled() {
   const notLoaded = (cause) => new Error(`The code set could not be loaded (${cause})`);
