@@ -7,4 +7,4 @@ export {View as GestureRoot} from 'react-native';
 // Sizes are in pixels, which ignore the browser's text size unless they are scaled by it.
 export const textScale = parseFloat(getComputedStyle(document.documentElement).fontSize) / 16;
 
-export const concealedStyle = {visibility: 'hidden'};
+export const concealedStyle = {visibility: 'hidden', contentVisibility: 'hidden'};
