@@ -2,6 +2,7 @@ import {useCallback, useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {BOOK_NAMES} from '../codes/index/Books.js';
 import {readEntriesLeadingTo} from '../codes/index/IndexEntries.js';
+import {useTopFirst} from '../controls/Afterwards.js';
 import {AppText} from '../controls/AppText.js';
 import {Fold} from '../controls/Fold.js';
 import {InCodeFont} from '../controls/InCodeFont.js';
@@ -14,6 +15,7 @@ import {useStored} from '../controls/UseStored.js';
 import {browseWording as wording} from '../controls/wording/BrowseWording.js';
 import {entryParams} from './Reference.js';
 
+const FIRST_PAINTED = 4;
 const FIRST_SHOWN = 12;
 const MORE_SHOWN = 50;
 
@@ -32,36 +34,37 @@ function EntryLink({entry: {id, book, path, label, column, isManifestation}}) {
   );
 }
 
+function EntryList({entries}) {
+  const [limit, setLimit] = useState(FIRST_SHOWN);
+  const drawn = useTopFirst(entries, FIRST_PAINTED);
+  return (
+    <>
+      <AppText testID="leading-count" variant="small" tone="secondary">
+        {wording.leadingCount(entries.length)}
+      </AppText>
+      <View style={styles.rows}>
+        {drawn.slice(0, limit).map((entry) => (
+          <EntryLink key={entry.id} entry={entry} />
+        ))}
+      </View>
+      {drawn.length > limit ? (
+        <PillButton
+          testID="leading-more"
+          outlined
+          label={wording.showMore(Math.min(MORE_SHOWN, entries.length - limit))}
+          onPress={() => setLimit(limit + MORE_SHOWN)}
+        />
+      ) : null}
+    </>
+  );
+}
+
 function Entries({code, billable}) {
   const load = useCallback(
     (db) => db.read((reader) => readEntriesLeadingTo(reader, {code, billable})),
     [code, billable],
   );
-  const [shown, setShown] = useState(FIRST_SHOWN);
-  return (
-    <Loaded stored={useStored(load, ['datasets'])}>
-      {(entries) => (
-        <>
-          <AppText testID="leading-count" variant="small" tone="secondary">
-            {wording.leadingCount(entries.length)}
-          </AppText>
-          <View style={styles.rows}>
-            {entries.slice(0, shown).map((entry) => (
-              <EntryLink key={entry.id} entry={entry} />
-            ))}
-          </View>
-          {entries.length > shown ? (
-            <PillButton
-              testID="leading-more"
-              outlined
-              label={wording.showMore(Math.min(MORE_SHOWN, entries.length - shown))}
-              onPress={() => setShown(shown + MORE_SHOWN)}
-            />
-          ) : null}
-        </>
-      )}
-    </Loaded>
-  );
+  return <Loaded stored={useStored(load, ['datasets'])}>{(entries) => <EntryList entries={entries} />}</Loaded>;
 }
 
 const header = (

@@ -1,6 +1,6 @@
 import {useCallback, useMemo, useState} from 'react';
 import {FlatList, Keyboard, StyleSheet, useWindowDimensions} from 'react-native';
-import {Afterwards} from '../controls/Afterwards.js';
+import {useTopFirst} from '../controls/Afterwards.js';
 import {AppText} from '../controls/AppText.js';
 import {Icon} from '../controls/Icon.js';
 import {colors, scrollContent, space, textSize} from '../controls/Theme.js';
@@ -29,25 +29,23 @@ export function OutlineList({view, actions, hasEarlier, topLevel, markedColumn})
   const {rows, unfolded, markedId} = view;
   const em = textSize(16).fontSize * useWindowDimensions().fontScale;
   const [batch] = useState(rows.some((row) => row.cells.length > 0) ? FIRST_ROWS.withCells : FIRST_ROWS.plain);
+  // The upper half is what the keyboard leaves in view.
+  const shown = useTopFirst(rows, Math.ceil(batch / 2));
   const [path, setPath] = useState(rows[0].path);
   const followTop = useCallback(({viewableItems: [top]}) => top && setPath(top.item.path), []);
 
   const renderRow = useCallback(
-    ({item, index}) => {
-      const row = (
-        <OutlineRow
-          row={item}
-          isUnfolded={unfolded.has(item.id)}
-          isMarked={item.id === markedId}
-          markedColumn={item.id === markedId ? markedColumn : undefined}
-          em={em}
-          onToggle={actions.toggle}
-        />
-      );
-      // The upper half, which the keyboard leaves in view, is painted first.
-      return index >= batch / 2 && index < batch ? <Afterwards>{row}</Afterwards> : row;
-    },
-    [unfolded, markedId, markedColumn, em, actions, batch],
+    ({item}) => (
+      <OutlineRow
+        row={item}
+        isUnfolded={unfolded.has(item.id)}
+        isMarked={item.id === markedId}
+        markedColumn={item.id === markedId ? markedColumn : undefined}
+        em={em}
+        onToggle={actions.toggle}
+      />
+    ),
+    [unfolded, markedId, markedColumn, em, actions],
   );
   // As one element, it leaves the rows alone when the path changes.
   const earlier = useMemo(() => <Earlier onPress={actions.stepBack} />, [actions]);
@@ -57,7 +55,7 @@ export function OutlineList({view, actions, hasEarlier, topLevel, markedColumn})
       <PathBar path={path} topLevel={topLevel} onOpen={actions.open} />
       <FlatList
         testID="browse-list"
-        data={rows}
+        data={shown}
         keyExtractor={idOf}
         renderItem={renderRow}
         initialNumToRender={batch}
@@ -69,7 +67,7 @@ export function OutlineList({view, actions, hasEarlier, topLevel, markedColumn})
         ListHeaderComponent={hasEarlier ? earlier : null}
         onViewableItemsChanged={followTop}
         onScrollBeginDrag={Keyboard.dismiss}
-        onEndReached={actions.extend}
+        onEndReached={shown === rows ? actions.extend : undefined}
         onEndReachedThreshold={1}
       />
     </>

@@ -1,6 +1,6 @@
 // An outline is a book whose rows, `{id, lastId, path}`, are numbered in printed order: a row's subterms run to its lastId.
 // It has a `firstId`, `startsUnfolded`, `readRows({from, unfolded, count})`, `pathTo(id)`, `siblingsBefore(row, count)`
-// and `find(typed)`.
+// and `find(typed)`. It may have `readAhead()`, to call once its first rows are painted.
 //
 // A view is what a list shows of it: `{startId, rows, unfolded, markedId, isComplete, miss, visit}`. A list whose rows
 // differ in height cannot scroll to one that it has not drawn, so a view starts at the row wanted and is read onward in

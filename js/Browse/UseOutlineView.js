@@ -1,4 +1,5 @@
-import {useState} from 'react';
+import {useEffect, useState} from 'react';
+import {afterPaint} from '../controls/Afterwards.js';
 import {extended, jumped, openedAt, steppedBack, toggled} from './OutlineView.js';
 
 function createActions(outline, firstView, show) {
@@ -35,5 +36,6 @@ function createActions(outline, firstView, show) {
 export function useOutlineView(outline, firstView) {
   const [stored, setStored] = useState({data: firstView});
   const [actions] = useState(() => createActions(outline, firstView, setStored));
+  useEffect(() => afterPaint(() => outline.readAhead?.()), [outline]);
   return {stored, actions};
 }

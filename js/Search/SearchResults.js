@@ -2,7 +2,7 @@ import {memo, useCallback, useLayoutEffect, useMemo, useRef} from 'react';
 import {FlatList, Keyboard, StyleSheet, View} from 'react-native';
 import {MOST_CONDITIONS} from '../codes/search/resolve/Conditions.js';
 import {MAX_QUERY_LENGTH} from '../codes/search/SearchCodes.js';
-import {useIsPainted} from '../controls/Afterwards.js';
+import {useTopFirst} from '../controls/Afterwards.js';
 import {Callout} from '../controls/Callout.js';
 import {EmptyState} from '../controls/EmptyState.js';
 import {Heading} from '../controls/Heading.js';
@@ -110,7 +110,7 @@ export const SearchResults = memo(function Results({answer, release, chooserOf, 
 
   // A new search starts at its top, but a problem list keeps its place while a later condition is completed.
   const subject = isProblemList(answer) && !isChoosing ? `list ${answer.conditions[0].text}` : answer.query;
-  const isPainted = useIsPainted(subject);
+  const shown = useTopFirst(items, ABOVE_THE_KEYBOARD, subject);
   const rewinding = useRewindOnChange(subject);
 
   const renderItem = ({item}) => (
@@ -121,7 +121,7 @@ export const SearchResults = memo(function Results({answer, release, chooserOf, 
     <FlatList
       {...rewinding}
       testID="search-results"
-      data={isPainted ? items : items.slice(0, ABOVE_THE_KEYBOARD)}
+      data={shown}
       keyExtractor={({key}) => `${key} ${subject}`}
       renderItem={renderItem}
       initialNumToRender={SCREENFUL}

@@ -1,5 +1,5 @@
 // Ways to keep work that nobody waits for behind what somebody does.
-import {startTransition, useDeferredValue, useEffect, useLayoutEffect, useState} from 'react';
+import {startTransition, useDeferredValue, useEffect, useLayoutEffect, useMemo, useState} from 'react';
 
 const LAUNCH_MS = 500;
 
@@ -18,11 +18,11 @@ export function afterPaint(work) {
   };
 }
 
-/** False until a frame has been painted with this `subject`. What depends on it is then drawn without blocking input. */
-export function useIsPainted(subject) {
+/** The first `count` of `items` until a frame has been painted with this `subject`. The rest then do not block input. */
+export function useTopFirst(items, count, subject) {
   const [painted, setPainted] = useState(null);
   useLayoutEffect(() => afterPaint(() => startTransition(() => setPainted(subject))), [subject]);
-  return painted === subject;
+  return useMemo(() => (painted === subject ? items : items.slice(0, count)), [items, count, subject, painted]);
 }
 
 /** For what is mounted with the first screen: false until that has had a moment to itself. */

@@ -21,9 +21,10 @@ async function withPaths(reader, rows) {
     );
     ancestors.forEach((row) => known.set(row.id, row));
   }
+  const paths = {};
   const pathTo = (id) =>
-    id ? [...pathTo(known.get(id).parent_id), {id, title: essentialText(known.get(id).title)}] : [];
-  return rows.map((row) => ({...row, path: pathTo(row.parent_id)}));
+    id ? (paths[id] ??= [...pathTo(known.get(id).parent_id), {id, title: essentialText(known.get(id).title)}]) : [];
+  return rows.map((row) => Object.assign(row, {path: pathTo(row.parent_id)}));
 }
 
 /** `{id, book, path}`, or null when there is no such entry. */
@@ -105,10 +106,10 @@ export async function readEntriesLeadingTo(reader, {code, billable}) {
     family,
   );
   const entries = await withPaths(reader, rows);
-  const givenBy = (row) => family.find((each) => codesIn(row).includes(each));
+  const givenBy = entries.map(codesIn).map((codes) => family.find((each) => codes.includes(each)));
   return [...new Set(family)].flatMap((given) =>
     entries
-      .filter((row) => givenBy(row) === given)
+      .filter((_, place) => givenBy[place] === given)
       .map((row) => ({
         id: row.id,
         book: row.book,
