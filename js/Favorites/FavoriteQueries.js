@@ -44,14 +44,16 @@ export async function readFavorites(reader, codes) {
 /** Lists of codes come as one value, because each row that crosses to JavaScript has a cost on a phone. */
 export const splitCodes = (list) => (list ? list.split(',') : []);
 
-/** Every saved code: those that are `noted`, and the `plain` ones. */
+/** The `count` of favorites, and the tests `has(code)` and `hasNote(code)`. */
 export async function readSavedCodes(reader) {
-  const [{plain, noted}] = await reader.query(
-    `SELECT group_concat(CASE WHEN note = '' THEN code END) AS plain,
-       group_concat(CASE WHEN note <> '' THEN code END) AS noted
+  // A screen asks about few codes, and finding those in a text is quicker than splitting it.
+  const [{count, plain, noted}] = await reader.query(
+    `SELECT COUNT(*) AS count, ',' || group_concat(CASE WHEN note = '' THEN code END) || ',' AS plain,
+       ',' || group_concat(CASE WHEN note <> '' THEN code END) || ',' AS noted
      FROM favorite`,
   );
-  return {plain: splitCodes(plain), noted: splitCodes(noted)};
+  const isIn = (codes, code) => Boolean(codes?.includes(`,${code},`));
+  return {count, has: (code) => isIn(noted, code) || isIn(plain, code), hasNote: (code) => isIn(noted, code)};
 }
 
 /** The favorite that starring a CodeRow at `time` makes. */

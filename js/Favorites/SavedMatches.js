@@ -1,6 +1,7 @@
 import {useNavigation} from '@react-navigation/native';
 import {useCallback, useState} from 'react';
 import {Keyboard, StyleSheet, View} from 'react-native';
+import {afterPaint} from '../controls/Afterwards.js';
 import {AppText} from '../controls/AppText.js';
 import {Fold} from '../controls/Fold.js';
 import {Icon} from '../controls/Icon.js';
@@ -62,11 +63,13 @@ function FoldedMatches({query, codes, found}) {
 /** One folded line that opens the saved codes which match a search, by their notes too. Nothing, if none does. */
 export function SavedMatches({query}) {
   const shortlist = useShortlist();
-  const find = useCallback(
-    async () =>
-      query.length > LONGEST_FILTER ? null : {query, ...(await shortlist.readList({typed: query, limit: MOST_SHOWN}))},
-    [shortlist, query],
-  );
+  const find = useCallback(async () => {
+    // A long list takes longer to filter than the results take to draw.
+    await new Promise(afterPaint);
+    return query.length > LONGEST_FILTER
+      ? null
+      : {query, ...(await shortlist.readList({typed: query, limit: MOST_SHOWN}))};
+  }, [shortlist, query]);
   const {data} = useStored(find, LIST_TOPICS);
   return data?.query === query ? <FoldedMatches key={query} {...data} /> : null;
 }

@@ -1,20 +1,19 @@
 import {readFavorites, readSavedCodes} from './FavoriteQueries.js';
 
-const UNREAD = {isUnread: true};
-const UNREAD_WITH_NOTE = {isUnread: true, hasNote: true};
-
 /**
  * What the database holds. Only the codes are read at launch; a favorite itself is read when a screen opens it.
  * The database answers in the order that it was asked, so the latest answer is always the truest.
  */
 export function createStoredFavorites(db) {
-  // By code: its favorite, one of the UNREAD, or null if it was opened and is not saved.
-  let known = new Map();
+  // By code: its favorite, or null if it is not saved. For any other code, `saved` answers.
+  let opened = new Map();
+  let saved;
   let count;
   // A reload reads these again, even one whose first answer is still on its way.
   const wanted = new Set();
 
-  const isOpened = (code) => known.has(code) && !known.get(code)?.isUnread;
+  const isOpened = (code) => opened.has(code);
+  const has = (code) => Boolean(isOpened(code) ? opened.get(code) : saved?.has(code));
 
   async function readSome(reader, codes) {
     codes.forEach((code) => wanted.add(code));
@@ -22,36 +21,31 @@ export function createStoredFavorites(db) {
     return [...codes.map((code) => [code, null]), ...found.map((favorite) => [favorite.code, favorite])];
   }
 
-  async function readAll(reader) {
-    const {plain, noted} = await readSavedCodes(reader);
-    return {plain, noted, opened: await readSome(reader, [...wanted])};
-  }
+  const readAll = async (reader) => [await readSavedCodes(reader), await readSome(reader, [...wanted])];
 
   function rememberSome(entries) {
     for (const [code, favorite] of entries) {
       if (count !== undefined) {
-        count += Number(Boolean(favorite)) - Number(Boolean(known.get(code)));
+        count += Number(Boolean(favorite)) - Number(has(code));
       }
-      known.set(code, favorite);
+      opened.set(code, favorite);
     }
   }
 
-  function rememberAll({plain, noted, opened}) {
-    known = new Map();
-    plain.forEach((code) => known.set(code, UNREAD));
-    noted.forEach((code) => known.set(code, UNREAD_WITH_NOTE));
-    count = known.size;
-    rememberSome(opened);
+  function rememberAll([codes, entries]) {
+    saved = codes;
+    count = codes.count;
+    opened = new Map(entries);
   }
 
   const reload = () => db.read(readAll).then(rememberAll);
 
   return {
-    has: (code) => Boolean(known.get(code)),
-    hasUnreadNote: (code) => Boolean(known.get(code)?.hasNote),
+    has,
+    hasUnreadNote: (code) => !isOpened(code) && Boolean(saved?.hasNote(code)),
     isOpened,
     /** Null if the code is not saved, or not yet opened. */
-    favoriteOf: (code) => (isOpened(code) ? known.get(code) : null),
+    favoriteOf: (code) => opened.get(code) ?? null,
     /** Undefined until the codes have been read. */
     count: () => count,
     reload,

@@ -4,11 +4,12 @@ import {AppText} from '../controls/AppText.js';
 import {IconButton} from '../controls/IconButton.js';
 import {colors, column, pressedLook, radii, space, TOUCH_TARGET} from '../controls/Theme.js';
 import {settingsWording} from '../controls/wording/SettingsWording.js';
-import {useUpdates} from './UpdatesProvider.js';
+import {useUpdater, useUpdateState} from './UpdatesProvider.js';
 
 export function UpdateBanner() {
   const navigation = useNavigation();
-  const {updater, hasBanner} = useUpdates();
+  const {updater} = useUpdater();
+  const hasBanner = useUpdateState((state) => state.hasBanner);
   if (!hasBanner) {
     return null;
   }

@@ -10,13 +10,14 @@ import {useStored} from '../controls/UseStored.js';
 import {commonWording} from '../controls/wording/CommonWording.js';
 import {settingsWording} from '../controls/wording/SettingsWording.js';
 import {readDeviceProfile} from '../storage/DeviceProfile.js';
-import {useUpdates} from './UpdatesProvider.js';
+import {useUpdater, useUpdateState} from './UpdatesProvider.js';
 import {UpdateOutcome, UpdateProgress} from './UpdateStatus.js';
 
 function UpdateActions() {
   const navigation = useNavigation();
   const {notify} = useServices();
-  const {updater, isOffline, stage, percent, offer, upcoming, withdrawn, outcome, error} = useUpdates();
+  const {updater, isOffline} = useUpdater();
+  const {stage, percent, offer, upcoming, withdrawn, outcome, error} = useUpdateState();
   const [isAsking, setAsking] = useState(false);
   const isChecking = stage === 'checking';
   const hasOffer = offer.length > 0;
@@ -104,7 +105,7 @@ function LastCheck() {
 }
 
 export function UpdatesPanel() {
-  const {updater} = useUpdates();
+  const {updater} = useUpdater();
   return (
     <Panel title={settingsWording.updates}>
       {updater ? (

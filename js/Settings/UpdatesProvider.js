@@ -44,10 +44,13 @@ export function UpdatesProvider({children}) {
   return <UpdatesContext value={updates}>{children}</UpdatesContext>;
 }
 
-/** Returns {updater, isOffline} and the updater's state. A build with no server has no updater. */
-export function useUpdates() {
+/** Returns {updater, isOffline}. A build with no server has no updater. */
+export const useUpdater = () => useContext(UpdatesContext);
+
+/** The updater's state, or what `select` takes from it. */
+export function useUpdateState(select = (state) => state) {
   const {changes} = useServices();
-  const {updater, isOffline} = useContext(UpdatesContext);
+  const {updater} = useUpdater();
   const subscribe = useCallback((listener) => changes.subscribe(['updates'], listener), [changes]);
-  return {updater, isOffline, ...useSyncExternalStore(subscribe, () => updater?.getState())};
+  return useSyncExternalStore(subscribe, () => updater && select(updater.getState()));
 }

@@ -17,30 +17,13 @@ const TEXT = textSize(18, MAX_SCALE);
  * A box to search or filter in. One that `keepsLines` keeps the line ends of what is pasted, and grows to show a few.
  * Its testIDs are `name`-box and `name`-clear; other props go to its TextInput.
  */
-export function QueryBox({
-  name,
-  label,
-  clearLabel,
-  text,
-  keepsLines,
-  isBusy,
-  onSubmit,
-  onClear,
-  onFocus,
-  style,
-  ...props
-}) {
+export function QueryBox({name, label, clearLabel, text, keepsLines, isBusy, onSubmit, onClear, style, ...props}) {
   const input = useRef(null);
   const [isFocused, setIsFocused] = useState(false);
 
   function clear() {
     onClear();
     input.current.focus();
-  }
-
-  function focus() {
-    setIsFocused(true);
-    onFocus?.();
   }
 
   return (
@@ -63,7 +46,7 @@ export function QueryBox({
         disableFullscreenUI
         style={[styles.input, keepsLines && styles.lines]}
         onSubmitEditing={onSubmit}
-        onFocus={focus}
+        onFocus={() => setIsFocused(true)}
         onBlur={() => setIsFocused(false)}
         {...(keepsLines && MULTILINE)}
         {...props}

@@ -12,8 +12,8 @@ export const rememberTold = (db, version) =>
 /** Resolves to {version, marks} if an update has left favorites marked and the user has not been told; else null. */
 export async function readUpdateNews(db) {
   const news = await db.read(async (reader) => {
-    const version = (await readInstalled(reader)).codes?.version ?? null;
-    const told = await readSetting(reader, TOLD_VERSION);
+    const [installed, told] = await Promise.all([readInstalled(reader), readSetting(reader, TOLD_VERSION)]);
+    const version = installed.codes?.version ?? null;
     // The first version that a device has is no update.
     return version === told ? null : {version, marks: told === null ? [] : await readMarks(reader)};
   });

@@ -51,7 +51,6 @@ function NoFavorites({navigation}) {
 }
 
 function FilteredList({navigation, params}) {
-  const shortlist = useShortlist();
   const {list, marks, text, setText, filterNow, toggleMarked, readMore} = useListView(params);
   const transfers = [
     {label: shareWording.title, testID: 'open-share', onSelect: () => navigation.navigate('shareFavorites')},
@@ -69,7 +68,6 @@ function FilteredList({navigation, params}) {
           text={text}
           style={styles.filter}
           onChangeText={setText}
-          onFocus={shortlist.prepareFilter}
           onSubmit={filterNow}
           onClear={() => setText('')}
         />

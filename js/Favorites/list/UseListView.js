@@ -1,4 +1,5 @@
-import {useCallback, useMemo, useState} from 'react';
+import {useCallback, useEffect, useMemo, useState} from 'react';
+import {afterPaint} from '../../controls/Afterwards.js';
 import {useStored} from '../../controls/UseStored.js';
 import {LIST_TOPICS} from '../Shortlist.js';
 import {useAfterPause} from '../UseAfterPause.js';
@@ -21,6 +22,8 @@ export function useListView({filter = '', show} = {}) {
   const view = useMemo(() => ({sort, typed, onlyMarked}), [sort, typed, onlyMarked]);
   const [extent, setExtent] = useState(null);
   const limit = extent?.view === view ? extent.limit : FIRST_ROWS;
+
+  useEffect(() => afterPaint(shortlist.prepareFilter), [shortlist]);
 
   const ahead = useReadAhead();
   const isReadAhead = !typed && !onlyMarked && limit === FIRST_ROWS;

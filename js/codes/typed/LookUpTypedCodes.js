@@ -7,7 +7,7 @@ import {listFamily, listRange, whole} from './Listings.js';
 import {blockAround, guessesFor, lookalikesOf} from './Offers.js';
 import {blanked, hasWordsBeside, withoutCodeSetNames} from './Surroundings.js';
 
-async function problemWith(reader, {kind, code}, rows) {
+async function problemWith(reader, {kind, code}, rows, histories) {
   if (kind === 'icd9') {
     return {kind, history: null, offered: await lookalikesOf(reader, code), offeredAs: 'slip'};
   }
@@ -17,7 +17,7 @@ async function problemWith(reader, {kind, code}, rows) {
       : {kind: 'unknown', history: null, offered: await blockAround(reader, code), offeredAs: 'block'};
   }
   const isBillable = rows[0]?.code === code && rows[0].billable;
-  const history = isBillable || !isStoredCode(code) ? null : await readCodeHistory(reader, code);
+  const history = isBillable || !isStoredCode(code) ? null : (histories[code] ?? (await readCodeHistory(reader, code)));
   if (history?.retired) {
     const {successors} = history.retired;
     return successors.length > 0
@@ -63,6 +63,12 @@ async function listEach(reader, text, limit) {
   return {taken, listings};
 }
 
+// A category is seldom billable, so its history will be wanted, and is read beside its codes.
+async function historiesAhead(reader, text) {
+  const code = text.toUpperCase();
+  return /^[A-Z]\d\d$/.test(code) ? {[code]: await readCodeHistory(reader, code)} : {};
+}
+
 /**
  * Judges each code in cleaned text by itself. Text with nothing like a code costs no statement. Resolves to:
  * - `mentions`: `{start, end, code, row}` for each, in typed order. `row` is null unless it means one code that exists.
@@ -73,11 +79,14 @@ async function listEach(reader, text, limit) {
  * - `problems`: `{typed, kind, history, offered, offeredAs}` for each that is 'unknown', 'retired' or like 'icd9'
  */
 export async function lookUpTypedCodes(reader, text, {limit}) {
-  const {taken, listings} = await listEach(reader, text, limit);
+  const [{taken, listings}, histories] = await Promise.all([
+    listEach(reader, text, limit),
+    historiesAhead(reader, text),
+  ]);
   const problems = [];
   for (const [typed, {rows}] of listings) {
     const first = taken.find((each) => each.typed === typed);
-    const problem = await problemWith(reader, first, rows);
+    const problem = await problemWith(reader, first, rows, histories);
     if (problem) {
       problems.push({typed, code: first.code, start: first.start, ...problem});
     }

@@ -2,7 +2,7 @@ import {readSetting, writeSetting} from '../../storage/Setting.js';
 import {readInstalled} from '../Install.js';
 import {chooseReplacements, hasBegun, isWithdrawn, localDay} from '../Replacement.js';
 import {compareVersions} from '../Version.js';
-import {upcomingIn} from './Manifest.js';
+import {readSavedManifest, upcomingIn} from './Manifest.js';
 
 const DISMISSED = 'dismissedOffer';
 
@@ -10,11 +10,11 @@ const DISMISSED = 'dismissedOffer';
 export const keyOf = (offer) => offer.map(({checksum}) => checksum).join();
 
 /**
- * What a manifest means for this device at `time`: the `offer` that it may install, the next code set that is still
- * `upcoming`, or null, and the installed datasets that are `withdrawn`.
+ * What the saved manifest means for this device at `time`: the `offer` that it may install, the next code set that is
+ * still `upcoming`, or null, and the installed datasets that are `withdrawn`.
  */
-export async function readOffer(reader, manifest, time) {
-  const installed = await readInstalled(reader);
+export async function readOffer(reader, time) {
+  const [installed, manifest] = await Promise.all([readInstalled(reader), readSavedManifest(reader)]);
   const today = localDay(time);
   const offer = chooseReplacements([...manifest, ...upcomingIn(manifest)], {installed, manifest, today});
   const codes = offer.find(({kind}) => kind === 'codes') ?? installed.codes;

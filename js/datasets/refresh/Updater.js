@@ -1,7 +1,7 @@
 import {saveLastUpdateCheck} from '../../storage/DeviceProfile.js';
 import {applyUpdate} from './ApplyUpdate.js';
 import {claimAutomaticCheck} from './AutomaticCheck.js';
-import {readManifest, readSavedManifest, saveManifest} from './Manifest.js';
+import {readManifest, saveManifest} from './Manifest.js';
 import {isDismissed, keyOf, readOffer, saveDismissal} from './Offer.js';
 
 /**
@@ -33,7 +33,7 @@ export function createUpdater(api, {db, smallSettings, changes, now}) {
     }
   }
 
-  const knownOffer = () => db.read(async (reader) => readOffer(reader, await readSavedManifest(reader), now()));
+  const knownOffer = () => db.read((reader) => readOffer(reader, now()));
 
   async function fetchOffer(signal) {
     await saveManifest(db, readManifest(await api.getManifest({signal})));
