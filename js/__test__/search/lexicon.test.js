@@ -28,3 +28,33 @@ test.each([
 ])('a reading of %s adds nothing to it, and gives %s', async (query, code) => {
   expect(await firstCodeOf(query)).toBe(code);
 });
+
+test.each([
+  ['corneal laceration', 'S0530XA'],
+  ['myocardial contusion', 'S2691XA'],
+  ['dissection of femoral artery', 'I7777'],
+  ['thrombosis of popliteal artery', 'I743'],
+  ['splenic vein thrombosis', 'I82890'],
+  ['sartorius strain', 'S76819A'],
+])('%s is placed within its wider site, as %s', async (query, code) => {
+  expect(await firstCodeOf(query)).toBe(code);
+});
+
+test.each([
+  ['dystrophic epidermolysis bullosa', 'Q812'],
+  ['intertriginous candidiasis', 'B372'],
+  ['appendicular abscess', 'K3533'],
+  ['bicornuate uterus', 'Q513'],
+  ['acute nonintractable headache', 'R519'],
+  ['foreign body in eye', 'T1590XA'],
+])("%s meets the Index's own form of it, %s", async (query, code) => {
+  expect(await firstCodeOf(query)).toBe(code);
+});
+
+test.each([
+  ['valley fever', 'B380'],
+  ['primary amyloidosis', 'E859'],
+  ['erythematous gastropathy', 'K2970'],
+])("the Index's line for %s, %s, is not overridden", async (query, code) => {
+  expect(await firstCodeOf(query)).toBe(code);
+});

@@ -2,9 +2,11 @@ import lists from '../../../../json/search/words.json' with {type: 'json'};
 import {lazy, memoize} from '../Memoize.js';
 import {standardWord} from './Words.js';
 
-// An adjective becomes its noun first, so that "stenotic" meets "stenosis".
-const ADJECTIVE = /(otic|plastic|lytic|omatous)$/;
-const NOUN_ENDINGS = {otic: 'osis', plastic: 'plasia', lytic: 'lysis', omatous: 'oma'};
+// These endings become a commoner form's first, so that "stenotic" meets "stenosis", and "dystrophica" "dystrophic".
+const PLAINER_ENDINGS = new Map(
+  Object.entries(lists.plainerEndings).flatMap(([plain, endings]) => endings.split(' ').map((each) => [each, plain])),
+);
+const RARER_ENDING = new RegExp(`(?:${[...PLAINER_ENDINGS.keys()].join('|')})$`);
 
 const ENDINGS = [
   'ational|ation|ating|ative|atory|ated|ate|ion|ing|ive|ed',
@@ -18,7 +20,7 @@ export const REMEMBERED_WORDS = 2000;
 
 const byRule = (word) =>
   word
-    .replace(ADJECTIVE, (ending) => NOUN_ENDINGS[ending])
+    .replace(RARER_ENDING, (ending) => PLAINER_ENDINGS.get(ending))
     .replace(DOUBLED, '$1')
     .replace(ENDING, '$1');
 
