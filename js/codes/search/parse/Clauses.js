@@ -168,9 +168,11 @@ function openingOf(reader, {opens, words}, next) {
   const opensText = reader.isFirst && !reader.clauses.some(hasWords);
   // "Known or suspected" is how the books name a reason for care.
   const isChoice = opens.sense === 'uncertain' && lastOf(clause.words)?.word === 'or' && /^susp/.test(words[0].word);
-  // Nothing is taken in "acute on chronic", or "on left arm".
+  // Nothing is taken in "acute on chronic", "dependence on" or "on left arm".
   const isPlainOn =
-    words[0].word === 'on' && (lastOf(clause.words)?.word === 'acute' || kindOf(next?.words[0].word ?? '') === 'side');
+    words[0].word === 'on' &&
+    (/(acute|^dependence)$/.test(clause.words.map(({word}) => word).join(' ')) ||
+      kindOf(next?.words[0].word ?? '') === 'side');
   if (!next || isDenied || isChoice || isPlainOn || (opens.sense === 'planned' && opensText)) {
     return undefined;
   }

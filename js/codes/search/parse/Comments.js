@@ -1,5 +1,6 @@
 const NUMBER_MARK = /(\b(\d\d?|[a-l])[.)]|#\d?) *$/i;
 const BULLET = /[-*•] *$/;
+const COMPLAINT = /^(also|reports|complains|c\/o|endorses)$/;
 const LONGEST_MARK = 6;
 
 /** The stretches that open an item. Bullets do only if the list starts with one, and no line does after the last number. */
@@ -11,12 +12,19 @@ function itemsAmong(stretches, text) {
   return listed.filter((line) => !BULLET.test(markOf(line)) || BULLET.test(markOf(lines[0])));
 }
 
-/** Whether each stretch of a problem list only comments: it follows its item's dash, colon, full stop or line. */
+/**
+ * Of each stretch of a problem list: whether it `isComment`, since it follows its item's dash, colon, full stop or line,
+ * and whether it `isStated` all the same: in a sentence of its own, or as a complaint.
+ */
 export function commentsAmong(stretches, text) {
   const items = itemsAmong(stretches, text);
-  let isComment = false;
+  let [isComment, isStated] = [false, false];
   return stretches.map((stretch) => {
-    isComment = !items.includes(stretch) && (isComment || /[-:.\n]/.test(stretch.words[0].gap));
-    return isComment && items.length > 1;
+    const {link, words} = stretch;
+    isComment = items.length > 1 && !items.includes(stretch) && (isComment || /[-:.\n]/.test(words[0].gap));
+    isStated =
+      isComment &&
+      (link === 'sentence' || (isStated && link === 'comma') || words.some(({spelling}) => COMPLAINT.test(spelling)));
+    return {isComment, isStated};
   });
 }

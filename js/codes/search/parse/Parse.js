@@ -1,7 +1,6 @@
 import {applyCue, readClauses, scopeOf} from './Clauses.js';
 import {commentsAmong} from './Comments.js';
 import {findCues} from './Cues.js';
-import {withoutNoise} from './Noise.js';
 import {continuesList, isWithin, scopeAfter} from './Scope.js';
 import {stretchesOf} from './Stretches.js';
 
@@ -22,7 +21,7 @@ function loneCue({parts: [first, ...rest], words: [{start}], gapAfter}, text) {
  *   `cue` that gave it that sense, and for a measure its `quantity`. A word that `isCue` tells nothing by itself.
  */
 export function parse(text) {
-  const stretches = stretchesOf(withoutNoise(text));
+  const stretches = stretchesOf(text);
   const comments = commentsAmong(stretches, text);
   stretches.forEach((stretch) => (stretch.parts = findCues(stretch.words)));
 
@@ -42,7 +41,7 @@ export function parse(text) {
     }
     // A cue by itself tells of what comes before it, "colon cancer (father)", or after it, "FHx: colon cancer".
     const looksBack = cue.closes && link === 'comma' && !hasColon;
-    if (looksBack && previous.length > 0 && !(cue.closes.sense === 'planned' && comments[index])) {
+    if (looksBack && previous.length > 0 && !(cue.closes.sense === 'planned' && comments[index].isComment)) {
       applyCue(cue.closes, cue.literal ?? cue.words, previous);
       previous[previous.length - 1].end = words[words.length - 1].end;
     } else if (looksBack && heading && cue.closes.sense) {
@@ -56,7 +55,7 @@ export function parse(text) {
       const place = {isFirst: clauses.length === 0, isAll: stretches.length === 1};
       const reader = readClauses({link: link === 'comma' && heading ? heading.link : link, parts}, scope, place);
       previous = reader.clauses;
-      previous.forEach((clause) => clauses.push(Object.assign(clause, {isComment: comments[index]})));
+      previous.forEach((clause) => clauses.push(Object.assign(clause, comments[index])));
       scope = index + 1 < stretches.length ? scopeAfter(reader, scope, stretches.slice(index)) : scope;
       heading = undefined;
     }

@@ -1,12 +1,15 @@
 import chart from '../../../../json/search/chart.json' with {type: 'json'};
 import {quantitiesIn} from '../text/Quantities.js';
-import {kindOf} from '../text/WordKinds.js';
+import {isOfCare, kindOf} from '../text/WordKinds.js';
 import {splitWords} from '../text/Words.js';
+import {withoutNoise} from './Noise.js';
 
 const [LETTERED, TESTS] = [chart.lettered, chart.tests].map((words) => new Set(words.split('|')));
 
 // "At 6 weeks" is as often after an operation.
 const FIRST_TRIMESTER_WEEKS = 12;
+const SINCE = /^[ -](of|post|since|into|out|follow|f\/u)(?! +(gest|preg))/i;
+const A_MAN = /\b(man|gentleman|male(?! fetus))\b|\d\d ?(y\/?o )?m\b/i;
 
 export const isTest = (word) => TESTS.has(word?.spelling);
 
@@ -14,19 +17,27 @@ export const isTest = (word) => TESTS.has(word?.spelling);
 export const standingFor = (word, meaning) => ({...word, spelling: meaning, word: meaning, quantity: undefined});
 
 /** Weeks may be a newborn's age, given in days, or date a pregnancy. Bare ones are as often how long something has lasted. */
-function inContext(quantity, text) {
+function inContext(quantity, text, typed) {
   const {start, end, low, unit} = quantity;
   const [old] = /^[ -]old\b/i.exec(text.slice(end)) ?? [];
   const days = low * {days: 1, weeks: 7}[unit];
   const isWorded = /\bat $/i.test(text.slice(0, start)) || /\d ?d$|[+/]|wga/i.test(text.slice(start, end));
   return old && days
     ? {...quantity, end: end + old.length, low: days, high: days, unit: 'days', isAge: true}
-    : {...quantity, datesPregnancy: unit === 'weeks' && isWorded && low > FIRST_TRIMESTER_WEEKS};
+    : {
+        ...quantity,
+        datesPregnancy:
+          unit === 'weeks' &&
+          isWorded &&
+          low > FIRST_TRIMESTER_WEEKS &&
+          !SINCE.test(text.slice(end)) &&
+          !A_MAN.test(typed),
+      };
 }
 
 /** Words, with each measure as one that has its `quantity`. */
-function wordsOf(text) {
-  const quantities = quantitiesIn(text).map((quantity) => inContext(quantity, text));
+function wordsOf(text, typed) {
+  const quantities = quantitiesIn(text).map((quantity) => inContext(quantity, text, typed));
   let end = 0;
   return splitWords(text).flatMap((word) => {
     if (word.start < end) {
@@ -40,15 +51,27 @@ function wordsOf(text) {
   });
 }
 
-function breakIn({gap, text}, previous, earlier) {
-  if (gap === ' ' || gap === '-') {
+/** One result follows all of "flu, RSV and COVID negative". */
+function isAmongTests(words, index) {
+  const isOther = (word) => word.word !== 'and' && (!isTest(word) || isOfCare(word.word));
+  const from = words.findLastIndex((word, at) => at < index && isOther(word)) + 1;
+  const to = words.findIndex((word, at) => at >= index && isOther(word));
+  return from < index && to - from > 2 && /^neg/.test(words[to].word) && words[to].gap === ' ';
+}
+
+function breakIn(words, index) {
+  const [earlier, previous, {gap, text}] = [words[index - 2], words[index - 1], words[index]];
+  if (gap === ' ' || gap === '-' || (gap === ', ' && isTest(previous) && isAmongTests(words, index))) {
     return undefined;
   }
   if (/[\n;|•]/.test(gap)) {
     return 'line';
   }
   // The stop of "Hep C." ends a sentence, but not that of "E. coli" or "St. Louis".
-  if (/[.?!]\s/.test(gap) && (!/^([a-z]|st|vs|dr)$/.test(previous.spelling) || LETTERED.has(earlier?.spelling))) {
+  if (
+    /[.?!]\s/.test(gap) &&
+    (!/^([a-z]|st|vs|dr)$/.test(previous.spelling) || previous.gap === '-' || LETTERED.has(earlier?.spelling))
+  ) {
     // "Fx. femur" and "chr. kidney dis." are cut short, not ended.
     return previous.text.length < 6 && /^[a-z]/.test(text) ? 'comma' : 'sentence';
   }
@@ -72,10 +95,11 @@ function isSpelledOutBeside({words, gapAfter}, index, stretches) {
 }
 
 /** The stretches of words between punctuation, each with the `link` before it and the `gapAfter` it. */
-export function stretchesOf(text) {
+export function stretchesOf(typed) {
+  const text = withoutNoise(typed);
   const stretches = [];
-  wordsOf(text).forEach((word, index, words) => {
-    const link = index === 0 ? 'line' : breakIn(word, words[index - 1], words[index - 2]);
+  wordsOf(text, typed).forEach((word, index, words) => {
+    const link = index === 0 ? 'line' : breakIn(words, index);
     if (link) {
       stretches.push({link, words: [], gapAfter: ''});
     }

@@ -1,10 +1,15 @@
+import circumstances from '../../../../json/search/circumstances.json' with {type: 'json'};
+import {readAs} from '../expand/Terms.js';
 import {isFaithful, leftOut} from '../present/Order.js';
+import {isAmong} from '../text/CodeRanges.js';
 import {withCompanions} from './Companions.js';
 import {
   assumedBeyond,
   codeOf,
+  firstClauseOf,
   hidesCondition,
   isSameTerm,
+  isWhole,
   listedUnder,
   roleInTitle,
   startsOf,
@@ -96,9 +101,25 @@ async function findTogether({reader, find}, host, partners) {
     : undefined;
 }
 
+/** The Index joins the diseases of two or three valves by "with", unless they are said to have another cause. */
+async function findValves(findings, find) {
+  const {words, of, unless} = circumstances.valves;
+  const valveOf = (finding) => Object.keys(of).find((valve) => isAmong(codeOf(finding), of[valve]));
+  const joined = findings.filter(valveOf);
+  const hasCause = (finding) =>
+    !isWhole(finding) ||
+    firstClauseOf(findings[findings.indexOf(finding) + 1]).isCause ||
+    finding.query.terms.some(({word}) => unless.split('|').includes(word));
+  const valves = [...new Set(joined.map(valveOf))];
+  const meanings = words.split('|').map((each) => [each, ...valves].join(' '));
+  const found =
+    valves.length > 1 && !joined.some(hasCause) && (await find([readAs(firstClauseOf(joined[0]), meanings)]));
+  return found && isWhole(found) ? [{...found, joined, of: joined, asked: []}] : [];
+}
+
 async function findCombinations(searcher, findings) {
   const current = findings.filter((finding) => !finding.query.frame && codeOf(finding));
-  const combinations = [];
+  const combinations = await findValves(current, searcher.find);
   // Hypertension joins both heart failure and kidney disease, whichever of the three was typed first.
   const reach = new Map(
     current.map((one) => [one, current.filter((other) => other !== one && listedUnder(one, other).length > 0).length]),

@@ -22,6 +22,17 @@ function otherSide(finding) {
   return other ? [{...finding, answers: [other]}] : [];
 }
 
+/** Where no code is both acute and chronic, each is reported (Guidelines I.B.8). */
+function otherCourse(finding) {
+  const {
+    query,
+    answers: [best],
+  } = finding;
+  const at = query.terms.findIndex(({word}, place) => word === 'acute' && query.terms[place + 1]?.word === 'chronic');
+  const read = at >= 0 ? [at, at + 1].filter((place) => best.readBy[place]) : [];
+  return read.length === 1 ? spanOf(finding, ({word}) => word !== query.terms[read[0]].word) : [];
+}
+
 /** The spans that a finding's code leaves for another: a pregnancy's weeks, or the drug that caused the condition. */
 function spansBeside(finding) {
   const {
@@ -79,11 +90,8 @@ export async function withCompanions(reader, finding, find) {
   const unsaid = partsWith((term) => isUnread(term) || (isOfTwo && !roleInTitle(finding, term.word)));
   const asked = unsaid.length > 0 ? await askedForBy(reader, best, () => Promise.all(unsaid.map(find))) : [];
   // Nor does the code for "COPD exacerbation with pneumonia" say all of the COPD.
-  const lossy = await Promise.all(
-    partsWith((term) => term.kind === 'qualifier' && isUnread(term))
-      .filter(namesCondition)
-      .map(find),
-  );
+  const qualified = partsWith((term) => term.kind === 'qualifier' && isUnread(term)).filter(namesCondition);
+  const lossy = await Promise.all([...qualified, otherCourse(finding)].filter(({length}) => length > 0).map(find));
   const saysMore = (part) =>
     isWhole(part) &&
     part.query.terms.some(

@@ -50,7 +50,7 @@ export const isWhole = (finding) =>
   );
 
 /** The "(septic)" that a pneumonia may be does not make a sepsis part of it. */
-export const hidesCondition = ({query, answers: [best]}) =>
+const isOnlyModifier = ({query, answers: [best]}) =>
   query.subjects.some((place) => {
     const {symbols, exact} = best?.readBy[place]?.words[0] ?? {};
     return (
@@ -60,6 +60,18 @@ export const hidesCondition = ({query, answers: [best]}) =>
       !roleIn(best.target.title, symbols)
     );
   });
+
+/** The Index sends any kidney disease "with edema" to nephrosis, but a chronic one has its own code. */
+const isThirdDisease = ({query, answers: [best]}) =>
+  best?.name.mark === 'link' &&
+  best.parts.omitted >= OMITTED.qualifier &&
+  !best.readBy.some(
+    (reading, place) =>
+      isTelling(query.terms[place]) && reading?.words.some(({symbols}) => roleIn(best.target.title, symbols)),
+  );
+
+/** Whether the code for two conditions is not that of both. */
+export const hidesCondition = (finding) => isOnlyModifier(finding) || isThirdDisease(finding);
 
 /** The roles of the untyped words that one code for some `parts` needs, and none of theirs does. */
 export const assumedBeyond = ({answers: [{missing, name, target}]}, parts) =>

@@ -1,4 +1,6 @@
+import circumstances from '../../../../json/search/circumstances.json' with {type: 'json'};
 import {leftOut} from '../present/Order.js';
+import {isAmong} from '../text/CodeRanges.js';
 import {ROLE, roleIn} from '../text/Phrase.js';
 import {CAUSAL_WORDS} from '../text/WordKinds.js';
 import {assumedBeyond, codeOf, hidesCondition, isSameTerm, isSound, roleInTitle} from './Findings.js';
@@ -27,12 +29,27 @@ const losesRepeat = ({query, answers: [best]}) =>
       isRepeat && [...(best?.target.title ?? '')].filter((each) => symbols.includes(each)).length < 2,
   );
 
+/** The "prior" of "epilepsy due to prior stroke" can be read as "status", but not as that of a status epilepticus. */
+const misreadsCue = ({query, answers: [best]}) =>
+  query.terms.some(({kind}, place) => {
+    const codes = kind === 'frame' && circumstances.codesWith[best?.readBy[place]?.words[0]?.word];
+    return codes && !isAmong(best.code, codes);
+  });
+
 /** Whether one code for some parts would lose a condition, or make up a link: "anemia, thrombocytopenia". */
 export async function fusesConditions(whole, parts, find) {
   const named = parts.filter((part) => namesCondition(part) && !isOffered(part));
   const isListed = named.slice(1).some(([{link}]) => /^(comma|and|cue)$/.test(link));
   const mayRepeat = isListed || (parts[1][0].link === 'comma' && namesCondition(parts[0]));
-  const isForced = assumesCause(whole, parts) || hidesCondition(whole) || (mayRepeat && losesRepeat(whole));
+  // The status code of "CAD s/p angioplasty" has all the words, but not the disease.
+  const isOnlyStatus =
+    named[0] === parts[0] && !parts[0][0].frame && parts[1][0].frame === 'status' && codeOf(whole) > 'Z9';
+  const isForced =
+    isOnlyStatus ||
+    assumesCause(whole, parts) ||
+    hidesCondition(whole) ||
+    misreadsCue(whole) ||
+    (mayRepeat && losesRepeat(whole));
   const [best] = whole.answers;
   if (isForced || named.length < 2 || !best || (!isListed && best.missing === '')) {
     return isForced;

@@ -4,15 +4,18 @@ import {isAmong} from '../text/CodeRanges.js';
 import {ROLE, roleIn} from '../text/Phrase.js';
 import {stem} from '../text/Stem.js';
 import {codeOf, isWhole} from './Findings.js';
+import {asLent} from './Spans.js';
 
 /** A diabetes that is said to have caused something is not "without complications", though the Index lists no such pair. */
-async function asComplicated(finding, find) {
+async function asComplicated(finding, findings, find) {
   const {clauses} = finding.query;
-  const isBlamed =
-    (clauses[0].isCause || clauses[0].isBlamed) && isAmong(codeOf(finding), circumstances.anyComplication.of);
-  const other =
-    isBlamed &&
-    (await find([...clauses, {...readAs(clauses[0], [circumstances.anyComplication.words]), isLent: true}]));
+  const {of, byEffect} = circumstances.anyComplication;
+  const effect =
+    (clauses[0].isCause || clauses[0].isBlamed) &&
+    isAmong(codeOf(finding), of) &&
+    findings[findings.indexOf(finding) + (clauses[0].isBlamed ? 1 : -1)];
+  const words = effect && Object.keys(byEffect).find((each) => isAmong(codeOf(effect), byEffect[each]));
+  const other = words && (await find([...clauses, ...asLent([readAs(clauses[0], [words])])]));
   return other && isWhole(other) ? other : finding;
 }
 
@@ -20,6 +23,9 @@ async function asComplicated(finding, find) {
 function saysMore(other, finding) {
   const [{code, name, target}, own] = [other.answers[0] ?? {}, finding.answers[0]];
   const isKin = code?.slice(0, 3) === own.code.slice(0, 3);
+  if (isKin && isAmong(own.code, circumstances.anyComplication.of)) {
+    return true;
+  }
   const isSaid = ({word, kind, symbols}) =>
     kind === 'light' ||
     (isKin && roleIn(target.title, symbols)) ||
@@ -52,6 +58,6 @@ export async function asReported(findings, find) {
       !findings.some((other, at) => (codeOf(other) === codeOf(finding) ? at < index : saysMore(other, finding))),
   );
   return distinct.length > 1
-    ? withDiagnosisFirst(await Promise.all(distinct.map((finding) => asComplicated(finding, find))))
+    ? withDiagnosisFirst(await Promise.all(distinct.map((finding) => asComplicated(finding, distinct, find))))
     : distinct;
 }

@@ -9,8 +9,8 @@ import {codeOf, isWhole} from './Findings.js';
 
 // A shorter word that was guessed could be anything.
 const SHORTEST_GUESSED = 6;
-// Such a code in a comment is of the problem's signs or treatment.
-const CODES_OF_CARE = 'R00-R17 R19-R69 T-Y Z4 Z73';
+// Such a code in a comment is of the problem's signs, or of its treatment, as a weight loss mostly is.
+const [SIGNS, TREATMENTS] = ['R00-R17 R19-R69', 'R634 T-Y Z4 Z73'];
 const TEST_VALUE = /^\d[\d.,]+%?$/;
 
 /** A clause's terms of care, unless it is what the encounter is for. A drug with no "on" before it is being prescribed. */
@@ -89,11 +89,13 @@ export function withoutScraps(findings, clauses) {
   function isScrap(finding) {
     const {read, lost, assumed, isShaky} = accountOf(finding);
     const mayBeRemark = isNote && !/^(line|with|due)$/.test(finding.query.clauses[0].link);
-    const isStray = read === 1 && isAmong(codeOf(finding) ?? '', 'T36-T65 V-Y') && !finding.query.frame;
-    const isLoose =
-      !isWhole(finding) || finding.answers[0].missing !== '' || (isNote && isAmong(codeOf(finding), CODES_OF_CARE));
+    const isStray = read === 1 && isAmong(codeOf(finding) ?? '', 'T36-T69 V-Y') && !finding.query.frame;
+    const isOfProblem =
+      isNote && isAmong(codeOf(finding), openingOf(finding).isStated ? TREATMENTS : `${SIGNS} ${TREATMENTS}`);
+    const isLoose = !isWhole(finding) || finding.answers[0].missing !== '' || isOfProblem;
     return (
       (lost > 0 && lost + assumed >= read + Number(!mayBeRemark && assumed === 0)) ||
+      (isStray && assumed > 0) ||
       (mayBeRemark && (assumed >= read || isShaky || isStray)) ||
       (openingOf(finding).isComment && (isLoose || isShaky))
     );

@@ -4,6 +4,9 @@ import {framingOf} from '../expand/Meanings.js';
 
 const [LOCAL, BLAMING] = [chart.local, chart.blaming].map((words) => new Set(words.split('|')));
 
+// The Index has a birth under these.
+const INFANTS = /^(infant|baby)$/;
+
 // From the loosest links to the tightest.
 const LEVELS = [['line'], ['unrelated'], ['sentence'], ['anew'], ['comma'], ['and', 'with', 'due', 'cue']];
 
@@ -20,7 +23,8 @@ function couldBeCondition(clause) {
   // Alone, "OD" is more often the right eye than an overdose.
   const mayBeSide = kinds.length === 1 && clause.readings.some(({words}) => words[0]?.kind === 'side');
   return (
-    (kinds.includes('content') && !mayBeSide) ||
+    (clause.terms.some(({kind, sense, word}) => kind === 'content' && sense === 'present' && !INFANTS.test(word)) &&
+      !mayBeSide) ||
     (kinds.includes('site') && kinds.includes('generic')) ||
     clause.readings.some((each) => !each.isExact && isNamedByIdiom(each))
   );
